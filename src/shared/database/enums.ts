@@ -1,0 +1,39 @@
+export const MEDICATION_FORMS = [
+  'tablet',
+  'capsule',
+  'caplet',
+  'syrup',
+  'suspension',
+  'injection',
+  'drops_eye',
+  'drops_ear',
+  'drops_oral',
+  'inhaler',
+  'spray',
+  'cream',
+  'ointment',
+  'patch',
+  'suppository',
+  'powder',
+  'lozenge',
+  'other',
+] as const;
+export type MedicationForm = (typeof MEDICATION_FORMS)[number];
+
+export const MEDICATION_STATUSES = ['active', 'archived'] as const;
+export type MedicationStatus = (typeof MEDICATION_STATUSES)[number];
+
+export const SCHEDULE_TYPES = ['daily', 'weekdays', 'interval', 'cycle', 'prn'] as const;
+export type ScheduleType = (typeof SCHEDULE_TYPES)[number];
+
+export const DOSE_STATES = ['pending', 'taken', 'skipped', 'missed'] as const;
+export type DoseState = (typeof DOSE_STATES)[number];
+
+export const READING_CONTEXTS = ['resting', 'exercise', 'other'] as const;
+export type ReadingContext = (typeof READING_CONTEXTS)[number];
+
+export const NOTE_TYPES = ['symptom', 'mood', 'side_effect'] as const;
+export type NoteType = (typeof NOTE_TYPES)[number];
+
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];

@@ -1,0 +1,3 @@
+export type DeviceLocale = {
+  uses24HourClock: () => boolean;
+};

@@ -1,0 +1,23 @@
+import { addDays, differenceInCalendarDays, formatISO, parseISO } from 'date-fns';
+
+/** A local calendar date as `yyyy-MM-dd`. Such strings sort in chronological order. */
+export type CalendarDate = string;
+
+/** Both bounds are inclusive. */
+export type DateRange = {
+  firstDate: CalendarDate;
+  lastDate: CalendarDate;
+};
+
+export const toCalendarDate = (instant: number | Date): CalendarDate =>
+  formatISO(instant, { representation: 'date' });
+
+/** Returns the first instant of `date` in the local time zone. */
+export const getStartOfDate = (date: CalendarDate): number => parseISO(date).getTime();
+
+export const addCalendarDays = (date: CalendarDate, dayCount: number): CalendarDate =>
+  toCalendarDate(addDays(getStartOfDate(date), dayCount));
+
+/** Returns the number of days from `fromDate` to `toDate`, negative when `toDate` is earlier. */
+export const countDaysBetween = (fromDate: CalendarDate, toDate: CalendarDate): number =>
+  differenceInCalendarDays(getStartOfDate(toDate), getStartOfDate(fromDate));

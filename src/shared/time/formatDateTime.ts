@@ -1,0 +1,48 @@
+import { format } from 'date-fns';
+
+import { i18n } from '../i18n/i18n';
+import {
+  countDaysBetween,
+  getStartOfDate,
+  toCalendarDate,
+  type CalendarDate,
+} from './calendarDate';
+
+/** Formats `instant` as "08:00" or "8:00 AM". */
+export const formatTime = (instant: number, uses24HourClock: boolean): string =>
+  format(instant, uses24HourClock ? 'HH:mm' : 'h:mm a');
+
+/** Formats `date` as "Mar 1, 2027". */
+export const formatFullDate = (date: CalendarDate): string =>
+  format(getStartOfDate(date), 'MMM d, yyyy');
+
+/** Formats `date` as "Mon, Mar 1", or in full when its year differs from that of `today`. */
+export const formatShortDate = (date: CalendarDate, today: CalendarDate): string =>
+  date.slice(0, 4) === today.slice(0, 4)
+    ? format(getStartOfDate(date), 'EEE, MMM d')
+    : formatFullDate(date);
+
+/** Formats `date` for use inside a sentence: "yesterday", "today", "tomorrow" or "Mon, Mar 1". */
+export const formatRelativeDate = (date: CalendarDate, today: CalendarDate): string => {
+  switch (countDaysBetween(today, date)) {
+    case -1:
+      return i18n.t('time:yesterday');
+    case 0:
+      return i18n.t('time:today');
+    case 1:
+      return i18n.t('time:tomorrow');
+    default:
+      return formatShortDate(date, today);
+  }
+};
+
+/** Formats `instant` for use inside a sentence, such as "tomorrow at 8:00 AM". */
+export const formatRelativeDateTime = (
+  instant: number,
+  today: CalendarDate,
+  uses24HourClock: boolean,
+): string =>
+  i18n.t('time:dateAtTime', {
+    date: formatRelativeDate(toCalendarDate(instant), today),
+    time: formatTime(instant, uses24HourClock),
+  });
