@@ -14,7 +14,10 @@ const sharedConfig = {
     '<rootDir>/test/setup/resetTimeZone.ts',
     '<rootDir>/test/setup/failOnConsole.ts',
   ],
-  transform: { '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
+  transform: {
+    // Metro implements import() itself, so babel.config.js leaves it untransformed.
+    '\\.(js|mjs|ts|tsx)$': ['babel-jest', { plugins: ['@babel/plugin-transform-dynamic-import'] }],
+  },
   transformIgnorePatterns: [
     `node_modules/(?!(${[...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES].join('|')})/)`,
   ],
