@@ -1,0 +1,41 @@
+import fc from 'fast-check';
+
+import { formatLabelName } from './formatLabelName';
+
+describe('formatLabelName', () => {
+  it.each([
+    ['IBUPROFEN TABLET [EXAMPLE LABS]', 'Ibuprofen'],
+    ['LIPITOR (ATORVASTATIN CALCIUM) TABLET, FILM COATED [A]', 'Lipitor (atorvastatin calcium)'],
+    ['LISINOPRIL AND HYDROCHLOROTHIAZIDE TABLET [A (USA)]', 'Lisinopril and Hydrochlorothiazide'],
+    ['TOPROL-XL (METOPROLOL SUCCINATE) TABLET [A]', 'Toprol-XL (metoprolol succinate)'],
+    ["CHILDREN'S IBUPROFEN (IBUPROFEN) SUSPENSION [A]", "Children's Ibuprofen"],
+    ['WARFARIN (WARFARIN SODIUM) TABLET [A]', 'Warfarin'],
+    ['GABAPENTIN CAPSULE GABAPENTIN TABLET, FILM COATED [A]', 'Gabapentin'],
+    ['LATANOPROST SOLUTION/ DROPS [A]', 'Latanoprost'],
+    ['VOLTAREN (DICLOFENAC GEL) GEL [A]', 'Voltaren (diclofenac)'],
+    ['  Folic  acid\ntablet ', 'Folic Acid'],
+  ])('converts %j to %j', (title, expectedName) => {
+    expect(formatLabelName(title)).toBe(expectedName);
+  });
+
+  it('leaves out ingredients that do not fit', () => {
+    expect(formatLabelName(`PRENATAL (${'VITAMIN A, '.repeat(9)}IRON) TABLET [A]`)).toBe(
+      'Prenatal',
+    );
+  });
+
+  it('truncates a long product name after a whole word', () => {
+    expect(formatLabelName(`${'CALCIUM, '.repeat(12)}IRON TABLET [A]`)).toBe(
+      `${'Calcium, '.repeat(7)}Calcium…`,
+    );
+  });
+
+  it('returns at most 80 characters', () => {
+    fc.assert(
+      fc.property(fc.string({ maxLength: 300, size: 'max' }), title => {
+        expect(formatLabelName(title).length).toBeLessThanOrEqual(80);
+      }),
+      { seed: 1 },
+    );
+  });
+});
