@@ -1,1 +1,31 @@
-export const common = {} as const;
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  retry: 'Try again',
+  save: 'Save',
+  undo: 'Undo',
+  loading: 'Loading',
+  notSet: 'Not set',
+  clearSearch: 'Clear search',
+  clearField: 'Clear {{label}}',
+  removeItem: 'Remove {{label}}',
+  labelWithValue: '{{label}}, {{value}}',
+  characterCount: '{{length}} / {{maxLength}}',
+  saveFailed: 'That could not be saved. Please try again.',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
+  loadError: {
+    title: 'This could not be loaded',
+    text: 'Nothing was changed. Please try again.',
+  },
+  unsavedChanges: {
+    title: 'Discard your changes?',
+    text: 'What you entered here has not been saved.',
+    keepEditing: 'Keep editing',
+    discard: 'Discard',
+  },
+} as const;
