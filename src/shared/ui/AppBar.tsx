@@ -1,0 +1,52 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '../theme/palette';
+import { sizes, spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+type AppBarProps = {
+  title: string;
+  color: ColorName;
+  onBack?: () => void;
+  action?: ReactNode;
+};
+
+export const AppBar = ({ title, color, onBack, action }: AppBarProps) => {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.bar}>
+      {onBack && (
+        <IconButton
+          icon={ChevronLeft}
+          color={color}
+          accessibilityLabel={t('back')}
+          onPress={onBack}
+        />
+      )}
+      <AppText
+        role="heading"
+        variant={onBack ? 'title' : 'headline'}
+        color={color}
+        style={[styles.title, !onBack && styles.rootTitle]}
+      >
+        {title}
+      </AppText>
+      {action}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget + 2 * spacing.xs,
+    padding: spacing.xs,
+  },
+  title: { flex: 1 },
+  rootTitle: { paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,98 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, sizes, spacing } from '../theme/tokens';
+import { tones, type Tone } from '../theme/tones';
+import { useAppTheme } from '../theme/useAppTheme';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { TONE_ICONS } from './toneIcons';
+import type { IconComponent } from './types';
+import { useAnnouncement } from './useAnnouncement';
+
+type BannerProps = {
+  /** An `error` banner is announced when it appears. */
+  tone: Tone;
+  icon?: IconComponent;
+  title?: string;
+  text: string;
+  action?: { label: string; accessibilityLabel?: string; onPress: () => void };
+  onDismiss?: () => void;
+};
+
+export const Banner = ({
+  tone,
+  icon = TONE_ICONS[tone],
+  title,
+  text,
+  action,
+  onDismiss,
+}: BannerProps) => {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const { foreground, container } = tones[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? (title ?? text) : undefined);
+
+  return (
+    <View
+      role={isError ? 'alert' : undefined}
+      style={[styles.banner, { backgroundColor: colors[container] }]}
+    >
+      <Icon icon={icon} color={foreground} />
+      <View style={styles.content}>
+        {title !== undefined && (
+          <AppText variant="name" color={foreground}>
+            {title}
+          </AppText>
+        )}
+        <AppText color={foreground}>{text}</AppText>
+        {action && (
+          <AppPressable
+            aria-label={action.accessibilityLabel}
+            onPress={() => action.onPress()}
+            style={[styles.action, { backgroundColor: colors.surfaceContainerLow }]}
+          >
+            <AppText variant="name" color={foreground} isCentered>
+              {action.label}
+            </AppText>
+          </AppPressable>
+        )}
+      </View>
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton
+            icon={X}
+            color={foreground}
+            accessibilityLabel={t('labelWithValue', { label: t('dismiss'), value: title ?? text })}
+            onPress={onDismiss}
+          />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.surface,
+  },
+  content: { flex: 1, alignSelf: 'center' },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.full,
+  },
+  dismiss: { margin: -spacing.md },
+});

@@ -1,0 +1,59 @@
+import { format, isSameYear } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '../theme/tokens';
+import { useAppTheme } from '../theme/useAppTheme';
+import { countDaysBetween, getStartOfDate, type CalendarDate } from '../time/calendarDate';
+import { formatFullDate } from '../time/formatDateTime';
+import { useToday } from '../time/useNow';
+import { AppText } from './AppText';
+
+const SEPARATOR = ' · ';
+
+const RELATIVE_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
+  [-1]: 'yesterday',
+  0: 'today',
+  1: 'tomorrow',
+};
+
+export type DayGroupHeaderProps = {
+  date: CalendarDate;
+  /** For example "3 doses". */
+  countText?: string;
+};
+
+/** Reads "Monday, Mar 1 · 3 doses", with Yesterday, Today or Tomorrow in place of the weekday. */
+export const DayGroupHeader = ({ date, countText }: DayGroupHeaderProps) => {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const today = useToday();
+  const dayStart = getStartOfDate(date);
+  const relativeDayKey = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
+  const title = t('labelWithValue', {
+    label: relativeDayKey ? t(relativeDayKey) : format(dayStart, 'EEEE'),
+    value: isSameYear(dayStart, getStartOfDate(today))
+      ? format(dayStart, 'MMM d')
+      : formatFullDate(date),
+  });
+
+  return (
+    <View style={[styles.header, { backgroundColor: colors.surfaceContainerHigh }]}>
+      <AppText role="heading" variant="name" isCentered>
+        {title}
+        {countText !== undefined && (
+          <AppText color="onSurfaceVariant">{SEPARATOR + countText}</AppText>
+        )}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+});

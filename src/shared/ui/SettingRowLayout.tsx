@@ -1,0 +1,50 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme/tokens';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import type { IconComponent } from './types';
+
+const ROW_HEIGHT = 76;
+
+type SettingRowLayoutProps = ComponentProps<typeof AppPressable> & {
+  label: string;
+  detail?: string;
+  icon?: IconComponent;
+  trailing: ReactNode;
+};
+
+export const SettingRowLayout = ({
+  label,
+  detail,
+  icon,
+  trailing,
+  ...pressableProps
+}: SettingRowLayoutProps) => (
+  <AppPressable {...pressableProps} style={styles.row}>
+    {icon && <Icon icon={icon} color="primary" />}
+    <View style={styles.texts}>
+      <AppText variant="name">{label}</AppText>
+      {detail !== undefined && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {detail}
+        </AppText>
+      )}
+    </View>
+    {trailing}
+  </AppPressable>
+);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    minHeight: ROW_HEIGHT,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Field, type FieldTexts } from './Field';
+import { FramedTextInput, type InputProps } from './FramedTextInput';
+
+export type TextFieldProps = FieldTexts & InputProps & { suffix?: string };
+
+/** A `multiline` field with a `maxLength` shows a character counter. */
+export const TextField = ({ label, hint, error, suffix, ...inputProps }: TextFieldProps) => {
+  const { t } = useTranslation();
+  const { multiline, maxLength, value = '' } = inputProps;
+  const counter =
+    multiline && maxLength ? t('characterCount', { length: value.length, maxLength }) : undefined;
+
+  return (
+    <Field label={label} hint={hint} error={error} counter={counter}>
+      <FramedTextInput
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        hasError={Boolean(error)}
+        trailing={
+          Boolean(suffix) && (
+            <AppText color="onSurfaceVariant" style={styles.suffix}>
+              {suffix}
+            </AppText>
+          )
+        }
+        {...inputProps}
+      />
+    </Field>
+  );
+};
+
+const styles = StyleSheet.create({
+  suffix: { maxWidth: '50%', paddingRight: spacing.lg },
+});

@@ -1,0 +1,99 @@
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '../theme/tokens';
+import { tones, type Tone } from '../theme/tones';
+import { useAppTheme } from '../theme/useAppTheme';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import type { IconComponent } from './types';
+import { WrappingRow } from './WrappingRow';
+
+/** Fits "12:00 PM" at a font scale of 1. */
+const TIME_COLUMN_WIDTH = 70;
+/** Above this font scale the time moves above the name, which then keeps the row's width. */
+const MAX_COLUMN_FONT_SCALE = 1.3;
+const STATE_ICON_SIZE = 16;
+
+type TimelineRowProps = {
+  time: string;
+  stateLabel: string;
+  stateIcon?: IconComponent;
+  tone: Tone;
+  title: string;
+  titleLineLimit?: number;
+  detail?: string;
+  avatar: ReactNode;
+  onPress: () => void;
+  /** Buttons in a wrapping row below the pressable area. */
+  footer?: ReactNode;
+};
+
+export const TimelineRow = ({
+  time,
+  stateLabel,
+  stateIcon,
+  tone,
+  title,
+  titleLineLimit,
+  detail,
+  avatar,
+  onPress,
+  footer,
+}: TimelineRowProps) => {
+  const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  const hasTimeColumn = fontScale <= MAX_COLUMN_FONT_SCALE;
+  const stateColor = tones[tone].foreground;
+  const timeText = (
+    <AppText variant="name" color="onSurfaceVariant" isCentered={hasTimeColumn}>
+      {time}
+    </AppText>
+  );
+
+  return (
+    <View>
+      <AppPressable
+        aria-label={compact([title, time, stateLabel, detail]).join(', ')}
+        onPress={() => onPress()}
+        style={styles.row}
+      >
+        {hasTimeColumn && (
+          <>
+            <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>{timeText}</View>
+            <View style={[styles.hairline, { backgroundColor: colors.outlineVariant }]} />
+          </>
+        )}
+        <View style={styles.texts}>
+          {!hasTimeColumn && timeText}
+          <View style={styles.state}>
+            {stateIcon && <Icon icon={stateIcon} color={stateColor} size={STATE_ICON_SIZE} />}
+            <AppText variant="label" color={stateColor} style={styles.texts}>
+              {stateLabel}
+            </AppText>
+          </View>
+          <AppText variant="name" numberOfLines={titleLineLimit}>
+            {title}
+          </AppText>
+          {Boolean(detail) && (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {avatar}
+      </AppPressable>
+      {Boolean(footer) && <WrappingRow style={styles.footer}>{footer}</WrappingRow>}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  hairline: { alignSelf: 'stretch', width: 1 },
+  texts: { flex: 1 },
+  state: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  footer: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});
