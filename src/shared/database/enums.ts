@@ -20,6 +20,30 @@ export const MEDICATION_FORMS = [
 ] as const;
 export type MedicationForm = (typeof MEDICATION_FORMS)[number];
 
+export const DOSE_UNITS = [
+  'tablet',
+  'capsule',
+  'caplet',
+  'mL',
+  'mg',
+  'mcg',
+  'g',
+  'unit',
+  'injection',
+  'drop',
+  'puff',
+  'spray',
+  'application',
+  'patch',
+  'suppository',
+  'sachet',
+  'scoop',
+  'teaspoon',
+  'lozenge',
+  'dose',
+] as const;
+export type DoseUnit = (typeof DOSE_UNITS)[number];
+
 export const MEDICATION_STATUSES = ['active', 'archived'] as const;
 export type MedicationStatus = (typeof MEDICATION_STATUSES)[number];
 

@@ -3,6 +3,7 @@ import type { Kysely } from 'kysely';
 import type { CalendarDate } from '../time/calendarDate';
 import type {
   DoseState,
+  DoseUnit,
   MedicationForm,
   MedicationStatus,
   NoteType,
@@ -36,7 +37,7 @@ export type MedicationRow = {
   form: MedicationForm;
   strength: string | null;
   doseAmount: number;
-  doseUnit: string;
+  doseUnit: DoseUnit;
   labelSetId: string | null;
   minGapHours: number | null;
   /** An amount in `doseUnit`. */
@@ -86,7 +87,9 @@ export type DoseEventRow = {
   /** The intake time of a taken dose, or the instant at which a dose was skipped. */
   actedAt: number | null;
   amount: number;
-  unit: string;
+  /** The amount that the schedule asked for. `amount` differs from it after an edit of the intake. */
+  scheduledAmount: number | null;
+  unit: DoseUnit;
   strength: string | null;
   state: DoseState;
   snoozedUntil: number | null;
@@ -97,6 +100,15 @@ export type DoseEventRow = {
   deductedStock: number;
   /** Set when `scheduledAt` had passed as the time was added. Such a dose never becomes missed. */
   isOptional: SqlBoolean;
+};
+
+/** A dose that an edit added or removed on `date`. A later edit on that date can make it a move. */
+export type UnpairedEditRow = {
+  doseId: string;
+  medicationId: string;
+  kind: 'added' | 'removed';
+  date: CalendarDate;
+  scheduledAt: number;
 };
 
 export type ReadingRow = {
@@ -153,6 +165,7 @@ export type DatabaseSchema = {
   medication: MedicationRow;
   schedule: ScheduleRow;
   doseEvent: DoseEventRow;
+  unpairedEdit: UnpairedEditRow;
   reading: ReadingRow;
   note: NoteRow;
   streakState: StreakStateRow;

@@ -21,3 +21,14 @@ export const addCalendarDays = (date: CalendarDate, dayCount: number): CalendarD
 /** Returns the number of days from `fromDate` to `toDate`, negative when `toDate` is earlier. */
 export const countDaysBetween = (fromDate: CalendarDate, toDate: CalendarDate): number =>
   differenceInCalendarDays(getStartOfDate(toDate), getStartOfDate(fromDate));
+
+/** A half-open range of instants in epoch milliseconds. `end` may be `Infinity`. */
+export type InstantRange = {
+  start: number;
+  end: number;
+};
+
+export const toInstantRange = ({ firstDate, lastDate }: DateRange): InstantRange => ({
+  start: getStartOfDate(firstDate),
+  end: getStartOfDate(addCalendarDays(lastDate, 1)),
+});

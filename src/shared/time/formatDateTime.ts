@@ -7,10 +7,16 @@ import {
   toCalendarDate,
   type CalendarDate,
 } from './calendarDate';
+import { setClockTime, type ClockTime } from './clockTime';
+
+const DAY_WITHOUT_CLOCK_CHANGE = new Date(2001, 0, 10);
 
 /** Formats `instant` as "08:00" or "8:00 AM". */
 export const formatTime = (instant: number, uses24HourClock: boolean): string =>
   format(instant, uses24HourClock ? 'HH:mm' : 'h:mm a');
+
+export const formatClockTime = (time: ClockTime, uses24HourClock: boolean): string =>
+  formatTime(setClockTime(DAY_WITHOUT_CLOCK_CHANGE, time), uses24HourClock);
 
 /** Formats `date` as "Mar 1, 2027". */
 export const formatFullDate = (date: CalendarDate): string =>

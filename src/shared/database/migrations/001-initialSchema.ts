@@ -52,6 +52,7 @@ const TABLES = [
     scheduledAt integer,
     actedAt integer,
     amount real not null check (amount > 0),
+    scheduledAmount real,
     unit text not null,
     strength text,
     state text not null,
@@ -60,6 +61,13 @@ const TABLES = [
     overdoseFlag integer not null,
     deductedStock real not null,
     isOptional integer not null
+  ) strict`,
+  `create table unpairedEdit (
+    doseId text primary key,
+    medicationId text not null references medication (id) on delete cascade,
+    kind text not null,
+    date text not null,
+    scheduledAt integer not null
   ) strict`,
   `create table note (
     id text primary key,

@@ -1,3 +1,4 @@
+import { amounts } from './amounts';
 import { backup } from './backup';
 import { common } from './common';
 import { doses } from './doses';
@@ -18,6 +19,7 @@ import { time } from './time';
 import { today } from './today';
 
 export const englishResources = {
+  amounts,
   backup,
   common,
   doses,

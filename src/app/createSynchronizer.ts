@@ -1,0 +1,76 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { Mutex } from 'async-mutex';
+import { minutesToMilliseconds } from 'date-fns';
+
+import { getNextSyncAt } from '../features/doses/sync/getNextSyncAt';
+import { syncDoseEvents } from '../features/doses/sync/syncDoseEvents';
+import { syncStreak } from '../features/insights/streak';
+import { REMINDER_STATUS_QUERY_KEY } from '../features/reminders/reminderStatus';
+import type { ReminderStore } from '../features/reminders/reminderStore';
+import { syncReminders } from '../features/reminders/syncReminders';
+import { migrateDatabase } from '../shared/database/migrateDatabase';
+import type { Services } from '../shared/services/services';
+
+const RETRY_DELAY_MS = minutesToMilliseconds(1);
+
+export type Synchronizer = {
+  /** Migrates the database when needed, and updates the doses and the streak in it. */
+  syncDatabase: () => Promise<void>;
+  /**
+   * Updates the database, then the screens, then the notifications. It never rejects: a failure
+   * sets `hasSyncFailed` and is retried. `onQueriesRefreshed` runs before the notifier is called.
+   */
+  syncAppState: (onQueriesRefreshed?: () => void) => Promise<void>;
+};
+
+export const createSynchronizer = (
+  services: Services,
+  queryClient: QueryClient,
+  reminderStore: ReminderStore,
+): Synchronizer => {
+  const { clock, database } = services;
+  const notifierMutex = new Mutex();
+  // Android can list alarms that it has deleted, so the first sync of a process renews all of them.
+  let recreatesAlarms = true;
+  let cancelSyncTimer: (() => void) | undefined;
+
+  const scheduleSync = (at: number) => {
+    cancelSyncTimer?.();
+    cancelSyncTimer = clock.setTimer(at, () => {
+      if (services.appLifecycle.isForeground()) {
+        void syncAppState();
+      }
+    });
+  };
+
+  const syncDatabase = async () => {
+    await migrateDatabase(database);
+    await syncDoseEvents(services);
+    await syncStreak(services);
+  };
+
+  const syncNotifications = () =>
+    notifierMutex.runExclusive(async () => {
+      await syncReminders(services, { recreatesAlarms });
+      recreatesAlarms = false;
+      scheduleSync(await getNextSyncAt(services));
+      await queryClient.invalidateQueries({ queryKey: REMINDER_STATUS_QUERY_KEY });
+    });
+
+  const syncAppState = async (onQueriesRefreshed?: () => void) => {
+    const refreshQueries = async () => {
+      await queryClient.invalidateQueries();
+      onQueriesRefreshed?.();
+    };
+    try {
+      await syncDatabase().finally(refreshQueries);
+      await syncNotifications();
+      reminderStore.setState({ hasSyncFailed: false });
+    } catch {
+      reminderStore.setState({ hasSyncFailed: true });
+      scheduleSync(clock.getNow() + RETRY_DELAY_MS);
+    }
+  };
+
+  return { syncDatabase, syncAppState };
+};

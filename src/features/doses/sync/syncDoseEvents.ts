@@ -1,0 +1,80 @@
+import { sql } from 'kysely';
+
+import type { Database } from '../../../shared/database/schema';
+import type { DataServices } from '../../../shared/services/services';
+import { addCalendarDays, toCalendarDate, toInstantRange } from '../../../shared/time/calendarDate';
+import { attachSchedules } from '../../medications/medicationQueries';
+import { getLastStoredDate, MISSED_TIMEOUT_MS } from '../dose';
+import { insertNewDoses } from '../doseRows';
+import { generateDoses } from '../generateDoses';
+import { followTimeZone } from './followTimeZone';
+import { regenerateInvalidatedDoses } from './regenerateInvalidatedDoses';
+
+/** Stores the doses of every date since the last sync, however long ago that was. */
+const extendStoredDoses = async (transaction: Database, now: number): Promise<void> => {
+  const lastDate = getLastStoredDate(now);
+  const rows = await transaction
+    .selectFrom('medication')
+    .selectAll()
+    .where('status', '=', 'active')
+    .where('dosesGeneratedThrough', '<', lastDate)
+    .execute();
+  for (const medication of await attachSchedules(transaction, rows)) {
+    const firstDate = addCalendarDays(medication.dosesGeneratedThrough ?? lastDate, 1);
+    await insertNewDoses(
+      transaction,
+      generateDoses(medication, toInstantRange({ firstDate, lastDate })),
+    );
+    await transaction
+      .updateTable('medication')
+      .set({ dosesGeneratedThrough: lastDate })
+      .where('id', '=', medication.id)
+      .execute();
+  }
+};
+
+/** Makes missed doses pending again when the clock has been set back to before their time. */
+const reopenFutureDoses = async (transaction: Database, now: number): Promise<void> => {
+  await transaction
+    .updateTable('doseEvent')
+    .set({ state: 'pending', snoozedUntil: null })
+    .where('state', '=', 'missed')
+    .where('scheduledAt', '>', now)
+    .where('date', '<=', getLastStoredDate(now))
+    .where(
+      ({ selectFrom }) =>
+        selectFrom('medication').select('status').whereRef('id', '=', 'medicationId'),
+      '=',
+      'active',
+    )
+    .execute();
+};
+
+const expirePendingDoses = async (transaction: Database, now: number): Promise<void> => {
+  await transaction
+    .deleteFrom('doseEvent')
+    .where('state', '=', 'pending')
+    .where('scheduledAt', '<', now)
+    .where('isOptional', '=', 1)
+    .where('date', '<', toCalendarDate(now))
+    .execute();
+  await transaction
+    .updateTable('doseEvent')
+    .set({ state: 'missed' })
+    .where('state', '=', 'pending')
+    .where('isOptional', '=', 0)
+    .where('scheduledAt', '<=', now - MISSED_TIMEOUT_MS)
+    .where(sql`coalesce(snoozedUntil, 0)`, '<=', now - MISSED_TIMEOUT_MS)
+    .execute();
+};
+
+/** Derives the pending and missed doses from the schedules and the clock. It is idempotent. */
+export const syncDoseEvents = ({ clock, database }: DataServices): Promise<void> =>
+  database.transaction().execute(async transaction => {
+    const now = clock.getNow();
+    await followTimeZone(transaction, clock.getTimeZone(), now);
+    await reopenFutureDoses(transaction, now);
+    await regenerateInvalidatedDoses(transaction, now);
+    await extendStoredDoses(transaction, now);
+    await expirePendingDoses(transaction, now);
+  });

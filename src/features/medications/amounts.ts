@@ -1,0 +1,25 @@
+import { round, sumBy } from 'es-toolkit';
+
+import type { DoseUnit } from '../../shared/database/enums';
+import { i18n } from '../../shared/i18n/i18n';
+
+export const MAX_AMOUNT = 1_000_000;
+
+const STORED_DECIMAL_COUNT = 6;
+const DISPLAYED_DECIMAL_COUNT = 4;
+
+/** Removes floating-point error from a sum or difference of amounts. */
+export const roundAmount = (amount: number): number => round(amount, STORED_DECIMAL_COUNT);
+
+export const sumAmounts = (doses: { amount: number }[]): number =>
+  roundAmount(sumBy(doses, dose => dose.amount));
+
+/** Returns the name of `unit` in the form that follows `amount`. A fraction of one is singular. */
+export const formatUnit = (unit: DoseUnit, amount: number): string =>
+  i18n.t(`amounts:units.${unit}`, { count: Math.ceil(amount) });
+
+/** Formats an amount with its unit, such as "0.5 tablet" or "2 tablets". */
+export const formatAmount = (amount: number, unit: DoseUnit): string => {
+  const displayedAmount = round(amount, DISPLAYED_DECIMAL_COUNT);
+  return `${displayedAmount} ${formatUnit(unit, displayedAmount)}`;
+};

@@ -1,0 +1,11 @@
+export const QUEUE_EXHAUSTED_ID = 'queueExhausted';
+export const SAVE_FAILURE_ID = 'saveFailure';
+export const TEST_REMINDER_ID = 'testReminder';
+
+export const getReminderId = (dueAt: number): string => `reminder:${dueAt}`;
+
+export const getRepeatId = (scheduledAt: number): string => `repeat:${scheduledAt}`;
+
+export const getReviewId = (doseId: string): string => `review:${doseId}`;
+
+export const getRefillId = (medicationId: string): string => `refill:${medicationId}`;

@@ -1,0 +1,119 @@
+import { groupBy } from 'es-toolkit';
+
+import type { Database, MedicationRow } from '../../shared/database/schema';
+import type { Services } from '../../shared/services/services';
+import { getDueAt, type NamedScheduledDose } from '../doses/dose';
+import { listLowStockMedications } from '../medications/medicationQueries';
+import { getProfile } from '../profile/profile';
+import { applyNotificationPlan } from './applyNotificationPlan';
+import { generateLaterReminderDoses, listStoredReminderDoses } from './listReminderDoses';
+import { getRefillId, getReminderId, getReviewId } from './notificationIds';
+import { buildRefillPayload, buildReviewPayload } from './notificationPayloads';
+import { planReminders, type DueNotification, type NotificationPlan } from './planReminders';
+
+export type ReminderServices = Pick<Services, 'clock' | 'database' | 'deviceLocale' | 'notifier'>;
+
+const planRefill = (medication: MedicationRow, showsNames: boolean): DueNotification => ({
+  id: getRefillId(medication.id),
+  payload: buildRefillPayload(medication, showsNames),
+  displayPolicy: medication.wasRefillNotified ? 'never' : 'always',
+});
+
+/** Keeps a displayed review notification until its dose is logged. */
+const planReview = (dose: NamedScheduledDose, showsNames: boolean): DueNotification => ({
+  id: getReviewId(dose.id),
+  payload: buildReviewPayload(dose, showsNames),
+  displayPolicy: 'never',
+});
+
+const recordNotificationIds = async (
+  database: Database,
+  doses: NamedScheduledDose[],
+  plan: NotificationPlan,
+): Promise<void> => {
+  const dosesByReminderId = groupBy(doses, dose => getReminderId(getDueAt(dose)));
+  for (const { id } of [...plan.due, ...plan.upcoming]) {
+    const doseIds = (dosesByReminderId[id] ?? [])
+      .filter(dose => dose.notificationId !== id)
+      .map(dose => dose.id);
+    if (doseIds.length > 0) {
+      await database
+        .updateTable('doseEvent')
+        .set({ notificationId: id })
+        .where('id', 'in', doseIds)
+        .execute();
+    }
+  }
+};
+
+/** Marks low stock as notified, and resets the alert of stock that is no longer low. */
+const recordRefillAlerts = async (
+  database: Database,
+  lowStockMedications: MedicationRow[],
+): Promise<void> => {
+  const lowStockIds = lowStockMedications.map(({ id }) => id);
+  const notifiedIds = lowStockMedications
+    .filter(({ wasRefillNotified }) => !wasRefillNotified)
+    .map(({ id }) => id);
+  await database
+    .updateTable('medication')
+    .set({ wasRefillNotified: 1 })
+    .where('id', 'in', notifiedIds)
+    .execute();
+  await database
+    .updateTable('medication')
+    .set({ wasRefillNotified: 0 })
+    .where('wasRefillNotified', '=', 1)
+    .where('id', 'not in', lowStockIds)
+    .execute();
+};
+
+/**
+ * Derives the scheduled and displayed notifications from the database. It is idempotent. Call it
+ * after `syncDoseEvents`, and never concurrently with itself.
+ */
+export const syncReminders = async (
+  { clock, database, deviceLocale, notifier }: ReminderServices,
+  { recreatesAlarms }: { recreatesAlarms: boolean },
+): Promise<void> => {
+  // In this order, a notification that is delivered between the reads is listed as displayed and due.
+  const state = {
+    scheduled: await notifier.listScheduled(),
+    displayed: await notifier.listDisplayed(),
+  };
+  const now = clock.getNow();
+
+  if (!(await notifier.getStatus()).isPermissionGranted) {
+    // Alarms cannot be updated now, and would be stale once the permission returns.
+    await notifier.cancelAll();
+    return;
+  }
+
+  const profile = await getProfile(database);
+  const showsNames = profile.showsNamesInNotifications === 1;
+  const displayedDoseIds = new Set(state.displayed.flatMap(({ payload }) => payload.doseIds));
+  const storedDoses = await listStoredReminderDoses(database, [...displayedDoseIds], now);
+  const laterDoses = await generateLaterReminderDoses(database, storedDoses, now);
+  const lowStockMedications = await listLowStockMedications(database);
+
+  const reminderPlan = planReminders(
+    [...storedDoses, ...laterDoses],
+    {
+      showsNames,
+      repeatsReminders: profile.repeatsReminders === 1,
+      uses24HourClock: deviceLocale.uses24HourClock(),
+    },
+    now,
+  );
+  const reviews = storedDoses
+    .filter(dose => displayedDoseIds.has(dose.id))
+    .map(dose => planReview(dose, showsNames));
+  const refills = lowStockMedications.map(medication => planRefill(medication, showsNames));
+  const plan = { ...reminderPlan, due: [...reminderPlan.due, ...reviews, ...refills] };
+  await applyNotificationPlan(notifier, { plan, state, recreatesAlarms });
+
+  await database.transaction().execute(async transaction => {
+    await recordNotificationIds(transaction, storedDoses, reminderPlan);
+    await recordRefillAlerts(transaction, lowStockMedications);
+  });
+};
