@@ -1,0 +1,63 @@
+import { createDatabase } from '../../src/shared/database/createDatabase';
+import type { Clock } from '../../src/shared/services/clock';
+import type { SystemSettingsPage } from '../../src/shared/services/permissions';
+import { createEmitter } from '../../test/fakes/createEmitter';
+import { createFakeAppLifecycle } from '../../test/fakes/fakeAppLifecycle';
+import {
+  createFakeNotifier,
+  type FakeNotifier,
+  type NotifierSnapshot,
+} from '../../test/fakes/fakeNotifier';
+import { DateTimePicker } from '../components/DateTimePicker';
+import { LinearGradient } from '../components/LinearGradient';
+import { PulseCamera } from '../components/PulseCamera';
+import { getSettings } from '../previewSettings';
+import { readStoredValue, writeStoredValue } from './browserStorage';
+import { createPreviewClock } from './previewClock';
+import { openPreviewConnection } from './previewDatabase';
+import { previewFileSystem } from './previewFileSystem';
+import { previewFlagStorage } from './previewFlagStorage';
+import { previewLabelLookup } from './previewLabelLookup';
+
+export type PreviewServices = ReturnType<typeof createPreviewServices>;
+
+const NOTIFIER_STORAGE_KEY = 'notifier';
+
+const createPreviewNotifier = (clock: Clock) => {
+  const notifier = createFakeNotifier({ clock, platform: 'android' });
+  const snapshot = readStoredValue<NotifierSnapshot>(NOTIFIER_STORAGE_KEY);
+  if (snapshot) {
+    notifier.restoreSnapshot(snapshot);
+  }
+  notifier.subscribe(() => writeStoredValue(NOTIFIER_STORAGE_KEY, notifier.getSnapshot()));
+  return notifier;
+};
+
+const createPreviewPermissions = (notifier: FakeNotifier) => {
+  const openedPages = createEmitter<SystemSettingsPage>();
+  const isCameraGranted = async () => getSettings().isCameraGranted;
+  return {
+    isCameraGranted,
+    requestCamera: isCameraGranted,
+    requestNotifications: async () => (await notifier.getStatus()).isPermissionGranted,
+    openSystemSettings: async (page: SystemSettingsPage) => openedPages.emit(page),
+    onOpenSystemSettings: openedPages.subscribe,
+  };
+};
+
+export const createPreviewServices = () => {
+  const clock = createPreviewClock();
+  const notifier = createPreviewNotifier(clock);
+  return {
+    appLifecycle: createFakeAppLifecycle(),
+    clock,
+    components: { DateTimePicker, LinearGradient, PulseCamera },
+    database: createDatabase(openPreviewConnection),
+    deviceLocale: { uses24HourClock: () => getSettings().uses24HourClock },
+    fileSystem: previewFileSystem,
+    flagStorage: previewFlagStorage,
+    labelLookup: previewLabelLookup,
+    notifier,
+    permissions: createPreviewPermissions(notifier),
+  };
+};
