@@ -16,6 +16,12 @@ import { useAnnouncement } from './useAnnouncement';
 const MAX_WIDTH = 400;
 const ICON_SIZE = 40;
 
+// The dark theme's error colour is pale, and a warning must be red in both themes.
+const HEADER_TONES: typeof tones = {
+  ...tones,
+  error: { ...tones.error, foreground: 'alert', onSolid: 'onAlert' },
+};
+
 type DialogHeaderProps = {
   title: string;
   /** Fills the header with the tone's solid colour and shows `icon` above the title. */
@@ -25,13 +31,13 @@ type DialogHeaderProps = {
 
 const DialogHeader = ({ title, tone, icon = TriangleAlert }: DialogHeaderProps) => {
   const { colors } = useAppTheme();
-  const foreground = tone ? tones[tone].onSolid : 'onSurface';
+  const foreground = tone ? HEADER_TONES[tone].onSolid : 'onSurface';
   useAnnouncement(title);
   return (
     <View
       style={[
         styles.header,
-        tone ? { backgroundColor: colors[tones[tone].foreground] } : styles.plainHeader,
+        tone ? { backgroundColor: colors[HEADER_TONES[tone].foreground] } : styles.plainHeader,
       ]}
     >
       {tone && <Icon icon={icon} color={foreground} size={ICON_SIZE} />}

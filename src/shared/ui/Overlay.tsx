@@ -1,12 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet } from 'react-native';
+import { use, useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 
 import { fadeIn, fadeOut } from '../theme/motion';
 import { useAppTheme } from '../theme/useAppTheme';
 import { getCoveredViewProps, OverlayStackContext } from './OverlayHost';
+import { useAndroidBack } from './useAndroidBack';
 
 type OverlayProps = {
   /** Called for the backdrop, Android's Back button and VoiceOver's escape gesture. */
@@ -30,16 +31,7 @@ export const Overlay = ({ onClose, children }: OverlayProps) => {
   // A layout effect runs before the portal mounts `children`, so `autoFocus` in them still works.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-
-  // The newest listener runs first, so subscribing once makes Back close the top overlay.
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useAndroidBack(onClose);
 
   return (
     <Portal>

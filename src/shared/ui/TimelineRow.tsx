@@ -12,7 +12,7 @@ import type { IconComponent } from './types';
 import { WrappingRow } from './WrappingRow';
 
 /** Fits "12:00 PM" at a font scale of 1. */
-const TIME_COLUMN_WIDTH = 70;
+const TIME_COLUMN_WIDTH = 72;
 /** Above this font scale the time moves above the name, which then keeps the row's width. */
 const MAX_COLUMN_FONT_SCALE = 1.3;
 const STATE_ICON_SIZE = 16;
@@ -91,8 +91,8 @@ export const TimelineRow = ({
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  hairline: { alignSelf: 'stretch', width: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
+  hairline: { alignSelf: 'stretch', width: 1, marginRight: spacing.xs },
   texts: { flex: 1 },
   state: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   footer: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },

@@ -1,0 +1,231 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { fakeComponents } from '../../../test/fakes/fakeComponents';
+import { ServicesContext } from '../services/ServicesContext';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { FormTextField } from './FormTextField';
+import { PickerField } from './PickerField';
+import { QueryContent } from './QueryContent';
+import { Screen } from './Screen';
+import { Sheet } from './Sheet';
+import { UiProvider } from './UiProvider';
+import { UnsavedChangesDialog } from './UnsavedChangesDialog';
+import { useShowToast } from './useShowToast';
+import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
+
+const renderWithProviders = element =>
+  render(
+    <ServicesContext value={{ components: fakeComponents }}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <UiProvider isDark={false}>{element}</UiProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>,
+  );
+
+const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
+const advanceTime = durationMs => act(() => jest.advanceTimersByTime(durationMs));
+
+beforeEach(() => jest.useFakeTimers());
+
+describe('Button', () => {
+  it('ignores presses while loading', async () => {
+    const onPress = jest.fn();
+    await renderWithProviders(<Button label="Save" isLoading onPress={onPress} />);
+    await pressButton('Save');
+    expect(onPress).not.toHaveBeenCalled();
+  });
+
+  it('shows a spinner only after one second of loading', async () => {
+    await renderWithProviders(<Button label="Save" isLoading onPress={jest.fn()} />);
+    await advanceTime(999);
+    expect(screen.queryByLabelText('Loading')).toBeNull();
+    await advanceTime(1);
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+});
+
+describe('toast', () => {
+  const ToastButton = ({ onUndo }) => {
+    const showToast = useShowToast();
+    return <Button label="Take" onPress={() => showToast({ message: 'Dose taken', onUndo })} />;
+  };
+
+  const renderToast = async (onUndo?) => {
+    await renderWithProviders(<ToastButton onUndo={onUndo} />);
+    await pressButton('Take');
+  };
+
+  it('is announced', async () => {
+    await renderToast();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Dose taken');
+  });
+
+  it('closes six seconds after the latest toast was shown', async () => {
+    await renderToast();
+    await advanceTime(3000);
+    await pressButton('Take');
+    await advanceTime(5999);
+    expect(screen.getByText('Dose taken')).toBeOnTheScreen();
+    await advanceTime(1);
+    expect(screen.queryByText('Dose taken')).toBeNull();
+  });
+
+  it('calls onUndo and closes when Undo is pressed', async () => {
+    const onUndo = jest.fn();
+    await renderToast(onUndo);
+    await pressButton('Undo');
+    expect(onUndo).toHaveBeenCalledTimes(1);
+    expect(screen.queryByText('Dose taken')).toBeNull();
+  });
+});
+
+describe('a dialog above a sheet', () => {
+  let platformProperty;
+  let backListeners = [];
+  const pressBack = () => act(() => backListeners.findLast(listener => listener()));
+  const getHeadings = () => screen.queryAllByRole('heading').map(heading => heading.props.children);
+
+  const Overlays = () => {
+    const [isSheetOpen, setIsSheetOpen] = useState(true);
+    const [isDialogOpen, setIsDialogOpen] = useState(false);
+    return (
+      <Screen title="Screen">
+        <Dialog isOpen={isDialogOpen} onClose={() => setIsDialogOpen(false)} title="Dialog" />
+        <Sheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} title="Sheet">
+          <Button label="Delete" onPress={() => setIsDialogOpen(true)} />
+        </Sheet>
+      </Screen>
+    );
+  };
+
+  beforeEach(async () => {
+    platformProperty = jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+      backListeners.push(listener);
+      return { remove: () => (backListeners = backListeners.filter(other => other !== listener)) };
+    });
+    await renderWithProviders(<Overlays />);
+    await pressButton('Delete');
+  });
+
+  afterEach(() => platformProperty.restore());
+
+  it('hides the sheet and the screen from screen readers', () => {
+    expect(getHeadings()).toEqual(['Dialog']);
+  });
+
+  it('closes only the dialog on the first Back press', async () => {
+    await pressBack();
+    expect(getHeadings()).toEqual(['Sheet']);
+  });
+
+  it('closes the sheet on the second Back press', async () => {
+    await pressBack();
+    await pressBack();
+    expect(getHeadings()).toEqual(['Screen']);
+  });
+});
+
+describe('unsaved changes guard', () => {
+  const Stack = createNativeStackNavigator();
+  const navigationRef = createNavigationContainerRef();
+  const getRouteName = () => navigationRef.getCurrentRoute().name;
+
+  const Home = () => null;
+  const Editor = ({ navigation }) => {
+    const guard = useUnsavedChangesGuard(true);
+    const handleSave = () => {
+      guard.allowLeave();
+      navigation.goBack();
+    };
+    return (
+      <Screen
+        title="Editor"
+        onBack={navigation.goBack}
+        footer={<Button label="Save" onPress={handleSave} />}
+      >
+        <UnsavedChangesDialog guard={guard} />
+      </Screen>
+    );
+  };
+
+  beforeEach(() =>
+    renderWithProviders(
+      <NavigationContainer
+        ref={navigationRef}
+        initialState={{ routes: [{ name: 'Home' }, { name: 'Editor' }] }}
+      >
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home" component={Home} />
+          <Stack.Screen name="Editor" component={Editor} />
+        </Stack.Navigator>
+      </NavigationContainer>,
+    ),
+  );
+
+  it('stays on the route after Keep editing', async () => {
+    await pressButton('Back');
+    await pressButton('Keep editing');
+    expect(getRouteName()).toBe('Editor');
+  });
+
+  it('leaves the route after Discard', async () => {
+    await pressButton('Back');
+    await pressButton('Discard');
+    expect(getRouteName()).toBe('Home');
+  });
+
+  it('leaves the route without confirmation after allowLeave', async () => {
+    await pressButton('Save');
+    expect(getRouteName()).toBe('Home');
+  });
+});
+
+describe('fields', () => {
+  it('submits the text of a FormTextField inside a sheet', async () => {
+    const onSubmit = jest.fn();
+    const Form = () => {
+      const { control, handleSubmit } = useForm({ defaultValues: { amount: '' } });
+      return (
+        <Sheet isOpen onClose={jest.fn()} title="Refill">
+          <FormTextField control={control} name="amount" label="Amount" />
+          <Button label="Save" onPress={handleSubmit(values => onSubmit(values))} />
+        </Sheet>
+      );
+    };
+    await renderWithProviders(<Form />);
+    await fireEvent.changeText(screen.getByLabelText('Amount'), '30');
+    await pressButton('Save');
+    expect(onSubmit).toHaveBeenCalledWith({ amount: '30' });
+  });
+
+  it('reports a numeric PickerField option as a number', async () => {
+    const onChange = jest.fn();
+    const options = [5, 10].map(value => ({ value, label: `${value} minutes` }));
+    await renderWithProviders(
+      <PickerField label="Snooze" options={options} value={5} onChange={onChange} />,
+    );
+    await pressButton('Snooze, 5 minutes');
+    await fireEvent(screen.getByLabelText('Snooze'), 'valueChange', '10');
+    expect(onChange).toHaveBeenCalledWith(10);
+  });
+});
+
+describe('QueryContent', () => {
+  it('refetches a failed query when Try again is pressed', async () => {
+    const query = { data: undefined, isError: true, refetch: jest.fn() };
+    await renderWithProviders(<QueryContent query={query}>{() => null}</QueryContent>);
+    await pressButton('Try again');
+    expect(query.refetch).toHaveBeenCalledTimes(1);
+  });
+});
