@@ -112,10 +112,20 @@ export const generatePulseWindow = ({
   const generateGaussian = createGaussianSource(generatorOptions.seed + 0x10000);
   const samples: FrameSample[] = [];
   for (let index = 0; index <= (durationMs * framesPerSecond) / 1000; index++) {
-    if (hasDroppedFrames && generateGaussian() > NORMAL_95TH_PERCENTILE) continue;
+    if (hasDroppedFrames && generateGaussian() > NORMAL_95TH_PERCENTILE) {
+      continue;
+    }
     const timestampMs = (index * 1000) / framesPerSecond;
     const sample = generator.generateSample(timestampMs, { bpm, noiseLevel, isFingerPresent });
     samples.push({ ...sample, timestampMs: timestampMs + jitterMs * generateGaussian() });
   }
   return { samples, beatIntervalsMs: generator.getBeatIntervalsMs() };
 };
+
+/** Returns 30 s of finger-coloured frames at 30 fps, whose brightness follows `computeOffset`. */
+export const generateFrames = (computeOffset: (timestampMs: number) => number): FrameSample[] =>
+  Array.from({ length: 901 }, (_, index) => {
+    const timestampMs = (index * 1000) / 30;
+    const offset = computeOffset(timestampMs);
+    return { timestampMs, red: 200 + offset, green: 40 + offset / 3, blue: 15 };
+  });
