@@ -1,0 +1,58 @@
+import RNDateTimePicker from '@react-native-community/datetimepicker';
+import { max, min } from 'date-fns';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { DateTimePickerProps } from '../../shared/services/nativeComponents';
+import { useAppTheme } from '../../shared/theme/useAppTheme';
+import { Button } from '../../shared/ui/Button';
+import { Dialog } from '../../shared/ui/Dialog';
+
+export const IosDateTimePicker = ({
+  mode,
+  title,
+  value,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onDismiss,
+}: DateTimePickerProps) => {
+  const { t } = useTranslation();
+  const theme = useAppTheme();
+  // The spinner moves a value that is out of range to the nearest limit without reporting it.
+  const [selectedValue, setSelectedValue] = useState(() => {
+    const lowerBoundedValue = max([value, minimumDate ?? value]);
+    return min([lowerBoundedValue, maximumDate ?? lowerBoundedValue]);
+  });
+
+  return (
+    <Dialog
+      isOpen
+      title={title}
+      onClose={onDismiss}
+      buttons={
+        <>
+          <Button label={t('save')} onPress={() => onConfirm(selectedValue)} />
+          <Button label={t('cancel')} variant="neutral" onPress={onDismiss} />
+        </>
+      }
+    >
+      <View style={styles.spinner}>
+        <RNDateTimePicker
+          mode={mode}
+          display="spinner"
+          value={selectedValue}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          themeVariant={theme.dark ? 'dark' : 'light'}
+          onValueChange={(_event, date) => setSelectedValue(date)}
+        />
+      </View>
+    </Dialog>
+  );
+};
+
+const styles = StyleSheet.create({
+  spinner: { alignItems: 'center' },
+});
