@@ -26,6 +26,14 @@ describe.each(RATES)('a pulse of %i bpm', bpm => {
     expect(getRateError({ seed: bpm, bpm, dicroticRatio: 0.8 })).toBeLessThan(2);
   });
 
+  it('gives null rather than a wrong rate as noise increases', () => {
+    const rates = range(8).flatMap(seed => {
+      const { samples } = generatePulseWindow({ seed, bpm, noiseLevel: 0.3 + 0.02 * seed });
+      return estimateHeartRate(samples)?.bpm ?? [];
+    });
+    expect(rates.filter(rate => Math.abs(rate - bpm) > 6)).toEqual([]);
+  });
+
   it('is read within 2 bpm from jittered timestamps', () => {
     expect(getRateError({ seed: bpm, bpm, jitterMs: 5 })).toBeLessThan(2);
   });

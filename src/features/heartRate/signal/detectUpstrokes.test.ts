@@ -7,7 +7,7 @@ const UPSTROKE_INDEXES = range(10, 300, 30);
 const createSlope = heightsByPhase => range(300).map(index => heightsByPhase[index % 30] ?? 0);
 
 it('ignores the dicrotic wave after each upstroke', () => {
-  expect(detectUpstrokes(createSlope({ 10: 1, 22: 0.65 }))).toEqual(UPSTROKE_INDEXES);
+  expect(detectUpstrokes(createSlope({ 10: 1, 22: 0.6 }))).toEqual(UPSTROKE_INDEXES);
 });
 
 it('follows an amplitude that falls tenfold', () => {

@@ -11,8 +11,8 @@ type Candidate = Peak & {
 const MIN_SLOPE = 0.002;
 /** Over half of the longest valid interval, so that a true upstroke is always within range. */
 const NEIGHBORHOOD_RADIUS = 0.8 * SAMPLE_RATE_HZ;
-/** A dicrotic wave stays below this relative height. */
-const MIN_DOMINANT_HEIGHT = 0.7;
+/** A lower value counts dicrotic waves as beats; a higher one skips beats of a fast, noisy pulse. */
+const MIN_DOMINANT_HEIGHT = 0.62;
 const MIN_CANDIDATE_HEIGHT = 0.3;
 const MIN_DISTANCE_IN_PERIODS = 0.6;
 
