@@ -5,13 +5,10 @@ import type { DataServices } from '../../shared/services/services';
 import { roundAmount } from '../medications/amounts';
 import { compareByName } from '../medications/medicationQueries';
 
-export type AsNeededSummary = Pick<
-  MedicationRow,
-  'name' | 'form' | 'strength' | 'doseUnit' | 'maxPerDay'
-> & {
+export type AsNeededSummary = Pick<MedicationRow, 'name' | 'form' | 'strength' | 'doseUnit'> & {
   scheduleId: string;
   medicationId: string;
-  amount: number;
+  doseAmount: number;
   lastIntakeAt: number | null;
   totalIn24Hours: number;
 };
@@ -26,21 +23,13 @@ export const listAsNeededSummaries = async ({
     .innerJoin('medication', 'medication.id', 'schedule.medicationId')
     .where('schedule.type', '=', 'prn')
     .where('medication.status', '=', 'active')
-    .select([
-      'schedule.id as scheduleId',
-      'medicationId',
-      'name',
-      'form',
-      'strength',
-      'doseUnit',
-      'maxPerDay',
-    ])
+    .select(['schedule.id as scheduleId', 'medicationId', 'name', 'form', 'strength', 'doseUnit'])
     .select(({ fn, selectFrom }) => {
       const intakes = selectFrom('doseEvent')
         .whereRef('doseEvent.medicationId', '=', 'medication.id')
         .where('state', '=', 'taken');
       return [
-        fn.coalesce('schedule.amount', 'medication.doseAmount').as('amount'),
+        fn.coalesce('schedule.amount', 'medication.doseAmount').as('doseAmount'),
         intakes.select('actedAt').orderBy('actedAt', 'desc').limit(1).as('lastIntakeAt'),
         intakes
           .where('actedAt', '>', clock.getNow() - millisecondsInDay)

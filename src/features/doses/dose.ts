@@ -39,9 +39,22 @@ export const getMissedAt = (dose: DoseTimes): number => getDueAt(dose) + MISSED_
 export const getEarliestTakeAt = (dose: DoseTimes): number =>
   dose.scheduledAt - EARLY_TAKE_WINDOW_MS;
 
+export const canTake = (dose: ScheduledDose, now: number): boolean =>
+  getEarliestTakeAt(dose) <= now;
+
+export const canSkip = (dose: ScheduledDose, now: number): boolean =>
+  dose.date <= toCalendarDate(now) || canTake(dose, now);
+
+export const canSnooze = (dose: ScheduledDose, now: number): boolean =>
+  dose.state === 'pending' && dose.scheduledAt <= now;
+
 /** Returns the last date whose doses are stored at `now`. Later doses are generated on demand. */
 export const getLastStoredDate = (now: number): CalendarDate =>
   addCalendarDays(toCalendarDate(now), STORED_DAY_COUNT);
 
 export const getStartOfUnstoredDates = (now: number): number =>
   getStartOfDate(addCalendarDays(getLastStoredDate(now), 1));
+
+/** Returns the instant at which lists show `dose`: its scheduled time, or else its intake time. */
+export const getTimelineAt = (dose: Dose): number =>
+  dose.scheduledAt ?? dose.actedAt ?? getStartOfDate(dose.date);

@@ -1,7 +1,12 @@
+import { sql } from 'kysely';
+
 import type { Database } from '../../shared/database/schema';
 import { compareByName } from '../medications/medicationQueries';
 import { compareByScheduledAt } from '../schedules/generateOccurrences';
-import { EARLY_TAKE_WINDOW_MS, type Dose, type NamedDose, type NamedScheduledDose } from './dose';
+import { EARLY_TAKE_WINDOW_MS, type Dose, type NamedScheduledDose } from './dose';
+
+/** The SQL form of `getDueAt`. */
+export const DUE_AT_SQL = sql<number>`max(scheduledAt, coalesce(snoozedUntil, scheduledAt))`;
 
 /** Orders doses by time, then by name. The id makes the order the same on every read. */
 export const compareDoses = (first: NamedScheduledDose, second: NamedScheduledDose): number =>
@@ -20,9 +25,6 @@ export const selectScheduledDoses = (database: Database) =>
   selectNamedDoses(database)
     .where('scheduledAt', 'is not', null)
     .$narrowType<{ scheduledAt: number }>();
-
-export const findNamedDose = (database: Database, doseId: string): Promise<NamedDose | undefined> =>
-  selectNamedDoses(database).where('doseEvent.id', '=', doseId).executeTakeFirst();
 
 /** Returns true when `dose` is missed and a later dose of its medication can already be taken. */
 export const isSuperseded = async (

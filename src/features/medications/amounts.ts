@@ -14,12 +14,12 @@ export const roundAmount = (amount: number): number => round(amount, STORED_DECI
 export const sumAmounts = (doses: { amount: number }[]): number =>
   roundAmount(sumBy(doses, dose => dose.amount));
 
-/** Returns the name of `unit` in the form that follows `amount`. A fraction of one is singular. */
-export const formatUnit = (unit: DoseUnit, amount: number): string =>
-  i18n.t(`amounts:units.${unit}`, { count: Math.ceil(amount) });
+/** Returns the plural name of `unit`, for labels. */
+export const formatUnitName = (unit: DoseUnit): string =>
+  i18n.t(`amounts:units.${unit}`, { count: 2 });
 
-/** Formats an amount with its unit, such as "0.5 tablet" or "2 tablets". */
+/** Formats an amount with its unit, such as "2 tablets". A fraction of one is singular. */
 export const formatAmount = (amount: number, unit: DoseUnit): string => {
   const displayedAmount = round(amount, DISPLAYED_DECIMAL_COUNT);
-  return `${displayedAmount} ${formatUnit(unit, displayedAmount)}`;
+  return `${displayedAmount} ${i18n.t(`amounts:units.${unit}`, { count: Math.ceil(displayedAmount) })}`;
 };

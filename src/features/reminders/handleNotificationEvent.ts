@@ -1,5 +1,3 @@
-import { union } from 'es-toolkit';
-
 import type { NotificationEvent } from '../../shared/services/notifier';
 import type { Services } from '../../shared/services/services';
 import { selectNamedDoses } from '../doses/doseQueries';
@@ -7,7 +5,7 @@ import { getProfile } from '../profile/profile';
 import { applyNotificationAction } from './applyNotificationAction';
 import { getReviewId } from './notificationIds';
 import { buildReviewPayload } from './notificationPayloads';
-import type { ReminderStore } from './reminderStore';
+import { enqueueReviews, type ReminderStore } from './reminderStore';
 
 const displayReviewNotifications = async (
   { database, notifier }: Services,
@@ -29,9 +27,6 @@ export const handleNotificationEvent = async (
   store: ReminderStore,
   { id, type, payload }: NotificationEvent,
 ): Promise<void> => {
-  const requestReview = (doseIds: string[]) =>
-    store.setState(({ doseIdsToReview }) => ({ doseIdsToReview: union(doseIdsToReview, doseIds) }));
-
   if (type === 'deliver') {
     return;
   }
@@ -39,11 +34,14 @@ export const handleNotificationEvent = async (
     store.setState(({ notificationPressCount }) => ({
       notificationPressCount: notificationPressCount + 1,
     }));
-    requestReview(payload.doseIds.filter(doseId => getReviewId(doseId) === id));
+    enqueueReviews(
+      store,
+      payload.doseIds.filter(doseId => getReviewId(doseId) === id),
+    );
     return;
   }
   const unloggedDoseIds = await applyNotificationAction(services, type, payload.doseIds);
-  requestReview(unloggedDoseIds);
+  enqueueReviews(store, unloggedDoseIds);
   if (unloggedDoseIds.length > 0 && !services.appLifecycle.isForeground()) {
     await displayReviewNotifications(services, unloggedDoseIds);
   }

@@ -1,7 +1,8 @@
+import { union, without } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export type ReminderState = {
-  /** Doses from notification actions that wait for an answer in the app, oldest first. */
+  /** Doses that Take all or a notification left unlogged until the user answers a question. */
   doseIdsToReview: string[];
   hasSyncFailed: boolean;
   /** Increases each time that a notification is used to open the app. */
@@ -17,3 +18,17 @@ export const createReminderStore = (): ReminderStore =>
     hasSyncFailed: false,
     notificationPressCount: 0,
   }));
+
+export const enqueueReviews = (store: ReminderStore, doseIds: string[]): void =>
+  store.setState(({ doseIdsToReview }) => ({ doseIdsToReview: union(doseIdsToReview, doseIds) }));
+
+export const dequeueReview = (store: ReminderStore, doseId: string): void =>
+  store.setState(({ doseIdsToReview }) => ({ doseIdsToReview: without(doseIdsToReview, doseId) }));
+
+/** Calls `listener` each time that a notification is tapped. Returns the unsubscribe function. */
+export const subscribeToPresses = (store: ReminderStore, listener: () => void): (() => void) =>
+  store.subscribe((state, previousState) => {
+    if (state.notificationPressCount > previousState.notificationPressCount) {
+      listener();
+    }
+  });

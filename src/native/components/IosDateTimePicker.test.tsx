@@ -49,7 +49,7 @@ describe('IosDateTimePicker', () => {
     await act(() => getSpinnerProps().onValueChange({}, new Date(2027, 2, 3)));
     await act(() => getSpinnerProps().onValueChange({}, new Date(2027, 2, 4)));
 
-    await pressButton('Save');
+    await pressButton('Done');
 
     expect(onConfirm.mock.calls).toEqual([[new Date(2027, 2, 4)]]);
   });
@@ -60,7 +60,7 @@ describe('IosDateTimePicker', () => {
   ])('confirms %s for a value beyond it', async (limitName, value) => {
     const { onConfirm } = await renderPickerInDialog(value);
 
-    await pressButton('Save');
+    await pressButton('Done');
 
     expect(onConfirm).toHaveBeenCalledWith(OPTIONS[limitName]);
   });

@@ -33,7 +33,7 @@ export const IosDateTimePicker = ({
       onClose={onDismiss}
       buttons={
         <>
-          <Button label={t('save')} onPress={() => onConfirm(selectedValue)} />
+          <Button label={t('done')} onPress={() => onConfirm(selectedValue)} />
           <Button label={t('cancel')} variant="neutral" onPress={onDismiss} />
         </>
       }

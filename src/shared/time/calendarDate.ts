@@ -1,4 +1,10 @@
-import { addDays, differenceInCalendarDays, formatISO, parseISO } from 'date-fns';
+import {
+  addDays,
+  differenceInCalendarDays,
+  eachDayOfInterval,
+  formatISO,
+  parseISO,
+} from 'date-fns';
 
 /** A local calendar date as `yyyy-MM-dd`. Such strings sort in chronological order. */
 export type CalendarDate = string;
@@ -21,6 +27,11 @@ export const addCalendarDays = (date: CalendarDate, dayCount: number): CalendarD
 /** Returns the number of days from `fromDate` to `toDate`, negative when `toDate` is earlier. */
 export const countDaysBetween = (fromDate: CalendarDate, toDate: CalendarDate): number =>
   differenceInCalendarDays(getStartOfDate(toDate), getStartOfDate(fromDate));
+
+export const listDates = ({ firstDate, lastDate }: DateRange): CalendarDate[] =>
+  eachDayOfInterval({ start: getStartOfDate(firstDate), end: getStartOfDate(lastDate) }).map(
+    toCalendarDate,
+  );
 
 /** A half-open range of instants in epoch milliseconds. `end` may be `Infinity`. */
 export type InstantRange = {

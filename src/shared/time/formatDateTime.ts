@@ -1,4 +1,5 @@
-import { format } from 'date-fns';
+import { format, millisecondsToHours, millisecondsToMinutes } from 'date-fns';
+import { minutesInHour } from 'date-fns/constants';
 
 import { i18n } from '../i18n/i18n';
 import {
@@ -52,3 +53,15 @@ export const formatRelativeDateTime = (
     date: formatRelativeDate(toCalendarDate(instant), today),
     time: formatTime(instant, uses24HourClock),
   });
+
+/** Formats `durationMs` in whole minutes, rounded down, such as "1 h 20 min". */
+export const formatDuration = (durationMs: number): string => {
+  const hours = millisecondsToHours(durationMs);
+  const minutes = millisecondsToMinutes(durationMs) % minutesInHour;
+  if (hours === 0) {
+    return minutes === 0 ? i18n.t('time:underOneMinute') : i18n.t('time:minutes', { minutes });
+  }
+  return minutes === 0
+    ? i18n.t('time:hours', { hours })
+    : i18n.t('time:hoursAndMinutes', { hours, minutes });
+};

@@ -1,15 +1,10 @@
 import { format, isSameYear } from 'date-fns';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '../theme/tokens';
-import { useAppTheme } from '../theme/useAppTheme';
 import { countDaysBetween, getStartOfDate, type CalendarDate } from '../time/calendarDate';
 import { formatFullDate } from '../time/formatDateTime';
 import { useToday } from '../time/useNow';
-import { AppText } from './AppText';
-
-const SEPARATOR = ' · ';
+import { GroupHeader } from './GroupHeader';
 
 const RELATIVE_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
   [-1]: 'yesterday',
@@ -26,7 +21,6 @@ export type DayGroupHeaderProps = {
 /** Reads "Monday, Mar 1 · 3 doses", with Yesterday, Today or Tomorrow in place of the weekday. */
 export const DayGroupHeader = ({ date, countText }: DayGroupHeaderProps) => {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const today = useToday();
   const dayStart = getStartOfDate(date);
   const relativeDayKey = RELATIVE_DAY_KEYS[countDaysBetween(today, date)];
@@ -37,23 +31,5 @@ export const DayGroupHeader = ({ date, countText }: DayGroupHeaderProps) => {
       : formatFullDate(date),
   });
 
-  return (
-    <View style={[styles.header, { backgroundColor: colors.surfaceContainerHigh }]}>
-      <AppText role="heading" variant="name" isCentered>
-        {title}
-        {countText !== undefined && (
-          <AppText color="onSurfaceVariant">{SEPARATOR + countText}</AppText>
-        )}
-      </AppText>
-    </View>
-  );
+  return <GroupHeader title={title} countText={countText} />;
 };
-
-const styles = StyleSheet.create({
-  header: {
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.md,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-});

@@ -9,6 +9,7 @@ import { useAppTheme } from '../theme/useAppTheme';
 import { AppBar } from './AppBar';
 import { GradientBackground } from './GradientBackground';
 import { ScreenStatusBar } from './ScreenStatusBar';
+import { StatusBarBackground } from './StatusBarBackground';
 
 /** Keeps the error line of the focused field visible above the keyboard. */
 const FOCUSED_FIELD_MARGIN = sizes.touchTarget;
@@ -87,9 +88,7 @@ export const Screen = ({
           {children}
         </View>
       )}
-      {hasHeader && isScrolled && (
-        <GradientBackground style={[styles.statusBarBackground, { height: insets.top }]} />
-      )}
+      {hasHeader && isScrolled && <StatusBarBackground />}
       {Boolean(footer) && (
         <KeyboardStickyView
           offset={{ opened: bottomInset }}
@@ -108,6 +107,5 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   scrollBody: { flexGrow: 1, gap: spacing.lg, paddingBottom: spacing.lg },
   plainBody: { flex: 1, gap: spacing.lg },
-  statusBarBackground: { position: 'absolute', top: 0, left: 0, right: 0 },
   footer: { gap: spacing.sm, padding: spacing.md },
 });

@@ -1,14 +1,9 @@
-import { hoursToMilliseconds } from 'date-fns';
-
-import { toSqlBoolean, type Database, type MedicationRow } from '../../../shared/database/schema';
+import { toSqlBoolean, type Database } from '../../../shared/database/schema';
 import { toCalendarDate } from '../../../shared/time/calendarDate';
-import { getMedicationRow } from '../../medications/medicationQueries';
-import { checkOverdose, type Intake, type OverdoseWarning } from '../checkOverdose';
+import type { OverdoseWarning } from '../checkOverdose';
 import type { Dose } from '../dose';
+import { findOverdoseWarning } from '../findOverdoseWarning';
 import { changeDose, type DoseChange } from './changeDose';
-
-/** The length of the longest calendar day. */
-const MIN_CHECKED_HOURS = 25;
 
 export type IntakeOptions = {
   /** Defaults to the current time. */
@@ -24,25 +19,6 @@ export type IntakeResult =
   | { status: 'warning'; warning: OverdoseWarning }
   | { status: 'unchanged' };
 
-const listNearbyIntakes = (
-  transaction: Database,
-  medication: MedicationRow,
-  doseId: string,
-  intakeAt: number,
-): Promise<Intake[]> => {
-  const radiusMs = hoursToMilliseconds(Math.max(MIN_CHECKED_HOURS, medication.minGapHours ?? 0));
-  return transaction
-    .selectFrom('doseEvent')
-    .select(['actedAt', 'amount', 'scheduledAt'])
-    .where('medicationId', '=', medication.id)
-    .where('state', '=', 'taken')
-    .where('actedAt', '>=', intakeAt - radiusMs)
-    .where('actedAt', '<=', intakeAt + radiusMs)
-    .where('id', '!=', doseId)
-    .$narrowType<{ actedAt: number }>()
-    .execute();
-};
-
 /** Runs the overdose check and stores `dose` as taken. `storedDose` is absent for a new dose. */
 export const recordIntake = async (
   transaction: Database,
@@ -52,12 +28,7 @@ export const recordIntake = async (
   if (intakeAt > now) {
     throw new RangeError(`intakeAt must not be after ${now}, received ${intakeAt}`);
   }
-  const medication = await getMedicationRow(transaction, dose.medicationId);
-  const warning = checkOverdose(
-    medication,
-    { actedAt: intakeAt, amount, scheduledAt: dose.scheduledAt },
-    await listNearbyIntakes(transaction, medication, dose.id, intakeAt),
-  );
+  const warning = await findOverdoseWarning(transaction, { ...dose, amount }, intakeAt);
   if (warning && !isWarningAccepted) {
     return { status: 'warning', warning };
   }

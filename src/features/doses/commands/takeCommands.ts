@@ -24,16 +24,21 @@ export const takeDose = (
       : { status: 'unchanged' };
   });
 
-/** Changes the time and the amount of a taken dose. */
+/** Changes the time or the amount of a taken dose. An omitted one stays as it is. */
 export const editIntake = (
   { clock, database }: DataServices,
-  { doseId, ...options }: IntakeOptions & { doseId: string; intakeAt: number },
+  { doseId, ...options }: IntakeOptions & { doseId: string },
 ): Promise<IntakeResult> =>
   database.transaction().execute(async transaction => {
     const dose = await findDose(transaction, doseId);
-    return dose?.state === 'taken'
-      ? recordIntake(transaction, { dose, storedDose: dose, now: clock.getNow() }, options)
-      : { status: 'unchanged' };
+    if (dose?.state !== 'taken' || dose.actedAt === null) {
+      return { status: 'unchanged' };
+    }
+    return recordIntake(
+      transaction,
+      { dose, storedDose: dose, now: clock.getNow() },
+      { intakeAt: dose.actedAt, ...options },
+    );
   });
 
 type GroupTakeResult = {

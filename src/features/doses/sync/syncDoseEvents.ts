@@ -1,10 +1,9 @@
-import { sql } from 'kysely';
-
 import type { Database } from '../../../shared/database/schema';
 import type { DataServices } from '../../../shared/services/services';
 import { addCalendarDays, toCalendarDate, toInstantRange } from '../../../shared/time/calendarDate';
 import { attachSchedules } from '../../medications/medicationQueries';
 import { getLastStoredDate, MISSED_TIMEOUT_MS } from '../dose';
+import { DUE_AT_SQL } from '../doseQueries';
 import { insertNewDoses } from '../doseRows';
 import { generateDoses } from '../generateDoses';
 import { followTimeZone } from './followTimeZone';
@@ -64,7 +63,7 @@ const expirePendingDoses = async (transaction: Database, now: number): Promise<v
     .where('state', '=', 'pending')
     .where('isOptional', '=', 0)
     .where('scheduledAt', '<=', now - MISSED_TIMEOUT_MS)
-    .where(sql`coalesce(snoozedUntil, 0)`, '<=', now - MISSED_TIMEOUT_MS)
+    .where(DUE_AT_SQL, '<=', now - MISSED_TIMEOUT_MS)
     .execute();
 };
 

@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { InsightsScreen } from '../screens/InsightsScreen';
+import { JournalScreen } from '../screens/JournalScreen';
+import { MedicationsScreen } from '../screens/MedicationsScreen';
+import { TodayScreen } from '../screens/TodayScreen';
+import type { TabRoutes } from '../shared/navigation/routes';
+import { TabBar } from '../widgets/tabBar/TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export const TabNavigator = () => (
+  <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+    <Tab.Screen name="Today" component={TodayScreen} />
+    <Tab.Screen name="Medications" component={MedicationsScreen} />
+    <Tab.Screen name="Journal" component={JournalScreen} />
+    <Tab.Screen name="Insights" component={InsightsScreen} />
+  </Tab.Navigator>
+);

@@ -1,0 +1,98 @@
+import { FlashList } from '@shopify/flash-list';
+import Pill from 'lucide-react-native/icons/pill';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { NamedDose } from '../features/doses/dose';
+import { useDayOverview } from '../features/doses/useDoseQueries';
+import { useAppNavigation } from '../shared/navigation/useAppNavigation';
+import { useToday } from '../shared/time/useNow';
+import { EmptyState } from '../shared/ui/EmptyState';
+import { QueryContent } from '../shared/ui/QueryContent';
+import { ScreenStatusBar } from '../shared/ui/ScreenStatusBar';
+import { StatusBarBackground } from '../shared/ui/StatusBarBackground';
+import { DoseSheet } from '../widgets/dose/DoseSheet';
+import { IntakeDialogs } from '../widgets/dose/IntakeDialogs';
+import { useDoseStateActions } from '../widgets/dose/useDoseStateActions';
+import { useIntakeFlow } from '../widgets/dose/useIntakeFlow';
+import { buildDayItems } from '../widgets/today/buildDayItems';
+import { DayListItem } from '../widgets/today/DayListItem';
+import { NextDoseCard } from '../widgets/today/NextDoseCard';
+import { TodayBanners } from '../widgets/today/TodayBanners';
+import { TodayHeader } from '../widgets/today/TodayHeader';
+import { useSelectedDate } from '../widgets/today/useSelectedDate';
+import { WeekStrip } from '../widgets/today/WeekStrip';
+
+export const TodayScreen = () => {
+  const { t } = useTranslation('today');
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const [selectedDate, selectDate] = useSelectedDate();
+  const [openDose, setOpenDose] = useState<NamedDose | null>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const intakeFlow = useIntakeFlow();
+  const { skipDose, snoozeDose } = useDoseStateActions();
+  const overviewQuery = useDayOverview(selectedDate);
+  // After a failed refresh the cached overview could show a taken dose as due.
+  const overview = overviewQuery.isError ? undefined : overviewQuery.data;
+  const items = useMemo(() => (overview ? buildDayItems(overview, today) : []), [overview, today]);
+
+  return (
+    <View style={styles.screen}>
+      <ScreenStatusBar barStyle="light-content" />
+      <FlashList
+        data={items}
+        keyExtractor={item => item.key}
+        getItemType={item => item.kind}
+        renderItem={({ item }) => (
+          <DayListItem
+            item={item}
+            onOpen={setOpenDose}
+            onTake={intakeFlow.takeDose}
+            onSkip={skipDose}
+            onSnooze={snoozeDose}
+            onTakeAsNeeded={intakeFlow.submitRequest}
+            onLogAsNeeded={intakeFlow.openForm}
+          />
+        )}
+        ListHeaderComponent={
+          <View>
+            <TodayHeader>
+              {overview?.hasMedications && <NextDoseCard nextDoses={overview.nextDoses} />}
+            </TodayHeader>
+            <TodayBanners />
+            {overview?.hasMedications && (
+              <WeekStrip selectedDate={selectedDate} onSelect={selectDate} />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <QueryContent query={overviewQuery}>
+            {() => (
+              <EmptyState
+                icon={Pill}
+                title={t('empty.title')}
+                text={t('empty.text')}
+                action={{
+                  label: t('empty.action'),
+                  icon: Plus,
+                  onPress: () => navigation.navigate('MedicationEditor'),
+                }}
+              />
+            )}
+          </QueryContent>
+        }
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
+      />
+      {isScrolled && <StatusBarBackground />}
+      {openDose && <DoseSheet dose={openDose} onClose={() => setOpenDose(null)} />}
+      <IntakeDialogs flow={intakeFlow} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

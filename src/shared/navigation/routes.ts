@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ReadingContext } from '../database/enums';
+
+/** A finished measurement that is not saved yet. */
+export type Measurement = {
+  takenAt: number;
+  context: ReadingContext;
+  bpm: number;
+  rmssdMs: number | null;
+  sdnnMs: number | null;
+  beatIntervalsMs: number[];
+  quality: number;
+};
+
+export type TabRoutes = {
+  Today: undefined;
+  Medications: undefined;
+  Journal: undefined;
+  Insights: undefined;
+};
+
+export type StackRoutes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** Without `medicationId` the editor creates a medication. */
+  MedicationEditor: { medicationId: string } | undefined;
+  Measure: undefined;
+  Result: { measurement: Measurement };
+  /** Without `noteId` the editor creates a note. */
+  NoteEditor: { noteId: string } | undefined;
+  Report: undefined;
+  Settings: undefined;
+};
+
+export type StackScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Route
+>;

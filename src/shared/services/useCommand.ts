@@ -1,0 +1,24 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useShowToast } from '../ui/useShowToast';
+import type { Services } from './services';
+import { useServices } from './ServicesContext';
+
+/**
+ * Wraps `command` as a mutation. After a success the app syncs, every query is refreshed, and then
+ * `onSuccess` runs, also when the component has unmounted. A failure shows an error toast.
+ */
+export const useCommand = <Input = void, Result = void>(
+  command: (services: Services, input: Input) => Promise<Result>,
+  onSuccess?: (result: Result, input: Input) => void,
+) => {
+  const { t } = useTranslation();
+  const services = useServices();
+  const showToast = useShowToast();
+  return useMutation({
+    mutationFn: (input: Input) => command(services, input),
+    onSuccess,
+    onError: () => showToast({ message: t('saveFailed'), tone: 'error' }),
+  });
+};

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { NamedDose } from '../../features/doses/dose';
+import { spacing } from '../../shared/theme/tokens';
+import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { AppText } from '../../shared/ui/AppText';
+import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
+import { formatDoseDetail } from './formatDoseDetail';
+
+type DoseFactsProps = {
+  dose: NamedDose;
+};
+
+export const DoseFacts = ({ dose }: DoseFactsProps) => {
+  const { t } = useTranslation('doses');
+  const { formatDateTime } = useTimeFormat();
+  return (
+    <View style={styles.row}>
+      <MedicationAvatar form={dose.form} colorSeed={dose.medicationId} />
+      <View style={styles.texts}>
+        <AppText variant="name">{formatDoseDetail(dose)}</AppText>
+        <AppText color="onSurfaceVariant">
+          {dose.scheduledAt === null
+            ? t('sheet.unscheduled')
+            : t('sheet.scheduled', { dateTime: formatDateTime(dose.scheduledAt) })}
+        </AppText>
+        {dose.state === 'taken' && dose.actedAt !== null && (
+          <AppText color="success">
+            {t('sheet.taken', { dateTime: formatDateTime(dose.actedAt) })}
+          </AppText>
+        )}
+        {dose.overdoseFlag === 1 && <AppText color="error">{t('status.flagged')}</AppText>}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,96 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+
+import { isLogged, isScheduled, type NamedDose } from '../../features/doses/dose';
+import { useDoseDetails } from '../../features/doses/useDoseQueries';
+import { useNow } from '../../shared/time/useNow';
+import { AppText } from '../../shared/ui/AppText';
+import { Button } from '../../shared/ui/Button';
+import { Sheet } from '../../shared/ui/Sheet';
+import { DoseFacts } from './DoseFacts';
+import { DoseStateChips, type DoseStateChoice } from './DoseStateChips';
+import { getDoseStatus } from './doseStatus';
+import { IntakeDialogs } from './IntakeDialogs';
+import { createDoseRequest, createUnscheduledRequest } from './intakeRequest';
+import { useDoseStateActions } from './useDoseStateActions';
+import { useIntakeFlow } from './useIntakeFlow';
+
+type DoseSheetProps = {
+  dose: NamedDose;
+  onClose: () => void;
+};
+
+/** Shows a dose and corrects it. It is open while mounted and closes after each action. */
+export const DoseSheet = ({ dose: listedDose, onClose }: DoseSheetProps) => {
+  const { t } = useTranslation('doses');
+  const { data: details } = useDoseDetails(listedDose);
+  const now = useNow();
+  const intakeFlow = useIntakeFlow(onClose);
+  const { skipDose, cancelSnooze, deleteEntry } = useDoseStateActions();
+
+  if (!details) {
+    return null;
+  }
+  const { dose, medication } = details;
+
+  const handleDelete = () => {
+    deleteEntry(dose.id);
+    onClose();
+  };
+
+  const handleCancelSnooze = () => {
+    cancelSnooze(dose.id);
+    onClose();
+  };
+
+  const handleStateChange = (choice: DoseStateChoice) => {
+    if (choice === 'taken') {
+      intakeFlow.takeDose(dose);
+    } else if (choice === 'skipped') {
+      skipDose(dose);
+      onClose();
+    } else {
+      handleDelete();
+    }
+  };
+
+  return (
+    <>
+      <Sheet isOpen={intakeFlow.step === null} title={dose.name} onClose={onClose}>
+        <DoseFacts dose={dose} />
+        {medication.notes !== null && <AppText>{medication.notes}</AppText>}
+        {isScheduled(dose) && <DoseStateChips dose={dose} onChange={handleStateChange} />}
+        {dose.state === 'taken' && (
+          <Button
+            variant="tonal"
+            icon={Pencil}
+            label={t('sheet.edit')}
+            onPress={() => intakeFlow.openForm(createDoseRequest(dose))}
+          />
+        )}
+        {getDoseStatus(dose, now) === 'snoozed' && (
+          <Button variant="tonal" label={t('sheet.cancelSnooze')} onPress={handleCancelSnooze} />
+        )}
+        {medication.status === 'active' && (
+          <Button
+            variant="neutral"
+            icon={Plus}
+            label={t('sheet.logExtra')}
+            onPress={() => intakeFlow.openForm(createUnscheduledRequest(medication.id, medication))}
+          />
+        )}
+        {isLogged(dose) && (
+          <Button
+            variant="destructive"
+            icon={Trash}
+            label={t('sheet.deleteEntry')}
+            onPress={handleDelete}
+          />
+        )}
+      </Sheet>
+      <IntakeDialogs flow={intakeFlow} />
+    </>
+  );
+};

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import type { NamedScheduledDose } from '../../features/doses/dose';
+import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { Button } from '../../shared/ui/Button';
+import { Dialog } from '../../shared/ui/Dialog';
+
+type IntakeTimeDialogProps = {
+  dose: NamedScheduledDose;
+  onSelectOnTime: () => void;
+  onSelectNow: () => void;
+  onSelectOther: () => void;
+  onCancel: () => void;
+};
+
+export const IntakeTimeDialog = ({
+  dose,
+  onSelectOnTime,
+  onSelectNow,
+  onSelectOther,
+  onCancel,
+}: IntakeTimeDialogProps) => {
+  const { t } = useTranslation(['doses', 'common']);
+  const { formatDateTime } = useTimeFormat();
+  return (
+    <Dialog
+      isOpen
+      title={t('intakeTime.title', { name: dose.name })}
+      text={t('intakeTime.text', { dateTime: formatDateTime(dose.scheduledAt) })}
+      onClose={onCancel}
+      buttons={
+        <>
+          <Button variant="tonal" label={t('intakeTime.onTime')} onPress={onSelectOnTime} />
+          <Button variant="tonal" label={t('intakeTime.now')} onPress={onSelectNow} />
+          <Button variant="tonal" label={t('intakeTime.other')} onPress={onSelectOther} />
+          <Button variant="text" label={t('common:cancel')} onPress={onCancel} />
+        </>
+      }
+    />
+  );
+};

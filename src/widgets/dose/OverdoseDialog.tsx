@@ -1,0 +1,72 @@
+import { hoursToMilliseconds } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+
+import type { OverdoseWarning } from '../../features/doses/checkOverdose';
+import { formatAmount } from '../../features/medications/amounts';
+import type { DoseUnit } from '../../shared/database/enums';
+import { formatDuration } from '../../shared/time/formatDateTime';
+import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { AppText } from '../../shared/ui/AppText';
+import { Button } from '../../shared/ui/Button';
+import { Dialog } from '../../shared/ui/Dialog';
+
+type OverdoseDialogProps = {
+  name: string;
+  unit: DoseUnit;
+  warning: OverdoseWarning;
+  onTakeAnyway: () => void;
+  onCancel: () => void;
+};
+
+export const OverdoseDialog = ({
+  name,
+  unit,
+  warning,
+  onTakeAnyway,
+  onCancel,
+}: OverdoseDialogProps) => {
+  const { t } = useTranslation(['doses', 'common']);
+  const { formatDateTime } = useTimeFormat();
+  const { intakeAt, previousIntakeAt, gap, limit } = warning;
+
+  return (
+    <Dialog
+      isOpen
+      tone="error"
+      title={t(limit ? 'overdose.limitTitle' : 'overdose.gapTitle')}
+      onClose={onCancel}
+      buttons={
+        <>
+          <Button label={t('common:cancel')} onPress={onCancel} />
+          <Button variant="destructive" label={t('overdose.takeAnyway')} onPress={onTakeAnyway} />
+        </>
+      }
+    >
+      {previousIntakeAt !== null && (
+        <AppText>
+          {t('overdose.lastDose', { name, dateTime: formatDateTime(previousIntakeAt) })}
+        </AppText>
+      )}
+      {gap && (
+        <AppText variant="name">
+          {t(gap.nearestIntakeAt > intakeAt ? 'overdose.gapBefore' : 'overdose.gapAfter', {
+            name,
+            gap: formatDuration(Math.abs(intakeAt - gap.nearestIntakeAt)),
+            minGap: formatDuration(hoursToMilliseconds(gap.minGapHours)),
+            dateTime: formatDateTime(gap.nearestIntakeAt),
+          })}
+        </AppText>
+      )}
+      {limit && (
+        <AppText variant="name">
+          {t(`overdose.${limit.period}`, {
+            name,
+            total: formatAmount(limit.total, unit),
+            limit: formatAmount(limit.maxPerDay, unit),
+          })}
+        </AppText>
+      )}
+      <AppText color="onSurfaceVariant">{t('overdose.advice')}</AppText>
+    </Dialog>
+  );
+};

@@ -1,0 +1,72 @@
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { OverdoseWarning } from '../../features/doses/checkOverdose';
+import {
+  getMissedAt,
+  isScheduled,
+  type NamedDose,
+  type NamedScheduledDose,
+} from '../../features/doses/dose';
+import { useServices } from '../../shared/services/ServicesContext';
+import { useCommand } from '../../shared/services/useCommand';
+import { createDoseRequest, submitIntakeRequest, type IntakeRequest } from './intakeRequest';
+import { useUndoToast } from './useUndoToast';
+
+export type IntakeStep =
+  | { kind: 'timeQuestion'; dose: NamedScheduledDose }
+  | { kind: 'form'; request: IntakeRequest }
+  | { kind: 'warning'; request: IntakeRequest; warning: OverdoseWarning };
+
+export type IntakeFlow = ReturnType<typeof useIntakeFlow>;
+
+const needsIntakeTime = (dose: NamedScheduledDose, now: number): boolean =>
+  dose.state === 'missed' || (dose.state === 'skipped' && getMissedAt(dose) <= now);
+
+/**
+ * Holds the steps between a tap on Take and the recorded intake. `IntakeDialogs` renders them.
+ * `onFinish` runs when the intake has been recorded or the user has cancelled it.
+ */
+export const useIntakeFlow = (onFinish?: () => void, initialStep: IntakeStep | null = null) => {
+  const { t } = useTranslation('doses');
+  const { clock } = useServices();
+  const showUndoToast = useUndoToast();
+  const [step, setStep] = useState(initialStep);
+
+  const finishFlow = () => {
+    setStep(null);
+    onFinish?.();
+  };
+
+  const { mutate: submitRequest, isPending: isSaving } = useCommand(
+    submitIntakeRequest,
+    (result, request) => {
+      if (result.status === 'warning') {
+        setStep({ kind: 'warning', request, warning: result.warning });
+        return;
+      }
+      if (result.status === 'recorded') {
+        const message =
+          request.kind === 'edit' ? t('toasts.edited') : t('toasts.taken', { name: request.name });
+        showUndoToast([result.change], message, 'success');
+      }
+      finishFlow();
+    },
+  );
+
+  const openForm = useCallback((request: IntakeRequest) => setStep({ kind: 'form', request }), []);
+
+  /** Takes `dose` now, or first asks for the intake time when its time has long passed. */
+  const takeDose = useCallback(
+    (dose: NamedDose) => {
+      if (isScheduled(dose) && needsIntakeTime(dose, clock.getNow())) {
+        setStep({ kind: 'timeQuestion', dose });
+      } else {
+        submitRequest(createDoseRequest(dose));
+      }
+    },
+    [clock, submitRequest],
+  );
+
+  return { step, isSaving, finishFlow, submitRequest, openForm, takeDose };
+};

@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { amountSchema } from '../../features/medications/amountInput';
+import { formatAmount, formatUnitName, MAX_AMOUNT } from '../../features/medications/amounts';
+import { refillStock } from '../../features/medications/stock';
+import type { MedicationRow } from '../../shared/database/schema';
+import { useCommand } from '../../shared/services/useCommand';
+import { Button } from '../../shared/ui/Button';
+import { Dialog } from '../../shared/ui/Dialog';
+import { FormTextField } from '../../shared/ui/FormTextField';
+import { useShowToast } from '../../shared/ui/useShowToast';
+
+type RefillDialogProps = {
+  medication: MedicationRow;
+  onClose: () => void;
+};
+
+const RefillForm = ({ medication, onClose }: RefillDialogProps) => {
+  const { t } = useTranslation(['medications', 'common']);
+  const showToast = useShowToast();
+  const stockCount = medication.stockCount ?? 0;
+  const { control, handleSubmit } = useForm({
+    defaultValues: { amount: '' },
+    resolver: zodResolver(
+      z.object({
+        amount: amountSchema.refine(
+          amount => stockCount + amount <= MAX_AMOUNT,
+          t('refill.tooLarge'),
+        ),
+      }),
+    ),
+  });
+  const refillCommand = useCommand(refillStock, (_, { amount }) => {
+    showToast({
+      message: t('refill.added', {
+        amount: formatAmount(amount, medication.doseUnit),
+        name: medication.name,
+      }),
+    });
+    onClose();
+  });
+  const submitForm = handleSubmit(({ amount }) =>
+    refillCommand.mutate({ medicationId: medication.id, amount }),
+  );
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="amount"
+        label={t('refill.amount')}
+        suffix={formatUnitName(medication.doseUnit)}
+        inputMode="decimal"
+        autoFocus
+      />
+      <Button
+        label={t('refill.add')}
+        isLoading={refillCommand.isPending}
+        onPress={() => void submitForm()}
+      />
+      <Button variant="text" label={t('common:cancel')} onPress={onClose} />
+    </>
+  );
+};
+
+/** Adds to the stock of `medication`. It is open while mounted. */
+export const RefillDialog = ({ medication, onClose }: RefillDialogProps) => {
+  const { t } = useTranslation('medications');
+  return (
+    <Dialog
+      isOpen
+      title={t('refill.title', { name: medication.name })}
+      text={t('refill.current', {
+        amount: formatAmount(medication.stockCount ?? 0, medication.doseUnit),
+      })}
+      onClose={onClose}
+    >
+      <RefillForm medication={medication} onClose={onClose} />
+    </Dialog>
+  );
+};

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { AsNeededSummary } from '../../features/doses/asNeededSummary';
+import { formatAmount } from '../../features/medications/amounts';
+import { spacing } from '../../shared/theme/tokens';
+import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { AppPressable } from '../../shared/ui/AppPressable';
+import { AppText } from '../../shared/ui/AppText';
+import { Button } from '../../shared/ui/Button';
+import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
+import { formatDoseDetail } from '../dose/formatDoseDetail';
+
+type AsNeededRowProps = {
+  summary: AsNeededSummary;
+  onTakeNow: () => void;
+  onLogOther: () => void;
+};
+
+export const AsNeededRow = ({ summary, onTakeNow, onLogOther }: AsNeededRowProps) => {
+  const { t } = useTranslation('today');
+  const { formatDateTime } = useTimeFormat();
+  const { name, doseAmount, doseUnit, strength, lastIntakeAt } = summary;
+  const detailLines = [
+    formatDoseDetail({ amount: doseAmount, unit: doseUnit, strength }),
+    lastIntakeAt === null
+      ? t('asNeeded.neverTaken')
+      : t('asNeeded.lastTaken', { dateTime: formatDateTime(lastIntakeAt) }),
+    t('asNeeded.total', { total: formatAmount(summary.totalIn24Hours, doseUnit) }),
+  ];
+
+  return (
+    <View style={styles.container}>
+      <AppPressable
+        aria-label={t('asNeeded.logOtherLabel', { summary: [name, ...detailLines].join(', ') })}
+        onPress={onLogOther}
+        style={styles.row}
+      >
+        <View style={styles.texts}>
+          <AppText variant="name">{name}</AppText>
+          {detailLines.map(line => (
+            <AppText key={line} variant="caption" color="onSurfaceVariant">
+              {line}
+            </AppText>
+          ))}
+        </View>
+        <MedicationAvatar form={summary.form} colorSeed={summary.medicationId} />
+      </AppPressable>
+      <Button
+        variant="tonal"
+        label={t('asNeeded.takeNow')}
+        accessibilityLabel={t('asNeeded.takeNowLabel', { name })}
+        onPress={onTakeNow}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.md, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.sm },
+  texts: { flex: 1 },
+});

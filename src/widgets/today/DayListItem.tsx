@@ -1,0 +1,101 @@
+import { isEqual } from 'es-toolkit';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { canSkip, type NamedDose, type NamedScheduledDose } from '../../features/doses/dose';
+import { spacing } from '../../shared/theme/tokens';
+import type { CalendarDate } from '../../shared/time/calendarDate';
+import { useNow, useToday } from '../../shared/time/useNow';
+import { AppText } from '../../shared/ui/AppText';
+import { DayGroupHeader } from '../../shared/ui/DayGroupHeader';
+import { DayGroupSegment } from '../../shared/ui/DayGroupSegment';
+import { Divider } from '../../shared/ui/Divider';
+import { GroupHeader } from '../../shared/ui/GroupHeader';
+import { DoseRow } from '../dose/DoseRow';
+import { createUnscheduledRequest, type IntakeRequest } from '../dose/intakeRequest';
+import { AsNeededRow } from './AsNeededRow';
+import type { CardRow, DayItem } from './buildDayItems';
+import { DoseCardFooter } from './DoseCardFooter';
+import { TakeAllRow } from './TakeAllRow';
+
+type DayActions = {
+  onOpen: (dose: NamedDose) => void;
+  onTake: (dose: NamedDose) => void;
+  onSkip: (dose: NamedDose) => void;
+  onSnooze: (dose: NamedDose) => void;
+  onTakeAsNeeded: (request: IntakeRequest) => void;
+  onLogAsNeeded: (request: IntakeRequest) => void;
+};
+
+const DateHeader = ({ date, doses }: { date: CalendarDate; doses: NamedScheduledDose[] }) => {
+  const { t } = useTranslation('today');
+  const isFuture = date > useToday();
+  const count = doses.length;
+  const takenCount = doses.filter(dose => dose.state === 'taken').length;
+  const countText = isFuture ? t('doseCount', { count }) : t('takenCount', { takenCount, count });
+  return <DayGroupHeader date={date} countText={count > 0 ? countText : undefined} />;
+};
+
+const CardRowContent = ({ row, ...actions }: DayActions & { row: CardRow }) => {
+  const { t } = useTranslation('today');
+  const now = useNow();
+  switch (row.kind) {
+    case 'dose': {
+      const { dose } = row;
+      const footer = canSkip(dose, now) && (
+        <DoseCardFooter
+          dose={dose}
+          onTake={() => actions.onTake(dose)}
+          onSkip={() => actions.onSkip(dose)}
+          onSnooze={() => actions.onSnooze(dose)}
+        />
+      );
+      return <DoseRow dose={dose} onPress={() => actions.onOpen(dose)} footer={footer} />;
+    }
+    case 'takeAll':
+      return <TakeAllRow scheduledAt={row.scheduledAt} doses={row.doses} />;
+    case 'asNeeded': {
+      const request = createUnscheduledRequest(row.summary.medicationId, row.summary);
+      return (
+        <AsNeededRow
+          summary={row.summary}
+          onTakeNow={() => actions.onTakeAsNeeded(request)}
+          onLogOther={() => actions.onLogAsNeeded(request)}
+        />
+      );
+    }
+    case 'noDoses':
+      return (
+        <AppText color="onSurfaceVariant" isCentered style={styles.noDoses}>
+          {t(row.isToday ? 'noDosesToday' : 'noDoses')}
+        </AppText>
+      );
+  }
+};
+
+const DayItemContent = ({ item, ...actions }: DayActions & { item: DayItem }) => {
+  const { t } = useTranslation('today');
+  if (item.kind === 'dateHeader') {
+    return <DateHeader date={item.date} doses={item.countedDoses} />;
+  }
+  if (item.kind === 'asNeededHeader') {
+    return <GroupHeader title={t('asNeeded.title')} />;
+  }
+  return (
+    <View style={item.isLast && styles.lastRow}>
+      <DayGroupSegment isFirst={item.isFirst} isLast={item.isLast}>
+        {item.hasDivider && !item.isFirst && <Divider />}
+        <CardRowContent row={item} {...actions} />
+      </DayGroupSegment>
+    </View>
+  );
+};
+
+/** Items are rebuilt after every write, so they are compared by value. */
+export const DayListItem = memo(DayItemContent, isEqual);
+
+const styles = StyleSheet.create({
+  noDoses: { padding: spacing.xl },
+  lastRow: { paddingBottom: spacing.lg },
+});

@@ -1,0 +1,68 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  canSnooze,
+  canTake,
+  getEarliestTakeAt,
+  type NamedScheduledDose,
+} from '../../features/doses/dose';
+import { toCalendarDate } from '../../shared/time/calendarDate';
+import { useNow } from '../../shared/time/useNow';
+import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { Button } from '../../shared/ui/Button';
+import { DoseCardNote } from './DoseCardNote';
+
+type DoseCardFooterProps = {
+  dose: NamedScheduledDose;
+  onTake: () => void;
+  onSkip: () => void;
+  onSnooze: () => void;
+};
+
+/** A logged dose shows a note of the buttons' height, so a second tap lands on no control. */
+export const DoseCardFooter = ({ dose, onTake, onSkip, onSnooze }: DoseCardFooterProps) => {
+  const { t } = useTranslation(['today', 'doses']);
+  const { formatTime, formatDateTime } = useTimeFormat();
+  const now = useNow();
+
+  if (dose.state === 'taken' && dose.actedAt !== null) {
+    const text =
+      toCalendarDate(dose.actedAt) === dose.date
+        ? t('takenAt', { time: formatTime(dose.actedAt) })
+        : t('takenOn', { dateTime: formatDateTime(dose.actedAt) });
+    return <DoseCardNote tone="success" text={text} />;
+  }
+  if (dose.state === 'skipped') {
+    return <DoseCardNote tone="neutral" text={t('skippedNote')} />;
+  }
+
+  const getButtonProps = (action: 'take' | 'skip' | 'snooze') => ({
+    isCompact: true,
+    label: t(`doses:${action}`),
+    accessibilityLabel: t('doses:actionLabel', {
+      action: t(`doses:${action}`),
+      name: dose.name,
+      time: formatTime(dose.scheduledAt),
+    }),
+  });
+
+  return (
+    <>
+      {canTake(dose, now) ? (
+        <Button {...getButtonProps('take')} icon={Check} onPress={onTake} style={styles.take} />
+      ) : (
+        <DoseCardNote text={t('takeFrom', { time: formatTime(getEarliestTakeAt(dose)) })} />
+      )}
+      {canSnooze(dose, now) && (
+        <Button {...getButtonProps('snooze')} variant="tonal" onPress={onSnooze} />
+      )}
+      <Button {...getButtonProps('skip')} variant="neutral" onPress={onSkip} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  take: { flexGrow: 1 },
+});

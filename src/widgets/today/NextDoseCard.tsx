@@ -1,0 +1,60 @@
+import { hoursToMilliseconds, startOfMinute } from 'date-fns';
+import { upperFirst } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getDueAt, type NamedScheduledDose } from '../../features/doses/dose';
+import { radii, spacing } from '../../shared/theme/tokens';
+import { useAppTheme } from '../../shared/theme/useAppTheme';
+import { formatDuration } from '../../shared/time/formatDateTime';
+import { useNow } from '../../shared/time/useNow';
+import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { AppText } from '../../shared/ui/AppText';
+
+const MAX_COUNTDOWN_MS = hoursToMilliseconds(12);
+
+type NextDoseCardProps = {
+  nextDoses: NamedScheduledDose[];
+};
+
+/** Each text has one line, so the height stays the same and the dose cards below do not move. */
+export const NextDoseCard = ({ nextDoses }: NextDoseCardProps) => {
+  const { t } = useTranslation('today');
+  const { colors } = useAppTheme();
+  const { formatDateTime } = useTimeFormat();
+  const now = useNow();
+  const [firstDose, ...otherDoses] = nextDoses;
+
+  const describeDueTime = (dueAt: number) => {
+    const remainingMs = startOfMinute(dueAt).getTime() - now;
+    if (remainingMs <= 0) {
+      return t('nextDose.dueNow');
+    }
+    return upperFirst(
+      remainingMs <= MAX_COUNTDOWN_MS
+        ? t('nextDose.countdown', { duration: formatDuration(remainingMs) })
+        : formatDateTime(dueAt),
+    );
+  };
+
+  const describeNames = (name: string) =>
+    otherDoses.length === 0 ? name : t('nextDose.names', { name, count: otherDoses.length });
+
+  return (
+    <View accessible style={[styles.card, { backgroundColor: colors.gradientOverlay }]}>
+      <AppText variant="label" color="onGradient">
+        {t('nextDose.label')}
+      </AppText>
+      <AppText variant="headline" color="onGradient" numberOfLines={1} adjustsFontSizeToFit>
+        {firstDose ? describeDueTime(getDueAt(firstDose)) : t('nextDose.none')}
+      </AppText>
+      <AppText color="onGradient" numberOfLines={1} ellipsizeMode="middle">
+        {firstDose ? describeNames(firstDose.name) : t('nextDose.noneText')}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radii.surface },
+});

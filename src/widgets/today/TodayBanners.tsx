@@ -1,0 +1,41 @@
+import Globe from 'lucide-react-native/icons/globe';
+import { useTranslation } from 'react-i18next';
+
+import { dismissTimeZoneNotice } from '../../features/doses/doseAlerts';
+import { useDoseAlerts } from '../../features/doses/useDoseQueries';
+import { useCommand } from '../../shared/services/useCommand';
+import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { Banner } from '../../shared/ui/Banner';
+import { Gutter } from '../../shared/ui/Gutter';
+import { RefillBanners } from './RefillBanners';
+import { ReminderBanners } from './ReminderBanners';
+
+export const TodayBanners = () => {
+  const { t } = useTranslation('today');
+  const { formatDateTime } = useTimeFormat();
+  const { data: alerts } = useDoseAlerts();
+  const dismissCommand = useCommand(dismissTimeZoneNotice);
+
+  return (
+    <Gutter>
+      {alerts?.flaggedDoses.map(dose => (
+        <Banner
+          key={dose.medicationId}
+          tone="error"
+          title={t('banners.overdoseTitle', { name: dose.name })}
+          text={t('banners.overdoseText', { dateTime: formatDateTime(dose.actedAt) })}
+        />
+      ))}
+      <ReminderBanners />
+      <RefillBanners medications={alerts?.lowStockMedications ?? []} />
+      {alerts?.hasTimeZoneNotice && (
+        <Banner
+          tone="primary"
+          icon={Globe}
+          text={t('banners.timeZone')}
+          onDismiss={() => dismissCommand.mutate()}
+        />
+      )}
+    </Gutter>
+  );
+};

@@ -1,0 +1,66 @@
+import Flame from 'lucide-react-native/icons/flame';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useStreak } from '../../features/insights/useStreak';
+import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
+import { spacing } from '../../shared/theme/tokens';
+import { AppText } from '../../shared/ui/AppText';
+import { Button } from '../../shared/ui/Button';
+import { GradientHeader } from '../../shared/ui/GradientHeader';
+import { Icon } from '../../shared/ui/Icon';
+import { IconButton } from '../../shared/ui/IconButton';
+import { WrappingRow } from '../../shared/ui/WrappingRow';
+
+type TodayHeaderProps = {
+  children: ReactNode;
+};
+
+export const TodayHeader = ({ children }: TodayHeaderProps) => {
+  const { t } = useTranslation('today');
+  const navigation = useAppNavigation();
+  const { data: streak } = useStreak();
+
+  return (
+    <GradientHeader>
+      <WrappingRow>
+        <View style={styles.streak}>
+          <Icon icon={Flame} color="onGradient" />
+          <AppText variant="name" color="onGradient" style={styles.streakText}>
+            {streak && t('streak', { count: streak.current })}
+          </AppText>
+        </View>
+        <Button
+          variant="onGradient"
+          isCompact
+          icon={HeartPulse}
+          label={t('measure')}
+          accessibilityLabel={t('measureLabel')}
+          onPress={() => navigation.navigate('Measure')}
+        />
+        <IconButton
+          icon={Settings}
+          color="onGradient"
+          backgroundColor="gradientOverlay"
+          accessibilityLabel={t('settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </WrappingRow>
+      {children}
+    </GradientHeader>
+  );
+};
+
+const styles = StyleSheet.create({
+  streak: {
+    flexGrow: 1,
+    flexBasis: 100,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  streakText: { flex: 1 },
+});

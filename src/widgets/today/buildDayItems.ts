@@ -1,0 +1,82 @@
+import { groupBy } from 'es-toolkit';
+
+import type { AsNeededSummary } from '../../features/doses/asNeededSummary';
+import type { DayOverview } from '../../features/doses/dayOverview';
+import type { NamedScheduledDose } from '../../features/doses/dose';
+import type { CalendarDate } from '../../shared/time/calendarDate';
+
+export type CardRow = { key: string; hasDivider?: boolean } & (
+  | { kind: 'dose'; dose: NamedScheduledDose }
+  | { kind: 'takeAll'; scheduledAt: number; doses: NamedScheduledDose[] }
+  | { kind: 'noDoses'; isToday: boolean }
+  | { kind: 'asNeeded'; summary: AsNeededSummary }
+);
+
+export type DayItem =
+  | { kind: 'dateHeader'; key: string; date: CalendarDate; countedDoses: NamedScheduledDose[] }
+  | { kind: 'asNeededHeader'; key: string }
+  | (CardRow & { isFirst: boolean; isLast: boolean });
+
+const toCardItems = (rows: CardRow[]): DayItem[] =>
+  rows.map((row, index) => ({ ...row, isFirst: index === 0, isLast: index === rows.length - 1 }));
+
+const buildDoseRows = (doses: NamedScheduledDose[]): CardRow[] =>
+  Object.entries(groupBy(doses, dose => dose.scheduledAt)).flatMap(
+    ([scheduledAt, sharedTimeDoses]): CardRow[] => {
+      const isSingle = sharedTimeDoses.length === 1;
+      const rows = sharedTimeDoses.map((dose): CardRow => ({
+        kind: 'dose',
+        key: dose.id,
+        dose,
+        hasDivider: isSingle,
+      }));
+      return isSingle
+        ? rows
+        : [
+            {
+              kind: 'takeAll',
+              key: scheduledAt,
+              scheduledAt: Number(scheduledAt),
+              doses: sharedTimeDoses,
+              hasDivider: true,
+            },
+            ...rows,
+          ];
+    },
+  );
+
+const buildAsNeededItems = (summaries: AsNeededSummary[]): DayItem[] => [
+  { kind: 'asNeededHeader', key: 'asNeededHeader' },
+  ...toCardItems(
+    summaries.map(summary => ({
+      kind: 'asNeeded',
+      key: summary.scheduleId,
+      summary,
+      hasDivider: true,
+    })),
+  ),
+];
+
+/** Flattens `overview` into the items of a virtualised list: one card a date, then as needed. */
+export const buildDayItems = (overview: DayOverview, today: CalendarDate): DayItem[] => {
+  if (!overview.hasMedications) {
+    return [];
+  }
+  const dosesByDate = { [overview.date]: [], ...groupBy(overview.doses, dose => dose.date) };
+  const dateItems = Object.keys(dosesByDate)
+    .sort()
+    .flatMap((date): DayItem[] => {
+      const doses = dosesByDate[date] ?? [];
+      const rows: CardRow[] =
+        doses.length > 0
+          ? buildDoseRows(doses)
+          : [{ kind: 'noDoses', key: 'noDoses', isToday: date === today }];
+      // Another date shows only some of its doses, so a count would mislead.
+      const countedDoses = date === overview.date ? doses : [];
+      return [{ kind: 'dateHeader', key: date, date, countedDoses }, ...toCardItems(rows)];
+    });
+  const showsAsNeeded = overview.date === today && overview.asNeededSummaries.length > 0;
+  return showsAsNeeded
+    ? [...dateItems, ...buildAsNeededItems(overview.asNeededSummaries)]
+    : dateItems;
+};
