@@ -1,1 +1,3 @@
-export const measure = {} as const;
+export const measure = {
+  contexts: { resting: 'Resting', exercise: 'After exercise', other: 'Other' },
+} as const;

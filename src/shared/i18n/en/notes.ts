@@ -1,1 +1,3 @@
-export const notes = {} as const;
+export const notes = {
+  types: { symptom: 'Symptom', mood: 'Mood', side_effect: 'Side effect' },
+} as const;
