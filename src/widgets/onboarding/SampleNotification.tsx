@@ -1,0 +1,58 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, sizes, spacing } from '../../shared/theme/tokens';
+import { useAppTheme } from '../../shared/theme/useAppTheme';
+import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { AppText } from '../../shared/ui/AppText';
+import { Icon } from '../../shared/ui/Icon';
+import { Logo } from '../../shared/ui/Logo';
+import { buildSamplePayload } from './buildSamplePayload';
+
+type SampleNotificationProps = {
+  showsNames: boolean;
+  isSelected: boolean;
+};
+
+export const SampleNotification = ({ showsNames, isSelected }: SampleNotificationProps) => {
+  const { t } = useTranslation('onboarding');
+  const { colors } = useAppTheme();
+  const { uses24HourClock } = useTimeFormat();
+  const { title, body } = buildSamplePayload({ showsNames, uses24HourClock });
+  const backgroundColor = colors.surfaceContainerHigh;
+  const borderColor = isSelected ? colors.primary : backgroundColor;
+
+  return (
+    <View accessible style={[styles.notification, { backgroundColor, borderColor }]}>
+      <View style={styles.header}>
+        <Logo size={sizes.smallIcon} color="onSurfaceVariant" />
+        <AppText variant="caption" color="onSurfaceVariant" style={styles.caption}>
+          {t(showsNames ? 'sample.shown' : 'sample.hidden')}
+        </AppText>
+        {isSelected && (
+          <>
+            <Icon icon={Check} color="primary" size={sizes.smallIcon} />
+            <AppText variant="label" color="primary">
+              {t('sample.selected')}
+            </AppText>
+          </>
+        )}
+      </View>
+      <AppText variant="name">{title}</AppText>
+      <AppText variant="caption">{body}</AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notification: { padding: spacing.md, borderWidth: 2, borderRadius: radii.surface },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginBottom: spacing.xs,
+  },
+  caption: { flexGrow: 1 },
+});
