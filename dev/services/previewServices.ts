@@ -13,6 +13,7 @@ import { LinearGradient } from '../components/LinearGradient';
 import { PulseCamera } from '../components/PulseCamera';
 import { getSettings } from '../previewSettings';
 import { readStoredValue, writeStoredValue } from './browserStorage';
+import { previewAppearance } from './previewAppearance';
 import { createPreviewClock } from './previewClock';
 import { openPreviewConnection } from './previewDatabase';
 import { previewFileSystem } from './previewFileSystem';
@@ -49,6 +50,7 @@ export const createPreviewServices = () => {
   const clock = createPreviewClock();
   const notifier = createPreviewNotifier(clock);
   return {
+    appearance: previewAppearance,
     appLifecycle: createFakeAppLifecycle(),
     clock,
     components: { DateTimePicker, LinearGradient, PulseCamera },

@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { getThemePreference } from '../features/profile/themePreference';
+import { useThemePreference } from '../features/profile/useThemePreference';
 import { useServices } from '../shared/services/ServicesContext';
 import { UiProvider } from '../shared/ui/UiProvider';
 
@@ -11,13 +10,14 @@ type AppThemeProviderProps = {
 };
 
 export const AppThemeProvider = ({ children }: AppThemeProviderProps) => {
-  const services = useServices();
+  const { appearance } = useServices();
   const systemScheme = useColorScheme();
-  const { data: preference = 'system', isFetched } = useQuery({
-    queryKey: ['themePreference'],
-    queryFn: () => getThemePreference(services),
-  });
+  const { data: preference = 'system', isFetched } = useThemePreference();
   const scheme = preference === 'system' ? systemScheme : preference;
+
+  useEffect(() => {
+    appearance.setTheme(preference);
+  }, [appearance, preference]);
 
   return isFetched && <UiProvider isDark={scheme === 'dark'}>{children}</UiProvider>;
 };

@@ -10,6 +10,7 @@ import { createNativeAppLifecycle } from './createNativeAppLifecycle';
 import { createNativeClock } from './createNativeClock';
 import { createNativeDatabase } from './createNativeDatabase';
 import { createNativeLabelLookup } from './createNativeLabelLookup';
+import { nativeAppearance } from './nativeAppearance';
 import { nativeFileSystem } from './nativeFileSystem';
 import { nativeFlagStorage } from './nativeFlagStorage';
 import { nativePermissions } from './nativePermissions';
@@ -19,6 +20,7 @@ import { createNativeNotifier } from './notifier/createNativeNotifier';
 export const createNativeServices = (): Services => {
   const clock = createNativeClock();
   return {
+    appearance: nativeAppearance,
     appLifecycle: createNativeAppLifecycle(clock),
     clock,
     components: {

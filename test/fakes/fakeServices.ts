@@ -4,6 +4,7 @@ import path from 'node:path';
 import initSqlJs from 'sql.js';
 
 import { migrateDatabase } from '../../src/shared/database/migrateDatabase';
+import { createFakeAppearance } from './fakeAppearance';
 import { createFakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeClock } from './fakeClock';
 import { createFakeFileSystem } from './fakeFileSystem';
@@ -44,6 +45,7 @@ export const createFakeServices = async ({
   const clock = createFakeClock(now);
   const notifier = createFakeNotifier({ clock, platform });
   return {
+    appearance: createFakeAppearance(),
     appLifecycle: createFakeAppLifecycle(),
     clock,
     database,

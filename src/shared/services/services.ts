@@ -1,4 +1,5 @@
 import type { Database } from '../database/schema';
+import type { Appearance } from './appearance';
 import type { AppLifecycle } from './appLifecycle';
 import type { Clock } from './clock';
 import type { DeviceLocale } from './deviceLocale';
@@ -11,6 +12,7 @@ import type { Permissions } from './permissions';
 
 /** Everything that the app needs from the device. The entry point provides the implementations. */
 export type Services = {
+  appearance: Appearance;
   appLifecycle: AppLifecycle;
   clock: Clock;
   components: NativeComponents;
