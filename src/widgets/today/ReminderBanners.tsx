@@ -2,10 +2,10 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useReminderSettingsLink } from '../../features/reminders/useReminderSettingsLink';
 import { useReminderStatus } from '../../features/reminders/useReminderStatus';
 import { useReminderStore } from '../../features/reminders/useReminderStore';
 import type { NotifierStatus } from '../../shared/services/notifier';
-import { useServices } from '../../shared/services/ServicesContext';
 import { Banner } from '../../shared/ui/Banner';
 
 /** Returns the system page that fixes the most serious problem in `status`, or null for none. */
@@ -21,7 +21,7 @@ const findSettingsPage = (status: NotifierStatus) => {
 
 export const ReminderBanners = () => {
   const { t } = useTranslation('today');
-  const { permissions } = useServices();
+  const openSettingsPage = useReminderSettingsLink();
   const { data: status } = useReminderStatus();
   const hasSyncFailed = useStore(useReminderStore(), state => state.hasSyncFailed);
   const settingsPage = status && findSettingsPage(status);
@@ -43,7 +43,7 @@ export const ReminderBanners = () => {
           text={t(`banners.${settingsPage}.text`)}
           action={{
             label: t('banners.openSettings'),
-            onPress: () => void permissions.openSystemSettings(settingsPage),
+            onPress: () => openSettingsPage(settingsPage),
           }}
         />
       )}
