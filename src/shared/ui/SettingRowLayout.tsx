@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ColorName } from '../theme/palette';
 import { spacing } from '../theme/tokens';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -13,6 +14,7 @@ type SettingRowLayoutProps = ComponentProps<typeof AppPressable> & {
   label: string;
   detail?: string;
   icon?: IconComponent;
+  iconColor?: ColorName;
   trailing: ReactNode;
 };
 
@@ -20,11 +22,12 @@ export const SettingRowLayout = ({
   label,
   detail,
   icon,
+  iconColor = 'primary',
   trailing,
   ...pressableProps
 }: SettingRowLayoutProps) => (
   <AppPressable {...pressableProps} style={styles.row}>
-    {icon && <Icon icon={icon} color="primary" />}
+    {icon && <Icon icon={icon} color={iconColor} />}
     <View style={styles.texts}>
       <AppText variant="name">{label}</AppText>
       {detail !== undefined && (
