@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../src/app/App';
+import type { MedicationInput } from '../../src/features/medications/medicationCommands';
 import { completeOnboarding } from '../../src/features/profile/onboarding';
 import { updateProfile } from '../../src/features/profile/profile';
 import { fakeComponents } from '../fakes/fakeComponents';
@@ -55,4 +56,11 @@ export const renderApp = async ({ isOnboarded = true, ...options }: RenderAppOpt
   await render(<App runtime={app.runtime} />);
   await waitForPendingWork();
   return app;
+};
+
+/** Renders Today at 07:00 with one medication, by default Metformin daily at 08:00. */
+export const renderWithMedication = async (overrides?: Partial<MedicationInput>) => {
+  const app = await renderApp({ now: '07:00' });
+  const medication = await runAndRender(() => app.addMedication(overrides));
+  return { app, medication };
 };

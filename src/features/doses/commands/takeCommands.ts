@@ -9,7 +9,7 @@ import { findDose, listDoses } from '../doseRows';
 import type { DoseChange } from './changeDose';
 import { recordIntake, type IntakeOptions, type IntakeResult } from './recordIntake';
 
-/** An unscheduled dose this close to another one of the same medication is a repeated tap. */
+/** An unscheduled dose this close to an identical one is a repeated tap. */
 const REPEATED_TAP_WINDOW_MS = 1500;
 
 /** Records a scheduled dose as taken, unless it is taken already. */
@@ -87,8 +87,7 @@ const createUnscheduledDose = (medication: MedicationRow, now: number): Dose => 
 
 const isRepeatedTap = async (
   transaction: Database,
-  medicationId: string,
-  intakeAt: number,
+  { medicationId, amount, intakeAt }: { medicationId: string; amount: number; intakeAt: number },
 ): Promise<boolean> => {
   const recentDose = await transaction
     .selectFrom('doseEvent')
@@ -97,6 +96,7 @@ const isRepeatedTap = async (
     .where('state', '=', 'taken')
     .where('actedAt', '>', intakeAt - REPEATED_TAP_WINDOW_MS)
     .where('actedAt', '<=', intakeAt)
+    .where('amount', '=', amount)
     .where('scheduledAt', 'is', null)
     .executeTakeFirst();
   return recentDose !== undefined;
@@ -109,13 +109,9 @@ export const takeUnscheduledDose = (
 ): Promise<IntakeResult> =>
   database.transaction().execute(async transaction => {
     const now = clock.getNow();
-    if (await isRepeatedTap(transaction, medicationId, options.intakeAt ?? now)) {
-      return { status: 'unchanged' };
-    }
-    const medication = await getMedicationRow(transaction, medicationId);
-    return recordIntake(
-      transaction,
-      { dose: createUnscheduledDose(medication, now), now },
-      options,
-    );
+    const dose = createUnscheduledDose(await getMedicationRow(transaction, medicationId), now);
+    const { amount = dose.amount, intakeAt = now } = options;
+    return (await isRepeatedTap(transaction, { medicationId, amount, intakeAt }))
+      ? { status: 'unchanged' }
+      : recordIntake(transaction, { dose, now }, options);
   });

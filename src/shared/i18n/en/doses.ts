@@ -20,7 +20,7 @@ export const doses = {
     takenGroup_other: '{{count}} doses taken',
     skipped: '{{name}} skipped',
     snoozed: '{{name}} snoozed to {{time}}',
-    snoozeCancelled: 'Snooze cancelled',
+    snoozeCancelled: 'Snooze canceled',
     edited: 'Entry updated',
     deleted: 'Entry deleted',
     undone: 'Undone',

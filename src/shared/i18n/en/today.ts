@@ -50,7 +50,7 @@ export const today = {
   banners: {
     overdoseTitle: '{{name}}: taken despite a warning',
     overdoseText:
-      'You logged this dose {{dateTime}}. If you feel unwell, call your doctor, pharmacist or poison centre.',
+      'You logged this dose {{dateTime}}. If you feel unwell, call your doctor, pharmacist or poison control center.',
     refillTitle: 'Time to refill {{name}}',
     refillText: '{{amount}} left.',
     refillAction: 'Refill',
