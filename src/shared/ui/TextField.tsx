@@ -6,17 +6,24 @@ import { AppText } from './AppText';
 import { Field, type FieldTexts } from './Field';
 import { FramedTextInput, type InputProps } from './FramedTextInput';
 
-export type TextFieldProps = FieldTexts & InputProps & { suffix?: string };
+export type TextFieldProps = FieldTexts & InputProps & { suffix?: string; counter?: string };
 
-/** A `multiline` field with a `maxLength` shows a character counter. */
-export const TextField = ({ label, hint, error, suffix, ...inputProps }: TextFieldProps) => {
+/** `counter` defaults to the character count in a `multiline` field with a `maxLength`. */
+export const TextField = ({
+  label,
+  hint,
+  error,
+  suffix,
+  counter,
+  ...inputProps
+}: TextFieldProps) => {
   const { t } = useTranslation();
   const { multiline, maxLength, value = '' } = inputProps;
-  const counter =
+  const defaultCounter =
     multiline && maxLength ? t('characterCount', { length: value.length, maxLength }) : undefined;
 
   return (
-    <Field label={label} hint={hint} error={error} counter={counter}>
+    <Field label={label} hint={hint} error={error} counter={counter ?? defaultCounter}>
       <FramedTextInput
         aria-label={label}
         accessibilityHint={error ?? hint}

@@ -5,7 +5,7 @@ import { Dialog } from './Dialog';
 import type { UnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 type UnsavedChangesDialogProps = {
-  guard: UnsavedChangesGuard;
+  guard: Omit<UnsavedChangesGuard, 'allowLeave'>;
 };
 
 export const UnsavedChangesDialog = ({ guard }: UnsavedChangesDialogProps) => {

@@ -11,11 +11,13 @@ import { formatDoseDetail } from './formatDoseDetail';
 
 type DoseRowProps = {
   dose: NamedDose;
+  /** Replaces the name of the dose's status. */
+  stateLabel?: string;
   onPress: () => void;
   footer?: ReactNode;
 };
 
-export const DoseRow = ({ dose, onPress, footer }: DoseRowProps) => {
+export const DoseRow = ({ dose, stateLabel, onPress, footer }: DoseRowProps) => {
   const { t } = useTranslation('doses');
   const { formatTime } = useTimeFormat();
   const status = getDoseStatus(dose, useNow());
@@ -25,7 +27,9 @@ export const DoseRow = ({ dose, onPress, footer }: DoseRowProps) => {
   return (
     <TimelineRow
       time={formatTime(timelineAt)}
-      stateLabel={t(`status.${status}`, { time: formatTime(dose.snoozedUntil ?? timelineAt) })}
+      stateLabel={
+        stateLabel ?? t(`status.${status}`, { time: formatTime(dose.snoozedUntil ?? timelineAt) })
+      }
       stateIcon={icon}
       tone={tone}
       title={dose.name}
