@@ -10,6 +10,7 @@ import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import type { IconComponent } from './types';
 
 type ChipProps = {
   label: string;
@@ -17,6 +18,8 @@ type ChipProps = {
   /** `checkbox` and `radio` report `isSelected` to screen readers. */
   role?: 'button' | 'checkbox' | 'radio';
   isSelected?: boolean;
+  /** Precedes the label. The check mark replaces it while the chip is selected. */
+  icon?: IconComponent;
   /** The fill while selected. */
   tone?: Tone;
   /** Shows a remove button. */
@@ -29,6 +32,7 @@ export const Chip = ({
   onPress,
   role = 'button',
   isSelected = false,
+  icon,
   tone = 'primary',
   onRemove,
   accessibilityLabel = label,
@@ -37,6 +41,7 @@ export const Chip = ({
   const { colors } = useAppTheme();
   const foreground = isSelected ? tones[tone].onSolid : 'onSurface';
   const background = isSelected ? tones[tone].foreground : 'surfaceContainerHighest';
+  const leadingIcon = isSelected ? Check : icon;
 
   return (
     <View style={[styles.chip, { backgroundColor: colors[background] }]}>
@@ -47,7 +52,7 @@ export const Chip = ({
         onPress={() => onPress()}
         style={[styles.content, onRemove && styles.removableContent]}
       >
-        {isSelected && <Icon icon={Check} color={foreground} size={sizes.smallIcon} />}
+        {leadingIcon && <Icon icon={leadingIcon} color={foreground} size={sizes.smallIcon} />}
         <AppText variant="name" color={foreground} style={styles.label}>
           {label}
         </AppText>

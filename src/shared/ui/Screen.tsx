@@ -1,7 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '../theme/tokens';
@@ -24,6 +28,7 @@ type ScreenProps = {
   background?: 'page' | 'gradient';
   /** Pass false when `children` hold their own list or fill the screen. */
   isScrollable?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** Stays pinned below the body and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -36,6 +41,7 @@ export const Screen = ({
   header,
   background = 'page',
   isScrollable = true,
+  scrollRef,
   footer,
   children,
 }: ScreenProps) => {
@@ -71,6 +77,7 @@ export const Screen = ({
       )}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
           onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
