@@ -12,6 +12,7 @@ import { Button } from '../../shared/ui/Button';
 import { Dialog } from '../../shared/ui/Dialog';
 import { FormTextField } from '../../shared/ui/FormTextField';
 import { useShowToast } from '../../shared/ui/useShowToast';
+import { AMOUNT_KEYBOARD_TYPE } from './amountKeyboard';
 
 type RefillDialogProps = {
   medication: MedicationRow;
@@ -53,7 +54,7 @@ const RefillForm = ({ medication, onClose }: RefillDialogProps) => {
         name="amount"
         label={t('refill.amount')}
         suffix={formatUnitName(medication.doseUnit)}
-        inputMode="decimal"
+        keyboardType={AMOUNT_KEYBOARD_TYPE}
         autoFocus
       />
       <Button
@@ -69,13 +70,16 @@ const RefillForm = ({ medication, onClose }: RefillDialogProps) => {
 /** Adds to the stock of `medication`. It is open while mounted. */
 export const RefillDialog = ({ medication, onClose }: RefillDialogProps) => {
   const { t } = useTranslation('medications');
+  const { name, stockCount, doseUnit } = medication;
   return (
     <Dialog
       isOpen
-      title={t('refill.title', { name: medication.name })}
-      text={t('refill.current', {
-        amount: formatAmount(medication.stockCount ?? 0, medication.doseUnit),
-      })}
+      title={t('refill.title', { name })}
+      text={
+        stockCount === null
+          ? t('refill.untracked')
+          : t('refill.current', { amount: formatAmount(stockCount, doseUnit) })
+      }
       onClose={onClose}
     >
       <RefillForm medication={medication} onClose={onClose} />

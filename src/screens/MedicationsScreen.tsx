@@ -1,0 +1,40 @@
+import Pill from 'lucide-react-native/icons/pill';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { useMedications } from '../features/medications/useMedications';
+import { useAppNavigation } from '../shared/navigation/useAppNavigation';
+import { EmptyState } from '../shared/ui/EmptyState';
+import { QueryContent } from '../shared/ui/QueryContent';
+import { Screen } from '../shared/ui/Screen';
+import { MedicationList } from '../widgets/medications/MedicationList';
+
+export const MedicationsScreen = () => {
+  const { t } = useTranslation('medications');
+  const navigation = useAppNavigation();
+  const medicationsQuery = useMedications();
+  const isEmpty = medicationsQuery.data?.length === 0;
+
+  return (
+    <Screen title={t('title')} isScrollable={isEmpty}>
+      <QueryContent query={medicationsQuery}>
+        {medications =>
+          isEmpty ? (
+            <EmptyState
+              icon={Pill}
+              title={t('empty.firstUseTitle')}
+              text={t('empty.active.text')}
+              action={{
+                label: t('add'),
+                icon: Plus,
+                onPress: () => navigation.navigate('MedicationEditor'),
+              }}
+            />
+          ) : (
+            <MedicationList medications={medications} />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+};

@@ -1,0 +1,31 @@
+import Pill from 'lucide-react-native/icons/pill';
+import { useTranslation } from 'react-i18next';
+
+import { useMedicationSnapshot } from '../../features/medications/useMedicationSnapshot';
+import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
+import { EmptyState } from '../../shared/ui/EmptyState';
+import { QueryContent } from '../../shared/ui/QueryContent';
+import { Screen } from '../../shared/ui/Screen';
+import { MedicationEditor } from './MedicationEditor';
+
+type StoredMedicationEditorProps = {
+  medicationId: string;
+};
+
+/** Loads a medication and then shows its editor. */
+export const StoredMedicationEditor = ({ medicationId }: StoredMedicationEditorProps) => {
+  const { t } = useTranslation('editor');
+  const navigation = useAppNavigation();
+  const medicationQuery = useMedicationSnapshot(medicationId);
+
+  if (medicationQuery.data) {
+    return <MedicationEditor medication={medicationQuery.data} />;
+  }
+  return (
+    <Screen title={t('titles.edit')} onBack={navigation.goBack}>
+      <QueryContent query={medicationQuery}>
+        {() => <EmptyState icon={Pill} title={t('notFound')} />}
+      </QueryContent>
+    </Screen>
+  );
+};

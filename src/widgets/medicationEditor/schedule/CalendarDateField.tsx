@@ -1,0 +1,42 @@
+import { upperFirst } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+
+import {
+  getStartOfDate,
+  toCalendarDate,
+  type CalendarDate,
+} from '../../../shared/time/calendarDate';
+import { formatRelativeDate } from '../../../shared/time/formatDateTime';
+import { useToday } from '../../../shared/time/useNow';
+import { DateTimeField } from '../../../shared/ui/DateTimeField';
+import type { FieldTexts } from '../../../shared/ui/Field';
+
+const toPickerDate = (date: CalendarDate): Date => new Date(getStartOfDate(date));
+
+type CalendarDateFieldProps = FieldTexts & {
+  value: CalendarDate | null;
+  minimumDate?: CalendarDate;
+  onChange: (date: CalendarDate) => void;
+};
+
+export const CalendarDateField = ({
+  value,
+  minimumDate,
+  onChange,
+  ...fieldTexts
+}: CalendarDateFieldProps) => {
+  const { t } = useTranslation('editor');
+  const today = useToday();
+  return (
+    <DateTimeField
+      {...fieldTexts}
+      mode="date"
+      value={toPickerDate(value ?? minimumDate ?? today)}
+      valueText={
+        value === null ? t('period.chooseDate') : upperFirst(formatRelativeDate(value, today))
+      }
+      minimumDate={minimumDate === undefined ? undefined : toPickerDate(minimumDate)}
+      onChange={date => onChange(toCalendarDate(date))}
+    />
+  );
+};

@@ -1,0 +1,75 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../shared/theme/tokens';
+import { AppPressable } from '../../../shared/ui/AppPressable';
+import { AppText } from '../../../shared/ui/AppText';
+import { Button } from '../../../shared/ui/Button';
+import { Card } from '../../../shared/ui/Card';
+import { Icon } from '../../../shared/ui/Icon';
+import { ScheduleFields } from './ScheduleFields';
+import { useScheduleSummary } from './useScheduleSummary';
+
+const CollapsedSummary = ({ index }: { index: number }) => {
+  const { t } = useTranslation('editor');
+  const summary = useScheduleSummary(index);
+  return (
+    <AppText color={summary === null ? 'error' : 'onSurfaceVariant'}>
+      {summary ?? t('schedule.incomplete')}
+    </AppText>
+  );
+};
+
+type CollapsibleScheduleCardProps = {
+  index: number;
+  isExpanded: boolean;
+  onToggle: () => void;
+  onRemove: () => void;
+};
+
+export const CollapsibleScheduleCard = ({
+  index,
+  isExpanded,
+  onToggle,
+  onRemove,
+}: CollapsibleScheduleCardProps) => {
+  const { t } = useTranslation('editor');
+  const number = index + 1;
+  return (
+    <Card>
+      <AppPressable aria-expanded={isExpanded} onPress={onToggle} style={styles.header}>
+        <View style={styles.texts}>
+          <AppText variant="title">{t('schedule.numberedTitle', { number })}</AppText>
+          {!isExpanded && <CollapsedSummary index={index} />}
+        </View>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="primary" />
+      </AppPressable>
+      {isExpanded && (
+        <>
+          <ScheduleFields index={index} isOnlySchedule={false} />
+          <Button
+            variant="text"
+            icon={X}
+            label={t('schedule.remove', { number })}
+            onPress={onRemove}
+          />
+        </>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The touch target extends into the padding of the card.
+  header: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
+    paddingRight: spacing.sm,
+  },
+  texts: { flex: 1, gap: spacing.xs },
+});

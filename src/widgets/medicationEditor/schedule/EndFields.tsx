@@ -1,0 +1,57 @@
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { END_KINDS } from '../../../features/medications/form/formValues';
+import { ChoiceChips } from '../../../shared/ui/ChoiceChips';
+import { Field } from '../../../shared/ui/Field';
+import { EditorTextField } from '../EditorTextField';
+import { ScrollAnchor } from '../ScrollAnchor';
+import { useEditorForm } from '../useEditorForm';
+import { CalendarDateField } from './CalendarDateField';
+
+type EndFieldsProps = {
+  index: number;
+};
+
+export const EndFields = ({ index }: EndFieldsProps) => {
+  const { t } = useTranslation('editor');
+  const { control } = useEditorForm();
+  const path = `schedules.${index}` as const;
+  const startDate = useWatch({ control, name: `${path}.startDate` });
+  const { field: kindField } = useController({ control, name: `${path}.endKind` });
+  const { field: dateField, fieldState: dateState } = useController({
+    control,
+    name: `${path}.endDate`,
+  });
+
+  return (
+    <>
+      <Field label={t('period.end')}>
+        <ChoiceChips
+          accessibilityLabel={t('period.end')}
+          options={END_KINDS.map(value => ({ value, label: t(`period.endKinds.${value}`) }))}
+          value={kindField.value}
+          onChange={kindField.onChange}
+        />
+      </Field>
+      {kindField.value === 'date' && (
+        <ScrollAnchor name={dateField.name}>
+          <CalendarDateField
+            label={t('period.endDate')}
+            error={dateState.error?.message}
+            value={dateField.value}
+            minimumDate={startDate}
+            onChange={dateField.onChange}
+          />
+        </ScrollAnchor>
+      )}
+      {kindField.value === 'count' && (
+        <EditorTextField
+          name={`${path}.totalDoseCount`}
+          kind="integer"
+          label={t('period.totalDoseCount')}
+        />
+      )}
+    </>
+  );
+};

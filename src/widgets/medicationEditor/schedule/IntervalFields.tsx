@@ -1,0 +1,62 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DEFAULT_TIME, INTERVAL_UNITS } from '../../../features/medications/form/formValues';
+import { toClockTime } from '../../../shared/time/clockTime';
+import { formatClockTime } from '../../../shared/time/formatDateTime';
+import { useTimeFormat } from '../../../shared/time/useTimeFormat';
+import { DateTimeField } from '../../../shared/ui/DateTimeField';
+import { Field } from '../../../shared/ui/Field';
+import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
+import { EditorTextField } from '../EditorTextField';
+import { FieldPair } from '../FieldPair';
+import { useEditorForm } from '../useEditorForm';
+import { toPickerTime } from './toPickerTime';
+
+type IntervalFieldsProps = {
+  index: number;
+};
+
+export const IntervalFields = ({ index }: IntervalFieldsProps) => {
+  const { t } = useTranslation('editor');
+  const { uses24HourClock } = useTimeFormat();
+  const { control } = useEditorForm();
+  const path = `schedules.${index}` as const;
+  const { field: timesField } = useController({ control, name: `${path}.times` });
+  const { field: unitField } = useController({
+    control,
+    name: `${path}.intervalUnit`,
+    rules: { deps: `${path}.intervalLength` },
+  });
+  const [firstTime = DEFAULT_TIME] = timesField.value;
+
+  return (
+    <>
+      <FieldPair>
+        <EditorTextField
+          name={`${path}.intervalLength`}
+          kind="integer"
+          label={t('schedule.intervalLength')}
+        />
+        <Field label={t('schedule.intervalUnit')}>
+          <SegmentedControl
+            accessibilityLabel={t('schedule.intervalUnit')}
+            options={INTERVAL_UNITS.map(value => ({
+              value,
+              label: t(`schedule.intervalUnits.${value}`),
+            }))}
+            value={unitField.value}
+            onChange={unitField.onChange}
+          />
+        </Field>
+      </FieldPair>
+      <DateTimeField
+        mode="time"
+        label={t('times.firstDose')}
+        value={toPickerTime(firstTime)}
+        valueText={formatClockTime(firstTime, uses24HourClock)}
+        onChange={value => timesField.onChange([toClockTime(value)])}
+      />
+    </>
+  );
+};

@@ -1,0 +1,79 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { describeDosage } from '../../features/medications/describeDosage';
+import type { Medication } from '../../features/medications/medication';
+import { sizes, spacing } from '../../shared/theme/tokens';
+import { useToday } from '../../shared/time/useNow';
+import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { AppPressable } from '../../shared/ui/AppPressable';
+import { AppText } from '../../shared/ui/AppText';
+import { IconButton } from '../../shared/ui/IconButton';
+import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
+import { StockSummary } from './StockSummary';
+
+type MedicationListItemProps = {
+  medication: Medication;
+  onEdit: (medication: Medication) => void;
+  onOpenActions: (medication: Medication) => void;
+};
+
+export const MedicationListItem = memo(
+  ({ medication, onEdit, onOpenActions }: MedicationListItemProps) => {
+    const { t } = useTranslation('medications');
+    const { uses24HourClock } = useTimeFormat();
+    const today = useToday();
+    const { id, name, strength, form, stockCount } = medication;
+
+    return (
+      <View>
+        <AppPressable
+          accessibilityHint={t('actions.editHint')}
+          onPress={() => onEdit(medication)}
+          style={styles.item}
+        >
+          <View style={styles.row}>
+            <MedicationAvatar form={form} colorSeed={id} />
+            <View style={styles.texts}>
+              <View style={styles.title}>
+                <AppText variant="name" style={styles.titlePart}>
+                  {name}
+                </AppText>
+                {strength !== null && (
+                  <AppText color="onSurfaceVariant" style={styles.titlePart}>
+                    {strength}
+                  </AppText>
+                )}
+              </View>
+              {describeDosage(medication, today, uses24HourClock).map((line, index) => (
+                <AppText key={index} variant="caption" color="onSurfaceVariant">
+                  {line}
+                </AppText>
+              ))}
+            </View>
+          </View>
+          {stockCount !== null && <StockSummary medication={medication} stockCount={stockCount} />}
+        </AppPressable>
+        <View style={styles.actionsButton}>
+          <IconButton
+            icon={EllipsisVertical}
+            color="primary"
+            accessibilityLabel={t('actions.open', { name })}
+            onPress={() => onOpenActions(medication)}
+          />
+        </View>
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  item: { gap: spacing.md, padding: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.md, paddingRight: sizes.touchTarget - spacing.md },
+  texts: { flex: 1, justifyContent: 'center' },
+  title: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  titlePart: { maxWidth: '100%' },
+  actionsButton: { position: 'absolute', top: spacing.lg, right: spacing.xs },
+});
