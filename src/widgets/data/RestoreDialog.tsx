@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Backup } from '../../features/backup/recordSchemas';
+import { restoreBackup } from '../../features/backup/restoreBackup';
+import { summarizeBackup } from '../../features/backup/summarizeBackup';
+import { useReplaceDataCommand } from '../../features/backup/useReplaceDataCommand';
+import { spacing } from '../../shared/theme/tokens';
+import { toCalendarDate } from '../../shared/time/calendarDate';
+import { formatFullDate } from '../../shared/time/formatDateTime';
+import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { AppText } from '../../shared/ui/AppText';
+import { Banner } from '../../shared/ui/Banner';
+import { Button } from '../../shared/ui/Button';
+import { Dialog } from '../../shared/ui/Dialog';
+import { useShowToast } from '../../shared/ui/useShowToast';
+import { ProgressDialog } from './ProgressDialog';
+
+const RECORD_KINDS = ['medications', 'doses', 'readings', 'notes'] as const;
+
+type RestoreDialogProps = {
+  backup: Backup;
+  onClose: () => void;
+};
+
+/** Describes `backup` and restores it once confirmed. After a failed write it asks again. */
+export const RestoreDialog = ({ backup, onClose }: RestoreDialogProps) => {
+  const { t } = useTranslation(['backup', 'common']);
+  const { formatTime } = useTimeFormat();
+  const showToast = useShowToast();
+  const [percent, setPercent] = useState(0);
+  const restoreCommand = useReplaceDataCommand(restoreBackup, () => {
+    showToast({ message: t('restore.done') });
+    onClose();
+  });
+
+  const handleRestore = () => {
+    setPercent(0);
+    restoreCommand.mutate({ backup, onProgress: setPercent });
+  };
+
+  if (restoreCommand.isPending) {
+    return <ProgressDialog title={t('restore.progress')} percent={percent} />;
+  }
+
+  const recordCounts = summarizeBackup(backup);
+  return (
+    <Dialog
+      isOpen
+      title={t('restore.title')}
+      text={t('restore.createdAt', {
+        date: formatFullDate(toCalendarDate(backup.createdAt)),
+        time: formatTime(backup.createdAt),
+      })}
+      onClose={onClose}
+      buttons={
+        <>
+          <Button variant="destructive" label={t('restore.confirm')} onPress={handleRestore} />
+          <Button variant="text" label={t('common:cancel')} onPress={onClose} />
+        </>
+      }
+    >
+      <View style={styles.contents}>
+        {RECORD_KINDS.map(kind => (
+          <View key={kind} accessible style={styles.row}>
+            <AppText color="onSurfaceVariant" style={styles.label}>
+              {t(`restore.contents.${kind}`)}
+            </AppText>
+            <AppText variant="name">
+              {t('restore.recordCount', { recordCount: recordCounts[kind] })}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <Banner tone="warning" title={t('restore.warningTitle')} text={t('restore.warningText')} />
+    </Dialog>
+  );
+};
+
+const styles = StyleSheet.create({
+  contents: { gap: spacing.xs, paddingHorizontal: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
+  label: { flex: 1 },
+});
