@@ -1,11 +1,17 @@
-import { isEqual, partition } from 'es-toolkit';
+import { isEqual, without } from 'es-toolkit';
 
 import type {
   DisplayedNotification,
   Notifier,
   ScheduledNotification,
 } from '../../shared/services/notifier';
-import { QUEUE_EXHAUSTED_ID, SAVE_FAILURE_ID, TEST_REMINDER_ID } from './notificationIds';
+import {
+  isReminder,
+  QUEUE_EXHAUSTED_ID,
+  SAVE_FAILURE_ID,
+  TEST_REMINDER_ID,
+} from './notificationIds';
+import { buildMessagePayload } from './notificationPayloads';
 import type { DueNotification, NotificationPlan } from './planReminders';
 
 /** These notifications are not derived from the database, so no plan lists them. */
@@ -48,6 +54,12 @@ const applyDueNotification = async (
   }
 };
 
+/** Schedules the queue-exhausted notification for `at`, or cancels it when `at` is `Infinity`. */
+const moveQueueEnd = (notifier: Notifier, at: number): Promise<unknown> =>
+  at === Infinity
+    ? notifier.cancel(QUEUE_EXHAUSTED_ID)
+    : notifier.schedule(QUEUE_EXHAUSTED_ID, at, buildMessagePayload('queueExhausted'));
+
 /** Makes the calls that turn `state` into `plan`. `recreatesAlarms` also renews unchanged alarms. */
 export const applyNotificationPlan = async (
   notifier: Notifier,
@@ -64,26 +76,40 @@ export const applyNotificationPlan = async (
       obsoleteIds.includes(notification.id) ||
       !isEqual(findById(state.scheduled, notification.id), notification),
   );
-  // When the queue gets shorter, its end is marked before any reminder is cancelled. A failure in
-  // between then leaves no dose that has neither a reminder nor the queue-exhausted notification.
-  const [earlierQueueEnd, otherNotifications] = partition(
-    changedNotifications,
-    ({ id, at }) =>
-      id === QUEUE_EXHAUSTED_ID &&
-      !obsoleteIds.includes(id) &&
-      at < (findById(state.scheduled, id)?.at ?? Infinity),
+  // The queue-exhausted notification moves to the first changed reminder before any reminder is
+  // cancelled, and to its planned time last. A failure or a crash in between then leaves no dose
+  // that has neither a reminder nor that notification.
+  const firstChange = changedNotifications.find(
+    notification => isReminder(notification) || notification.id === QUEUE_EXHAUSTED_ID,
   );
+  const isQueueEndObsolete = obsoleteIds.includes(QUEUE_EXHAUSTED_ID);
+  const queueEnd =
+    recreatesAlarms || isQueueEndObsolete
+      ? undefined
+      : findById(state.scheduled, QUEUE_EXHAUSTED_ID);
+  let queueEndAt = queueEnd?.at ?? Infinity;
+  if (isQueueEndObsolete) {
+    await notifier.cancel(QUEUE_EXHAUSTED_ID);
+  }
+  if (firstChange && firstChange.at < queueEndAt) {
+    queueEndAt = firstChange.at;
+    await moveQueueEnd(notifier, queueEndAt);
+  }
 
-  for (const { id, at, payload } of earlierQueueEnd) {
-    await notifier.schedule(id, at, payload);
-  }
-  for (const id of obsoleteIds) {
-    await notifier.cancel(id);
-  }
   for (const notification of plan.due) {
     await applyDueNotification(notifier, notification, state);
   }
-  for (const { id, at, payload } of otherNotifications) {
-    await notifier.schedule(id, at, payload);
+  for (const id of without(obsoleteIds, QUEUE_EXHAUSTED_ID)) {
+    await notifier.cancel(id);
+  }
+  for (const { id, at, payload } of changedNotifications) {
+    if (id !== QUEUE_EXHAUSTED_ID) {
+      await notifier.schedule(id, at, payload);
+    }
+  }
+
+  const plannedEndAt = findById(plan.upcoming, QUEUE_EXHAUSTED_ID)?.at ?? Infinity;
+  if (plannedEndAt !== queueEndAt) {
+    await moveQueueEnd(notifier, plannedEndAt);
   }
 };

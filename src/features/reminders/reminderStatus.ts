@@ -3,7 +3,7 @@ import { maxBy } from 'es-toolkit';
 
 import type { NotifierResult, NotifierStatus } from '../../shared/services/notifier';
 import type { Services } from '../../shared/services/services';
-import { getReminderId, TEST_REMINDER_ID } from './notificationIds';
+import { isReminder, TEST_REMINDER_ID } from './notificationIds';
 import { buildMessagePayload } from './notificationPayloads';
 
 /** Leaves the user time to lock the screen. */
@@ -18,7 +18,7 @@ export type ReminderStatus = NotifierStatus & {
 
 export const getReminderStatus = async ({ notifier }: Services): Promise<ReminderStatus> => {
   const scheduled = await notifier.listScheduled();
-  const reminders = scheduled.filter(({ id, at }) => id === getReminderId(at));
+  const reminders = scheduled.filter(isReminder);
   return {
     ...(await notifier.getStatus()),
     scheduledUntil: maxBy(reminders, ({ at }) => at)?.at ?? null,
