@@ -1,6 +1,7 @@
-import { uniq } from 'es-toolkit';
+import { groupBy, uniq } from 'es-toolkit';
 
 import type { Database } from '../../shared/database/schema';
+import { addCalendarDays, getStartOfDate } from '../../shared/time/calendarDate';
 import {
   getDueAt,
   getLastStoredDate,
@@ -10,6 +11,7 @@ import {
 } from '../doses/dose';
 import { selectScheduledDoses } from '../doses/doseQueries';
 import { generateNamedDoses } from '../doses/generateDoses';
+import type { Medication } from '../medications/medication';
 import { listMedications } from '../medications/medicationQueries';
 import { MAX_REMINDER_COUNT } from './planReminders';
 
@@ -33,6 +35,12 @@ export const listStoredReminderDoses = async (
   ];
 };
 
+/** The stored dates of `medication` end earlier when midnight has passed since `syncDoseEvents`. */
+const getStartOfUnstoredDoses = ({ dosesGeneratedThrough }: Medication, now: number): number =>
+  dosesGeneratedThrough !== null && dosesGeneratedThrough < getLastStoredDate(now)
+    ? Math.max(now, getStartOfDate(addCalendarDays(dosesGeneratedThrough, 1)))
+    : getStartOfUnstoredDates(now);
+
 /** Generates enough doses after the stored dates to fill the queue and to find where it ends. */
 export const generateLaterReminderDoses = async (
   database: Database,
@@ -50,10 +58,16 @@ export const generateLaterReminderDoses = async (
     .selectAll()
     .where('date', '>', getLastStoredDate(now))
     .execute();
-  const loggedDoseIds = new Set(laterRows.filter(isLogged).map(dose => dose.id));
-  const range = { start: getStartOfUnstoredDates(now), end: Infinity };
+  const loggedDoses = groupBy(laterRows.filter(isLogged), dose => dose.medicationId);
   const medications = await listMedications(database, 'active');
-  return medications
-    .flatMap(medication => generateNamedDoses(medication, range, missingReminderCount))
-    .filter(dose => !loggedDoseIds.has(dose.id));
+  return medications.flatMap(medication => {
+    const loggedIds = (loggedDoses[medication.id] ?? []).map(dose => dose.id);
+    // A logged dose adds no reminder, nor does one that daylight saving time moves onto another.
+    const dailyTimeCount = Math.max(0, ...medication.schedules.map(({ times }) => times.length));
+    const doseCount = missingReminderCount + loggedIds.length + dailyTimeCount;
+    const range = { start: getStartOfUnstoredDoses(medication, now), end: Infinity };
+    return generateNamedDoses(medication, range, doseCount).filter(
+      dose => !loggedIds.includes(dose.id),
+    );
+  });
 };
