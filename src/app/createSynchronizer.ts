@@ -51,8 +51,9 @@ export const createSynchronizer = (
 
   const syncNotifications = () =>
     notifierMutex.runExclusive(async () => {
-      await syncReminders(services, { recreatesAlarms });
-      recreatesAlarms = false;
+      if ((await syncReminders(services, { recreatesAlarms })) === 'accepted') {
+        recreatesAlarms = false;
+      }
       scheduleSync(await getNextSyncAt(services));
       await queryClient.invalidateQueries({ queryKey: REMINDER_STATUS_QUERY_KEY });
     });

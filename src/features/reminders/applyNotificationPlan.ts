@@ -36,6 +36,20 @@ const listObsoleteIds = (
     .map(({ id }) => id)
     .filter(id => !UNPLANNED_IDS.includes(id));
 
+/** Cancels the notifications that differ from `plan`, and creates none. */
+export const cancelOutdatedNotifications = async (
+  notifier: Notifier,
+  plan: NotificationPlan,
+  state: NotifierState,
+): Promise<void> => {
+  const planned = [...plan.due, ...plan.upcoming];
+  for (const { id, payload } of [...state.scheduled, ...state.displayed]) {
+    if (!isEqual(findById(planned, id)?.payload, payload)) {
+      await notifier.cancel(id);
+    }
+  }
+};
+
 const applyDueNotification = async (
   notifier: Notifier,
   { id, payload, displayPolicy }: DueNotification,

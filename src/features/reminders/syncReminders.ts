@@ -1,11 +1,12 @@
 import { groupBy } from 'es-toolkit';
 
 import type { Database, MedicationRow } from '../../shared/database/schema';
+import type { NotifierResult } from '../../shared/services/notifier';
 import type { Services } from '../../shared/services/services';
 import { getDueAt, type NamedScheduledDose } from '../doses/dose';
 import { listLowStockMedications } from '../medications/medicationQueries';
 import { getProfile } from '../profile/profile';
-import { applyNotificationPlan } from './applyNotificationPlan';
+import { applyNotificationPlan, cancelOutdatedNotifications } from './applyNotificationPlan';
 import { generateLaterReminderDoses, listStoredReminderDoses } from './listReminderDoses';
 import { getRefillId, getReminderId, getReviewId } from './notificationIds';
 import { buildRefillPayload, buildReviewPayload } from './notificationPayloads';
@@ -75,19 +76,13 @@ const recordRefillAlerts = async (
 export const syncReminders = async (
   { clock, database, deviceLocale, notifier }: ReminderServices,
   { recreatesAlarms }: { recreatesAlarms: boolean },
-): Promise<void> => {
+): Promise<NotifierResult> => {
   // In this order, a notification that is delivered between the reads is listed as displayed and due.
   const state = {
     scheduled: await notifier.listScheduled(),
     displayed: await notifier.listDisplayed(),
   };
   const now = clock.getNow();
-
-  if (!(await notifier.getStatus()).isPermissionGranted) {
-    // Alarms cannot be updated now, and would be stale once the permission returns.
-    await notifier.cancelAll();
-    return;
-  }
 
   const profile = await getProfile(database);
   const showsNames = profile.showsNamesInNotifications === 1;
@@ -110,10 +105,17 @@ export const syncReminders = async (
     .map(dose => planReview(dose, showsNames));
   const refills = lowStockMedications.map(medication => planRefill(medication, showsNames));
   const plan = { ...reminderPlan, due: [...reminderPlan.due, ...reviews, ...refills] };
+
+  if (!(await notifier.getStatus()).isPermissionGranted) {
+    // The permission can return while the app is closed, so the alarms that are still right stay.
+    await cancelOutdatedNotifications(notifier, plan, state);
+    return 'denied';
+  }
   await applyNotificationPlan(notifier, { plan, state, recreatesAlarms });
 
   await database.transaction().execute(async transaction => {
     await recordNotificationIds(transaction, storedDoses, reminderPlan);
     await recordRefillAlerts(transaction, lowStockMedications);
   });
+  return 'accepted';
 };
