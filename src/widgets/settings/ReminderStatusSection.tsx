@@ -1,0 +1,96 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useTranslation } from 'react-i18next';
+
+import {
+  sendTestReminder,
+  TEST_REMINDER_DELAY_SECONDS,
+  type ReminderStatus,
+} from '../../features/reminders/reminderStatus';
+import { useReminderStatus } from '../../features/reminders/useReminderStatus';
+import { useCommand } from '../../shared/services/useCommand';
+import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { Banner } from '../../shared/ui/Banner';
+import { Button } from '../../shared/ui/Button';
+import { Card } from '../../shared/ui/Card';
+import { QueryContent } from '../../shared/ui/QueryContent';
+import { useShowToast } from '../../shared/ui/useShowToast';
+import { CardInset } from './CardInset';
+import { SystemSettingRow } from './SystemSettingRow';
+
+type StatusProps = {
+  status: ReminderStatus;
+};
+
+const StatusBanner = ({ status }: StatusProps) => {
+  const { t } = useTranslation('settings', { keyPrefix: 'status' });
+  const { formatDateTime } = useTimeFormat();
+
+  if (!status.isPermissionGranted || status.isChannelBlocked) {
+    return <Banner tone="warning" icon={BellOff} title={t('blocked')} text={t('blockedText')} />;
+  }
+  if (status.scheduledUntil === null) {
+    return <Banner tone="neutral" title={t('noneScheduled')} text={t('noneScheduledText')} />;
+  }
+  return (
+    <Banner
+      tone="primary"
+      icon={CalendarCheck}
+      title={t('scheduledUntil', { dateTime: formatDateTime(status.scheduledUntil) })}
+      text={t('scheduledText')}
+    />
+  );
+};
+
+const TestReminderButton = ({ status }: StatusProps) => {
+  const { t } = useTranslation('settings', { keyPrefix: 'status' });
+  const showToast = useShowToast();
+  // Android accepts a notification for a blocked channel and never displays it.
+  const testCommand = useCommand(sendTestReminder, result =>
+    showToast(
+      result === 'denied' || status.isChannelBlocked
+        ? { message: t('testBlocked'), tone: 'warning' }
+        : { message: t('testSent', { seconds: TEST_REMINDER_DELAY_SECONDS }) },
+    ),
+  );
+
+  return (
+    <Button
+      variant="tonal"
+      icon={BellRing}
+      label={t('sendTest')}
+      isLoading={testCommand.isPending}
+      onPress={testCommand.mutate}
+    />
+  );
+};
+
+export const ReminderStatusSection = () => {
+  const { t } = useTranslation('settings');
+  const statusQuery = useReminderStatus();
+  return (
+    <Card variant="list" title={t('status.title')}>
+      <QueryContent query={statusQuery}>
+        {status => (
+          <>
+            <CardInset>
+              <StatusBanner status={status} />
+            </CardInset>
+            <SystemSettingRow page="notifications" hasProblem={!status.isPermissionGranted} />
+            {status.isChannelBlocked && <SystemSettingRow page="reminderChannel" hasProblem />}
+            {status.areExactAlarmsAllowed !== null && (
+              <SystemSettingRow page="exactAlarms" hasProblem={!status.areExactAlarmsAllowed} />
+            )}
+            {status.isBatteryOptimized !== null && (
+              <SystemSettingRow page="batteryOptimization" hasProblem={status.isBatteryOptimized} />
+            )}
+            <CardInset>
+              <TestReminderButton status={status} />
+            </CardInset>
+          </>
+        )}
+      </QueryContent>
+    </Card>
+  );
+};

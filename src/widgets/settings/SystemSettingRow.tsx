@@ -1,0 +1,40 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { useReminderSettingsLink } from '../../features/reminders/useReminderSettingsLink';
+import type { SystemSettingsPage } from '../../shared/services/permissions';
+import { sizes } from '../../shared/theme/tokens';
+import { Divider } from '../../shared/ui/Divider';
+import { Icon } from '../../shared/ui/Icon';
+import { SettingRowLayout } from '../../shared/ui/SettingRowLayout';
+
+type SystemSettingRowProps = {
+  page: Exclude<SystemSettingsPage, 'app'>;
+  hasProblem: boolean;
+};
+
+/** Shows the state of a system setting that reminders depend on, and links to its page. */
+export const SystemSettingRow = ({ page, hasProblem }: SystemSettingRowProps) => {
+  const { t } = useTranslation(['settings', 'common']);
+  const openSettingsPage = useReminderSettingsLink();
+  const label = t(`status.${page}.label`);
+  const value = t(`status.${page}.${hasProblem ? 'problem' : 'ok'}`);
+
+  return (
+    <>
+      <SettingRowLayout
+        aria-label={t('common:labelWithValue', { label, value })}
+        accessibilityHint={t('status.linkHint')}
+        label={label}
+        detail={value}
+        icon={hasProblem ? TriangleAlert : CircleCheck}
+        iconColor={hasProblem ? 'warning' : 'success'}
+        trailing={<Icon icon={ExternalLink} size={sizes.smallIcon} />}
+        onPress={() => openSettingsPage(page)}
+      />
+      <Divider />
+    </>
+  );
+};
