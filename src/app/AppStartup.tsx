@@ -34,12 +34,14 @@ export const AppStartup = ({ runtime }: AppStartupProps) => {
     });
   }, [services, syncAppState]);
 
+  // A refetch clears the query's error, and the error screen must stay mounted during a retry.
+  const [lastError, setLastError] = useState<Error | null>(null);
+  if (onboardingQuery.error && onboardingQuery.error !== lastError) {
+    setLastError(onboardingQuery.error);
+  }
+
   if (onboardingQuery.data !== undefined) {
     return <RootNavigator isOnboardingComplete={onboardingQuery.data} />;
   }
-  return (
-    onboardingQuery.error && (
-      <DatabaseErrorScreen error={onboardingQuery.error} onRetry={() => void syncAppState()} />
-    )
-  );
+  return lastError && <DatabaseErrorScreen error={lastError} onRetry={() => syncAppState()} />;
 };
