@@ -1,6 +1,7 @@
-import { groupBy, uniq } from 'es-toolkit';
+import { groupBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { Database } from '../../shared/database/schema';
+import type { DisplayedNotification, ScheduledNotification } from '../../shared/services/notifier';
 import { addCalendarDays, getStartOfDate } from '../../shared/time/calendarDate';
 import {
   getDueAt,
@@ -9,30 +10,67 @@ import {
   isLogged,
   type NamedScheduledDose,
 } from '../doses/dose';
-import { selectScheduledDoses } from '../doses/doseQueries';
+import { DUE_AT_SQL, isSuperseded, selectScheduledDoses } from '../doses/doseQueries';
 import { generateNamedDoses } from '../doses/generateDoses';
 import type { Medication } from '../medications/medication';
 import { listMedications } from '../medications/medicationQueries';
-import { MAX_REMINDER_COUNT } from './planReminders';
+import type { NotifierState } from './applyNotificationPlan';
+import { isReminder } from './notificationIds';
+import {
+  MAX_REMINDER_COUNT,
+  MISSED_REMINDER_LIFETIME_MS,
+  type ReminderDose,
+} from './planReminders';
+
+export const listDoseIds = (notifications: DisplayedNotification[]): string[] =>
+  uniq(notifications.flatMap(({ payload }) => payload.doseIds));
 
 const selectActiveDoses = (database: Database) =>
   selectScheduledDoses(database).where('medication.status', '=', 'active');
 
-/** Returns the stored pending doses, and those of `displayedDoseIds` that have been missed. */
+/**
+ * Returns the missed doses whose reminder is still among `scheduled`, because its alarm is late or
+ * was set in another time zone, unless the next dose can already be taken.
+ */
+const listUnremindedDoses = async (
+  database: Database,
+  scheduled: ScheduledNotification[],
+  now: number,
+): Promise<ReminderDose[]> => {
+  const scheduledDoseIds = new Set(listDoseIds(scheduled.filter(isReminder)));
+  const missedDoses = await selectActiveDoses(database)
+    .where('state', '=', 'missed')
+    .where('scheduledAt', '>', now - MISSED_REMINDER_LIFETIME_MS)
+    .where(DUE_AT_SQL, '<=', now)
+    .execute();
+  const unremindedDoses: ReminderDose[] = [];
+  for (const dose of missedDoses) {
+    if (scheduledDoseIds.has(dose.id) && !(await isSuperseded(database, dose, now))) {
+      unremindedDoses.push({ ...dose, isUnreminded: true });
+    }
+  }
+  return unremindedDoses;
+};
+
+/** Returns the stored pending doses, and the missed ones that a notification still lists. */
 export const listStoredReminderDoses = async (
   database: Database,
-  displayedDoseIds: string[],
+  { scheduled, displayed }: NotifierState,
   now: number,
-): Promise<NamedScheduledDose[]> => {
+): Promise<ReminderDose[]> => {
   const lastStoredDate = getLastStoredDate(now);
   const pendingDoses = await selectActiveDoses(database).where('state', '=', 'pending').execute();
   const displayedDoses = await selectActiveDoses(database)
-    .where('doseEvent.id', 'in', displayedDoseIds)
+    .where('doseEvent.id', 'in', listDoseIds(displayed))
     .execute();
-  return [
-    ...pendingDoses.filter(dose => !dose.isOptional && dose.date <= lastStoredDate),
-    ...displayedDoses.filter(dose => dose.state === 'missed' && getDueAt(dose) <= now),
-  ];
+  return uniqBy(
+    [
+      ...pendingDoses.filter(dose => !dose.isOptional && dose.date <= lastStoredDate),
+      ...(await listUnremindedDoses(database, scheduled, now)),
+      ...displayedDoses.filter(dose => dose.state === 'missed' && getDueAt(dose) <= now),
+    ],
+    dose => dose.id,
+  );
 };
 
 /** The stored dates of `medication` end earlier when midnight has passed since `syncDoseEvents`. */

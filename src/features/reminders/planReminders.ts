@@ -22,7 +22,7 @@ const REPEAT_DELAY_MS = minutesToMilliseconds(30);
 
 // The reminder of a missed dose is removed before it can be mistaken for the next day's, and
 // before Android, which displays at most 50 notifications of an app, would drop a new one.
-const MISSED_REMINDER_LIFETIME_MS = hoursToMilliseconds(12);
+export const MISSED_REMINDER_LIFETIME_MS = hoursToMilliseconds(12);
 const MAX_MISSED_REMINDER_COUNT = 8;
 
 /** A notification whose time has come. While it is displayed, its content is kept up to date. */
@@ -39,14 +39,17 @@ export type NotificationPlan = {
 
 export type ReminderSettings = TextSettings & { repeatsReminders: boolean };
 
+/** `isUnreminded` marks a missed dose whose alarm has not fired. */
+export type ReminderDose = NamedScheduledDose & { isUnreminded?: boolean };
+
 type DoseGroup = {
   kind: 'reminder' | 'repeat';
   id: string;
   at: number;
-  doses: NamedScheduledDose[];
+  doses: ReminderDose[];
 };
 
-const groupByDueAt = (doses: NamedScheduledDose[]): DoseGroup[] => {
+const groupByDueAt = (doses: ReminderDose[]): DoseGroup[] => {
   const groups = Object.entries(groupBy(doses, getDueAt)).map(([dueAt, groupDoses]): DoseGroup => {
     const at = Number(dueAt);
     return { kind: 'reminder', id: getReminderId(at), at, doses: groupDoses };
@@ -68,6 +71,9 @@ const hasPendingDose = (group: DoseGroup): boolean =>
   group.doses.some(dose => dose.state === 'pending');
 
 const getDisplayPolicy = (group: DoseGroup): DueNotification['displayPolicy'] => {
+  if (group.kind === 'reminder' && group.doses.some(dose => dose.isUnreminded)) {
+    return 'always';
+  }
   if (!hasPendingDose(group)) {
     return 'never';
   }
@@ -87,7 +93,7 @@ const dropOldReminders = (dueReminders: DoseGroup[], now: number): DoseGroup[] =
 
 /** Returns the reminders that the pending and missed `doses` need at `now`. */
 export const planReminders = (
-  doses: NamedScheduledDose[],
+  doses: ReminderDose[],
   settings: ReminderSettings,
   now: number,
 ): NotificationPlan => {

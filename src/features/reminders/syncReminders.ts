@@ -7,7 +7,11 @@ import { getDueAt, type NamedScheduledDose } from '../doses/dose';
 import { listLowStockMedications } from '../medications/medicationQueries';
 import { getProfile } from '../profile/profile';
 import { applyNotificationPlan, cancelOutdatedNotifications } from './applyNotificationPlan';
-import { generateLaterReminderDoses, listStoredReminderDoses } from './listReminderDoses';
+import {
+  generateLaterReminderDoses,
+  listDoseIds,
+  listStoredReminderDoses,
+} from './listReminderDoses';
 import { getRefillId, getReminderId, getReviewId } from './notificationIds';
 import { buildRefillPayload, buildReviewPayload } from './notificationPayloads';
 import { planReminders, type DueNotification, type NotificationPlan } from './planReminders';
@@ -27,20 +31,23 @@ const planReview = (dose: NamedScheduledDose, showsNames: boolean): DueNotificat
   displayPolicy: 'never',
 });
 
+/** Stores the reminder of each of `doses`, or null for one that lies beyond the queue. */
 const recordNotificationIds = async (
   database: Database,
   doses: NamedScheduledDose[],
   plan: NotificationPlan,
 ): Promise<void> => {
   const dosesByReminderId = groupBy(doses, dose => getReminderId(getDueAt(dose)));
-  for (const { id } of [...plan.due, ...plan.upcoming]) {
-    const doseIds = (dosesByReminderId[id] ?? [])
-      .filter(dose => dose.notificationId !== id)
+  const plannedIds = [...plan.due, ...plan.upcoming].map(({ id }) => id);
+  for (const [id, reminderDoses] of Object.entries(dosesByReminderId)) {
+    const notificationId = plannedIds.includes(id) ? id : null;
+    const doseIds = reminderDoses
+      .filter(dose => dose.notificationId !== notificationId)
       .map(dose => dose.id);
     if (doseIds.length > 0) {
       await database
         .updateTable('doseEvent')
-        .set({ notificationId: id })
+        .set({ notificationId })
         .where('id', 'in', doseIds)
         .execute();
     }
@@ -86,8 +93,8 @@ export const syncReminders = async (
 
   const profile = await getProfile(database);
   const showsNames = profile.showsNamesInNotifications === 1;
-  const displayedDoseIds = new Set(state.displayed.flatMap(({ payload }) => payload.doseIds));
-  const storedDoses = await listStoredReminderDoses(database, [...displayedDoseIds], now);
+  const displayedDoseIds = new Set(listDoseIds(state.displayed));
+  const storedDoses = await listStoredReminderDoses(database, state, now);
   const laterDoses = await generateLaterReminderDoses(database, storedDoses, now);
   const lowStockMedications = await listLowStockMedications(database);
 
