@@ -1,11 +1,31 @@
-import type { NotificationEvent } from '../../shared/services/notifier';
+import type { DisplayedNotification, NotificationEvent } from '../../shared/services/notifier';
 import type { Services } from '../../shared/services/services';
+import { getDueAt, isScheduled } from '../doses/dose';
 import { selectNamedDoses } from '../doses/doseQueries';
+import { listDoses } from '../doses/doseRows';
 import { getProfile } from '../profile/profile';
 import { applyNotificationAction } from './applyNotificationAction';
-import { getReviewId } from './notificationIds';
+import { getReminderId, getReviewId } from './notificationIds';
 import { buildReviewPayload } from './notificationPayloads';
 import { enqueueReviews, type ReminderStore } from './reminderStore';
+
+/**
+ * Records that the reminder `id` has sounded. A dose that was not stored when its reminder
+ * was scheduled has no such record, and the next sync would display that reminder again.
+ */
+const recordDelivery = async (
+  { database }: Services,
+  { id, payload }: DisplayedNotification,
+): Promise<void> => {
+  const remindedDoseIds = (await listDoses(database, payload.doseIds))
+    .filter(dose => isScheduled(dose) && getReminderId(getDueAt(dose)) === id)
+    .map(dose => dose.id);
+  await database
+    .updateTable('doseEvent')
+    .set({ notificationId: id })
+    .where('id', 'in', remindedDoseIds)
+    .execute();
+};
 
 const displayReviewNotifications = async (
   { database, notifier }: Services,
@@ -27,6 +47,7 @@ export const handleNotificationEvent = async (
   store: ReminderStore,
   { id, type, payload }: NotificationEvent,
 ): Promise<void> => {
+  await recordDelivery(services, { id, payload });
   if (type === 'deliver') {
     return;
   }
