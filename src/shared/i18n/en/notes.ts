@@ -1,3 +1,33 @@
 export const notes = {
   types: { symptom: 'Symptom', mood: 'Mood', side_effect: 'Side effect' },
+  moods: { rating1: 'Awful', rating2: 'Low', rating3: 'Okay', rating4: 'Good', rating5: 'Great' },
+  newTitle: 'New note',
+  editTitle: 'Edit note',
+  type: 'Type of note',
+  text: 'Note',
+  placeholder: 'What did you notice?',
+  errors: {
+    empty: 'Write a few words first.',
+    tooLong_one: 'This note is too long. Remove {{count}} character.',
+    tooLong_other: 'This note is too long. Remove {{count}} characters.',
+  },
+  mood: {
+    label: 'How do you feel? (optional)',
+    option: '{{word}}, {{rating}} of 5',
+    clearHint: 'Tap your choice again to clear it.',
+  },
+  medication: {
+    label: 'Medication (optional)',
+    none: 'No medication',
+    title: 'Link a medication',
+    search: 'Search medications',
+    archived: '{{label}} (archived)',
+    noMatches: 'No medication has that name. Check the spelling.',
+    more: 'Search by name to find {{count}} more.',
+  },
+  saved: 'Note saved',
+  deleted: 'Note deleted',
+  delete: 'Delete note',
+  deleteTitle: 'Delete this note?',
+  deleteText: 'This cannot be undone.',
 } as const;

@@ -1,0 +1,65 @@
+import { buildReadingInput } from '../../../test/support/journalData';
+import { startTestApp } from '../../../test/support/startTestApp';
+import { deleteNote } from '../notes/noteCommands';
+import { updateProfile } from '../profile/profile';
+import { editReading, saveReading } from './readingCommands';
+
+let app: Awaited<ReturnType<typeof startTestApp>>;
+
+const listReadings = () => app.database.selectFrom('reading').selectAll().execute();
+const selectNotes = () => app.database.selectFrom('note').selectAll();
+
+beforeEach(async () => {
+  app = await startTestApp();
+});
+
+it.each([
+  { birthYear: 1980, zone: 3 },
+  { birthYear: null, zone: null },
+])(
+  'stores the rounded rate and zone $zone for birth year $birthYear',
+  async ({ birthYear, zone }) => {
+    await updateProfile(app, { birthYear });
+
+    await saveReading(app, buildReadingInput({ bpm: 129.6 }));
+
+    expect(await listReadings()).toMatchObject([{ bpm: 130, zone, noteId: null }]);
+  },
+);
+
+it('stores one reading and one note when the same input is saved twice', async () => {
+  const input = buildReadingInput({ noteText: 'Coffee' });
+
+  await Promise.all([saveReading(app, input), saveReading(app, input)]);
+
+  expect(await listReadings()).toHaveLength(1);
+  expect(await selectNotes().execute()).toHaveLength(1);
+});
+
+it('deletes the note when its text is cleared', async () => {
+  const input = buildReadingInput({ noteText: 'Coffee' });
+  await saveReading(app, input);
+
+  await editReading(app, { ...input, context: 'resting', note: { type: 'mood', text: '' } });
+
+  expect(await selectNotes().execute()).toEqual([]);
+});
+
+it('keeps the mood of the note when the reading is edited', async () => {
+  const input = buildReadingInput({ noteText: 'Coffee' });
+  await saveReading(app, input);
+  await app.database.updateTable('note').set({ mood: 4 }).execute();
+
+  await editReading(app, { ...input, context: 'resting', note: { type: 'mood', text: 'Tea' } });
+
+  expect(await selectNotes().execute()).toMatchObject([{ type: 'mood', text: 'Tea', mood: 4 }]);
+});
+
+it('keeps a reading when its note is deleted', async () => {
+  await saveReading(app, buildReadingInput({ noteText: 'Coffee' }));
+  const note = await selectNotes().executeTakeFirstOrThrow();
+
+  await deleteNote(app, note.id);
+
+  expect(await listReadings()).toMatchObject([{ noteId: null }]);
+});
