@@ -1,0 +1,145 @@
+import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+
+import { buildMedication, buildSchedule } from '../../test/support/builders';
+import { buildNoteInput, failNoteInsert } from '../../test/support/journalData';
+import { pressControl, renderApp, runAndRender, typeText } from '../../test/support/renderApp';
+import { saveMedication, setMedicationStatus } from '../features/medications/medicationCommands';
+import { saveNote } from '../features/notes/noteCommands';
+
+let app: Awaited<ReturnType<typeof renderApp>>;
+
+const listNotes = () => app.database.selectFrom('note').selectAll().execute();
+
+beforeEach(async () => {
+  app = await renderApp();
+  await pressControl('Journal', 'tab');
+});
+
+it('saves a note with its mood and medication, and lists it in the Journal', async () => {
+  await runAndRender(() => app.addMedication());
+  await pressControl('Add note');
+  await typeText('Note', ' Dizzy ');
+  await pressControl('Low, 2 of 5', 'radio');
+  await pressControl(/^Medication \(optional\)/);
+  await pressControl('Metformin', 'radio');
+
+  await pressControl('Save');
+
+  expect(
+    screen.getByLabelText('Dizzy, 6:00 AM, Symptom, Feeling: Low · Metformin'),
+  ).toBeOnTheScreen();
+});
+
+it('clears the mood on a second tap', async () => {
+  await pressControl('Add note');
+  await pressControl('Low, 2 of 5', 'radio');
+
+  await pressControl('Low, 2 of 5', 'radio');
+
+  expect(screen.queryByRole('radio', { checked: true })).not.toBeOnTheScreen();
+});
+
+it('rejects a blank note', async () => {
+  await pressControl('Add note');
+  await typeText('Note', ' \n ');
+
+  await pressControl('Save');
+
+  expect(screen.getByText('Write a few words first.')).toBeOnTheScreen();
+  expect(await listNotes()).toEqual([]);
+});
+
+it('accepts exactly 2,000 characters', async () => {
+  await pressControl('Add note');
+  await typeText('Note', 'a'.repeat(2000));
+
+  await pressControl('Save');
+
+  expect(await listNotes()).toMatchObject([{ text: 'a'.repeat(2000) }]);
+});
+
+it('rejects longer text without truncating it', async () => {
+  await pressControl('Add note');
+  await typeText('Note', 'a'.repeat(2005));
+
+  await pressControl('Save');
+
+  expect(screen.getByText('This note is too long. Remove 5 characters.')).toBeOnTheScreen();
+  expect(screen.getByText('2005 / 2000')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Note')).not.toHaveProp('maxLength');
+  expect(await listNotes()).toEqual([]);
+});
+
+it('keeps the text when the save fails', async () => {
+  await pressControl('Add note');
+  await typeText('Note', 'Dizzy');
+  app.setStatementHook(failNoteInsert);
+
+  await pressControl('Save');
+
+  expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Dizzy')).toBeOnTheScreen();
+});
+
+it('asks before leaving with unsaved changes', async () => {
+  await pressControl('Add note');
+  await typeText('Note', 'Dizzy');
+
+  await pressControl('Back');
+  await pressControl('Keep editing');
+
+  expect(screen.getByDisplayValue('Dizzy')).toBeOnTheScreen();
+});
+
+it('keeps the time and the archived medication of an edited note', async () => {
+  const { id: medicationId } = await runAndRender(() => app.addMedication());
+  await runAndRender(async () => {
+    await app.runCommand(saveNote, buildNoteInput({ medicationId }));
+    await app.runCommand(setMedicationStatus, { medicationId, status: 'archived' });
+    await app.advanceClock('07:00');
+  });
+  await pressControl(/^Headache/);
+  expect(screen.getByText('Metformin (archived)')).toBeOnTheScreen();
+
+  await typeText('Note', 'Migraine');
+  await pressControl('Save');
+
+  expect(screen.getByLabelText('Migraine, 6:00 AM, Symptom, Metformin')).toBeOnTheScreen();
+});
+
+it('shows the edited text when a note is reopened', async () => {
+  await runAndRender(() => app.runCommand(saveNote, buildNoteInput()));
+  await pressControl(/^Headache/);
+  await typeText('Note', 'Migraine');
+  await pressControl('Save');
+
+  await pressControl(/^Migraine/);
+
+  expect(screen.getByDisplayValue('Migraine')).toBeOnTheScreen();
+});
+
+it('deletes a note after confirmation', async () => {
+  await runAndRender(() => app.runCommand(saveNote, buildNoteInput()));
+  await pressControl(/^Headache/);
+
+  await pressControl('Delete note');
+  await pressControl('Delete');
+
+  expect(screen.getByText('Your journal is empty')).toBeOnTheScreen();
+});
+
+it('finds one of 500 medications by name', async () => {
+  for (const index of range(500)) {
+    const schedules = [buildSchedule({ type: 'prn' })];
+    await saveMedication(app.services, buildMedication({ name: `Medication ${index}`, schedules }));
+  }
+  await pressControl('Add note');
+  await pressControl(/^Medication \(optional\)/);
+  expect(screen.getByText('Search by name to find 480 more.')).toBeOnTheScreen();
+
+  await typeText('Search medications', 'TION 499');
+  await pressControl('Medication 499', 'radio');
+
+  expect(screen.getByLabelText('Medication (optional), Medication 499')).toBeOnTheScreen();
+});

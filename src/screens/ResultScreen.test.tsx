@@ -1,0 +1,118 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { failNoteInsert } from '../../test/support/journalData';
+import { createFrameEmitter, FULL_MEASUREMENT_SECONDS } from '../../test/support/pulseCamera';
+import { pressControl, renderApp, runAndRender, typeText } from '../../test/support/renderApp';
+import { updateProfile } from '../features/profile/profile';
+
+const renderResult = async (bpm = 72) => {
+  const app = await renderApp();
+  await pressControl('Measure your pulse');
+  await pressControl('After exercise', 'radio');
+  await pressControl('Start');
+  await createFrameEmitter()(FULL_MEASUREMENT_SECONDS, { bpm });
+  const listReadings = () =>
+    app.database
+      .selectFrom('reading')
+      .leftJoin('note', 'note.id', 'noteId')
+      .select(['bpm', 'context', 'text'])
+      .execute();
+  return { ...app, listReadings };
+};
+
+const expectTodayScreen = () => expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+
+it('saves the reading with its context and note, and returns to Today', async () => {
+  const app = await renderResult();
+  await pressControl('Add a note');
+  await typeText('Note', 'Climbed the stairs');
+
+  await pressControl('Save');
+
+  expect(await app.listReadings()).toEqual([
+    { bpm: 72, context: 'exercise', text: 'Climbed the stairs' },
+  ]);
+  expectTodayScreen();
+});
+
+it('saves one reading on a double tap', async () => {
+  const app = await renderResult();
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+
+  await runAndRender(async () => {
+    await fireEvent.press(saveButton);
+    await fireEvent.press(saveButton);
+  });
+
+  expect(await app.listReadings()).toHaveLength(1);
+  expectTodayScreen();
+});
+
+it('stores nothing and keeps the note when the save fails', async () => {
+  const app = await renderResult();
+  await pressControl('Add a note');
+  await typeText('Note', 'Climbed the stairs');
+  app.setStatementHook(failNoteInsert);
+
+  await pressControl('Save');
+
+  expect(await app.listReadings()).toEqual([]);
+  expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Climbed the stairs')).toBeOnTheScreen();
+});
+
+it('stores nothing on Discard', async () => {
+  const app = await renderResult();
+
+  await pressControl('Discard');
+
+  expect(await app.listReadings()).toEqual([]);
+  expectTodayScreen();
+});
+
+it('asks before Discard drops a typed note', async () => {
+  await renderResult();
+  await pressControl('Add a note');
+  await typeText('Note', 'Climbed the stairs');
+
+  await pressControl('Discard');
+
+  expect(screen.getByText('Discard this reading?')).toBeOnTheScreen();
+});
+
+it('asks before leaving by Back', async () => {
+  await renderResult();
+
+  await pressControl('Back');
+  expect(screen.getByText('Discard this reading?')).toBeOnTheScreen();
+
+  await pressControl('Discard');
+  expectTodayScreen();
+});
+
+it('reads "Below Zone 1" under half of the maximum heart rate', async () => {
+  const app = await renderResult();
+
+  await runAndRender(() => app.runCommand(updateProfile, { birthYear: 1980 }));
+
+  expect(screen.getByText('Below Zone 1')).toBeOnTheScreen();
+});
+
+it('explains a missing RMSSD', async () => {
+  await renderResult(41);
+
+  expect(screen.getByText(/too few clear beats/)).toBeOnTheScreen();
+});
+
+it('shows the zone of the same reading after the birth year is added in Settings', async () => {
+  await renderResult(130);
+
+  await pressControl('Add your age');
+  await pressControl(/^Birth year/);
+  await fireEvent.changeText(screen.getByDisplayValue(''), '1980');
+  await pressControl('Save');
+  await pressControl('Back');
+
+  expect(screen.getByLabelText('130 beats per minute')).toBeOnTheScreen();
+  expect(screen.getByText('Zone 3')).toBeOnTheScreen();
+});

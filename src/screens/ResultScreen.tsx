@@ -1,0 +1,113 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { v4 as generateUuid } from 'uuid';
+
+import { saveReading } from '../features/heartRate/readingCommands';
+import { EMPTY_NOTE_CONTENT, noteContentSchema } from '../features/notes/noteSchemas';
+import type { StackScreenProps } from '../shared/navigation/routes';
+import { useCommand } from '../shared/services/useCommand';
+import { AppText } from '../shared/ui/AppText';
+import { Button } from '../shared/ui/Button';
+import { Card } from '../shared/ui/Card';
+import { ConfirmDialog } from '../shared/ui/ConfirmDialog';
+import { Gutter } from '../shared/ui/Gutter';
+import { Screen } from '../shared/ui/Screen';
+import { useShowToast } from '../shared/ui/useShowToast';
+import { useUnsavedChangesGuard } from '../shared/ui/useUnsavedChangesGuard';
+import { WrappingRow } from '../shared/ui/WrappingRow';
+import { NoteContentFields } from '../widgets/noteEditor/NoteContentFields';
+import { ResultHeader } from '../widgets/result/ResultHeader';
+import { VariabilityCard } from '../widgets/result/VariabilityCard';
+import { ZoneCard } from '../widgets/result/ZoneCard';
+
+export const ResultScreen = ({ navigation, route }: StackScreenProps<'Result'>) => {
+  const { measurement } = route.params;
+  const { t } = useTranslation(['measure', 'common']);
+  const showToast = useShowToast();
+  const guard = useUnsavedChangesGuard(true);
+  const [readingId] = useState(() => generateUuid());
+  const [isNoteOpen, setIsNoteOpen] = useState(false);
+  const noteForm = useForm({
+    defaultValues: EMPTY_NOTE_CONTENT,
+    mode: 'onChange',
+    resolver: zodResolver(noteContentSchema),
+  });
+
+  const closeScreen = () => {
+    guard.allowLeave();
+    navigation.popTo('Tabs');
+  };
+
+  // goBack passes through the guard, which asks before a typed note is lost.
+  const handleDiscard = noteForm.formState.isDirty ? navigation.goBack : closeScreen;
+
+  const saveCommand = useCommand(saveReading, () => {
+    showToast({ message: t('result.saved') });
+    closeScreen();
+  });
+  const submitForm = noteForm.handleSubmit(note =>
+    saveCommand.mutate({ readingId, measurement, note }),
+  );
+
+  return (
+    <Screen
+      header={<ResultHeader measurement={measurement} onBack={navigation.goBack} />}
+      footer={
+        <WrappingRow>
+          <Button
+            variant="neutral"
+            label={t('result.discard')}
+            onPress={handleDiscard}
+            style={styles.discard}
+          />
+          <Button
+            label={t('common:save')}
+            isLoading={saveCommand.isPending}
+            onPress={() => void submitForm()}
+            style={styles.save}
+          />
+        </WrappingRow>
+      }
+    >
+      <VariabilityCard rmssdMs={measurement.rmssdMs} />
+      <ZoneCard measurement={measurement} />
+      {isNoteOpen && (
+        <Card>
+          <FormProvider {...noteForm}>
+            <NoteContentFields autoFocus />
+          </FormProvider>
+        </Card>
+      )}
+      <Gutter>
+        {!isNoteOpen && (
+          <Button
+            variant="tonal"
+            icon={NotebookPen}
+            label={t('result.addNote')}
+            onPress={() => setIsNoteOpen(true)}
+          />
+        )}
+        <AppText variant="caption" color="onSurfaceVariant" isCentered>
+          {t('result.disclaimer')}
+        </AppText>
+      </Gutter>
+      <ConfirmDialog
+        isOpen={guard.isConfirming}
+        title={t('result.leaveTitle')}
+        text={t('result.leaveText')}
+        confirmLabel={t('result.discard')}
+        onConfirm={guard.confirmLeave}
+        onCancel={guard.cancelLeave}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  discard: { flexGrow: 1 },
+  save: { flexGrow: 3 },
+});

@@ -1,0 +1,39 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pill from 'lucide-react-native/icons/pill';
+import { useTranslation } from 'react-i18next';
+
+import type { JournalFilter } from '../../features/journal/journalEntry';
+import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
+import { EmptyState } from '../../shared/ui/EmptyState';
+
+const FILTER_ICONS = { all: BookOpen, doses: Pill, readings: HeartPulse, notes: NotebookPen };
+
+type JournalEmptyStateProps = {
+  filter: JournalFilter;
+};
+
+export const JournalEmptyState = ({ filter }: JournalEmptyStateProps) => {
+  const { t } = useTranslation('journal');
+  const navigation = useAppNavigation();
+
+  const handlePress = () => {
+    if (filter === 'doses') {
+      navigation.navigate('Tabs', { screen: 'Today' });
+    } else if (filter === 'readings') {
+      navigation.navigate('Measure');
+    } else {
+      navigation.navigate('NoteEditor');
+    }
+  };
+
+  return (
+    <EmptyState
+      icon={FILTER_ICONS[filter]}
+      title={t(`empty.${filter}.title`)}
+      text={t(`empty.${filter}.text`)}
+      action={{ label: t(`empty.${filter}.action`), onPress: handlePress }}
+    />
+  );
+};

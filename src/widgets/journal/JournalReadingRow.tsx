@@ -1,0 +1,35 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import { useTranslation } from 'react-i18next';
+
+import type { JournalReading } from '../../features/journal/journalEntry';
+import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { Avatar } from '../../shared/ui/Avatar';
+import { TimelineRow } from '../../shared/ui/TimelineRow';
+import { formatExcerpt, joinDetails } from './entryText';
+
+type JournalReadingRowProps = {
+  reading: JournalReading;
+  onPress: () => void;
+};
+
+export const JournalReadingRow = ({ reading, onPress }: JournalReadingRowProps) => {
+  const { t } = useTranslation(['journal', 'measure']);
+  const { formatTime } = useTimeFormat();
+  const { bpm, context, noteText, rmssdMs, takenAt, zone } = reading;
+
+  return (
+    <TimelineRow
+      time={formatTime(takenAt)}
+      stateLabel={joinDetails([t('reading.label'), t(`measure:contexts.${context}`)])}
+      tone="tertiary"
+      title={t('reading.bpm', { bpm })}
+      detail={joinDetails([
+        rmssdMs !== null && t('reading.variability', { rmssd: Math.round(rmssdMs) }),
+        zone !== null && t('measure:zone.number', { zone }),
+        noteText !== null && t('reading.note', { text: formatExcerpt(noteText) }),
+      ])}
+      avatar={<Avatar icon={HeartPulse} color="magenta" />}
+      onPress={onPress}
+    />
+  );
+};

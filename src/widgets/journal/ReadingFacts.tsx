@@ -1,0 +1,51 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getStressLevel } from '../../features/heartRate/stressLevel';
+import type { JournalReading } from '../../features/journal/journalEntry';
+import { spacing } from '../../shared/theme/tokens';
+import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { AppText } from '../../shared/ui/AppText';
+import { Avatar } from '../../shared/ui/Avatar';
+import { joinDetails } from './entryText';
+
+type ReadingFactsProps = {
+  reading: JournalReading;
+};
+
+export const ReadingFacts = ({ reading }: ReadingFactsProps) => {
+  const { t } = useTranslation(['journal', 'measure']);
+  const { formatDateTime } = useTimeFormat();
+  const { bpm, rmssdMs, takenAt, zone } = reading;
+
+  return (
+    <View style={styles.row}>
+      <Avatar icon={HeartPulse} color="magenta" />
+      <View style={styles.texts}>
+        <AppText variant="headline">
+          {joinDetails([
+            t('reading.bpm', { bpm }),
+            zone !== null && t('measure:zone.number', { zone }),
+          ])}
+        </AppText>
+        {rmssdMs !== null && (
+          <AppText color="onSurfaceVariant">
+            {joinDetails([
+              t('reading.variability', { rmssd: Math.round(rmssdMs) }),
+              t(`measure:variability.stress.${getStressLevel(rmssdMs)}`),
+            ])}
+          </AppText>
+        )}
+        <AppText color="onSurfaceVariant">
+          {t('reading.measuredAt', { dateTime: formatDateTime(takenAt) })}
+        </AppText>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

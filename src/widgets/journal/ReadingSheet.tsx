@@ -1,0 +1,107 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { deleteReading, editReading } from '../../features/heartRate/readingCommands';
+import type { JournalReading } from '../../features/journal/journalEntry';
+import { EMPTY_NOTE_CONTENT, noteContentSchema } from '../../features/notes/noteSchemas';
+import { useCommand } from '../../shared/services/useCommand';
+import { Button } from '../../shared/ui/Button';
+import { ConfirmDialog } from '../../shared/ui/ConfirmDialog';
+import { Sheet } from '../../shared/ui/Sheet';
+import { UnsavedChangesDialog } from '../../shared/ui/UnsavedChangesDialog';
+import { useShowToast } from '../../shared/ui/useShowToast';
+import { ContextChips } from '../measure/ContextChips';
+import { NoteContentFields } from '../noteEditor/NoteContentFields';
+import { ReadingFacts } from './ReadingFacts';
+
+type ReadingSheetProps = {
+  reading: JournalReading;
+  onClose: () => void;
+};
+
+/** Shows a reading and edits its context and note. It is open while mounted. */
+export const ReadingSheet = ({ reading, onClose }: ReadingSheetProps) => {
+  const { t } = useTranslation(['journal', 'measure', 'common']);
+  const showToast = useShowToast();
+  const hasNote = reading.noteText !== null;
+  const [context, setContext] = useState(reading.context);
+  const [isNoteOpen, setIsNoteOpen] = useState(hasNote);
+  const [openDialog, setOpenDialog] = useState<'delete' | 'unsavedChanges' | null>(null);
+  const noteForm = useForm({
+    defaultValues: {
+      type: reading.noteType ?? EMPTY_NOTE_CONTENT.type,
+      text: reading.noteText ?? '',
+    },
+    mode: 'onChange',
+    resolver: zodResolver(noteContentSchema),
+  });
+  const hasChanges = noteForm.formState.isDirty || context !== reading.context;
+
+  const editCommand = useCommand(editReading, () => {
+    showToast({ message: t('reading.updated') });
+    onClose();
+  });
+  const deleteCommand = useCommand(deleteReading, () => {
+    showToast({ message: t('reading.deleted'), tone: 'neutral' });
+    onClose();
+  });
+  const submitForm = noteForm.handleSubmit(note =>
+    editCommand.mutate({ readingId: reading.id, context, note }),
+  );
+  const closeDialog = () => setOpenDialog(null);
+
+  return (
+    <>
+      <Sheet
+        isOpen
+        title={t('reading.title')}
+        onClose={hasChanges ? () => setOpenDialog('unsavedChanges') : onClose}
+      >
+        <ReadingFacts reading={reading} />
+        <ContextChips value={context} onChange={setContext} />
+        {isNoteOpen ? (
+          <FormProvider {...noteForm}>
+            <NoteContentFields />
+          </FormProvider>
+        ) : (
+          <Button
+            variant="tonal"
+            icon={NotebookPen}
+            label={t('measure:result.addNote')}
+            onPress={() => setIsNoteOpen(true)}
+          />
+        )}
+        <Button
+          label={t('common:save')}
+          isLoading={editCommand.isPending}
+          onPress={() => void submitForm()}
+        />
+        <Button
+          variant="destructive"
+          icon={Trash}
+          label={t('reading.delete')}
+          onPress={() => setOpenDialog('delete')}
+        />
+      </Sheet>
+      <ConfirmDialog
+        isOpen={openDialog === 'delete'}
+        title={t('reading.deleteTitle')}
+        text={t(hasNote ? 'reading.deleteWithNoteText' : 'reading.deleteText')}
+        confirmLabel={t('common:delete')}
+        onConfirm={() => deleteCommand.mutate(reading.id)}
+        onCancel={closeDialog}
+      />
+      <UnsavedChangesDialog
+        guard={{
+          isConfirming: openDialog === 'unsavedChanges',
+          confirmLeave: onClose,
+          cancelLeave: closeDialog,
+        }}
+      />
+    </>
+  );
+};

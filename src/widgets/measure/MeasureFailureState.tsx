@@ -1,0 +1,37 @@
+import Activity from 'lucide-react-native/icons/activity';
+import Camera from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '../../shared/services/ServicesContext';
+import { EmptyState } from '../../shared/ui/EmptyState';
+import { useAnnouncement } from '../../shared/ui/useAnnouncement';
+import type { MeasureFailure } from './useMeasureStep';
+
+const FAILURE_ICONS = { permissionDenied: Camera, cameraError: CameraOff, poorQuality: Activity };
+
+type MeasureFailureStateProps = {
+  failure: MeasureFailure;
+  onRetry: () => void;
+};
+
+export const MeasureFailureState = ({ failure, onRetry }: MeasureFailureStateProps) => {
+  const { t } = useTranslation('measure');
+  const { permissions } = useServices();
+  const title = t(`failures.${failure}.title`);
+  useAnnouncement(title);
+
+  const handleOpenSettings = () => void permissions.openSystemSettings('app');
+
+  return (
+    <EmptyState
+      icon={FAILURE_ICONS[failure]}
+      title={title}
+      text={t(`failures.${failure}.text`)}
+      action={{
+        label: t(`failures.${failure}.action`),
+        onPress: failure === 'permissionDenied' ? handleOpenSettings : onRetry,
+      }}
+    />
+  );
+};

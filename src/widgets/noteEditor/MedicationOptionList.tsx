@@ -1,0 +1,82 @@
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../shared/theme/tokens';
+import { AppPressable } from '../../shared/ui/AppPressable';
+import { AppText } from '../../shared/ui/AppText';
+import { Icon } from '../../shared/ui/Icon';
+import { SearchField } from '../../shared/ui/SearchField';
+import type { Option } from '../../shared/ui/types';
+
+/** A sheet does not virtualize its content, so further options are reached through the search. */
+const MAX_VISIBLE_OPTION_COUNT = 20;
+const MIN_SEARCHABLE_OPTION_COUNT = 8;
+
+type MedicationOptionListProps = {
+  options: Option<string>[];
+  selectedId: string | null;
+  onSelect: (medicationId: string | null) => void;
+};
+
+export const MedicationOptionList = ({
+  options,
+  selectedId,
+  onSelect,
+}: MedicationOptionListProps) => {
+  const { t } = useTranslation('notes');
+  const [searchText, setSearchText] = useState('');
+  const searchTerm = searchText.trim().toLowerCase();
+  const matches = options.filter(({ label }) => label.toLowerCase().includes(searchTerm));
+  const hiddenCount = matches.length - MAX_VISIBLE_OPTION_COUNT;
+  const visibleOptions = [
+    { value: null, label: t('medication.none') },
+    ...matches.slice(0, MAX_VISIBLE_OPTION_COUNT),
+  ];
+
+  return (
+    <>
+      {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
+        <SearchField
+          label={t('medication.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      )}
+      <View role="radiogroup" aria-label={t('medication.title')}>
+        {visibleOptions.map(({ value, label }) => (
+          <AppPressable
+            key={value ?? 'none'}
+            role="radio"
+            aria-checked={value === selectedId}
+            onPress={() => onSelect(value)}
+            style={styles.option}
+          >
+            <AppText color={value === selectedId ? 'primary' : 'onSurface'} style={styles.label}>
+              {label}
+            </AppText>
+            {value === selectedId && <Icon icon={Check} color="primary" />}
+          </AppPressable>
+        ))}
+      </View>
+      {matches.length === 0 && (
+        <AppText color="onSurfaceVariant">{t('medication.noMatches')}</AppText>
+      )}
+      {hiddenCount > 0 && (
+        <AppText color="onSurfaceVariant">{t('medication.more', { count: hiddenCount })}</AppText>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
+  },
+  label: { flex: 1 },
+});

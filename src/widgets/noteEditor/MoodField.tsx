@@ -1,0 +1,62 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { MOOD_RATINGS, type NoteValues } from '../../features/notes/noteSchemas';
+import { radii, sizes, spacing } from '../../shared/theme/tokens';
+import { useAppTheme } from '../../shared/theme/useAppTheme';
+import { AppPressable } from '../../shared/ui/AppPressable';
+import { AppText } from '../../shared/ui/AppText';
+import { Field } from '../../shared/ui/Field';
+import { WrappingRow } from '../../shared/ui/WrappingRow';
+
+export const MoodField = () => {
+  const { t } = useTranslation('notes');
+  const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
+  const { field } = useController<NoteValues, 'mood'>({ name: 'mood' });
+
+  return (
+    <Field label={t('mood.label')} hint={field.value === null ? undefined : t('mood.clearHint')}>
+      <WrappingRow role="radiogroup" aria-label={t('mood.label')}>
+        {MOOD_RATINGS.map(rating => {
+          const isSelected = rating === field.value;
+          const word = t(`moods.rating${rating}`);
+          const color = isSelected ? 'onPrimary' : 'onSurface';
+          return (
+            <AppPressable
+              key={rating}
+              role="radio"
+              aria-label={t('mood.option', { word, rating })}
+              aria-checked={isSelected}
+              onPress={() => field.onChange(isSelected ? null : rating)}
+              style={[
+                styles.cell,
+                {
+                  flexBasis: sizes.touchTarget * fontScale,
+                  backgroundColor: isSelected ? colors.primary : colors.surfaceContainerHighest,
+                },
+              ]}
+            >
+              <AppText variant="title" color={color}>
+                {rating}
+              </AppText>
+              <AppText variant="label" color={color}>
+                {word}
+              </AppText>
+            </AppPressable>
+          );
+        })}
+      </WrappingRow>
+    </Field>
+  );
+};
+
+const styles = StyleSheet.create({
+  cell: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    borderRadius: radii.cell,
+  },
+});

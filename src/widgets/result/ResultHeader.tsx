@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Measurement } from '../../shared/navigation/routes';
+import { spacing } from '../../shared/theme/tokens';
+import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { AppBar } from '../../shared/ui/AppBar';
+import { AppText } from '../../shared/ui/AppText';
+import { GradientHeader } from '../../shared/ui/GradientHeader';
+
+type ResultHeaderProps = {
+  measurement: Measurement;
+  onBack: () => void;
+};
+
+export const ResultHeader = ({ measurement, onBack }: ResultHeaderProps) => {
+  const { t } = useTranslation('measure');
+  const { formatDateTime } = useTimeFormat();
+  const bpm = Math.round(measurement.bpm);
+
+  return (
+    <GradientHeader>
+      <View style={styles.appBar}>
+        <AppBar title={t('result.title')} color="onGradient" onBack={onBack} />
+      </View>
+      <View>
+        <View
+          accessible
+          role="heading"
+          aria-label={t('result.bpmLabel', { bpm })}
+          style={styles.rate}
+        >
+          <AppText variant="measurement" color="onGradient">
+            {bpm}
+          </AppText>
+          <AppText variant="title" color="onGradient">
+            {t('result.unit')}
+          </AppText>
+        </View>
+        <AppText color="onGradient" isCentered>
+          {t('result.summary', {
+            contextLabel: t(`contexts.${measurement.context}`),
+            dateTime: formatDateTime(measurement.takenAt),
+          })}
+        </AppText>
+      </View>
+    </GradientHeader>
+  );
+};
+
+const styles = StyleSheet.create({
+  // Cancels the header's padding, so that Back has the same position as on other screens.
+  appBar: { margin: -spacing.lg },
+  rate: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
+});

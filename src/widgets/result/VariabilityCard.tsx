@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { getStressLevel } from '../../features/heartRate/stressLevel';
+import { AppText } from '../../shared/ui/AppText';
+import { Card } from '../../shared/ui/Card';
+import { MetricValue } from './MetricValue';
+
+type VariabilityCardProps = {
+  rmssdMs: number | null;
+};
+
+export const VariabilityCard = ({ rmssdMs }: VariabilityCardProps) => {
+  const { t } = useTranslation('measure');
+  return (
+    <Card title={t('variability.title')}>
+      {rmssdMs === null ? (
+        <AppText color="onSurfaceVariant">{t('variability.unavailable')}</AppText>
+      ) : (
+        <>
+          <MetricValue
+            value={t('variability.value', { rmssd: Math.round(rmssdMs) })}
+            label={t(`variability.stress.${getStressLevel(rmssdMs)}`)}
+          />
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('variability.explanation')}
+          </AppText>
+        </>
+      )}
+    </Card>
+  );
+};

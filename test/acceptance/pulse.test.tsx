@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+
+import { updateProfile } from '../../src/features/profile/profile';
+import {
+  FULL_MEASUREMENT_SECONDS,
+  getRemainingSeconds,
+  startMeasurement,
+} from '../support/pulseCamera';
+import { renderApp, runAndRender } from '../support/renderApp';
+
+it('acceptance 9: pauses while the lens is uncovered, then shows BPM, RMSSD and a zone', async () => {
+  const app = await renderApp();
+  await runAndRender(() => app.runCommand(updateProfile, { birthYear: 1980 }));
+  const emitFrames = await startMeasurement();
+
+  await emitFrames(10, { isFingerPresent: false });
+
+  expect(screen.getByText('Cover the lens and flash')).toBeOnTheScreen();
+  expect(getRemainingSeconds()).toBe(30);
+
+  await emitFrames(FULL_MEASUREMENT_SECONDS, { bpm: 96 });
+
+  expect(screen.getByLabelText(/^9[5-7] beats per minute$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^\d+ ms$/)).toBeOnTheScreen();
+  expect(screen.getByText('High stress')).toBeOnTheScreen();
+  expect(screen.getByText('Zone 1')).toBeOnTheScreen();
+});
+
+it('acceptance 10: hides the zone and asks for the age when no birth year is set', async () => {
+  await renderApp();
+  const emitFrames = await startMeasurement();
+
+  await emitFrames(FULL_MEASUREMENT_SECONDS, { bpm: 96 });
+
+  expect(screen.getByRole('button', { name: 'Add your age' })).toBeOnTheScreen();
+  expect(screen.queryByText(/Zone \d/)).not.toBeOnTheScreen();
+});
