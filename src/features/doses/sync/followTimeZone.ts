@@ -28,18 +28,21 @@ const listMoves = (medication: Medication, pendingDoses: ScheduledDose[]): DoseM
   return pendingDoses.map(dose => ({ dose, target: targetById.get(dose.id) ?? dose }));
 };
 
-/** Moves pending doses to their local times when `timeZone` differs from that of the last sync. */
+/**
+ * Moves pending doses to their local times when `timeZone` differs from that of the last sync.
+ * Returns true when it does.
+ */
 export const followTimeZone = async (
   transaction: Database,
   timeZone: string,
   now: number,
-): Promise<void> => {
+): Promise<boolean> => {
   const syncState = await transaction
     .selectFrom('syncState')
     .select('timeZone')
     .executeTakeFirstOrThrow();
   if (syncState.timeZone === timeZone) {
-    return;
+    return false;
   }
 
   const rows = await transaction
@@ -70,4 +73,5 @@ export const followTimeZone = async (
     .updateTable('syncState')
     .set({ timeZone, hasTimeZoneNotice: syncState.timeZone === null ? 0 : 1 })
     .execute();
+  return true;
 };

@@ -6,6 +6,7 @@ import { getLastStoredDate, MISSED_TIMEOUT_MS } from '../dose';
 import { DUE_AT_SQL } from '../doseQueries';
 import { insertNewDoses } from '../doseRows';
 import { generateDoses } from '../generateDoses';
+import { followClockSetBack } from './followClockSetBack';
 import { followTimeZone } from './followTimeZone';
 import { regenerateInvalidatedDoses } from './regenerateInvalidatedDoses';
 
@@ -32,21 +33,14 @@ const extendStoredDoses = async (transaction: Database, now: number): Promise<vo
   }
 };
 
-/** Makes missed doses pending again when the clock has been set back to before their time. */
-const reopenFutureDoses = async (transaction: Database, now: number): Promise<void> => {
+/** Compares the stored doses of every active medication with its schedules, as an edit does. */
+const regenerateAllDoses = async (transaction: Database, now: number): Promise<void> => {
   await transaction
-    .updateTable('doseEvent')
-    .set({ state: 'pending', snoozedUntil: null })
-    .where('state', '=', 'missed')
-    .where('scheduledAt', '>', now)
-    .where('date', '<=', getLastStoredDate(now))
-    .where(
-      ({ selectFrom }) =>
-        selectFrom('medication').select('status').whereRef('id', '=', 'medicationId'),
-      '=',
-      'active',
-    )
+    .updateTable('medication')
+    .set({ dosesInvalidatedAt: now })
+    .where('status', '=', 'active')
     .execute();
+  await regenerateInvalidatedDoses(transaction, now);
 };
 
 const expirePendingDoses = async (transaction: Database, now: number): Promise<void> => {
@@ -71,9 +65,13 @@ const expirePendingDoses = async (transaction: Database, now: number): Promise<v
 export const syncDoseEvents = ({ clock, database }: DataServices): Promise<void> =>
   database.transaction().execute(async transaction => {
     const now = clock.getNow();
-    await followTimeZone(transaction, clock.getTimeZone(), now);
-    await reopenFutureDoses(transaction, now);
+    const wasClockSetBack = await followClockSetBack(transaction, now);
+    const hasZoneChanged = await followTimeZone(transaction, clock.getTimeZone(), now);
     await regenerateInvalidatedDoses(transaction, now);
     await extendStoredDoses(transaction, now);
+    if (wasClockSetBack || hasZoneChanged) {
+      // A date that was over at the last edit, and so was left as it was, can be current again.
+      await regenerateAllDoses(transaction, now);
+    }
     await expirePendingDoses(transaction, now);
   });

@@ -1,0 +1,48 @@
+import { setTimeZone } from '../setup/timeZone';
+import { buildIntervalSchedule, buildSchedule } from '../support/builders';
+import { startTestApp } from '../support/startTestApp';
+
+describe('after the clock is set back', () => {
+  it('reminds of a medication that was added under the wrong date', async () => {
+    const app = await startTestApp({ now: '2027-03-20 06:00' });
+    await app.addMedication();
+
+    await app.advanceClock('06:00');
+    await app.advanceClockWhileClosed('08:10');
+
+    expect(app.listDeliveryTimes()).toEqual(['2027-03-01 08:00']);
+  });
+
+  it('reminds of a time that had seemed past when it was added', async () => {
+    const app = await startTestApp({ now: '09:00' });
+    await app.addMedication();
+
+    await app.advanceClock('07:00');
+    await app.advanceClockWhileClosed('08:10');
+
+    expect(app.listDeliveryTimes()).toEqual(['2027-03-01 08:00']);
+  });
+
+  it('does not ask for a missed dose whose time has been removed', async () => {
+    const app = await startTestApp();
+    const schedule = buildSchedule({ times: ['08:00', '20:00'] });
+    const medication = await app.addMedication({ schedules: [schedule] });
+    await app.advanceClock('11:00');
+    await app.editMedication(medication, { schedules: [{ ...schedule, times: ['20:00'] }] });
+
+    await app.advanceClock('07:00');
+
+    expect((await app.listDoseTimes('pending'))[0]).toBe('2027-03-01 20:00');
+  });
+});
+
+it('ends an hourly interval on its end date in the new time zone', async () => {
+  const app = await startTestApp();
+  const schedule = buildIntervalSchedule(8, '2027-03-01 08:00', { endDate: '2027-03-02' });
+  await app.addMedication({ schedules: [schedule] });
+
+  setTimeZone('America/Chicago');
+  await app.runtime.syncAppState();
+
+  expect((await app.listDoseTimes('pending')).at(-1)).toBe('2027-03-02 23:00');
+});
