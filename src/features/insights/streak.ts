@@ -81,6 +81,8 @@ export const syncStreak = ({ clock, database }: DataServices): Promise<void> =>
   database.transaction().execute(async transaction => {
     const today = toCalendarDate(clock.getNow());
     const { staleFromDate } = await getStreak(transaction);
+    // Later days are cached when the clock or the time zone has moved the date back.
+    await transaction.deleteFrom('streakDay').where('date', '>', today).execute();
     if (staleFromDate !== null && staleFromDate <= today) {
       await rebuildStreakDays(transaction, { firstDate: staleFromDate, lastDate: today });
     }

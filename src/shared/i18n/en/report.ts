@@ -1,1 +1,92 @@
-export const report = {} as const;
+export const report = {
+  title: 'Report',
+  introduction: 'Make a PDF to print or send to your doctor. You choose who gets it.',
+  range: {
+    title: 'Dates',
+    quickRanges: 'Period',
+    lastDays: 'Last {{count}} days',
+    firstDate: 'From',
+    lastDate: 'To',
+    reversed: 'The “To” date is before the “From” date. Change one of them.',
+  },
+  sectionsTitle: 'What to include',
+  sections: {
+    adherence: { label: 'Medications', description: 'Taken, skipped and missed doses' },
+    asNeeded: { label: 'As-needed doses', description: 'Totals, including extra doses' },
+    warnings: { label: 'Warnings', description: 'Doses taken despite a warning' },
+    heartRate: { label: 'Heart rate', description: 'Chart and averages' },
+    notes: { label: 'Notes', description: 'The full text of your notes' },
+  },
+  noSections: 'Turn on at least one part to include.',
+  create: 'Create PDF',
+  creating: 'Creating your report…',
+  createFailed: 'The report could not be created. Please try again.',
+  shareFailed:
+    'The report could not be shared. Check that your phone has free space and try again.',
+  unsupported: {
+    title: 'Some characters can’t be printed',
+    text: 'Your report has letters or symbols that the PDF can’t show. Each one is printed as a question mark in a diamond. For example, in:',
+    share: 'Share anyway',
+  },
+  pdf: {
+    title: 'Medication and heart rate report',
+    dateRange: '{{firstDate}} – {{lastDate}}',
+    source: 'Recorded by the patient in the Dosebeat app. Created {{date}}.',
+    empty: 'Nothing was recorded in this period for the parts included in this report.',
+    continued: '{{title}} (continued)',
+    pageNumber: 'Page {{pageNumber}} of {{pageCount}}',
+    footerTitle: 'Dosebeat report, {{dateRange}}',
+    disclaimer:
+      'For information, fitness and wellness only. Dosebeat is not a medical device and does not diagnose or treat any condition. Readings are for reference. Consult a health professional before changing medication or exercise.',
+    medication: 'Medication',
+    doses: 'Doses',
+    adherence: {
+      figure: 'Overall adherence',
+      title: 'Medications and adherence',
+      description:
+        '{{summary}}, {{skipped}} skipped, {{missed}} missed. Lowest adherence first, rounded down. “Missed” means that the dose was not logged, so it may still have been taken. “Skipped” was chosen by the patient.',
+      empty: 'No scheduled doses in this period.',
+      regimen: 'Current regimen',
+      schedule: '{{amount}} · {{recurrence}}',
+      scheduleWithDates: '{{amount}} · {{recurrence}} ({{dates}})',
+      startDate: 'from {{date}}',
+      archived: 'No longer active. Last regimen:',
+    },
+    asNeeded: {
+      title: 'As-needed and extra doses',
+      empty: 'No as-needed or extra doses in this period.',
+      dayCount: 'Days used',
+      total: 'Total',
+      dailyMaximum: 'Most in one day',
+    },
+    warnings: {
+      figure: 'Taken despite a warning',
+      title: 'Doses taken despite a warning',
+      description:
+        'These doses were too close to another or over the daily maximum, by the limits that the patient entered.',
+      empty: 'None in this period.',
+      latest: 'Most recent (up to {{count}})',
+      dose: '{{dateTime}} · {{amount}}',
+    },
+    heartRate: {
+      figure: 'Average resting BPM',
+      description: 'Measured with the phone’s camera. {{explanation}}',
+      empty: 'No pulse readings in this period.',
+      context: 'Measured',
+      readingCount: 'Readings',
+      average: 'Average BPM',
+      extent: 'Range, BPM',
+      variability: 'Average HRV (RMSSD), ms',
+    },
+    notes: {
+      title: 'Notes',
+      empty: 'No notes in this period.',
+      truncated:
+        'The latest {{listedCount}} of {{totalCount}} notes. A report for earlier dates shows the others.',
+      date: 'Date',
+      subject: 'About',
+      text: 'Note',
+      mood: 'Mood {{mood}} of 5',
+    },
+  },
+} as const;

@@ -1,0 +1,30 @@
+import { meanBy } from 'es-toolkit';
+
+import type { Database } from '../../shared/database/schema';
+
+const MIN_READING_COUNT = 3;
+const MAX_READING_COUNT = 7;
+
+export type RestingAverage = {
+  /** Null while `missingReadingCount` is above zero. */
+  bpm: number | null;
+  readingCount: number;
+  missingReadingCount: number;
+};
+
+/** Averages the latest resting readings, whatever their dates. */
+export const getRestingAverage = async (database: Database): Promise<RestingAverage> => {
+  const readings = await database
+    .selectFrom('reading')
+    .select('bpm')
+    .where('context', '=', 'resting')
+    .orderBy('takenAt', 'desc')
+    .limit(MAX_READING_COUNT)
+    .execute();
+  const missingReadingCount = Math.max(0, MIN_READING_COUNT - readings.length);
+  return {
+    bpm: missingReadingCount > 0 ? null : meanBy(readings, ({ bpm }) => bpm),
+    readingCount: readings.length,
+    missingReadingCount,
+  };
+};

@@ -1,0 +1,81 @@
+import { sortBy } from 'es-toolkit';
+import { sql } from 'kysely';
+
+import { READING_CONTEXTS, type ReadingContext } from '../../shared/database/enums';
+import type { Database } from '../../shared/database/schema';
+import { i18n } from '../../shared/i18n/i18n';
+import { countDaysBetween, type DateRange } from '../../shared/time/calendarDate';
+
+const MAX_BUCKET_COUNT = 92;
+
+export type TrendMetric = 'bpm' | 'rmssdMs';
+
+/** The statistics of readings with one context. Values are rounded to whole numbers. */
+export type TrendSummary = {
+  context: ReadingContext;
+  readingCount: number;
+  average: number;
+  min: number;
+  max: number;
+};
+
+export type TrendPoint = TrendSummary & {
+  /** The mean number of days from the first date of the range to the readings. */
+  dayOffset: number;
+};
+
+export type Trend = {
+  metric: TrendMetric;
+  range: DateRange;
+  /** The number of consecutive dates that one point covers. */
+  bucketDayCount: number;
+  /** One point for each bucket and context, in chronological order. */
+  points: TrendPoint[];
+  /** One summary for each context that has a reading. */
+  summaries: TrendSummary[];
+};
+
+/** Aggregates the readings in `range` that have a value for `metric`. */
+export const getTrend = async (
+  database: Database,
+  metric: TrendMetric,
+  range: DateRange,
+): Promise<Trend> => {
+  const { firstDate, lastDate } = range;
+  const bucketDayCount = Math.ceil((countDaysBetween(firstDate, lastDate) + 1) / MAX_BUCKET_COUNT);
+  const dayOffset = sql<number>`(julianday(date) - julianday(${firstDate}))`;
+  const summaryQuery = database
+    .selectFrom('reading')
+    .select([
+      'context',
+      sql<number>`count(*)`.as('readingCount'),
+      sql<number>`round(avg(${sql.ref(metric)}))`.as('average'),
+      sql<number>`round(min(${sql.ref(metric)}))`.as('min'),
+      sql<number>`round(max(${sql.ref(metric)}))`.as('max'),
+    ])
+    .where('date', '>=', firstDate)
+    .where('date', '<=', lastDate)
+    .where(metric, 'is not', null)
+    .groupBy('context');
+  const points = await summaryQuery
+    .select(sql<number>`avg(${dayOffset})`.as('dayOffset'))
+    .groupBy(sql`cast(${dayOffset} / ${bucketDayCount} as integer)`)
+    .orderBy('dayOffset')
+    .execute();
+  const summaries = sortBy(await summaryQuery.execute(), [
+    ({ context }) => READING_CONTEXTS.indexOf(context),
+  ]);
+  return { metric, range, bucketDayCount, points, summaries };
+};
+
+type Extent = Pick<TrendSummary, 'min' | 'max'>;
+
+/** Returns the lowest and highest value of a trend that has at least one reading. */
+export const getExtent = ({ summaries }: Trend): Extent => ({
+  min: Math.min(...summaries.map(({ min }) => min)),
+  max: Math.max(...summaries.map(({ max }) => max)),
+});
+
+/** Formats an extent as "62–74", or as "62" when its bounds are equal. */
+export const formatExtent = ({ min, max }: Extent): string =>
+  min === max ? String(min) : i18n.t('insights:extent', { min, max });

@@ -1,0 +1,27 @@
+import { i18n } from '../../../shared/i18n/i18n';
+import { toCalendarDate, type DateRange } from '../../../shared/time/calendarDate';
+import { formatFullDate, formatTime } from '../../../shared/time/formatDateTime';
+import { formatMedicationLabel } from '../../medications/medication';
+
+const NO_BREAK_SPACE = '\u00a0';
+
+export const preventLineBreaks = (text: string): string => text.replace(/ /g, NO_BREAK_SPACE);
+
+/** Keeps the number of `strength` on the same line as its unit. */
+export const formatMedicationCell = (name: string, strength: string | null): string =>
+  formatMedicationLabel(name, strength && preventLineBreaks(strength));
+
+export const formatDateRange = ({ firstDate, lastDate }: DateRange): string =>
+  firstDate === lastDate
+    ? formatFullDate(firstDate)
+    : i18n.t('report:pdf.dateRange', {
+        firstDate: formatFullDate(firstDate),
+        lastDate: formatFullDate(lastDate),
+      });
+
+/** Formats `instant` as "Mar 1, 2027 at 8:00 AM". */
+export const formatFullDateTime = (instant: number, uses24HourClock: boolean): string =>
+  i18n.t('time:dateAtTime', {
+    date: formatFullDate(toCalendarDate(instant)),
+    time: formatTime(instant, uses24HourClock),
+  });

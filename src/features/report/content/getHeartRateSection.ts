@@ -1,0 +1,48 @@
+import type { ReadingContext } from '../../../shared/database/enums';
+import { i18n } from '../../../shared/i18n/i18n';
+import { formatExtent, getTrend, type Trend } from '../../insights/trend';
+import type { SectionContent, SectionInput } from './reportContent';
+
+const formatAverage = ({ summaries }: Trend, context: ReadingContext): string =>
+  summaries.find(summary => summary.context === context)?.average.toString() ??
+  i18n.t('insights:noValue');
+
+export const getHeartRateSection = async ({
+  database,
+  range,
+}: SectionInput): Promise<SectionContent> => {
+  const bpmTrend = await getTrend(database, 'bpm', range);
+  const hrvTrend = await getTrend(database, 'rmssdMs', range);
+  const hasReadings = bpmTrend.summaries.length > 0;
+  const explanation = i18n.t('insights:trend.explanation', { count: bpmTrend.bucketDayCount });
+  return {
+    title: i18n.t('insights:metrics.bpm.title'),
+    description: hasReadings
+      ? i18n.t('report:pdf.heartRate.description', { explanation })
+      : i18n.t('report:pdf.heartRate.empty'),
+    keyFigure: {
+      label: i18n.t('report:pdf.heartRate.figure'),
+      value: formatAverage(bpmTrend, 'resting'),
+    },
+    chart: hasReadings ? bpmTrend : undefined,
+    table: {
+      columns: [
+        { title: i18n.t('report:pdf.heartRate.context'), width: 26, isBold: true },
+        { title: i18n.t('report:pdf.heartRate.readingCount'), width: 14, isNumeric: true },
+        { title: i18n.t('report:pdf.heartRate.average'), width: 17, isNumeric: true },
+        { title: i18n.t('report:pdf.heartRate.extent'), width: 17, isNumeric: true },
+        { title: i18n.t('report:pdf.heartRate.variability'), width: 26, isNumeric: true },
+      ],
+      rows: bpmTrend.summaries.map(summary => ({
+        marker: summary.context,
+        cells: [
+          i18n.t(`measure:contexts.${summary.context}`),
+          String(summary.readingCount),
+          String(summary.average),
+          formatExtent(summary),
+          formatAverage(hrvTrend, summary.context),
+        ],
+      })),
+    },
+  };
+};

@@ -1,0 +1,131 @@
+import fontkit from '@pdf-lib/fontkit';
+import { range as listIntegers } from 'es-toolkit';
+
+import { DEFAULT_DATE } from '../../../test/support/builders';
+import { insertNotes, insertReadings } from '../../../test/support/insertHistory';
+import { readPdfText } from '../../../test/support/readPdfText';
+import { startTestApp } from '../../../test/support/startTestApp';
+import { getTrailingRange } from '../insights/periods';
+import { createReport } from './createReport';
+import { REPORT_SECTIONS } from './reportOptions';
+
+const OPTIONS = { range: getTrailingRange(DEFAULT_DATE, 30), sections: [...REPORT_SECTIONS] };
+
+let app: Awaited<ReturnType<typeof startTestApp>>;
+
+beforeEach(async () => {
+  app = await startTestApp();
+});
+
+const createAndReadReport = async (overrides = {}) => {
+  const { file, unsupportedTexts } = await createReport(
+    app,
+    { ...OPTIONS, ...overrides },
+    () => {},
+  );
+  const pages = await readPdfText([...file.chunks].join(''));
+  return { pages, text: pages.join(' '), unsupportedTexts };
+};
+
+const insertNumberedNotes = (count: number) =>
+  insertNotes(
+    app.database,
+    listIntegers(count).map(index => ({ text: `Entry ${index}.` })),
+  );
+
+it('says that nothing was recorded in an empty range', async () => {
+  const { pages } = await createAndReadReport();
+
+  expect(pages).toEqual([expect.stringContaining('Nothing was recorded in this period')]);
+});
+
+it('rejects a reversed range', async () => {
+  const range = { firstDate: '2027-03-01', lastDate: '2027-02-01' };
+
+  await expect(createAndReadReport({ range })).rejects.toThrow(RangeError);
+});
+
+it('prints nothing from a section that is not included', async () => {
+  await app.addMedication();
+  await insertReadings(app.database, [{}]);
+
+  const { text } = await createAndReadReport({ sections: ['heartRate'] });
+
+  expect(text).toContain('Average resting BPM 70');
+  expect(text).not.toMatch(/Metformin|adherence/);
+});
+
+it.each([
+  ['Greek', '5 μg', '5 μg'],
+  ['Polish', 'Żółć', 'Żółć'],
+  ['decomposed Polish', 'Żółć'.normalize('NFD'), 'Żółć'],
+  ['Cyrillic', 'Метформин', 'Метформин'],
+  ['a tab and a narrow space', 'at\t8:00\u202fAM', 'at 8:00 AM'],
+])('prints %s without a warning', async (_title, noteText, expected) => {
+  await insertNotes(app.database, [{ text: noteText }]);
+
+  expect(await createAndReadReport()).toMatchObject({
+    text: expect.stringContaining(expected),
+    unsupportedTexts: [],
+  });
+});
+
+it.each([
+  ['Chinese', '阿司匹林', 4],
+  ['emoji', '💊❤️', 2],
+  ['Arabic', 'دواء', 4],
+  ['Hebrew', 'תרופה', 5],
+  ['Devanagari', 'दवा', 3],
+  ['control characters', '\u0002\u001b\u007f\u0085', 4],
+])('prints a mark for %s and reports the text', async (_title, characters, markCount) => {
+  await insertNotes(app.database, [{ text: `${characters} end` }]);
+
+  expect(await createAndReadReport()).toMatchObject({
+    text: expect.stringContaining(` ${'\ufffd'.repeat(markCount)} end`),
+    unsupportedTexts: [`${characters} end`],
+  });
+});
+
+it('prints a text with every character of the font', async () => {
+  const font = fontkit.create(
+    Buffer.from(await app.fileSystem.readFont('Roboto-Regular.ttf'), 'base64'),
+  );
+  const characters = String.fromCodePoint(...font.characterSet.filter(codePoint => codePoint > 0));
+  await insertNotes(app.database, [{ text: `${characters} end` }]);
+
+  expect((await createAndReadReport()).text).toMatch(/ABC.* end/);
+});
+
+describe('a report of several pages', () => {
+  beforeEach(() => insertNumberedNotes(50));
+
+  it('has the page number and the disclaimer on every page', async () => {
+    const { pages } = await createAndReadReport();
+
+    expect(pages).toEqual(
+      [1, 2, 3].map(pageNumber =>
+        expect.stringMatching(`Page ${pageNumber} of 3 .*not a medical device`),
+      ),
+    );
+  });
+
+  it('repeats the section title and the column titles', async () => {
+    const { pages } = await createAndReadReport();
+
+    expect(pages[1]).toMatch(/^Notes \(continued\) Date About Note /);
+  });
+
+  it('loses no row', async () => {
+    const { text } = await createAndReadReport();
+
+    expect(new Set(text.match(/Entry \d+\./g)).size).toBe(50);
+  });
+
+  it('reports progress for each page', async () => {
+    const onProgress = jest.fn();
+
+    await createReport(app, OPTIONS, onProgress);
+
+    expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75, 1]);
+  });
+});

@@ -1,0 +1,75 @@
+import fontkit from '@pdf-lib/fontkit';
+import { delay } from 'es-toolkit';
+import { PDFDocument, rgb, type Color, type PDFFont, type PDFPage } from 'pdf-lib';
+
+import { i18n } from '../../shared/i18n/i18n';
+import type { FileSystem, FontFileName } from '../../shared/services/fileSystem';
+import { lightPalette, type ColorName } from '../../shared/theme/palette';
+import type { ReportContent } from './content/reportContent';
+import { createTypesetter } from './layout/createTypesetter';
+import { layOutReport } from './layout/layOutReport';
+import { PAGE, type FontWeight } from './layout/pageStyle';
+import type { PositionedBlock } from './layout/paginateBlocks';
+
+const toPdfColor = (name: ColorName): Color => {
+  const parseChannel = (index: number) =>
+    parseInt(lightPalette[name].slice(index, index + 2), 16) / 255;
+  return rgb(parseChannel(1), parseChannel(3), parseChannel(5));
+};
+
+const drawBlock = (
+  page: PDFPage,
+  block: PositionedBlock,
+  fonts: Record<FontWeight, PDFFont>,
+): void => {
+  // The origin of a PDF page is its bottom left corner.
+  const toPagePosition = (x: number, y: number) => ({
+    x: PAGE.margin + x,
+    y: PAGE.height - PAGE.margin - block.top - y,
+  });
+  for (const { path, x, y, color, strokeWidth } of block.shapes) {
+    const paint =
+      strokeWidth === undefined
+        ? { color: toPdfColor(color) }
+        : { borderColor: toPdfColor(color), borderWidth: strokeWidth };
+    page.drawSvgPath(path, { ...toPagePosition(x, y), ...paint });
+  }
+  for (const { text, x, y, style } of block.texts) {
+    page.drawText(text, {
+      ...toPagePosition(x, y),
+      font: fonts[style.weight],
+      size: style.size,
+      color: toPdfColor(style.color),
+    });
+  }
+};
+
+export const renderPdf = async (
+  content: ReportContent,
+  fileSystem: FileSystem,
+  onProgress: (progress: number) => void,
+) => {
+  const pdf = await PDFDocument.create({ updateMetadata: false });
+  pdf.setTitle(i18n.t('report:pdf.footerTitle', { dateRange: content.dateRange }));
+  pdf.setLanguage(i18n.language);
+  pdf.registerFontkit(fontkit);
+  const embedFont = async (fileName: FontFileName) =>
+    pdf.embedFont(await fileSystem.readFont(fileName), { subset: true });
+  const fonts = {
+    regular: await embedFont('Roboto-Regular.ttf'),
+    bold: await embedFont('Roboto-Bold.ttf'),
+  };
+
+  const typesetter = createTypesetter(fonts);
+  const pages = layOutReport(content, typesetter);
+  for (const [pageIndex, blocks] of pages.entries()) {
+    onProgress((pageIndex + 1) / (pages.length + 1));
+    // Yields to the event loop, so that the screen can render the progress.
+    await delay(0);
+    const page = pdf.addPage([PAGE.width, PAGE.height]);
+    blocks.forEach(block => drawBlock(page, block, fonts));
+  }
+  const base64 = await pdf.saveAsBase64();
+  onProgress(1);
+  return { base64, unsupportedTexts: typesetter.listUnsupportedTexts() };
+};

@@ -1,0 +1,111 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { parseLocalTime } from '../../test/support/builders';
+import { insertNotes } from '../../test/support/insertHistory';
+import { readPdfText, REPORT_TIMEOUT_MS } from '../../test/support/readPdfText';
+import { confirmPicker, pressControl, renderApp, runAndRender } from '../../test/support/renderApp';
+
+const PROGRESS_TEXT = 'Creating your report…';
+
+let app: Awaited<ReturnType<typeof renderApp>>;
+
+beforeEach(async () => {
+  app = await renderApp();
+  await pressControl('Insights', 'tab');
+  await pressControl('Report for your doctor');
+});
+
+const createPdf = async () => {
+  await pressControl('Create PDF');
+  await waitFor(() => expect(screen.queryByText(PROGRESS_TEXT)).not.toBeOnTheScreen(), {
+    timeout: REPORT_TIMEOUT_MS,
+  });
+  await runAndRender(() => {});
+};
+
+const readSharedText = async () =>
+  (await readPdfText(app.fileSystem.sharedFiles[0].content)).join(' ');
+
+it('leaves notes out by default', async () => {
+  await insertNotes(app.database, [{ text: 'Headache' }]);
+
+  await createPdf();
+
+  expect(await readSharedText()).not.toContain('Headache');
+});
+
+it('includes notes when their switch is on', async () => {
+  await insertNotes(app.database, [{ text: 'Headache' }]);
+  await pressControl('Notes', 'switch');
+
+  await createPdf();
+
+  expect(await readSharedText()).toContain('Headache');
+});
+
+it('sets the dates from a quick range', async () => {
+  await pressControl('Last 7 days', 'radio');
+
+  expect(screen.getByRole('button', { name: 'From, Feb 23, 2027' })).toBeOnTheScreen();
+});
+
+it('refuses a reversed range with a message', async () => {
+  await pressControl('To, Mar 1, 2027');
+
+  await confirmPicker(parseLocalTime('2027-01-01 12:00'));
+
+  expect(screen.getByText(/is before the “From” date/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled();
+});
+
+it('refuses a report without sections with a message', async () => {
+  for (const label of ['Medications', 'As-needed doses', 'Warnings', 'Heart rate']) {
+    await pressControl(label, 'switch');
+  }
+
+  expect(screen.getByText('Turn on at least one part to include.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled();
+});
+
+it('shows progress and ignores a second press while the report is being created', async () => {
+  const readFont = jest.spyOn(app.fileSystem, 'readFont').mockReturnValue(new Promise(() => {}));
+
+  await pressControl('Create PDF');
+  await pressControl('Create PDF');
+
+  expect(screen.getByRole('progressbar', { name: PROGRESS_TEXT })).toBeOnTheScreen();
+  expect(readFont).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ['readFont', /could not be created/],
+  ['shareFile', /could not be shared/],
+])('shows an error when %s fails', async (methodName, message) => {
+  jest.spyOn(app.fileSystem, methodName).mockRejectedValue(new Error('EIO'));
+
+  await createPdf();
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+describe('with a name that the font cannot print', () => {
+  beforeEach(async () => {
+    await runAndRender(() => app.addMedication({ name: '阿司匹林' }));
+    await createPdf();
+  });
+
+  it('shows the name before it shares anything', () => {
+    expect(screen.getByText('Some characters can’t be printed')).toBeOnTheScreen();
+    expect(screen.getByText('阿司匹林')).toBeOnTheScreen();
+    expect(app.fileSystem.sharedFiles).toHaveLength(0);
+  });
+
+  it.each([
+    ['Share anyway', 1],
+    ['Cancel', 0],
+  ])('after %s has shared %i files', async (buttonLabel, fileCount) => {
+    await pressControl(buttonLabel);
+
+    expect(app.fileSystem.sharedFiles).toHaveLength(fileCount);
+  });
+});

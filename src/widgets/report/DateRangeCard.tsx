@@ -1,0 +1,58 @@
+import { isEqual } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { getTrailingRange } from '../../features/insights/periods';
+import { isRangeReversed, QUICK_RANGE_DAY_COUNTS } from '../../features/report/reportOptions';
+import { spacing } from '../../shared/theme/tokens';
+import { getStartOfDate, toCalendarDate, type DateRange } from '../../shared/time/calendarDate';
+import { formatFullDate } from '../../shared/time/formatDateTime';
+import { useToday } from '../../shared/time/useNow';
+import { Card } from '../../shared/ui/Card';
+import { ChoiceChips } from '../../shared/ui/ChoiceChips';
+import { DateTimeField } from '../../shared/ui/DateTimeField';
+
+type DateRangeCardProps = {
+  range: DateRange;
+  onChange: (range: DateRange) => void;
+};
+
+export const DateRangeCard = ({ range, onChange }: DateRangeCardProps) => {
+  const { t } = useTranslation('report');
+  const today = useToday();
+  const selectedDayCount = QUICK_RANGE_DAY_COUNTS.find(dayCount =>
+    isEqual(getTrailingRange(today, dayCount), range),
+  );
+
+  const renderDateField = (bound: keyof DateRange, error?: string) => (
+    <DateTimeField
+      mode="date"
+      label={t(`range.${bound}`)}
+      value={new Date(getStartOfDate(range[bound]))}
+      valueText={formatFullDate(range[bound])}
+      maximumDate={new Date(getStartOfDate(today))}
+      error={error}
+      onChange={date => onChange({ ...range, [bound]: toCalendarDate(date) })}
+    />
+  );
+
+  return (
+    <Card title={t('range.title')} style={styles.card}>
+      <ChoiceChips
+        accessibilityLabel={t('range.quickRanges')}
+        options={QUICK_RANGE_DAY_COUNTS.map(count => ({
+          value: count,
+          label: t('range.lastDays', { count }),
+        }))}
+        value={selectedDayCount ?? null}
+        onChange={dayCount => onChange(getTrailingRange(today, dayCount))}
+      />
+      {renderDateField('firstDate')}
+      {renderDateField('lastDate', isRangeReversed(range) ? t('range.reversed') : undefined)}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.xl },
+});
