@@ -39,7 +39,11 @@ export const RootNavigator = ({ isOnboardingComplete }: RootNavigatorProps) => {
   );
 
   return (
-    <NavigationContainer ref={navigationRef} theme={getNavigationTheme(isDark)}>
+    <NavigationContainer
+      documentTitle={{ enabled: false }}
+      ref={navigationRef}
+      theme={getNavigationTheme(isDark)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {isOnboardingComplete ? (
           <>

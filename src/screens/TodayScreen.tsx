@@ -22,6 +22,7 @@ import { DayListItem } from '../widgets/today/DayListItem';
 import { NextDoseCard } from '../widgets/today/NextDoseCard';
 import { TodayBanners } from '../widgets/today/TodayBanners';
 import { TodayHeader } from '../widgets/today/TodayHeader';
+import { useScrollToNextDose } from '../widgets/today/useScrollToNextDose';
 import { useSelectedDate } from '../widgets/today/useSelectedDate';
 import { WeekStrip } from '../widgets/today/WeekStrip';
 
@@ -38,11 +39,16 @@ export const TodayScreen = () => {
   // After a failed refresh the cached overview could show a taken dose as due.
   const overview = overviewQuery.isError ? undefined : overviewQuery.data;
   const items = useMemo(() => (overview ? buildDayItems(overview, today) : []), [overview, today]);
+  const { listRef, handleListLoad, scrollToNextDose } = useScrollToNextDose(
+    items,
+    overview?.nextDoses[0]?.id,
+  );
 
   return (
     <View style={styles.screen}>
       <ScreenStatusBar barStyle="light-content" />
       <FlashList
+        ref={listRef}
         data={items}
         keyExtractor={item => item.key}
         getItemType={item => item.kind}
@@ -60,7 +66,9 @@ export const TodayScreen = () => {
         ListHeaderComponent={
           <View>
             <TodayHeader>
-              {overview?.hasMedications && <NextDoseCard nextDoses={overview.nextDoses} />}
+              {overview?.hasMedications && (
+                <NextDoseCard nextDoses={overview.nextDoses} onShowDose={scrollToNextDose} />
+              )}
             </TodayHeader>
             <TodayBanners />
             {overview?.hasMedications && (
@@ -84,6 +92,7 @@ export const TodayScreen = () => {
             )}
           </QueryContent>
         }
+        onLoad={handleListLoad}
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
       />
       {isScrolled && <StatusBarBackground />}

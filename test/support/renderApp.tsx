@@ -25,7 +25,9 @@ export const runAndRender = async <Result,>(action: () => Result | Promise<Resul
 
 /** Presses the control with the accessible `name` and waits for the result. */
 export const pressControl = async (name: string | RegExp, role = 'button') => {
-  await fireEvent.press(await screen.findByRole(role, { name }));
+  await fireEvent.press(
+    await screen.findByRole(role, { name, disabled: false }, { timeout: 10_000 }),
+  );
   await waitForPendingWork();
 };
 

@@ -32,10 +32,10 @@ export const DoseCardFooter = ({ dose, onTake, onSkip, onSnooze }: DoseCardFoote
       toCalendarDate(dose.actedAt) === dose.date
         ? t('takenAt', { time: formatTime(dose.actedAt) })
         : t('takenOn', { dateTime: formatDateTime(dose.actedAt) });
-    return <DoseCardNote tone="success" text={text} />;
+    return <DoseCardNote color="success" text={text} />;
   }
   if (dose.state === 'skipped') {
-    return <DoseCardNote tone="neutral" text={t('skippedNote')} />;
+    return <DoseCardNote text={t('skippedNote')} />;
   }
 
   const getButtonProps = (action: 'take' | 'skip' | 'snooze') => ({

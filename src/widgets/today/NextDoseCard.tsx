@@ -1,5 +1,6 @@
 import { hoursToMilliseconds, startOfMinute } from 'date-fns';
 import { upperFirst } from 'es-toolkit';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,15 +11,17 @@ import { formatDuration } from '../../shared/time/formatDateTime';
 import { useNow } from '../../shared/time/useNow';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
 import { AppText } from '../../shared/ui/AppText';
+import { IconButton } from '../../shared/ui/IconButton';
 
 const MAX_COUNTDOWN_MS = hoursToMilliseconds(12);
 
 type NextDoseCardProps = {
   nextDoses: NamedScheduledDose[];
+  onShowDose?: () => void;
 };
 
 /** Each text has one line, so the height stays the same and the dose cards below do not move. */
-export const NextDoseCard = ({ nextDoses }: NextDoseCardProps) => {
+export const NextDoseCard = ({ nextDoses, onShowDose }: NextDoseCardProps) => {
   const { t } = useTranslation('today');
   const { colors } = useAppTheme();
   const { formatDateTime } = useTimeFormat();
@@ -41,20 +44,39 @@ export const NextDoseCard = ({ nextDoses }: NextDoseCardProps) => {
     otherDoses.length === 0 ? name : t('nextDose.names', { name, count: otherDoses.length });
 
   return (
-    <View accessible style={[styles.card, { backgroundColor: colors.gradientOverlay }]}>
-      <AppText variant="label" color="onGradient">
-        {t('nextDose.label')}
-      </AppText>
-      <AppText variant="headline" color="onGradient" numberOfLines={1} adjustsFontSizeToFit>
-        {firstDose ? describeDueTime(getDueAt(firstDose)) : t('nextDose.none')}
-      </AppText>
-      <AppText color="onGradient" numberOfLines={1} ellipsizeMode="middle">
-        {firstDose ? describeNames(firstDose.name) : t('nextDose.noneText')}
-      </AppText>
+    <View style={[styles.card, { backgroundColor: colors.gradientOverlay }]}>
+      <View accessible style={styles.texts}>
+        <AppText variant="label" color="onGradient">
+          {t('nextDose.label')}
+        </AppText>
+        <AppText variant="headline" color="onGradient" numberOfLines={1} adjustsFontSizeToFit>
+          {firstDose ? describeDueTime(getDueAt(firstDose)) : t('nextDose.none')}
+        </AppText>
+        <AppText color="onGradient" numberOfLines={1} ellipsizeMode="middle">
+          {firstDose ? describeNames(firstDose.name) : t('nextDose.noneText')}
+        </AppText>
+      </View>
+      {onShowDose && (
+        <IconButton
+          icon={ArrowDown}
+          color="onGradient"
+          backgroundColor="gradientOverlay"
+          accessibilityLabel={t('nextDose.show')}
+          onPress={onShowDose}
+        />
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radii.surface },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.surface,
+  },
+  texts: { flex: 1 },
 });

@@ -6,6 +6,7 @@ export const today = {
   streak: '{{count}}-day streak',
   nextDose: {
     label: 'Next dose',
+    show: 'Show the next dose',
     dueNow: 'Due now',
     countdown: 'in {{duration}}',
     names_one: '{{name}} and {{count}} other',
