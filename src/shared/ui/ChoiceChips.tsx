@@ -1,11 +1,11 @@
 import type { Tone } from '../theme/tones';
 import { Chip } from './Chip';
-import type { Option, OptionValue } from './types';
+import type { IconComponent, Option, OptionValue } from './types';
 import { WrappingRow } from './WrappingRow';
 
 type ChoiceChipsProps<Value extends OptionValue> = {
   accessibilityLabel: string;
-  options: readonly (Option<Value> & { tone?: Tone })[];
+  options: readonly (Option<Value> & { icon?: IconComponent; tone?: Tone })[];
   value: Value | null;
   onChange: (value: Value) => void;
 };
@@ -22,6 +22,7 @@ export const ChoiceChips = <Value extends OptionValue>({
         key={option.value}
         role="radio"
         label={option.label}
+        icon={option.icon}
         tone={option.tone}
         isSelected={option.value === value}
         onPress={() => onChange(option.value)}

@@ -45,6 +45,7 @@ export const editor = {
     add: 'Add another schedule',
     addHint: 'For a dose that steps down, or that differs by weekday or time of day.',
     limitReached: 'A medication can have up to {{max}} schedules.',
+    summaryPlaceholder: 'Complete the fields above to see a summary here.',
     incomplete: 'Not finished. Tap to complete it.',
     type: 'How often',
     types: {

@@ -17,8 +17,10 @@ export const schedules = {
   course: {
     lastDose: 'The last dose is {{dateTime}}.',
     ended: 'The last dose was {{dateTime}}.',
-    passedToday_one: 'Today’s {{times}} dose has already passed and counts toward the total.',
-    passedToday_other: 'Today’s {{times}} doses have already passed and count toward the total.',
+    passedToday_one:
+      'Today’s {{times}} dose has already passed and counts toward the total. If you have not begun, choose a later start.',
+    passedToday_other:
+      'Today’s {{times}} doses have already passed and count toward the total. If you have not begun, choose a later start.',
     countedFrom_other: 'Doses are counted from {{date}}, so {{count}} of them remain.',
     countedFrom_one: 'Doses are counted from {{date}}, so {{count}} of them remains.',
     noDoses: 'No dose falls between the first and the last day.',

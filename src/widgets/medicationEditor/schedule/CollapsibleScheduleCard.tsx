@@ -11,17 +11,7 @@ import { Button } from '../../../shared/ui/Button';
 import { Card } from '../../../shared/ui/Card';
 import { Icon } from '../../../shared/ui/Icon';
 import { ScheduleFields } from './ScheduleFields';
-import { useScheduleSummary } from './useScheduleSummary';
-
-const CollapsedSummary = ({ index }: { index: number }) => {
-  const { t } = useTranslation('editor');
-  const summary = useScheduleSummary(index);
-  return (
-    <AppText color={summary === null ? 'error' : 'onSurfaceVariant'}>
-      {summary ?? t('schedule.incomplete')}
-    </AppText>
-  );
-};
+import { ScheduleSummary } from './ScheduleSummary';
 
 type CollapsibleScheduleCardProps = {
   index: number;
@@ -43,7 +33,9 @@ export const CollapsibleScheduleCard = ({
       <AppPressable aria-expanded={isExpanded} onPress={onToggle} style={styles.header}>
         <View style={styles.texts}>
           <AppText variant="title">{t('schedule.numberedTitle', { number })}</AppText>
-          {!isExpanded && <CollapsedSummary index={index} />}
+          {!isExpanded && (
+            <ScheduleSummary index={index} incompleteText={t('schedule.incomplete')} />
+          )}
         </View>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="primary" />
       </AppPressable>

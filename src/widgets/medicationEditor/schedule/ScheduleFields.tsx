@@ -1,26 +1,33 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Hand from 'lucide-react-native/icons/hand';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Sun from 'lucide-react-native/icons/sun';
+import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { formatUnitName } from '../../../features/medications/amounts';
 import { SCHEDULE_TYPES } from '../../../shared/database/enums';
 import { fadeIn } from '../../../shared/theme/motion';
-import { spacing } from '../../../shared/theme/tokens';
-import { Banner } from '../../../shared/ui/Banner';
+import { radii, spacing } from '../../../shared/theme/tokens';
+import { useAppTheme } from '../../../shared/theme/useAppTheme';
 import { ChoiceChips } from '../../../shared/ui/ChoiceChips';
 import { Field } from '../../../shared/ui/Field';
 import { EditorTextField } from '../EditorTextField';
 import { useEditorForm } from '../useEditorForm';
 import { PeriodFields } from './PeriodFields';
 import { RecurrenceFields } from './RecurrenceFields';
-import { useScheduleSummary } from './useScheduleSummary';
+import { ScheduleSummary } from './ScheduleSummary';
 
-const SummaryBanner = ({ index }: { index: number }) => {
-  const summary = useScheduleSummary(index);
-  return summary === null ? null : <Banner tone="primary" icon={CalendarCheck} text={summary} />;
+const TYPE_ICONS = {
+  daily: Sun,
+  weekdays: CalendarDays,
+  interval: Timer,
+  cycle: RefreshCw,
+  prn: Hand,
 };
 
 type ScheduleFieldsProps = {
@@ -30,6 +37,7 @@ type ScheduleFieldsProps = {
 
 export const ScheduleFields = ({ index, isOnlySchedule }: ScheduleFieldsProps) => {
   const { t } = useTranslation('editor');
+  const { colors } = useAppTheme();
   const { control, getValues } = useEditorForm();
   const path = `schedules.${index}` as const;
   const { field: typeField } = useController({ control, name: `${path}.type` });
@@ -52,7 +60,11 @@ export const ScheduleFields = ({ index, isOnlySchedule }: ScheduleFieldsProps) =
       <Field label={t('schedule.type')}>
         <ChoiceChips
           accessibilityLabel={t('schedule.type')}
-          options={SCHEDULE_TYPES.map(value => ({ value, label: t(`schedule.types.${value}`) }))}
+          options={SCHEDULE_TYPES.map(value => ({
+            value,
+            icon: TYPE_ICONS[value],
+            label: t(`schedule.types.${value}`),
+          }))}
           value={typeField.value}
           onChange={typeField.onChange}
         />
@@ -63,11 +75,14 @@ export const ScheduleFields = ({ index, isOnlySchedule }: ScheduleFieldsProps) =
           <PeriodFields index={index} type={typeField.value} />
         </Animated.View>
       )}
-      <SummaryBanner index={index} />
+      <View style={[styles.summary, { backgroundColor: colors.surface }]}>
+        <ScheduleSummary index={index} incompleteText={t('schedule.summaryPlaceholder')} />
+      </View>
     </>
   );
 };
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.md },
+  summary: { padding: spacing.lg, borderRadius: radii.surface },
 });

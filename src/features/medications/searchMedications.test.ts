@@ -1,0 +1,32 @@
+import type { Medication } from './medication';
+import { createMedicationSearch, findDuplicateByName } from './searchMedications';
+
+const medications = [
+  { id: 'a', name: 'Paracétamol', strength: '500 mg', status: 'active' },
+  { id: 'b', name: 'Vitamin D3', strength: null, status: 'active' },
+  { id: 'c', name: 'Cortisone (1%)', strength: null, status: 'archived' },
+] as Medication[];
+
+it.each([
+  ['', ['a', 'b', 'c']],
+  ['PARACET', ['a']],
+  ['vítamin', ['b']],
+  ['500 para', ['a']],
+  ['(1%', ['c']],
+  ['.*', []],
+  ['null', []],
+])('finds the matches of "%s"', (query, expectedIds) => {
+  expect(createMedicationSearch(medications)(query).map(({ id }) => id)).toEqual(expectedIds);
+});
+
+it('finds a duplicate name regardless of case and spaces', () => {
+  expect(findDuplicateByName(medications, { id: 'new', name: ' vitamind 3' })?.id).toBe('b');
+});
+
+it('does not count the medication itself as a duplicate', () => {
+  expect(findDuplicateByName(medications, { id: 'b', name: 'Vitamin D3' })).toBeUndefined();
+});
+
+it('does not count an archived medication as a duplicate', () => {
+  expect(findDuplicateByName(medications, { id: 'new', name: 'Cortisone (1%)' })).toBeUndefined();
+});

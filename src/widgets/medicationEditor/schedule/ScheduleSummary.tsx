@@ -1,0 +1,56 @@
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { amountSchema } from '../../../features/medications/amountInput';
+import { describeScheduleDosage } from '../../../features/medications/describeDosage';
+import { scheduleSchema } from '../../../features/medications/form/scheduleSchema';
+import { describeCourse, describeCourseEnd } from '../../../features/schedules/describeCourse';
+import { spacing } from '../../../shared/theme/tokens';
+import { toCalendarDate } from '../../../shared/time/calendarDate';
+import { useNow } from '../../../shared/time/useNow';
+import { useTimeFormat } from '../../../shared/time/useTimeFormat';
+import { AppText } from '../../../shared/ui/AppText';
+import { useEditorForm } from '../useEditorForm';
+
+type ScheduleSummaryProps = {
+  index: number;
+  /** Shown while the schedule is invalid. */
+  incompleteText: string;
+};
+
+/** Describes the schedule at `index` as typed so far. */
+export const ScheduleSummary = ({ index, incompleteText }: ScheduleSummaryProps) => {
+  const { control } = useEditorForm();
+  const { uses24HourClock } = useTimeFormat();
+  const now = useNow();
+  const [values, doseAmountText, doseUnit] = useWatch({
+    control,
+    name: [`schedules.${index}`, 'doseAmount', 'doseUnit'],
+  });
+  // `values` is undefined between the removal of the last schedule and the unmount of its card.
+  const schedule = scheduleSchema.optional().safeParse(values).data;
+  const doseAmount = amountSchema.safeParse(doseAmountText).data;
+  const today = toCalendarDate(now);
+
+  if (!schedule) {
+    return <AppText color="onSurfaceVariant">{incompleteText}</AppText>;
+  }
+  return (
+    <View style={styles.lines}>
+      <AppText variant="name">
+        {doseAmount === undefined
+          ? describeCourse(schedule, today, uses24HourClock)
+          : describeScheduleDosage({ doseAmount, doseUnit }, schedule, today, uses24HourClock)}
+      </AppText>
+      {describeCourseEnd(schedule, now, uses24HourClock).map(sentence => (
+        <AppText key={sentence} color="onSurfaceVariant">
+          {sentence}
+        </AppText>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  lines: { gap: spacing.xs },
+});
