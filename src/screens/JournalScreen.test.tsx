@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
 import { buildNoteInput, buildReadingInput } from '../../test/support/journalData';
 import { pressControl, renderApp, runAndRender, typeText } from '../../test/support/renderApp';
@@ -36,6 +37,20 @@ it('defers its refetch until it is visible, then shows the intake time', async (
 
   await pressControl('Journal', 'tab');
   expect(screen.getByLabelText('Metformin, 8:00 AM, Taken at 7:00 AM, 1 tablet')).toBeOnTheScreen();
+});
+
+it('loads the next page at the end of the list', async () => {
+  for (const index of range(51)) {
+    await saveNote(app, buildNoteInput({ text: `Note ${index}` }));
+  }
+  await runAndRender(() => app.runtime.syncAppState());
+
+  await runAndRender(() => fireEvent(screen.getByTestId('journal-list'), 'endReached'));
+
+  expect(app.runtime.queryClient.getQueryData(['journal', 'all'])).toHaveProperty(
+    'pages.length',
+    2,
+  );
 });
 
 it('restores the stock when a taken dose is deleted', async () => {

@@ -75,26 +75,27 @@ export const ResultScreen = ({ navigation, route }: StackScreenProps<'Result'>) 
     >
       <VariabilityCard rmssdMs={measurement.rmssdMs} />
       <ZoneCard measurement={measurement} />
-      {isNoteOpen && (
+      <Gutter>
+        <AppText variant="caption" color="onSurfaceVariant" isCentered>
+          {t('result.disclaimer')}
+        </AppText>
+      </Gutter>
+      {isNoteOpen ? (
         <Card>
           <FormProvider {...noteForm}>
             <NoteContentFields autoFocus />
           </FormProvider>
         </Card>
-      )}
-      <Gutter>
-        {!isNoteOpen && (
+      ) : (
+        <Gutter>
           <Button
             variant="tonal"
             icon={NotebookPen}
             label={t('result.addNote')}
             onPress={() => setIsNoteOpen(true)}
           />
-        )}
-        <AppText variant="caption" color="onSurfaceVariant" isCentered>
-          {t('result.disclaimer')}
-        </AppText>
-      </Gutter>
+        </Gutter>
+      )}
       <ConfirmDialog
         isOpen={guard.isConfirming}
         title={t('result.leaveTitle')}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import type { JournalEntry, JournalFilter } from '../../features/journal/journalEntry';
 import { useJournalPages } from '../../features/journal/useJournalPages';
+import { useIsForeground } from '../../shared/services/useIsForeground';
 import { ADD_BUTTON_INSET } from '../../shared/ui/AddButton';
 import { DayGroupHeader } from '../../shared/ui/DayGroupHeader';
 import { QueryContent } from '../../shared/ui/QueryContent';
@@ -18,7 +19,9 @@ type JournalListProps = {
 };
 
 export const JournalList = ({ filter, onOpen }: JournalListProps) => {
-  const pagesQuery = useJournalPages(filter, useIsFocused());
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const pagesQuery = useJournalPages(filter, isFocused && isForeground);
   const { data, hasNextPage, isRefetching } = pagesQuery;
   const items = useMemo(
     () => buildJournalItems(data?.pages.flatMap(page => page.entries) ?? []),

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useTranslation } from 'react-i18next';
 
@@ -5,7 +6,7 @@ import type { JournalReading } from '../../features/journal/journalEntry';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
 import { Avatar } from '../../shared/ui/Avatar';
 import { TimelineRow } from '../../shared/ui/TimelineRow';
-import { formatExcerpt, joinDetails } from './entryText';
+import { formatExcerpt, formatReadingTitle, joinDetails } from './entryText';
 
 type JournalReadingRowProps = {
   reading: JournalReading;
@@ -15,19 +16,19 @@ type JournalReadingRowProps = {
 export const JournalReadingRow = ({ reading, onPress }: JournalReadingRowProps) => {
   const { t } = useTranslation(['journal', 'measure']);
   const { formatTime } = useTimeFormat();
-  const { bpm, context, noteText, rmssdMs, takenAt, zone } = reading;
+  const { context, noteText, rmssdMs, takenAt } = reading;
+  const detailLines = compact([
+    rmssdMs !== null && t('reading.variability', { rmssd: Math.round(rmssdMs) }),
+    noteText !== null && t('reading.note', { text: formatExcerpt(noteText) }),
+  ]);
 
   return (
     <TimelineRow
       time={formatTime(takenAt)}
       stateLabel={joinDetails([t('reading.label'), t(`measure:contexts.${context}`)])}
       tone="tertiary"
-      title={t('reading.bpm', { bpm })}
-      detail={joinDetails([
-        rmssdMs !== null && t('reading.variability', { rmssd: Math.round(rmssdMs) }),
-        zone !== null && t('measure:zone.number', { zone }),
-        noteText !== null && t('reading.note', { text: formatExcerpt(noteText) }),
-      ])}
+      title={formatReadingTitle(reading)}
+      detail={detailLines.join('\n')}
       avatar={<Avatar icon={HeartPulse} color="magenta" />}
       onPress={onPress}
     />

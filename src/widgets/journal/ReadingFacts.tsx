@@ -8,7 +8,7 @@ import { spacing } from '../../shared/theme/tokens';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
 import { AppText } from '../../shared/ui/AppText';
 import { Avatar } from '../../shared/ui/Avatar';
-import { joinDetails } from './entryText';
+import { formatReadingTitle, joinDetails } from './entryText';
 
 type ReadingFactsProps = {
   reading: JournalReading;
@@ -17,18 +17,13 @@ type ReadingFactsProps = {
 export const ReadingFacts = ({ reading }: ReadingFactsProps) => {
   const { t } = useTranslation(['journal', 'measure']);
   const { formatDateTime } = useTimeFormat();
-  const { bpm, rmssdMs, takenAt, zone } = reading;
+  const { rmssdMs, takenAt } = reading;
 
   return (
     <View style={styles.row}>
       <Avatar icon={HeartPulse} color="magenta" />
       <View style={styles.texts}>
-        <AppText variant="headline">
-          {joinDetails([
-            t('reading.bpm', { bpm }),
-            zone !== null && t('measure:zone.number', { zone }),
-          ])}
-        </AppText>
+        <AppText variant="headline">{formatReadingTitle(reading)}</AppText>
         {rmssdMs !== null && (
           <AppText color="onSurfaceVariant">
             {joinDetails([

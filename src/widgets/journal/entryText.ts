@@ -1,10 +1,20 @@
 import { compact } from 'es-toolkit';
 
-const MAX_EXCERPT_LENGTH = 90;
+import type { JournalReading } from '../../features/journal/journalEntry';
+import { i18n } from '../../shared/i18n/i18n';
 
-/** Joins the non-empty `parts`, such as "Resting · Zone 1". */
+const MAX_EXCERPT_LENGTH = 70;
+
+/** Joins the non-empty `parts`, such as "Pulse · Resting". */
 export const joinDetails = (parts: (string | false | null | undefined)[]): string =>
   compact(parts).join(' · ');
+
+/** Formats the rate with its zone, such as "98 BPM · Zone 2". */
+export const formatReadingTitle = ({ bpm, zone }: JournalReading): string =>
+  joinDetails([
+    i18n.t('journal:reading.bpm', { bpm }),
+    zone !== null && i18n.t('measure:zone.number', { zone }),
+  ]);
 
 /** Returns the start of `text` without line breaks. It also bounds the accessible name of a row. */
 export const formatExcerpt = (text: string): string => {
