@@ -82,6 +82,14 @@ describe('notifications', () => {
     expect((await getProfile(app.database)).showsNamesInNotifications).toBe(1);
   });
 
+  it('turns the switch on when the sample with names is pressed', async () => {
+    await openNotificationsStep();
+
+    await pressControl(/Names shown/, 'radio');
+
+    expect(screen.getByRole('switch', { name: 'Show medication names' })).toBeChecked();
+  });
+
   it('finishes without a system prompt on Not now', async () => {
     const app = await openNotificationsStep();
     const requestSpy = jest.spyOn(app.permissions, 'requestNotifications');

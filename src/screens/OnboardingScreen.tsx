@@ -24,7 +24,7 @@ const OnboardingSteps = ({ profile }: OnboardingStepsProps) => {
 
   return (
     <Screen
-      header={<OnboardingHero onBack={goBack} />}
+      header={<OnboardingHero step={step} onBack={goBack} />}
       footer={
         <>
           <Button label={t(`${step}.action`)} isLoading={isSubmitting} onPress={submitStep} />

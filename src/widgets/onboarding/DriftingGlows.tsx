@@ -23,9 +23,9 @@ type GlowProps = {
 
 // The offsets keep the bright centers above the app's name, which needs its contrast.
 const GLOWS: GlowProps[] = [
-  { size: 280, xRange: [-130, -50], yRange: [-30, -80], loopDurationMs: 8000 },
-  { size: 240, xRange: [140, 70], yRange: [-10, -60], loopDurationMs: 9000 },
-  { size: 200, xRange: [30, -20], yRange: [-110, -40], loopDurationMs: 10_000 },
+  { size: 380, xRange: [-150, -60], yRange: [-50, -110], loopDurationMs: 8000 },
+  { size: 320, xRange: [160, 80], yRange: [-20, -70], loopDurationMs: 9000 },
+  { size: 280, xRange: [50, -10], yRange: [-160, -70], loopDurationMs: 10_000 },
 ];
 
 const Glow = ({ size, xRange, yRange, loopDurationMs }: GlowProps) => {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Profile } from '../../features/profile/profile';
+import { updateProfile, type Profile } from '../../features/profile/profile';
+import { useCommand } from '../../shared/services/useCommand';
 import { spacing } from '../../shared/theme/tokens';
 import { ShowNamesSwitch } from '../settings/ShowNamesSwitch';
 import { SampleNotification } from './SampleNotification';
@@ -10,14 +11,23 @@ type NotificationsStepProps = {
 };
 
 export const NotificationsStep = ({ profile }: NotificationsStepProps) => {
+  const updateCommand = useCommand(updateProfile);
   const showsNames = profile.showsNamesInNotifications === 1;
   return (
     <View style={styles.step}>
       <View style={styles.switchRow}>
         <ShowNamesSwitch profile={profile} />
       </View>
-      <SampleNotification showsNames={false} isSelected={!showsNames} />
-      <SampleNotification showsNames isSelected={showsNames} />
+      <SampleNotification
+        showsNames={false}
+        isSelected={!showsNames}
+        onSelect={() => updateCommand.mutate({ showsNamesInNotifications: 0 })}
+      />
+      <SampleNotification
+        showsNames
+        isSelected={showsNames}
+        onSelect={() => updateCommand.mutate({ showsNamesInNotifications: 1 })}
+      />
     </View>
   );
 };

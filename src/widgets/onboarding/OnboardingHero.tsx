@@ -1,93 +1,90 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Cake from 'lucide-react-native/icons/cake';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { OnboardingStep } from '../../features/profile/useOnboardingFlow';
 import { radii, sizes, spacing } from '../../shared/theme/tokens';
 import { AppText } from '../../shared/ui/AppText';
 import { GradientBackground } from '../../shared/ui/GradientBackground';
+import { Icon } from '../../shared/ui/Icon';
 import { IconButton } from '../../shared/ui/IconButton';
 import { Logo } from '../../shared/ui/Logo';
 import { useAndroidBack } from '../../shared/ui/useAndroidBack';
 import { DriftingGlows } from './DriftingGlows';
 
-const LARGE_LOGO_SIZE = 80;
-const SMALL_LOGO_SIZE = 32;
+const LOGO_SIZE = 72;
 
-const WelcomeTitle = () => {
-  const { t } = useTranslation('onboarding');
-  return (
-    <View style={styles.welcome}>
-      <View style={styles.logo}>
-        <DriftingGlows />
-        <View>
-          <Logo size={LARGE_LOGO_SIZE} />
-        </View>
-      </View>
-      <AppText role="heading" variant="display" color="onGradient" isCentered>
-        {t('appName')}
-      </AppText>
-      <AppText color="onGradient" isCentered>
-        {t('tagline')}
-      </AppText>
-    </View>
-  );
-};
+const STEP_ICONS = { birthYear: Cake, notifications: BellRing, exactAlarms: AlarmClock };
 
-type BackBarProps = {
+type BackButtonProps = {
   onBack: () => void;
 };
 
-const BackBar = ({ onBack }: BackBarProps) => {
-  const { t } = useTranslation(['onboarding', 'common']);
+const BackButton = ({ onBack }: BackButtonProps) => {
+  const { t } = useTranslation();
   useAndroidBack(onBack);
   return (
-    <View style={styles.bar}>
+    <View style={styles.backButton}>
       <IconButton
         icon={ChevronLeft}
         color="onGradient"
-        accessibilityLabel={t('common:back')}
+        backgroundColor="gradientOverlay"
+        accessibilityLabel={t('back')}
         onPress={onBack}
       />
-      <View style={styles.barTitle}>
-        <Logo size={SMALL_LOGO_SIZE} />
-        <AppText variant="title" color="onGradient">
-          {t('appName')}
-        </AppText>
-      </View>
     </View>
   );
 };
 
 type OnboardingHeroProps = {
-  /** Collapses the hero to a bar with a Back button. */
+  step: OnboardingStep;
   onBack?: () => void;
 };
 
-export const OnboardingHero = ({ onBack }: OnboardingHeroProps) => {
+/** Fills the height that `StepCard` leaves free. */
+export const OnboardingHero = ({ step, onBack }: OnboardingHeroProps) => {
+  const { t } = useTranslation('onboarding');
   const insets = useSafeAreaInsets();
+  const isFirstStep = step === 'disclaimer';
+
   return (
-    <View style={[styles.hero, !onBack && styles.expanded, { paddingTop: insets.top }]}>
+    <View style={[styles.hero, { paddingTop: insets.top }]}>
       <GradientBackground />
-      {onBack ? <BackBar onBack={onBack} /> : <WelcomeTitle />}
+      <View style={styles.content}>
+        <View style={styles.illustration}>
+          <DriftingGlows />
+          <View>
+            {isFirstStep ? (
+              <Logo size={LOGO_SIZE} />
+            ) : (
+              <Icon icon={STEP_ICONS[step]} color="onGradient" size={sizes.largeIcon} />
+            )}
+          </View>
+        </View>
+        {isFirstStep && (
+          <>
+            <AppText role="heading" variant="display" color="onGradient" isCentered>
+              {t('appName')}
+            </AppText>
+            <AppText color="onGradient" isCentered>
+              {t('tagline')}
+            </AppText>
+          </>
+        )}
+        {onBack && <BackButton onBack={onBack} />}
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   // StepCard covers the bottom padding.
-  hero: { justifyContent: 'center', paddingBottom: radii.card, overflow: 'hidden' },
-  // Takes nearly all the free height from StepCard, whose flexGrow is 1.
-  expanded: { flexGrow: 20 },
-  welcome: { alignItems: 'center', gap: spacing.xs, padding: spacing.lg },
-  logo: { alignItems: 'center', justifyContent: 'center', marginBottom: spacing.sm },
-  bar: { flexDirection: 'row', paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
-  barTitle: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    marginRight: sizes.touchTarget,
-  },
+  hero: { flexGrow: 1, paddingBottom: radii.card, overflow: 'hidden' },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, padding: spacing.lg },
+  illustration: { alignItems: 'center', justifyContent: 'center' },
+  backButton: { position: 'absolute', top: spacing.md, left: spacing.md },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../shared/theme/tokens';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { AppPressable } from '../../shared/ui/AppPressable';
 import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
 import { Logo } from '../../shared/ui/Logo';
@@ -13,9 +14,14 @@ import { buildSamplePayload } from './buildSamplePayload';
 type SampleNotificationProps = {
   showsNames: boolean;
   isSelected: boolean;
+  onSelect: () => void;
 };
 
-export const SampleNotification = ({ showsNames, isSelected }: SampleNotificationProps) => {
+export const SampleNotification = ({
+  showsNames,
+  isSelected,
+  onSelect,
+}: SampleNotificationProps) => {
   const { t } = useTranslation('onboarding');
   const { colors } = useAppTheme();
   const { uses24HourClock } = useTimeFormat();
@@ -24,7 +30,12 @@ export const SampleNotification = ({ showsNames, isSelected }: SampleNotificatio
   const borderColor = isSelected ? colors.primary : backgroundColor;
 
   return (
-    <View accessible style={[styles.notification, { backgroundColor, borderColor }]}>
+    <AppPressable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onSelect}
+      style={[styles.notification, { backgroundColor, borderColor }]}
+    >
       <View style={styles.header}>
         <Logo size={sizes.smallIcon} color="onSurfaceVariant" />
         <AppText variant="caption" color="onSurfaceVariant" style={styles.caption}>
@@ -41,7 +52,7 @@ export const SampleNotification = ({ showsNames, isSelected }: SampleNotificatio
       </View>
       <AppText variant="name">{title}</AppText>
       <AppText variant="caption">{body}</AppText>
-    </View>
+    </AppPressable>
   );
 };
 

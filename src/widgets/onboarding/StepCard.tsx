@@ -51,7 +51,6 @@ export const StepCard = ({ step, children }: StepCardProps) => {
 const styles = StyleSheet.create({
   // The margins cancel the gaps of Screen, and the top one overlaps the hero by the card's radius.
   card: {
-    flexGrow: 1,
     marginTop: -(spacing.lg + radii.card),
     marginBottom: -spacing.lg,
     paddingHorizontal: spacing.xl,

@@ -27,8 +27,8 @@ export const onboarding = {
     restoreText: 'Finish these steps, then restore your backup file in Settings.',
   },
   notifications: {
-    title: 'Get a reminder for each dose',
-    text: 'Take, skip or snooze from your lock screen.',
+    title: 'Turn on reminders',
+    text: 'They appear on your lock screen.',
     action: 'Allow reminders',
   },
   exactAlarms: {
