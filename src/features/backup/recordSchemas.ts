@@ -17,6 +17,7 @@ import type {
 } from '../../shared/database/schema';
 import { HEART_RATE_ZONES } from '../heartRate/zones';
 import { MAX_AMOUNT } from '../medications/amounts';
+import { MOOD_RATINGS } from '../notes/noteSchemas';
 import { SNOOZE_MINUTE_OPTIONS } from '../profile/profile';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './backupFormat';
 import type { DoseGroup } from './doseGroups';
@@ -34,7 +35,6 @@ import {
 
 const MIN_BIRTH_YEAR = 1850;
 const MAX_BIRTH_YEAR = 2999;
-const MAX_MOOD = 5;
 const MAX_BPM = 400;
 /** Smoothed beat intervals can add up to slightly more than the recording's duration. */
 const MAX_QUALITY = 1.1;
@@ -98,7 +98,7 @@ export const noteRecordSchema = z.strictObject({
   createdAt: instantSchema,
   type: z.enum(NOTE_TYPES),
   text: textSchema,
-  mood: z.int().min(1).max(MAX_MOOD).nullable(),
+  mood: z.literal(MOOD_RATINGS).nullable(),
   medicationId: idSchema.nullable(),
 });
 

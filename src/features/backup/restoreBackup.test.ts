@@ -1,0 +1,170 @@
+import { setTimeZone } from '../../../test/setup/timeZone';
+import { POPULATED_TIME, startPopulatedApp } from '../../../test/support/addEveryRecordKind';
+import {
+  createBackupText,
+  dumpRecords,
+  readBackupText,
+  restoreBackupText,
+  type TestApp,
+} from '../../../test/support/backupHelpers';
+import { formatLocalTime, startTestApp } from '../../../test/support/startTestApp';
+import { getStreak } from '../insights/streak';
+import { upsertNote } from '../notes/noteCommands';
+import { isOnboardingComplete } from '../profile/onboarding';
+import { getThemePreference } from '../profile/themePreference';
+import { restoreBackup } from './restoreBackup';
+
+const restoreOnNewDevice = async (text: string, now?: string): Promise<TestApp> => {
+  const app = await startTestApp({ now });
+  await restoreBackupText(app, text);
+  return app;
+};
+
+const listReminderTimes = async ({ notifier }: TestApp): Promise<string[]> =>
+  (await notifier.listScheduled())
+    .filter(({ id }) => id.startsWith('reminder:'))
+    .map(({ at }) => formatLocalTime(at))
+    .sort();
+
+/** Backs up one daily 08:00 medication at 06:00 on March 1, after running `statement`. */
+const createDailyBackupText = async (statement = 'select 1'): Promise<string> => {
+  const app = await startTestApp();
+  await app.addMedication();
+  app.sqlJsHandle.run(statement);
+  return createBackupText(app);
+};
+
+describe('a backup with every kind of record', () => {
+  let source: TestApp;
+  let target: TestApp;
+
+  beforeAll(async () => {
+    source = await startPopulatedApp();
+    target = await startTestApp({ now: POPULATED_TIME });
+    await target.addMedication({ name: 'Replaced' });
+    await restoreBackupText(target, await createBackupText(source));
+  });
+
+  it('replaces the current records', () => {
+    expect(dumpRecords(target)).toEqual(dumpRecords(source));
+  });
+
+  it('replaces the scheduled notifications', async () => {
+    expect(new Set(await target.notifier.listScheduled())).toEqual(
+      new Set(await source.notifier.listScheduled()),
+    );
+  });
+
+  it('rebuilds the streak', async () => {
+    expect(await getStreak(target.database)).toMatchObject({ current: 1, best: 1 });
+  });
+
+  it('applies its theme', async () => {
+    expect(await getThemePreference(target.services)).toBe('dark');
+  });
+});
+
+it('keeps onboarding complete when the backup has no accepted disclaimer', async () => {
+  const app = await startPopulatedApp();
+
+  await restoreBackupText(app, await createDailyBackupText());
+
+  expect(await isOnboardingComplete(app.services)).toBe(true);
+});
+
+it('records the doses since the backup as missed, and reminds of the next one', async () => {
+  const app = await restoreOnNewDevice(await createDailyBackupText(), '2027-03-31 06:00');
+
+  expect(await app.listDoses('missed')).toHaveLength(30);
+  expect((await listReminderTimes(app))[0]).toBe('2027-03-31 08:00');
+});
+
+it('displays the reminder of a due dose that only the other device had scheduled', async () => {
+  const app = await restoreOnNewDevice(await createDailyBackupText(), '08:10');
+
+  expect(app.listDeliveryTimes()).toEqual(['2027-03-01 08:10']);
+});
+
+it('moves the pending doses to the time zone of this device', async () => {
+  const text = await createDailyBackupText();
+  setTimeZone('Asia/Tokyo');
+
+  const app = await restoreOnNewDevice(text, '2027-03-03 06:00');
+
+  expect((await listReminderTimes(app)).slice(0, 2)).toEqual([
+    '2027-03-03 08:00',
+    '2027-03-04 08:00',
+  ]);
+});
+
+it('reminds from today when the clock of the other device was a year ahead', async () => {
+  const source = await startTestApp({ now: '2028-03-01 06:00' });
+  await source.addMedication();
+
+  const app = await restoreOnNewDevice(await createBackupText(source));
+
+  expect((await listReminderTimes(app))[0]).toBe('2027-03-01 08:00');
+});
+
+it.each([
+  ['are absent', 'delete from doseEvent'],
+  ['are optional', 'update doseEvent set isOptional = 1'],
+  ['are missed ahead of their time', "update doseEvent set state = 'missed', isOptional = 1"],
+  ['are snoozed for years', 'update doseEvent set snoozedUntil = scheduledAt * 2'],
+  ['have other times than their schedule', 'update doseEvent set scheduledAt = scheduledAt + 36e5'],
+])('schedules every reminder when the upcoming doses in the file %s', async (_, statement) => {
+  const expectedTimes = await listReminderTimes(
+    await restoreOnNewDevice(await createDailyBackupText()),
+  );
+
+  const app = await restoreOnNewDevice(await createDailyBackupText(statement));
+
+  expect(await listReminderTimes(app)).toEqual(expectedTimes);
+});
+
+it('schedules the reminders when the theme flag cannot be written', async () => {
+  const app = await startTestApp();
+  jest.spyOn(app.flagStorage, 'setFlag').mockRejectedValue(new Error('ENOSPC'));
+
+  await restoreBackupText(app, await createDailyBackupText());
+
+  expect((await listReminderTimes(app))[0]).toBe('2027-03-01 08:00');
+});
+
+it('yields to the event loop after each progress report', async () => {
+  const app = await startPopulatedApp();
+  const backup = await readBackupText(app, await createBackupText(app));
+  const renderedPercents: number[] = [];
+
+  await restoreBackup(app, {
+    backup,
+    onProgress: percent => setTimeout(() => renderedPercents.push(percent), 0),
+  });
+
+  expect(renderedPercents.length).toBeGreaterThan(1);
+  expect(renderedPercents.at(-1)).toBe(100);
+});
+
+it.each([
+  `O'Brien's "night" pill'); drop table medication; --`,
+  '100% _ \\ \\u0041 ${name} {{name}}',
+  '<b>bold</b> &amp; </script>',
+  '"}],"version":2,\r\n\t\u2028',
+  '💊👩‍⚕️',
+  '\u202Eאקמול دواء',
+])('keeps %j as text', async text => {
+  const source = await startTestApp();
+  await source.addMedication({ name: text, strength: text, notes: text });
+  await upsertNote(
+    source.database,
+    { id: 'note', type: 'symptom', text, mood: null },
+    source.clock.getNow(),
+  );
+
+  const records = dumpRecords(await restoreOnNewDevice(await createBackupText(source)));
+
+  expect(records).toMatchObject({
+    medication: [{ name: text, strength: text, notes: text }],
+    note: [{ text }],
+  });
+});

@@ -1,0 +1,155 @@
+import { range } from 'es-toolkit';
+
+import { startPopulatedApp } from '../../../test/support/addEveryRecordKind';
+import {
+  createBackupText,
+  dumpRecords,
+  readBackupText,
+  restoreBackupText,
+} from '../../../test/support/backupHelpers';
+import { buildSchedule, parseLocalTime } from '../../../test/support/builders';
+import { startTestApp } from '../../../test/support/startTestApp';
+import { deleteMedication } from '../medications/medicationCommands';
+import { listMedications } from '../medications/medicationQueries';
+import { DERIVED_COLUMNS, MAX_BACKUP_BYTES } from './backupFormat';
+import { shareBackup } from './shareBackup';
+
+const TEN_YEAR_DOSE_COUNT = 219_000;
+
+/** Starts an app with a year of three daily doses for each of two medications. */
+const startAppWithHistory = async () => {
+  const app = await startTestApp();
+  for (const index of range(2)) {
+    await app.addMedication({
+      name: `Medication ${index}`,
+      schedules: [buildSchedule({ times: ['08:00', '14:00', '20:00'] })],
+    });
+  }
+  app.appLifecycle.setForeground(false);
+  await app.notifier.cancelAll();
+  app.clock.setNow(parseLocalTime('2028-03-01 06:00'));
+  await app.runtime.syncDatabase();
+  return app;
+};
+
+it('shares one JSON file that is named after the date', async () => {
+  const app = await startTestApp();
+
+  await shareBackup(app);
+
+  expect(app.fileSystem.sharedFiles).toMatchObject([
+    { name: 'dosebeat-backup-2027-03-01.json', mimeType: 'application/json', encoding: 'utf8' },
+  ]);
+});
+
+it('writes every column of every table, or lists it in DERIVED_COLUMNS', async () => {
+  const app = await startPopulatedApp();
+  const content = JSON.parse(await createBackupText(app));
+  const [{ shared, columns }] = content.doseEvent;
+  const recordsByTable = { ...content, doseEvent: { ...shared, ...columns } };
+  const derivedColumns: Record<string, readonly string[]> = DERIVED_COLUMNS;
+
+  const tables = await app.database.introspection.getTables();
+
+  const coveredColumns = tables.flatMap(({ name }) =>
+    [...Object.keys([recordsByTable[name]].flat()[0] ?? {}), ...(derivedColumns[name] ?? [])].map(
+      column => `${name}.${column}`,
+    ),
+  );
+  const expectedColumns = tables.flatMap(table =>
+    table.columns.map(column => `${table.name}.${column.name}`),
+  );
+  expect(coveredColumns.sort()).toEqual(expectedColumns.sort());
+});
+
+it('leaves out a change that is made while the file is being written', async () => {
+  const app = await startPopulatedApp();
+  const expectedText = await createBackupText(app);
+  let text = '';
+  let deletion;
+  app.fileSystem.shareFile = async ({ chunks }) => {
+    for await (const chunk of chunks) {
+      text += chunk;
+      deletion ??= deleteMedication(app, 'metformin');
+      await new Promise(resolve => setTimeout(resolve, 0));
+    }
+  };
+
+  await shareBackup(app);
+  await deletion;
+
+  expect(text).toBe(expectedText);
+});
+
+it('releases the database before the share sheet opens', async () => {
+  const app = await startPopulatedApp();
+  const { shareFile } = app.fileSystem;
+  let medicationsWhileSharing;
+  app.fileSystem.shareFile = async file => {
+    await shareFile(file);
+    medicationsWhileSharing = await listMedications(app.database);
+  };
+
+  await shareBackup(app);
+
+  expect(medicationsWhileSharing).toHaveLength(4);
+});
+
+it('releases the database when the file cannot be written', async () => {
+  const app = await startPopulatedApp();
+  app.fileSystem.shareFile = async ({ chunks }) => {
+    for await (const chunk of chunks) {
+      throw new Error(`ENOSPC: cannot write ${chunk.length} characters`);
+    }
+  };
+
+  await expect(shareBackup(app)).rejects.toThrow('ENOSPC');
+
+  expect(await listMedications(app.database)).toHaveLength(4);
+});
+
+it('writes a valid backup of an empty database', async () => {
+  const app = await startTestApp();
+
+  const backup = await readBackupText(app, await createBackupText(app));
+
+  expect(backup).toMatchObject({ medication: [], doseEvent: [] });
+});
+
+it('keeps every dose of a history that spans several pages', async () => {
+  const app = await startAppWithHistory();
+  const expectedDoses = dumpRecords(app).doseEvent;
+
+  await restoreBackupText(app, await createBackupText(app));
+
+  expect(dumpRecords(app).doseEvent).toEqual(expectedDoses);
+});
+
+it('reports progress after each page', async () => {
+  const app = await startAppWithHistory();
+  const percents: number[] = [];
+
+  await shareBackup(app, percent => percents.push(percent));
+
+  expect(percents).toEqual([44, 89, 100]);
+});
+
+it.each([
+  { layout: 'as written', indentWidth: 0, maxShare: 0.3 },
+  { layout: 'indented by four spaces with CRLF', indentWidth: 4, maxShare: 0.65 },
+])(
+  'fits ten years of 20 medications well under the limit, $layout',
+  async ({ indentWidth, maxShare }) => {
+    const app = await startAppWithHistory();
+    // A dose that was snoozed and then taken has a value in every column.
+    app.sqlJsHandle.run(
+      "update doseEvent set state = 'taken', actedAt = scheduledAt, snoozedUntil = scheduledAt",
+    );
+    const { doseEvent } = JSON.parse(await createBackupText(app));
+
+    const text = JSON.stringify({ doseEvent }, null, indentWidth).replaceAll('\n', '\r\n');
+
+    const bytesPerDose = text.length / (await app.listDoses('taken')).length;
+    expect(bytesPerDose * TEN_YEAR_DOSE_COUNT).toBeLessThan(maxShare * MAX_BACKUP_BYTES);
+  },
+);

@@ -1,0 +1,188 @@
+import { screen } from '@testing-library/react-native';
+
+import { POPULATED_TIME } from '../../../test/support/addEveryRecordKind';
+import { readFixture, type TestApp } from '../../../test/support/backupHelpers';
+import { pressControl, renderApp, runAndRender, typeText } from '../../../test/support/renderApp';
+import { MAX_BACKUP_BYTES } from '../../features/backup/backupFormat';
+import { listMedications } from '../../features/medications/medicationQueries';
+
+const BACKUP_TEXT = readFixture('backup-v1.json');
+const SAVE_FAILED_TEXT = 'That could not be saved. Please try again.';
+/** Each progress step takes one turn of the event loop and one render. */
+const PROGRESS_WAIT_OPTIONS = { timeout: 30_000 };
+
+let app: TestApp;
+
+beforeEach(async () => {
+  app = await renderApp({ now: POPULATED_TIME });
+  await runAndRender(() => app.addMedication({ name: 'Lisinopril' }));
+  await pressControl('Settings');
+});
+
+const findText = (text: string | RegExp) => screen.findByText(text, {}, PROGRESS_WAIT_OPTIONS);
+
+const listMedicationNames = async () =>
+  (await listMedications(app.database)).map(({ name }) => name);
+
+const pickFile = async (text: string | null, sizeBytes?: number) => {
+  app.fileSystem.setPickedFile(text, sizeBytes);
+  await pressControl(/^Restore,/);
+};
+
+const injectWriteFailure = () =>
+  app.setStatementHook(sql => {
+    if (sql.startsWith('create table')) {
+      throw new Error('database or disk is full');
+    }
+  });
+
+describe('Back up', () => {
+  it('says that anyone with the file can read it', () => {
+    expect(screen.getByText(/Anyone with the backup file can read it/)).toBeOnTheScreen();
+  });
+
+  it('shares a file with the data', async () => {
+    await pressControl(/^Back up,/);
+
+    expect(app.fileSystem.sharedFiles).toMatchObject([
+      { content: expect.stringContaining('Lisinopril') },
+    ]);
+  });
+
+  it('shows progress while the file is written', async () => {
+    jest.spyOn(app.fileSystem, 'shareFile').mockReturnValue(new Promise(() => {}));
+
+    await pressControl(/^Back up,/);
+
+    expect(screen.getByRole('progressbar', { name: 'Making your backup' })).toBeOnTheScreen();
+  });
+
+  it('says when the file could not be written', async () => {
+    jest.spyOn(app.fileSystem, 'shareFile').mockRejectedValue(new Error('ENOSPC'));
+
+    await pressControl(/^Back up,/);
+
+    expect(await findText('The backup could not be made')).toBeOnTheScreen();
+  });
+});
+
+describe('Restore', () => {
+  it('shows no dialog when the picker is cancelled', async () => {
+    await pickFile(null);
+
+    expect(screen.getByRole('button', { name: /^Restore,/ })).toBeOnTheScreen();
+  });
+
+  it.each([
+    { title: 'This file is too large', text: BACKUP_TEXT, sizeBytes: MAX_BACKUP_BYTES + 1 },
+    { title: 'This file is incomplete', text: BACKUP_TEXT.slice(0, 500) },
+    { title: 'This is not a Dosebeat backup', text: 'Shopping list' },
+    {
+      title: 'This backup is from a newer Dosebeat',
+      text: BACKUP_TEXT.replace('"version":1', '"version":999'),
+    },
+    { title: 'This backup is damaged', text: BACKUP_TEXT.replace('"bpm":72', '"bpm":-1') },
+    {
+      title: 'This backup has entries that do not match',
+      text: BACKUP_TEXT.replace('"id":"warfarin"', '"id":"other"'),
+    },
+  ])('says "$title" and keeps the data', async ({ title, text, sizeBytes }) => {
+    await pickFile(text, sizeBytes);
+
+    expect(await findText(title)).toBeOnTheScreen();
+    expect(await listMedicationNames()).toEqual(['Lisinopril']);
+  });
+
+  it('says when the file could not be opened', async () => {
+    jest.spyOn(app.fileSystem, 'pickFile').mockRejectedValue(new Error('EIO'));
+
+    await pressControl(/^Restore,/);
+
+    expect(await findText('This file could not be opened')).toBeOnTheScreen();
+  });
+
+  describe('with a valid file', () => {
+    beforeEach(async () => {
+      await pickFile(BACKUP_TEXT);
+      await findText('Restore this backup?');
+    });
+
+    it('describes the file and the consequences', () => {
+      const dialog = screen.getByLabelText('Restore this backup?');
+
+      expect(dialog).toHaveTextContent(/Made on Mar 2, 2027 at 8:05 AM/);
+      expect(dialog).toHaveTextContent(/Medications4Doses6Pulse readings1Notes2/);
+      expect(dialog).toHaveTextContent(/This replaces everything.*will show as missed/);
+    });
+
+    it('keeps the data on Cancel', async () => {
+      await pressControl('Cancel');
+
+      expect(screen.queryByText('Restore this backup?')).not.toBeOnTheScreen();
+      expect(await listMedicationNames()).toEqual(['Lisinopril']);
+    });
+
+    it('shows the restored medications on Today', async () => {
+      await pressControl('Replace my data');
+      await findText('Your backup was restored.');
+      await pressControl('Back');
+
+      expect(screen.getAllByText(/Warfarin/)).not.toHaveLength(0);
+      expect(screen.queryByText(/Lisinopril/)).not.toBeOnTheScreen();
+    });
+
+    it('reports a failed write, keeps the data and offers the restore again', async () => {
+      injectWriteFailure();
+
+      await pressControl('Replace my data');
+
+      expect(await findText(SAVE_FAILED_TEXT)).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: 'Replace my data' })).toBeOnTheScreen();
+      expect(await listMedicationNames()).toEqual(['Lisinopril']);
+    });
+  });
+});
+
+describe('Delete all data', () => {
+  beforeEach(() => pressControl('Delete all data'));
+
+  const confirmDeletion = async (text: string) => {
+    await typeText('Type DELETE to confirm', text);
+    await pressControl('Delete everything');
+  };
+
+  it.each(['', 'DELET', 'do not delete'])('disables its button when %j is typed', async text => {
+    await typeText('Type DELETE to confirm', text);
+
+    expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
+  });
+
+  it.each(['DELETE', ' delete '])(
+    'deletes and returns to onboarding when %j is typed',
+    async text => {
+      await confirmDeletion(text);
+
+      expect(await findText('Before you start')).toBeOnTheScreen();
+      expect(screen.queryByText('Delete all data?')).not.toBeOnTheScreen();
+      expect(await listMedicationNames()).toEqual([]);
+    },
+  );
+
+  it('leaves no deleted text in the query cache', async () => {
+    const { queryClient } = app.runtime;
+    queryClient.setQueryData(['closedScreen'], await listMedications(app.database));
+
+    await confirmDeletion('DELETE');
+
+    expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain('Lisinopril');
+  });
+
+  it('reports a failed write and keeps the data', async () => {
+    injectWriteFailure();
+
+    await confirmDeletion('DELETE');
+
+    expect(await findText(SAVE_FAILED_TEXT)).toBeOnTheScreen();
+    expect(await listMedicationNames()).toEqual(['Lisinopril']);
+  });
+});

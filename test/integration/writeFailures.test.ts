@@ -1,0 +1,97 @@
+import { range } from 'es-toolkit';
+
+import { deleteAllData } from '../../src/features/backup/deleteAllData';
+import { restoreBackup } from '../../src/features/backup/restoreBackup';
+import { deleteDoseEntry } from '../../src/features/doses/commands/stateCommands';
+import {
+  takeDose,
+  takeDoses,
+  takeUnscheduledDose,
+} from '../../src/features/doses/commands/takeCommands';
+import { deleteReading } from '../../src/features/heartRate/readingCommands';
+import {
+  deleteMedication,
+  saveMedication,
+} from '../../src/features/medications/medicationCommands';
+import { saveThemePreference } from '../../src/features/profile/themePreference';
+import { startPopulatedApp } from '../support/addEveryRecordKind';
+import { dumpTables, readBackupText, readFixture, type TestApp } from '../support/backupHelpers';
+import { buildMedication } from '../support/builders';
+
+type Command = (app: TestApp) => Promise<unknown>;
+
+const DISK_FULL_MESSAGE = 'database or disk is full';
+const TRACKED_DOSE_ID = 'daily/2027-03-03T08:00';
+const SNOOZED_DOSE_ID = 'weekdays/2027-03-02T08:00';
+
+const COMMANDS: Record<string, Command> = {
+  takeDose: app => takeDose(app, { doseId: TRACKED_DOSE_ID }),
+  takeDoses: app => takeDoses(app, [TRACKED_DOSE_ID, SNOOZED_DOSE_ID]),
+  takeUnscheduledDose: app => takeUnscheduledDose(app, { medicationId: 'metformin' }),
+  'saveMedication (new)': app => saveMedication(app, buildMedication({ stockCount: 10 })),
+  'saveMedication (edit)': app =>
+    saveMedication(app, buildMedication({ id: 'warfarin', stockCount: 10 })),
+  deleteDoseEntry: app => deleteDoseEntry(app, 'daily/2027-03-02T08:00'),
+  deleteMedication: app => deleteMedication(app, 'metformin'),
+  deleteReading: app => deleteReading(app, 'reading'),
+  deleteAllData: app => deleteAllData(app.services),
+  restoreBackup: async app =>
+    restoreBackup(app, { backup: await readBackupText(app, readFixture('backup-v1.json')) }),
+};
+
+const getDeviceState = async (app: TestApp) => ({
+  tables: dumpTables(app),
+  schema: app.sqlJsHandle.exec('select sql from sqlite_master; pragma user_version'),
+  scheduledNotifications: await app.notifier.listScheduled(),
+  themeFlag: await app.flagStorage.getFlag('theme'),
+  onboardingFlag: await app.flagStorage.getFlag('isOnboardingComplete'),
+});
+
+const countStatements = async (runCommand: Command): Promise<number> => {
+  const app = await startPopulatedApp();
+  const statementHook = jest.fn();
+  app.setStatementHook(statementHook);
+  await runCommand(app);
+  return statementHook.mock.calls.length;
+};
+
+const injectFailure = (app: TestApp, failingIndex: number): void => {
+  let statementIndex = 0;
+  app.setStatementHook(() => {
+    if (statementIndex++ === failingIndex) {
+      throw new Error(DISK_FULL_MESSAGE);
+    }
+  });
+};
+
+it.each(Object.entries(COMMANDS))(
+  '%s changes nothing when any one of its statements fails, and succeeds on a retry',
+  async (_, runCommand) => {
+    const app = await startPopulatedApp();
+    await saveThemePreference(app.services, 'light');
+    const initialState = await getDeviceState(app);
+
+    for (const failingIndex of range(await countStatements(runCommand))) {
+      injectFailure(app, failingIndex);
+      await expect(runCommand(app)).rejects.toThrow(DISK_FULL_MESSAGE);
+      expect(await getDeviceState(app)).toEqual(initialState);
+    }
+
+    app.setStatementHook(null);
+    await runCommand(app);
+    expect(dumpTables(app)).not.toEqual(initialState.tables);
+  },
+);
+
+it('restoreBackup changes nothing when SQLite runs out of pages', async () => {
+  const app = await startPopulatedApp();
+  const text = readFixture('backup-v1.json').replace('Nausea', 'x'.repeat(90_000));
+  const backup = await readBackupText(app, text);
+  const initialState = await getDeviceState(app);
+  // SQLite raises the limit to the current page count.
+  app.sqlJsHandle.run('pragma max_page_count = 1');
+
+  await expect(restoreBackup(app, { backup })).rejects.toThrow(DISK_FULL_MESSAGE);
+
+  expect(await getDeviceState(app)).toEqual(initialState);
+});
