@@ -13,10 +13,10 @@ const useClockValue = <Value>(selectValue: (now: number) => Value): Value => {
       let cancelTimer: (() => void) | undefined;
       const handleTick = () => {
         cancelTimer?.();
-        cancelTimer = clock.setTimer(
-          addMinutes(startOfMinute(clock.getNow()), 1).getTime(),
-          handleTick,
-        );
+        if (appLifecycle.isForeground()) {
+          const nextMinute = addMinutes(startOfMinute(clock.getNow()), 1);
+          cancelTimer = clock.setTimer(nextMinute.getTime(), handleTick);
+        }
         notifyChange();
       };
       handleTick();
