@@ -32,6 +32,22 @@ const toEdit = (
   scheduledAt,
 });
 
+/** Pairs the times that one save changed with each other first, and then with `earlierEdits`. */
+const pairEdits = (
+  removals: UnpairedEditRow[],
+  additions: UnpairedEditRow[],
+  earlierEdits: UnpairedEditRow[],
+): [UnpairedEditRow, UnpairedEditRow][] => {
+  const isFromThisSave = ({ doseId, kind }: UnpairedEditRow) =>
+    !earlierEdits.some(edit => edit.doseId === doseId && edit.kind === kind);
+  const pairs = pairMovedTimes(removals.filter(isFromThisSave), additions.filter(isFromThisSave));
+  const pairedEdits = pairs.flat();
+  return [
+    ...pairs,
+    ...pairMovedTimes(difference(removals, pairedEdits), difference(additions, pairedEdits)),
+  ];
+};
+
 /**
  * Matches stored doses with expected ones. A time that is added on the date on which another is
  * removed continues that dose, in one save or in two, so an edit never asks for a dose twice.
@@ -57,7 +73,7 @@ export const matchEditedDoses = (
     ...addedDoses.map(dose => toEdit('added', dose)),
     ...earlierEdits.filter(edit => edit.kind === 'added' && isStillPending(edit)),
   ];
-  const pairs = pairMovedTimes(removals, additions);
+  const pairs = pairEdits(removals, additions, earlierEdits);
 
   const storedDoseByExpectedId = new Map(storedDoseById);
   const movedDoses: ScheduledDose[] = [];
