@@ -1,43 +1,52 @@
+import { sortBy } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Medication } from '../../features/medications/medication';
+import { createMedicationSearch } from '../../features/medications/searchMedications';
 import { sizes, spacing } from '../../shared/theme/tokens';
 import { AppPressable } from '../../shared/ui/AppPressable';
 import { AppText } from '../../shared/ui/AppText';
 import { Icon } from '../../shared/ui/Icon';
 import { SearchField } from '../../shared/ui/SearchField';
-import type { Option } from '../../shared/ui/types';
+import { formatLinkLabel } from './formatLinkLabel';
 
 /** A sheet does not virtualize its content, so further options are reached through the search. */
 const MAX_VISIBLE_OPTION_COUNT = 20;
 const MIN_SEARCHABLE_OPTION_COUNT = 8;
 
 type MedicationOptionListProps = {
-  options: Option<string>[];
+  medications: Medication[];
   selectedId: string | null;
   onSelect: (medicationId: string | null) => void;
 };
 
 export const MedicationOptionList = ({
-  options,
+  medications,
   selectedId,
   onSelect,
 }: MedicationOptionListProps) => {
   const { t } = useTranslation('notes');
   const [searchText, setSearchText] = useState('');
-  const searchTerm = searchText.trim().toLowerCase();
-  const matches = options.filter(({ label }) => label.toLowerCase().includes(searchTerm));
+  const searchMedications = useMemo(() => createMedicationSearch(medications), [medications]);
+  // The selected medication comes first and archived ones come last.
+  const matches = sortBy(searchMedications(searchText), [
+    ({ id }) => id !== selectedId,
+    ({ status }) => status === 'archived',
+  ]);
   const hiddenCount = matches.length - MAX_VISIBLE_OPTION_COUNT;
   const visibleOptions = [
     { value: null, label: t('medication.none') },
-    ...matches.slice(0, MAX_VISIBLE_OPTION_COUNT),
+    ...matches
+      .slice(0, MAX_VISIBLE_OPTION_COUNT)
+      .map(medication => ({ value: medication.id, label: formatLinkLabel(medication) })),
   ];
 
   return (
     <>
-      {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
+      {medications.length >= MIN_SEARCHABLE_OPTION_COUNT && (
         <SearchField
           label={t('medication.search')}
           value={searchText}
