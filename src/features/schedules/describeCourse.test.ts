@@ -23,7 +23,10 @@ it('states the last dose of a counted interval', () => {
 });
 
 it.each([
-  ['14:00', 'Today’s 08:00 dose has already passed and counts toward the total.'],
+  [
+    '14:00',
+    'Today’s 08:00 dose has already passed and counts toward the total. If you have not begun, choose a later start.',
+  ],
   ['2027-03-02 14:00', 'Doses are counted from yesterday, so 1 of them remains.'],
   ['2027-03-04 14:00', 'The last dose was yesterday at 08:00.'],
 ])('states the elapsed part of a counted course at %s', (now, expected) => {

@@ -21,7 +21,7 @@ type NameCardProps = {
 
 export const NameCard = ({ medicationId }: NameCardProps) => {
   const { t } = useTranslation('editor');
-  const { control, getValues, setValue } = useEditorForm();
+  const { control, setValue } = useEditorForm();
   const { data: profile } = useProfile();
   const { data: medications = [] } = useMedications();
   const name = useWatch({ control, name: 'name' });
@@ -38,7 +38,7 @@ export const NameCard = ({ medicationId }: NameCardProps) => {
     setIsNameTyped(false);
     setValue('name', suggestion.name, USER_EDIT_OPTIONS);
     setValue('labelSetId', suggestion.labelSetId ?? null, USER_EDIT_OPTIONS);
-    if (suggestion.strength !== undefined && getValues('strength') === '') {
+    if (suggestion.strength !== undefined) {
       setValue('strength', suggestion.strength, USER_EDIT_OPTIONS);
     }
   };

@@ -43,7 +43,7 @@ export const ScheduleSummary = ({ index, incompleteText }: ScheduleSummaryProps)
           : describeScheduleDosage({ doseAmount, doseUnit }, schedule, today, uses24HourClock)}
       </AppText>
       {describeCourseEnd(schedule, now, uses24HourClock).map(sentence => (
-        <AppText key={sentence} color="onSurfaceVariant">
+        <AppText key={sentence} variant="caption" color="onSurfaceVariant">
           {sentence}
         </AppText>
       ))}
