@@ -5,7 +5,6 @@ import type { InsertObject } from 'kysely';
 import { ROWS_PER_INSERT } from '../../shared/database/limits';
 import type { Database, DatabaseSchema, MedicationRow } from '../../shared/database/schema';
 import type { DataServices, Services } from '../../shared/services/services';
-import { UNLOGGED_STATES } from '../doses/dose';
 import { SNOOZE_MINUTE_OPTIONS } from '../profile/profile';
 import { createProgressReporter, type ProgressListener } from './createProgressReporter';
 import { countDoses, decodeDoseGroup } from './doseGroups';
@@ -52,19 +51,10 @@ const insertRecords = async (
 };
 
 /**
- * Clears the optional flags and snoozes that lie too far after `snapshotAt`, since each would
- * suppress a reminder. They are not rejected, because setting the clock back produces them.
+ * Clears each snooze that ends too long after `snapshotAt`, since it would suppress a reminder.
+ * Validation accepts such a snooze, because setting the clock back produces one.
  */
-const clearReminderSuppressions = async (
-  transaction: Database,
-  snapshotAt: number,
-): Promise<void> => {
-  await transaction
-    .updateTable('doseEvent')
-    .set({ isOptional: 0 })
-    .where('state', 'in', UNLOGGED_STATES)
-    .where('scheduledAt', '>', snapshotAt)
-    .execute();
+const clearOverlongSnoozes = async (transaction: Database, snapshotAt: number): Promise<void> => {
   await transaction
     .updateTable('doseEvent')
     .set({ snoozedUntil: null })
@@ -89,7 +79,7 @@ export const restoreBackup = async (
       .execute();
     await transaction.updateTable('syncState').set(backup.syncState).execute();
     await insertRecords(transaction, backup, onProgress);
-    await clearReminderSuppressions(transaction, Math.min(backup.createdAt, now));
+    await clearOverlongSnoozes(transaction, Math.min(backup.createdAt, now));
   });
   // A rejection after the commit would skip the sync that schedules the restored reminders.
   await flagStorage.setFlag('theme', backup.profile.theme).catch(noop);

@@ -82,6 +82,6 @@ export const scheduleRecordSchema = z
     dailySchema.extend({ type: z.literal('prn'), times: createTimesSchema(0, 0) }),
   ])
   .refine(
-    ({ type, startDate, endDate }) => type === 'prn' || endDate === null || endDate >= startDate,
+    ({ startDate, endDate }) => endDate === null || endDate >= startDate,
     'endDate must not be before startDate',
   );
