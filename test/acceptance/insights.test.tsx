@@ -1,23 +1,25 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { skipDoses } from '../../src/features/doses/commands/stateCommands';
-import { listDates } from '../../src/shared/time/calendarDate';
+import { buildSchedule } from '../support/builders';
 import { insertReadings } from '../support/insertHistory';
 import { readPdfText, REPORT_TIMEOUT_MS } from '../support/readPdfText';
 import { pressControl, renderApp, runAndRender } from '../support/renderApp';
 
-/** Renders the app on March 10 with eight doses taken, one skipped and one missed. */
+const TAKEN_TIMES = ['08:00', '08:05', '08:10', '08:15', '08:20', '08:25', '08:30', '08:35'];
+const SKIPPED_TIME = '08:40';
+const MISSED_TIME = '08:45';
+
 const renderWithTenDoses = async () => {
-  const app = await renderApp();
+  const app = await renderApp({ now: '07:55' });
+  const times = [...TAKEN_TIMES, SKIPPED_TIME, MISSED_TIME];
   await runAndRender(async () => {
-    await app.addMedication({ strength: '500 mg' });
-    for (const date of listDates({ firstDate: '2027-03-01', lastDate: '2027-03-08' })) {
-      await app.advanceClock(`${date} 08:00`);
-      await app.takeDose(`${date} 08:00`);
+    await app.addMedication({ strength: '500 mg', schedules: [buildSchedule({ times })] });
+    for (const time of TAKEN_TIMES) {
+      await app.takeDose(time);
     }
-    await app.advanceClock('2027-03-09 08:00');
-    await app.runCommand(skipDoses, [(await app.getDose('2027-03-09 08:00')).id]);
-    await app.advanceClock('2027-03-10 12:00');
+    await app.runCommand(skipDoses, [(await app.getDose(SKIPPED_TIME)).id]);
+    await app.advanceClock('10:45');
   });
   return app;
 };
@@ -36,8 +38,8 @@ it('acceptance 11: eight of ten doses taken shows 80% adherence in Insights', as
 it('acceptance 12: the report for the last 30 days shares a PDF with adherence and a chart', async () => {
   const { database, fileSystem } = await renderWithTenDoses();
   await insertReadings(database, [
-    { date: '2027-03-02', bpm: 65 },
-    { date: '2027-03-09', bpm: 85 },
+    { date: '2027-02-10', bpm: 65 },
+    { date: '2027-02-20', bpm: 85 },
   ]);
   await pressControl('Insights', 'tab');
   await pressControl('Report for your doctor');
@@ -49,13 +51,13 @@ it('acceptance 12: the report for the last 30 days shares a PDF with adherence a
   });
   const [file] = fileSystem.sharedFiles;
   expect(file).toMatchObject({
-    name: 'dosebeat-report-2027-02-09-to-2027-03-10.pdf',
+    name: 'dosebeat-report-2027-01-31-to-2027-03-01.pdf',
     mimeType: 'application/pdf',
   });
   const [firstPage] = await runAndRender(() => readPdfText(file.content));
-  expect(firstPage).toContain('Feb 9, 2027 – Mar 10, 2027');
+  expect(firstPage).toContain('Jan 31, 2027 – Mar 1, 2027');
   expect(firstPage).toContain('Overall adherence 80%');
-  expect(firstPage).toMatch(/Metformin 500 mg 1 tablet · Every day at 8:00 AM .* 8 1 1 80%/);
+  expect(firstPage).toMatch(/Metformin 500 mg 1 tablet · Every day at 8:00 AM.* 8 1 1 80%/);
   // The axis labels of the chart, and its legend.
-  expect(firstPage).toMatch(/BPM 60 70 80 90 Feb 9 .* Mar 10 .* Resting 2 75 65–85/);
+  expect(firstPage).toMatch(/BPM 60 70 80 90 Jan 31 .* Mar 1 .* Resting 2 75 65–85/);
 });

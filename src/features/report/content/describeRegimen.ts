@@ -1,32 +1,20 @@
 import { i18n } from '../../../shared/i18n/i18n';
-import {
-  getStartOfDate,
-  type CalendarDate,
-  type DateRange,
-} from '../../../shared/time/calendarDate';
+import type { DateRange } from '../../../shared/time/calendarDate';
 import { formatFullDate } from '../../../shared/time/formatDateTime';
 import { formatAmount } from '../../medications/amounts';
 import { getDoseAmount, type Medication } from '../../medications/medication';
 import { describeSchedule } from '../../schedules/describeSchedule';
-import { generateOccurrences } from '../../schedules/generateOccurrences';
 import type { Schedule } from '../../schedules/schedule';
+import { findLastDate } from '../../schedules/scheduleEnd';
 import { formatDateRange, preventLineBreaks } from './formatValues';
 
-const findLastDate = (schedule: Schedule): CalendarDate | null => {
-  if (schedule.totalDoseCount === null) {
-    return schedule.endDate;
-  }
-  const start = getStartOfDate(schedule.startDate);
-  return generateOccurrences(schedule, { start, end: Infinity }).at(-1)?.date ?? null;
-};
-
-/** Returns null for a schedule that covers all of `range` and never ends. */
+/** Returns null for a schedule without an end that is `prn` or covers all of `range`. */
 const describeDates = (schedule: Schedule, range: DateRange): string | null => {
   const lastDate = findLastDate(schedule);
   if (lastDate !== null) {
     return formatDateRange({ firstDate: schedule.startDate, lastDate });
   }
-  return schedule.startDate > range.firstDate
+  return schedule.type !== 'prn' && schedule.startDate > range.firstDate
     ? i18n.t('report:pdf.adherence.startDate', { date: formatFullDate(schedule.startDate) })
     : null;
 };

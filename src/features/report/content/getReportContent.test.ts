@@ -67,7 +67,7 @@ it.each([
   [
     'a schedule that starts in the range',
     [buildSchedule()],
-    '1 tablet · Every day at 8:00 AM (from Mar 1, 2027)',
+    '1 tablet · Every day at 8:00 AM (scheduled from Mar 1, 2027)',
   ],
   [
     'a course of 21 doses',

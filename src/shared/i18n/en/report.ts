@@ -49,7 +49,7 @@ export const report = {
       regimen: 'Current regimen',
       schedule: '{{amount}} · {{recurrence}}',
       scheduleWithDates: '{{amount}} · {{recurrence}} ({{dates}})',
-      startDate: 'from {{date}}',
+      startDate: 'scheduled from {{date}}',
       archived: 'No longer active. Last regimen:',
     },
     asNeeded: {
