@@ -74,6 +74,37 @@ const moveQueueEnd = (notifier: Notifier, at: number): Promise<unknown> =>
     ? notifier.cancel(QUEUE_EXHAUSTED_ID)
     : notifier.schedule(QUEUE_EXHAUSTED_ID, at, buildMessagePayload('queueExhausted'));
 
+/**
+ * Moves the queue-exhausted notification to the first changed reminder, and returns its time. A
+ * failure or a crash during the changes then leaves no dose without a reminder or that notification.
+ */
+const endQueueBeforeChanges = async (
+  notifier: Notifier,
+  {
+    changedNotifications,
+    state,
+    recreatesAlarms,
+  }: {
+    changedNotifications: ScheduledNotification[];
+    state: NotifierState;
+    recreatesAlarms: boolean;
+  },
+): Promise<number> => {
+  let queueEndAt = findById(state.scheduled, QUEUE_EXHAUSTED_ID)?.at ?? Infinity;
+  if (findById(state.displayed, QUEUE_EXHAUSTED_ID)) {
+    await notifier.cancel(QUEUE_EXHAUSTED_ID);
+    queueEndAt = Infinity;
+  }
+  const firstChange = changedNotifications.find(
+    notification => isReminder(notification) || notification.id === QUEUE_EXHAUSTED_ID,
+  );
+  if (firstChange && (recreatesAlarms || firstChange.at < queueEndAt)) {
+    await moveQueueEnd(notifier, firstChange.at);
+    return firstChange.at;
+  }
+  return queueEndAt;
+};
+
 /** Makes the calls that turn `state` into `plan`. `recreatesAlarms` also renews unchanged alarms. */
 export const applyNotificationPlan = async (
   notifier: Notifier,
@@ -90,26 +121,12 @@ export const applyNotificationPlan = async (
       obsoleteIds.includes(notification.id) ||
       !isEqual(findById(state.scheduled, notification.id), notification),
   );
-  // The queue-exhausted notification moves to the first changed reminder before any reminder is
-  // cancelled, and to its planned time last. A failure or a crash in between then leaves no dose
-  // that has neither a reminder nor that notification.
-  const firstChange = changedNotifications.find(
-    notification => isReminder(notification) || notification.id === QUEUE_EXHAUSTED_ID,
-  );
-  const isQueueEndObsolete = obsoleteIds.includes(QUEUE_EXHAUSTED_ID);
-  const queueEnd =
-    recreatesAlarms || isQueueEndObsolete
-      ? undefined
-      : findById(state.scheduled, QUEUE_EXHAUSTED_ID);
-  let queueEndAt = queueEnd?.at ?? Infinity;
-  if (isQueueEndObsolete) {
-    await notifier.cancel(QUEUE_EXHAUSTED_ID);
-  }
-  if (firstChange && firstChange.at < queueEndAt) {
-    queueEndAt = firstChange.at;
-    await moveQueueEnd(notifier, queueEndAt);
-  }
 
+  const queueEndAt = await endQueueBeforeChanges(notifier, {
+    changedNotifications,
+    state,
+    recreatesAlarms,
+  });
   for (const notification of plan.due) {
     await applyDueNotification(notifier, notification, state);
   }
