@@ -1,0 +1,67 @@
+import { range } from 'es-toolkit';
+
+import { DEFAULT_TIME_ZONE } from '../setup/timeZone';
+import { buildSchedule, parseLocalTime } from '../support/builders';
+import { startTestApp, type TestAppOptions } from '../support/startTestApp';
+import { listExpectedDoses } from './oracle';
+
+const MEDICATION_COUNT = 14;
+const LONG_RUN_TIMEOUT_MS = 300_000;
+const TIMES = ['08:00', '12:00', '18:00', '22:00'];
+
+/** Adds the medications on the morning of 2027-03-01 and closes the app. */
+const startRegimen = async (platform: TestAppOptions['platform'], endTime: string) => {
+  const app = await startTestApp({ platform });
+  const medications = [];
+  for (const index of range(MEDICATION_COUNT)) {
+    const schedules = [buildSchedule({ times: TIMES })];
+    medications.push(await app.addMedication({ name: `Medication ${index}`, schedules }));
+  }
+  app.appLifecycle.setForeground(false);
+  const period = {
+    timeZone: DEFAULT_TIME_ZONE,
+    after: app.clock.getNow(),
+    until: parseLocalTime(endTime),
+  };
+  return {
+    app,
+    expectedReminders: listExpectedDoses(medications, period)
+      .map(({ id, at }) => `${at} ${id}`)
+      .sort(),
+    listReminders: () =>
+      app.notifier.deliveries
+        .flatMap(({ at, payload }) => payload.doseIds.map(id => `${at} ${id}`))
+        .sort(),
+  };
+};
+
+describe('14 medications at four shared times', () => {
+  it.each(['android', 'ios'] as const)(
+    'get all 5,040 doses reminded on %s when logged only from notifications for 90 days',
+    async platform => {
+      const endTime = '2027-05-30 00:00';
+      const { app, expectedReminders, listReminders } = await startRegimen(platform, endTime);
+
+      await app.clock.stepTo(parseLocalTime(endTime), async () => {
+        await app.notifier.waitForHandlers();
+        for (const { id } of await app.notifier.listDisplayed()) {
+          await app.notifier.performAction(id, 'take');
+        }
+      });
+
+      expect(listReminders()).toEqual(expectedReminders);
+      expect(await app.listDoses('taken')).toHaveLength(5040);
+    },
+    LONG_RUN_TIMEOUT_MS,
+  );
+
+  it('are covered for 14 days on iOS when left untouched', async () => {
+    const endTime = '2027-03-15 07:00';
+    const { app, expectedReminders, listReminders } = await startRegimen('ios', endTime);
+
+    await app.advanceClockWhileClosed(endTime);
+
+    expect(listReminders()).toEqual(expect.arrayContaining(expectedReminders));
+    expect(expectedReminders).toHaveLength(14 * MEDICATION_COUNT * TIMES.length);
+  });
+});
