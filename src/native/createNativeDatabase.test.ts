@@ -44,6 +44,12 @@ describe('createNativeDatabase', () => {
     expect(executeAsync).toHaveBeenLastCalledWith('select ? as value', [1]);
   });
 
+  it('keeps temporary storage in memory from the first statement', async () => {
+    await runQuery(createNativeDatabase());
+
+    expect(executeAsync).toHaveBeenNthCalledWith(1, 'pragma temp_store = memory');
+  });
+
   it('first closes the connection that a previous runtime left open', async () => {
     await runQuery(createNativeDatabase());
 

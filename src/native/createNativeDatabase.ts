@@ -26,6 +26,9 @@ export const createNativeDatabase = (): Database => {
     // A retry after a failed pragma finds the connection open, and opening it twice throws.
     cachedConnection ??= await openConnection();
     const connection = cachedConnection;
+    // Android 12 and earlier give SQLite no temporary directory, so a statement whose journal or
+    // sort needs a temporary file would fail with "disk I/O error".
+    await connection.executeAsync('pragma temp_store = memory');
     return async (sql, parameters) => (await connection.executeAsync(sql, parameters)).rows._array;
   });
 };
