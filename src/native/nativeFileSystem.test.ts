@@ -31,6 +31,8 @@ const REPORT = { name: 'My report.pdf', mimeType: 'application/pdf', encoding: '
 const REPORT_PATH = '/cache/transfer/My report.pdf';
 const PICKED_PATH = '/cache/transfer/picked.json';
 
+const fetch = jest.spyOn(globalThis, 'fetch').mockImplementation(async () => new Response('5 μg'));
+
 beforeEach(() => jest.clearAllMocks());
 
 describe('shareFile', () => {
@@ -99,14 +101,14 @@ describe('pickFile', () => {
 
   it('reports the size without reading the file', async () => {
     expect((await nativeFileSystem.pickFile()).sizeBytes).toBe(42);
-    expect(fs.readFile).not.toHaveBeenCalled();
+    expect(fetch).not.toHaveBeenCalled();
   });
 
-  it('reads the copy as UTF-8', async () => {
+  it('reads the copy through its file URL', async () => {
     const file = await nativeFileSystem.pickFile();
 
-    expect(await file.readText()).toBe('content');
-    expect(fs.readFile).toHaveBeenCalledWith(PICKED_PATH, 'utf8');
+    expect(await file.readText()).toBe('5 μg');
+    expect(fetch).toHaveBeenCalledWith(`file://${PICKED_PATH}`);
   });
 
   it('resolves to null when the user cancels', async () => {

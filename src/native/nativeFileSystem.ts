@@ -28,6 +28,12 @@ const TRANSFER_DIRECTORY = `${CachesDirectoryPath}/transfer`;
 const PICKED_FILE_NAME = 'picked.json';
 const PICKED_FILE_PATH = `${TRANSFER_DIRECTORY}/${PICKED_FILE_NAME}`;
 
+const toFileUrl = (path: string): string => `file://${encodeURI(path)}`;
+
+// `readFile` decodes UTF-8 in JavaScript, through an array with one element per character.
+// `fetch` reads and decodes a file URL in native code.
+const readTextFile = async (path: string): Promise<string> => (await fetch(toFileUrl(path))).text();
+
 const deleteIfPresent = async (path: string): Promise<void> => {
   if (await exists(path)) {
     await unlink(path);
@@ -42,7 +48,7 @@ const shareFile: FileSystem['shareFile'] = async ({ name, mimeType, encoding, ch
   for await (const chunk of chunks) {
     await appendFile(path, chunk, encoding);
   }
-  await Share.open({ url: `file://${encodeURI(path)}`, type: mimeType, failOnCancel: false });
+  await Share.open({ url: toFileUrl(path), type: mimeType, failOnCancel: false });
 };
 
 /** Resolves to null when the user cancels. */
@@ -78,7 +84,7 @@ const pickFile: FileSystem['pickFile'] = async () => {
   await moveFile(copy.localUri, PICKED_FILE_PATH);
   // The picker's own `size` is null for some document providers.
   const { size } = await stat(PICKED_FILE_PATH);
-  return { sizeBytes: size, readText: () => readFile(PICKED_FILE_PATH, 'utf8') };
+  return { sizeBytes: size, readText: () => readTextFile(PICKED_FILE_PATH) };
 };
 
 export const nativeFileSystem: FileSystem = {
