@@ -116,6 +116,13 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-misused-promises': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: 'Import date-fns/<function>. Metro evaluates every module of the index.',
+        },
+      ],
     },
   },
   {

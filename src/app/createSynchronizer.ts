@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import { getNextSyncAt } from '../features/doses/sync/getNextSyncAt';
 import { syncDoseEvents } from '../features/doses/sync/syncDoseEvents';

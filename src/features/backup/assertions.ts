@@ -1,4 +1,4 @@
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
 import type { CalendarDate } from '../../shared/time/calendarDate';
 import { BackupRejectedError } from './backupFormat';

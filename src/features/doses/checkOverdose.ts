@@ -1,4 +1,5 @@
-import { hoursToMilliseconds, isSameDay } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { isSameDay } from 'date-fns/isSameDay';
 import { millisecondsInDay } from 'date-fns/constants';
 import { maxBy, minBy } from 'es-toolkit';
 

@@ -1,4 +1,4 @@
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
 import type { DoseEventRow, MedicationRow } from '../../shared/database/schema';
 import {

@@ -1,4 +1,4 @@
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
 import type { Database } from '../../shared/database/schema';
 import { getMedicationRow } from '../medications/medicationQueries';

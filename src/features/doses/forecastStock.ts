@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import type { DataServices } from '../../shared/services/services';
 import { toCalendarDate, type CalendarDate } from '../../shared/time/calendarDate';

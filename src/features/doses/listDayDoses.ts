@@ -1,4 +1,4 @@
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { uniqBy } from 'es-toolkit';
 
 import type { Database } from '../../shared/database/schema';

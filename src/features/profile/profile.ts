@@ -1,4 +1,4 @@
-import { getYear } from 'date-fns';
+import { getYear } from 'date-fns/getYear';
 
 import type { Database, ProfileRow } from '../../shared/database/schema';
 import type { DataServices } from '../../shared/services/services';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { getYear } from 'date-fns';
+import { getYear } from 'date-fns/getYear';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 

@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { maxBy } from 'es-toolkit';
 
 import type { NotifierResult, NotifierStatus } from '../../shared/services/notifier';

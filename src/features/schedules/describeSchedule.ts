@@ -1,4 +1,5 @@
-import { format, setISODay } from 'date-fns';
+import { format } from 'date-fns/format';
+import { setISODay } from 'date-fns/setISODay';
 
 import { i18n } from '../../shared/i18n/i18n';
 import { formatClockTime } from '../../shared/time/formatDateTime';

@@ -1,4 +1,7 @@
-import { addDays, differenceInCalendarDays, getISODay, hoursToMilliseconds } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getISODay } from 'date-fns/getISODay';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { daysInWeek } from 'date-fns/constants';
 import { range as listIntegers } from 'es-toolkit';
 

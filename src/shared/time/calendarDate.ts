@@ -1,10 +1,8 @@
-import {
-  addDays,
-  differenceInCalendarDays,
-  eachDayOfInterval,
-  formatISO,
-  parseISO,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 
 /** A local calendar date as `yyyy-MM-dd`. Such strings sort in chronological order. */
 export type CalendarDate = string;

@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 
 /** A local wall-clock time as `HH:mm`. Such strings sort in chronological order. */
 export type ClockTime = string;

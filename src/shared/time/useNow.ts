@@ -1,4 +1,5 @@
-import { addMinutes, startOfMinute } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from '../services/ServicesContext';

@@ -1,4 +1,4 @@
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,5 @@
-import { hoursToMilliseconds, startOfMinute } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { upperFirst } from 'es-toolkit';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,5 @@
-import { addMinutes, startOfSecond } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { startOfSecond } from 'date-fns/startOfSecond';
 
 import type { DataServices } from '../../../shared/services/services';
 import { getProfile } from '../../profile/profile';

@@ -1,4 +1,5 @@
-import { addDays, startOfDay } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import type { DataServices } from '../../../shared/services/services';
 import { getDueAt, getEarliestTakeAt, getMissedAt } from '../dose';

@@ -1,4 +1,4 @@
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { sortBy, zip } from 'es-toolkit';
 
 import { compareByScheduledAt } from '../../schedules/generateOccurrences';
