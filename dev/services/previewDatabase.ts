@@ -5,7 +5,7 @@ import type { ExecuteSql } from '../../src/shared/database/createDatabase';
 import { executeSqlJsStatement } from '../../test/fakes/sqlJsDatabase';
 import { openDatabaseStore } from './databaseStore';
 
-const WRITE_PATTERN = /\b(insert|update|delete|create|drop|alter|vacuum)\b|^pragma .*=/i;
+const WRITE_PATTERN = /\b(insert|replace|update|delete|create|drop|alter|vacuum)\b|^pragma .*=/i;
 const CONNECTION_PRAGMA_PATTERN = /^pragma (foreign_keys|secure_delete) =/;
 // After these statements, deleted data must not remain in the log or in the previous snapshot.
 const ERASURE_PATTERN = /^(drop|vacuum)\b/;

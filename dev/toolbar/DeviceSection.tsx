@@ -55,7 +55,7 @@ export const DeviceSection = ({ services, onOpen }: DeviceSectionProps) => {
           onChange={areExactAlarmsAllowed => changeStatus({ areExactAlarmsAllowed })}
         />
         <Checkbox
-          label="Battery optimisation"
+          label="Battery optimization"
           value={status.isBatteryOptimized === true}
           onChange={isBatteryOptimized => changeStatus({ isBatteryOptimized })}
         />
