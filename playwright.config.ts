@@ -26,12 +26,25 @@ const findChromium = (): string => {
 const port = process.env.PREVIEW_PORT ?? '5174';
 const baseURL = `http://localhost:${port}`;
 
+/** Builds the preview in `mode` and serves the build, which works beside a running dev server. */
+export const createWebServer = (mode: 'development' | 'production') => {
+  const options = `--config dev/vite.config.mts --mode ${mode} --outDir build/${mode} --logLevel warn`;
+  return {
+    command: `npx vite build ${options} && npx vite preview ${options} --port ${port} --strictPort`,
+    cwd: __dirname,
+    env: { NODE_ENV: mode },
+    url: baseURL,
+    timeout: 180_000,
+  };
+};
+
 export default defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.ts',
-  // A run empties its output directory, so concurrent runs need one each.
-  outputDir: `test-results/${port}`,
+  outputDir: 'test-results/browser',
   forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },
@@ -53,5 +66,6 @@ export default defineConfig({
       ],
     },
   },
-  webServer: { command: `npm run dev -- --port ${port} --strictPort`, url: baseURL },
+  // Only a development build prints React's warnings.
+  webServer: createWebServer('development'),
 });

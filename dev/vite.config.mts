@@ -1,4 +1,4 @@
-import babel from '@rolldown/plugin-babel';
+import babel, { defineRolldownBabelPreset } from '@rolldown/plugin-babel';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
@@ -15,14 +15,29 @@ const EXTENSIONS = [
   '.json',
 ];
 
-/** Compiles the worklets of the app and of the libraries that animate with Reanimated. */
+// A worklet has the directive, or is a callback for Reanimated or Gesture Handler.
+const WORKLET_SOURCE_PATTERN = /['"](worklet|react-native-(gesture-handler|reanimated))['"]/;
+
+/**
+ * Compiles the worklets of the app and of the libraries that animate with Reanimated. Reanimated's
+ * own worklets run uncompiled in a browser.
+ */
 const createWorkletsPlugin = () =>
   babel({
     exclude: [
-      /node_modules[\\/](?!@gorhom|react-native-(gesture-handler|keyboard-controller|reanimated|worklets))/,
+      /node_modules[\\/](?!@gorhom|react-native-(gesture-handler|keyboard-controller))/,
       /rolldown\/runtime\.js/,
     ],
-    plugins: ['react-native-worklets/plugin'],
+    presets: [
+      defineRolldownBabelPreset({
+        preset: {
+          plugins: [
+            ['react-native-worklets/plugin', { disableSourceMaps: true, omitNativeOnlyData: true }],
+          ],
+        },
+        rolldown: { filter: { code: WORKLET_SOURCE_PATTERN } },
+      }),
+    ],
   });
 
 export default defineConfig(({ mode }) => ({
@@ -34,5 +49,12 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: { plugins: [createWorkletsPlugin()], resolve: { extensions: EXTENSIONS } },
   },
   server: { host: 'localhost' },
-  build: { outDir: 'build' },
+  build: {
+    outDir: 'build',
+    // The build is only served locally, where readable stack traces matter and size does not.
+    minify: false,
+    chunkSizeWarningLimit: Infinity,
+    reportCompressedSize: false,
+    rolldownOptions: { checks: { bundlerTimings: false } },
+  },
 }));

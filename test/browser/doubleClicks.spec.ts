@@ -1,0 +1,69 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import {
+  completeOnboarding,
+  dismissToast,
+  enterMedication,
+  getButton,
+  openTab,
+} from './support/appActions';
+import { test } from './support/fixtures';
+import { loadSampleData } from './support/toolbarActions';
+
+const SMALL_PHONE = { width: 320, height: 640 };
+
+/** The delay lets the second click land on whatever the first one has rendered. */
+const doubleClick = (button: Locator) => button.dblclick({ delay: 40 });
+
+const expectStock = async (page: Page, name: string, expectedText: string) => {
+  await openTab(page, 'Medications');
+  await expect(getButton(page, new RegExp(`^${name} .* left`))).toContainText(expectedText);
+};
+
+test('a dose card keeps its position and size when taken on a small phone', async ({ page }) => {
+  await loadSampleData(page);
+  await page.setViewportSize(SMALL_PHONE);
+  await page.reload();
+  const card = getButton(page, /^Metformin, 8:00 AM/).locator('..');
+  const takeButton = getButton(card, /^Take/);
+  await takeButton.hover();
+  const expectedBox = await card.boundingBox();
+
+  await takeButton.click();
+
+  await dismissToast(page, 'Metformin taken');
+  await expect(card).toContainText('Taken at');
+  expect(await card.boundingBox()).toEqual(expectedBox);
+});
+
+test('a double click on Take records one dose', async ({ page }) => {
+  await loadSampleData(page);
+
+  await doubleClick(getButton(page, 'Take Metformin, 8:00 AM'));
+
+  await expect(page.getByText('1 of 6 taken')).toBeVisible();
+  await expectStock(page, 'Metformin', '45 tablets left');
+});
+
+test('a double click on Take now records one dose', async ({ page }) => {
+  await loadSampleData(page);
+  // The list renders its last rows only once they are near the viewport.
+  await getButton(page, /^Metformin, 8:00 AM/).hover();
+  await page.mouse.wheel(0, 2000);
+
+  await doubleClick(getButton(page, 'Take now, Paracetamol'));
+
+  await dismissToast(page, 'Paracetamol taken');
+  await expectStock(page, 'Paracetamol', '22 tablets left');
+});
+
+test('a double click on Save adds one medication', async ({ page }) => {
+  await completeOnboarding(page);
+  await enterMedication(page, 'Lisinopril');
+
+  await doubleClick(getButton(page, 'Save'));
+
+  await dismissToast(page, 'Lisinopril saved');
+  await openTab(page, 'Medications');
+  await expect(getButton(page, 'More for Lisinopril')).toHaveCount(1);
+});
