@@ -1,6 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { isSameDay } from 'date-fns/isSameDay';
-import { millisecondsInDay } from 'date-fns/constants';
 import { maxBy, minBy } from 'es-toolkit';
 
 import { roundAmount, sumAmounts } from '../medications/amounts';

@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays';
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getISODay } from 'date-fns/getISODay';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
-import { daysInWeek } from 'date-fns/constants';
 import { range as listIntegers } from 'es-toolkit';
 
 import {

@@ -1,7 +1,7 @@
+import { minutesInHour } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { millisecondsToHours } from 'date-fns/millisecondsToHours';
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
-import { minutesInHour } from 'date-fns/constants';
 
 import { i18n } from '../i18n/i18n';
 import {

@@ -1,6 +1,6 @@
+import { daysInWeek } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { daysInWeek } from 'date-fns/constants';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
