@@ -35,6 +35,7 @@ export const syncApp = async (simulation: Simulation) => {
 export const openApp = async (simulation: Simulation) => {
   while (!simulation.appLifecycle.isForeground()) {
     simulation.appLifecycle.setForeground(true);
+    simulation.undoableChanges = [];
     await syncApp(simulation);
   }
 };

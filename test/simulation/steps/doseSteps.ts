@@ -108,6 +108,7 @@ export const doseSteps = {
   },
 
   undo: async (simulation: Simulation) => {
+    await openApp(simulation);
     const changes = simulation.undoableChanges;
     for (const { id } of changes.map(getChangedDose)) {
       simulation.userChanges.correctedIds.add(id);
