@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { matchQuery, type QueryClient } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
@@ -55,12 +55,14 @@ export const createSynchronizer = (
         recreatesAlarms = false;
       }
       scheduleSync(await getNextSyncAt(services));
-      await queryClient.invalidateQueries({ queryKey: REMINDER_STATUS_QUERY_KEY });
     });
 
   const syncAppState = async (onQueriesRefreshed?: () => void) => {
     const refreshQueries = async () => {
-      await queryClient.invalidateQueries();
+      // The reminder status comes from the notifier, which the screens do not wait for.
+      await queryClient.invalidateQueries({
+        predicate: query => !matchQuery({ queryKey: REMINDER_STATUS_QUERY_KEY }, query),
+      });
       onQueriesRefreshed?.();
     };
     try {
@@ -71,6 +73,7 @@ export const createSynchronizer = (
       reminderStore.setState({ hasSyncFailed: true });
       scheduleSync(clock.getNow() + RETRY_DELAY_MS);
     }
+    await queryClient.invalidateQueries({ queryKey: REMINDER_STATUS_QUERY_KEY });
   };
 
   return { syncDatabase, syncAppState };

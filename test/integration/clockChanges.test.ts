@@ -13,6 +13,21 @@ describe('after the clock is set back', () => {
     expect(app.listDeliveryTimes()).toEqual(['2027-03-01 08:00']);
   });
 
+  it('has the same history once a clock that reset to 2000 is right again', async () => {
+    const app = await startTestApp({ platform: 'ios' });
+    const schedule = buildSchedule();
+    const medication = await app.addMedication({ schedules: [schedule] });
+    await app.takeDose('08:00');
+    await app.advanceClock('2027-03-20 06:00');
+    await app.editMedication(medication, { schedules: [{ ...schedule, times: ['09:00'] }] });
+    const missedTimes = await app.listDoseTimes('missed');
+
+    await app.advanceClock('2000-01-01 00:00');
+    await app.advanceClock('2027-03-20 06:05');
+
+    expect(await app.listDoseTimes('missed')).toEqual(missedTimes);
+  });
+
   it('reminds of a time that had seemed past when it was added', async () => {
     const app = await startTestApp({ now: '09:00' });
     await app.addMedication();

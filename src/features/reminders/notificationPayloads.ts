@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 
 import type { MedicationRow } from '../../shared/database/schema';
 import { i18n } from '../../shared/i18n/i18n';
@@ -16,11 +16,18 @@ export type TextSettings = {
   uses24HourClock: boolean;
 };
 
-const describeDose = (dose: NamedDose): string =>
-  i18n.t('notifications:doseLine', {
-    name: formatMedicationLabel(dose.name, dose.strength),
-    amount: formatAmount(dose.amount, dose.unit),
-  });
+// Each sync describes the same few doses in 64 notifications, and translation dominates its time.
+const describeDose = memoize(
+  (dose: NamedDose): string =>
+    i18n.t('notifications:doseLine', {
+      name: formatMedicationLabel(dose.name, dose.strength),
+      amount: formatAmount(dose.amount, dose.unit),
+    }),
+  {
+    getCacheKey: ({ name, strength, amount, unit }) =>
+      JSON.stringify([name, strength, amount, unit]),
+  },
+);
 
 const describeDoses = (doses: NamedDose[]): string => {
   const lines = doses.slice(0, MAX_LISTED_NAME_COUNT).map(describeDose);

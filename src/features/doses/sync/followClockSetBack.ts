@@ -1,5 +1,5 @@
 import type { Database } from '../../../shared/database/schema';
-import { getLastStoredDate, UNLOGGED_STATES } from '../dose';
+import { getLastStoredDate, getStartOfUnstoredDates, UNLOGGED_STATES } from '../dose';
 
 /**
  * Makes missed and optional doses ordinary pending ones when their time is ahead again. Returns
@@ -11,6 +11,7 @@ export const followClockSetBack = async (transaction: Database, now: number): Pr
     .select('id')
     .where('state', 'in', UNLOGGED_STATES)
     .where('scheduledAt', '>', now)
+    .where('scheduledAt', '<', getStartOfUnstoredDates(now))
     .where(builder => builder.or({ state: 'missed', isOptional: 1 }))
     .where(
       ({ selectFrom }) =>

@@ -8,7 +8,7 @@ import { insertNewDoses } from '../doseRows';
 import { generateDoses } from '../generateDoses';
 import { followClockSetBack } from './followClockSetBack';
 import { followTimeZone } from './followTimeZone';
-import { regenerateInvalidatedDoses } from './regenerateInvalidatedDoses';
+import { regenerateActiveDoses, regenerateInvalidatedDoses } from './regenerateDoses';
 
 /** Stores the doses of every date since the last sync, however long ago that was. */
 const extendStoredDoses = async (transaction: Database, now: number): Promise<void> => {
@@ -31,16 +31,6 @@ const extendStoredDoses = async (transaction: Database, now: number): Promise<vo
       .where('id', '=', medication.id)
       .execute();
   }
-};
-
-/** Compares the stored doses of every active medication with its schedules, as an edit does. */
-const regenerateAllDoses = async (transaction: Database, now: number): Promise<void> => {
-  await transaction
-    .updateTable('medication')
-    .set({ dosesInvalidatedAt: now })
-    .where('status', '=', 'active')
-    .execute();
-  await regenerateInvalidatedDoses(transaction, now);
 };
 
 const expirePendingDoses = async (transaction: Database, now: number): Promise<void> => {
@@ -71,7 +61,7 @@ export const syncDoseEvents = ({ clock, database }: DataServices): Promise<void>
     await extendStoredDoses(transaction, now);
     if (wasClockSetBack || hasZoneChanged) {
       // A date that was over at the last edit, and so was left as it was, can be current again.
-      await regenerateAllDoses(transaction, now);
+      await regenerateActiveDoses(transaction, now);
     }
     await expirePendingDoses(transaction, now);
   });
