@@ -1,19 +1,8 @@
-import { chunk } from 'es-toolkit';
 import { v4 as generateUuid } from 'uuid';
 
-import { ROWS_PER_INSERT } from '../../src/shared/database/limits';
+import { insertRows } from '../../src/shared/database/insertRows';
 import type { Database, DoseEventRow, NoteRow, ReadingRow } from '../../src/shared/database/schema';
 import { DEFAULT_DATE, parseLocalTime } from './builders';
-
-const insertRows = async (
-  database: Database,
-  table: 'doseEvent' | 'note' | 'reading',
-  rows: (DoseEventRow | NoteRow | ReadingRow)[],
-) => {
-  for (const batch of chunk(rows, ROWS_PER_INSERT)) {
-    await database.insertInto(table).values(batch).execute();
-  }
-};
 
 /** Inserts readings. The default is a resting pulse of 70 at 05:00 on `DEFAULT_DATE`. */
 export const insertReadings = (database: Database, readings: Partial<ReadingRow>[]) =>

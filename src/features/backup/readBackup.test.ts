@@ -91,6 +91,7 @@ it.each([
   ['weekdays.weekdays', '[0]'],
   ['cycle.cycleOnDays', 0],
   ['cycle.cycleOnDays', 1e9],
+  ['cycle.cycleOffDays', 0],
   ['cycle.cycleOffDays', null],
   ['interval.intervalHours', 0],
   ['interval.intervalHours', 0.5],

@@ -1,6 +1,10 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import {
+  createProgressReporter,
+  type ProgressListener,
+} from '../../shared/progress/createProgressReporter';
 import type { PickedFile } from '../../shared/services/fileSystem';
 import {
   BACKUP_FORMAT,
@@ -11,7 +15,6 @@ import {
 import { checkBackupAge } from './checkBackupAge';
 import { checkDoseConsistency } from './checkDoseConsistency';
 import { checkRecordConsistency } from './checkRecordConsistency';
-import { createProgressReporter, type ProgressListener } from './createProgressReporter';
 import { doseGroupSchema } from './doseGroups';
 import {
   envelopeSchema,

@@ -17,7 +17,7 @@ import type {
 } from '../../shared/database/schema';
 import { HEART_RATE_ZONES } from '../heartRate/zones';
 import { MAX_AMOUNT } from '../medications/amounts';
-import { MOOD_RATINGS } from '../notes/noteSchemas';
+import { moodSchema } from '../notes/noteSchemas';
 import { SNOOZE_MINUTE_OPTIONS } from '../profile/profile';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './backupFormat';
 import type { DoseGroup } from './doseGroups';
@@ -98,7 +98,7 @@ export const noteRecordSchema = z.strictObject({
   createdAt: instantSchema,
   type: z.enum(NOTE_TYPES),
   text: textSchema,
-  mood: z.literal(MOOD_RATINGS).nullable(),
+  mood: moodSchema,
   medicationId: idSchema.nullable(),
 });
 

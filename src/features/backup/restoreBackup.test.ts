@@ -85,6 +85,28 @@ it('displays the reminder of a due dose that only the other device had scheduled
   expect(app.listDeliveryTimes()).toEqual(['2027-03-01 08:10']);
 });
 
+describe('the refill notification', () => {
+  const restoreWithStock = async (stockCount: number) => {
+    const source = await startTestApp();
+    await source.addMedication({ stockCount, refillThreshold: 5 });
+    return restoreOnNewDevice(await createBackupText(source));
+  };
+
+  it('is not repeated for stock that was low in the backup', async () => {
+    const app = await restoreWithStock(5);
+
+    expect(app.notifier.deliveries).toEqual([]);
+  });
+
+  it('is sent when the stock becomes low after the restore', async () => {
+    const app = await restoreWithStock(6);
+
+    await app.takeDose('08:00');
+
+    expect(app.notifier.deliveries).toHaveLength(1);
+  });
+});
+
 it('moves the pending doses to the time zone of this device', async () => {
   const text = await createDailyBackupText();
   setTimeZone('Asia/Tokyo');

@@ -1,42 +1,41 @@
-import { minutesToMilliseconds } from 'date-fns';
-import { chunk, noop } from 'es-toolkit';
-import type { InsertObject } from 'kysely';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
+import { noop } from 'es-toolkit';
 
-import { ROWS_PER_INSERT } from '../../shared/database/limits';
-import type { Database, DatabaseSchema, MedicationRow } from '../../shared/database/schema';
+import { insertRows } from '../../shared/database/insertRows';
+import { toSqlBoolean, type Database, type MedicationRow } from '../../shared/database/schema';
+import {
+  createProgressReporter,
+  type ProgressListener,
+} from '../../shared/progress/createProgressReporter';
 import type { DataServices, Services } from '../../shared/services/services';
+import { isStockLow } from '../medications/medication';
 import { SNOOZE_MINUTE_OPTIONS } from '../profile/profile';
-import { createProgressReporter, type ProgressListener } from './createProgressReporter';
 import { countDoses, decodeDoseGroup } from './doseGroups';
 import type { Backup } from './recordSchemas';
 import { resetDatabase } from './resetDatabase';
 
 const MAX_SNOOZE_MS = minutesToMilliseconds(Math.max(...SNOOZE_MINUTE_OPTIONS));
 
-const insertRows = async <Table extends keyof DatabaseSchema>(
-  transaction: Database,
-  table: Table,
-  rows: InsertObject<DatabaseSchema, Table>[],
-): Promise<void> => {
-  for (const batch of chunk(rows, ROWS_PER_INSERT)) {
-    await transaction.insertInto(table).values(batch).execute();
-  }
-};
+const buildMedicationRows = (backup: Backup): MedicationRow[] =>
+  backup.medication.map(record => {
+    const row: MedicationRow = {
+      ...record,
+      wasRefillNotified: 0,
+      // The sync treats the medication as saved at `createdAt`. It derives the doses from then on
+      // from the schedules, whichever pending doses the file holds or lacks.
+      dosesGeneratedThrough: null,
+      dosesInvalidatedAt: backup.createdAt,
+    };
+    // Low stock crossed its threshold before the backup, and each crossing is notified once.
+    return { ...row, wasRefillNotified: toSqlBoolean(isStockLow(row)) };
+  });
 
 const insertRecords = async (
   transaction: Database,
   backup: Backup,
   onProgress?: ProgressListener,
 ): Promise<void> => {
-  // The sync treats each medication as saved at `createdAt`. It derives the doses from then on from
-  // the schedules, whichever pending doses the file holds or lacks.
-  const medications = backup.medication.map((record): MedicationRow => ({
-    ...record,
-    wasRefillNotified: 0,
-    dosesGeneratedThrough: null,
-    dosesInvalidatedAt: backup.createdAt,
-  }));
-  await insertRows(transaction, 'medication', medications);
+  await insertRows(transaction, 'medication', buildMedicationRows(backup));
   await insertRows(transaction, 'schedule', backup.schedule);
   await insertRows(transaction, 'unpairedEdit', backup.unpairedEdit);
   await insertRows(transaction, 'note', backup.note);

@@ -20,6 +20,8 @@ const isStrictlyAscending = (values: (string | number)[]): boolean =>
     return previousValue === undefined || previousValue < value;
   });
 
+const createCountSchema = (max: number) => z.int().min(1).max(max);
+
 const createTimesSchema = (minCount: number, maxCount: number) =>
   createJsonTextSchema(
     z
@@ -51,7 +53,7 @@ const dailySchema = z.strictObject({
   cycleOffDays: z.null(),
   startDate: scheduleDateSchema,
   endDate: scheduleDateSchema.nullable(),
-  totalDoseCount: z.int().min(1).max(MAX_TOTAL_DOSE_COUNT).nullable(),
+  totalDoseCount: createCountSchema(MAX_TOTAL_DOSE_COUNT).nullable(),
   amount: doseAmountSchema.nullable(),
 });
 
@@ -64,16 +66,13 @@ export const scheduleRecordSchema = z
     }),
     dailySchema.extend({
       type: z.literal('cycle'),
-      cycleOnDays: z.int().min(1).max(MAX_PERIOD_DAYS),
-      cycleOffDays: z.int().min(0).max(MAX_PERIOD_DAYS),
+      cycleOnDays: createCountSchema(MAX_PERIOD_DAYS),
+      cycleOffDays: createCountSchema(MAX_PERIOD_DAYS),
     }),
     dailySchema.extend({
       type: z.literal('interval'),
       times: createTimesSchema(1, 1),
-      intervalHours: z
-        .int()
-        .min(1)
-        .max(MAX_PERIOD_DAYS * HOURS_PER_DAY),
+      intervalHours: createCountSchema(MAX_PERIOD_DAYS * HOURS_PER_DAY),
       intervalStartAt: z
         .int()
         .min(Date.parse(MIN_SCHEDULE_DATE))

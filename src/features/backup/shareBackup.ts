@@ -1,11 +1,14 @@
 import { omit } from 'es-toolkit';
 
 import type { Database } from '../../shared/database/schema';
+import {
+  createProgressReporter,
+  type ProgressListener,
+} from '../../shared/progress/createProgressReporter';
 import type { DataServices, Services } from '../../shared/services/services';
 import { toCalendarDate } from '../../shared/time/calendarDate';
 import { getProfile } from '../profile/profile';
 import { BACKUP_FORMAT, BACKUP_VERSION, DERIVED_COLUMNS } from './backupFormat';
-import { createProgressReporter, type ProgressListener } from './createProgressReporter';
 import { encodeDoseGroups, MAX_DOSES_PER_GROUP } from './doseGroups';
 
 /** Reads every table of the backup except `doseEvent`, the only one that needs paging. */

@@ -1,6 +1,4 @@
-import { chunk } from 'es-toolkit';
-
-import { ROWS_PER_INSERT } from '../../shared/database/limits';
+import { insertRows } from '../../shared/database/insertRows';
 import type { Database } from '../../shared/database/schema';
 import type { Dose } from './dose';
 
@@ -12,15 +10,8 @@ export const listDoses = (database: Database, doseIds: string[]): Promise<Dose[]
   database.selectFrom('doseEvent').selectAll().where('id', 'in', doseIds).execute();
 
 /** Inserts each of `doses` whose id is not stored yet. */
-export const insertNewDoses = async (database: Database, doses: Dose[]): Promise<void> => {
-  for (const rows of chunk(doses, ROWS_PER_INSERT)) {
-    await database
-      .insertInto('doseEvent')
-      .values(rows)
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-  }
-};
+export const insertNewDoses = (database: Database, doses: Dose[]): Promise<void> =>
+  insertRows(database, 'doseEvent', doses, { ignoresDuplicates: true });
 
 export const replaceDoses = async (
   transaction: Database,

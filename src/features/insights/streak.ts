@@ -1,7 +1,6 @@
-import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 
-import { ROWS_PER_INSERT } from '../../shared/database/limits';
+import { insertRows } from '../../shared/database/insertRows';
 import type { Database, StreakDayRow, StreakStateRow } from '../../shared/database/schema';
 import type { DataServices } from '../../shared/services/services';
 import {
@@ -68,9 +67,7 @@ const rebuildStreakDays = async (transaction: Database, range: DateRange): Promi
     previousDay = { date, streakLength: previousLength + 1 };
     days.push(previousDay);
   }
-  for (const rows of chunk(days, ROWS_PER_INSERT)) {
-    await transaction.insertInto('streakDay').values(rows).execute();
-  }
+  await insertRows(transaction, 'streakDay', days);
 };
 
 export const getStreak = (database: Database): Promise<StreakStateRow> =>

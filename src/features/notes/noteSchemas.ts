@@ -7,6 +7,8 @@ export const MAX_NOTE_LENGTH = 2000;
 
 export const MOOD_RATINGS = [1, 2, 3, 4, 5] as const;
 
+export const moodSchema = z.literal<readonly number[]>(MOOD_RATINGS).nullable();
+
 const textSchema = z
   .string()
   .superRefine((text, context) => {
@@ -26,7 +28,7 @@ export const EMPTY_NOTE_CONTENT: NoteContent = { type: 'symptom', text: '' };
 
 export const noteSchema = noteContentSchema.extend({
   text: textSchema.min(1, { error: () => i18n.t('notes:errors.empty') }),
-  mood: z.int().min(1).max(MOOD_RATINGS.length).nullable(),
+  mood: moodSchema,
   medicationId: z.string().nullable(),
 });
 

@@ -1,0 +1,23 @@
+import { chunk } from 'es-toolkit';
+import type { InsertObject } from 'kysely';
+
+import type { Database, DatabaseSchema } from './schema';
+
+/** Keeps one statement under SQLite's limit of 32,766 parameters. */
+const ROWS_PER_INSERT = 500;
+
+/** Inserts any number of `rows`. A duplicate key is an error unless `ignoresDuplicates` is set. */
+export const insertRows = async <Table extends keyof DatabaseSchema>(
+  database: Database,
+  table: Table,
+  rows: InsertObject<DatabaseSchema, Table>[],
+  { ignoresDuplicates = false } = {},
+): Promise<void> => {
+  for (const batch of chunk(rows, ROWS_PER_INSERT)) {
+    await database
+      .insertInto(table)
+      .values(batch)
+      .$if(ignoresDuplicates, query => query.onConflict(conflict => conflict.doNothing()))
+      .execute();
+  }
+};
