@@ -38,7 +38,7 @@ describe('with a dose taken today and one missed 20 days ago', () => {
       { bpm: 58 },
       { bpm: 60 },
       { bpm: 62 },
-      { bpm: 130, context: 'exercise' },
+      { bpm: 130, context: 'exercise', takenAt: app.clock.getNow() },
     ]);
     await updateProfile(app, { birthYear: 1980 });
     await pressControl('Insights', 'tab');
@@ -50,6 +50,11 @@ describe('with a dose taken today and one missed 20 days ago', () => {
     await pressControl('7 days', 'radio');
 
     expect(screen.getByText('100%')).toBeOnTheScreen();
+  });
+
+  it('leads both trends with the latest reading and its context', () => {
+    expect(screen.getByText('130 BPM')).toBeOnTheScreen();
+    expect(screen.getAllByText('Latest reading After exercise · today at 6:00 AM')).toHaveLength(2);
   });
 
   it('summarizes resting and exercise readings separately', () => {

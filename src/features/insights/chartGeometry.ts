@@ -1,6 +1,6 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { clamp, range as listIntegers, uniq } from 'es-toolkit';
 
 import type { ReadingContext } from '../../shared/database/enums';
@@ -8,7 +8,7 @@ import { i18n } from '../../shared/i18n/i18n';
 import type { ColorName } from '../../shared/theme/palette';
 import { addCalendarDays, countDaysBetween, getStartOfDate } from '../../shared/time/calendarDate';
 import { buildMarkerPath, SERIES_COLORS } from './chartSeries';
-import { getExtent, type Trend } from './trend';
+import type { Trend } from './trend';
 
 // Lengths are multiples of the font size, so that the chart scales with its labels.
 const MARGIN_EM = { top: 2.4, bottom: 2, left: 2.4 };
@@ -57,7 +57,8 @@ const getLastDayOffset = ({ range }: Trend): number =>
   countDaysBetween(range.firstDate, range.lastDate);
 
 const createScales = (trend: Trend, { width, height, fontSize }: ChartSize): Scales => {
-  const { min, max } = getExtent(trend);
+  const min = Math.min(...trend.summaries.map(summary => summary.min));
+  const max = Math.max(...trend.summaries.map(summary => summary.max));
   return {
     x: scaleLinear()
       .domain([0, getLastDayOffset(trend)])

@@ -47,6 +47,19 @@ describe('getTrend', () => {
     expect(summaries).toMatchObject([{ readingCount: 1, average: 42 }]);
   });
 
+  it('finds the latest reading that has a value for the metric', async () => {
+    const { latestReading } = await createTrend(
+      [
+        { date: '2027-02-28', rmssdMs: 41.6 },
+        { date: '2027-02-27', rmssdMs: 30 },
+        { rmssdMs: null },
+      ],
+      { metric: 'rmssdMs' },
+    );
+
+    expect(latestReading.value).toBe(42);
+  });
+
   it('reduces ten years of daily readings to 92 points', async () => {
     const dayCount = 3653;
     const readings = listDates(getTrailingRange(DEFAULT_DATE, dayCount)).map(date => ({ date }));

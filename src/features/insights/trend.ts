@@ -33,6 +33,8 @@ export type Trend = {
   points: TrendPoint[];
   /** One summary for each context that has a reading. */
   summaries: TrendSummary[];
+  /** Undefined when the range has no reading. */
+  latestReading?: { context: ReadingContext; takenAt: number; value: number };
 };
 
 /** Aggregates the readings in `range` that have a value for `metric`. */
@@ -44,8 +46,18 @@ export const getTrend = async (
   const { firstDate, lastDate } = range;
   const bucketDayCount = Math.ceil((countDaysBetween(firstDate, lastDate) + 1) / MAX_BUCKET_COUNT);
   const dayOffset = sql<number>`(julianday(date) - julianday(${firstDate}))`;
-  const summaryQuery = database
+  const readingQuery = database
     .selectFrom('reading')
+    .where('date', '>=', firstDate)
+    .where('date', '<=', lastDate)
+    .where(metric, 'is not', null);
+  const latestReading = await readingQuery
+    .select(['context', 'takenAt', sql<number>`round(${sql.ref(metric)})`.as('value')])
+    .orderBy('date', 'desc')
+    .orderBy('takenAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const summaryQuery = readingQuery
     .select([
       'context',
       sql<number>`count(*)`.as('readingCount'),
@@ -53,9 +65,6 @@ export const getTrend = async (
       sql<number>`round(min(${sql.ref(metric)}))`.as('min'),
       sql<number>`round(max(${sql.ref(metric)}))`.as('max'),
     ])
-    .where('date', '>=', firstDate)
-    .where('date', '<=', lastDate)
-    .where(metric, 'is not', null)
     .groupBy('context');
   const points = await summaryQuery
     .select(sql<number>`avg(${dayOffset})`.as('dayOffset'))
@@ -65,17 +74,9 @@ export const getTrend = async (
   const summaries = sortBy(await summaryQuery.execute(), [
     ({ context }) => READING_CONTEXTS.indexOf(context),
   ]);
-  return { metric, range, bucketDayCount, points, summaries };
+  return { metric, range, bucketDayCount, points, summaries, latestReading };
 };
 
-type Extent = Pick<TrendSummary, 'min' | 'max'>;
-
-/** Returns the lowest and highest value of a trend that has at least one reading. */
-export const getExtent = ({ summaries }: Trend): Extent => ({
-  min: Math.min(...summaries.map(({ min }) => min)),
-  max: Math.max(...summaries.map(({ max }) => max)),
-});
-
-/** Formats an extent as "62–74", or as "62" when its bounds are equal. */
-export const formatExtent = ({ min, max }: Extent): string =>
+/** Formats the lowest and highest value as "62–74", or as "62" when they are equal. */
+export const formatExtent = ({ min, max }: TrendSummary): string =>
   min === max ? String(min) : i18n.t('insights:extent', { min, max });

@@ -1,8 +1,8 @@
-import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatExtent, getExtent, type Trend } from '../../features/insights/trend';
+import type { Trend } from '../../features/insights/trend';
+import { useTimeFormat } from '../../shared/time/useTimeFormat';
 import { AppText } from '../../shared/ui/AppText';
 import { InsightCard } from './InsightCard';
 import { TrendChart } from './TrendChart';
@@ -15,12 +15,13 @@ type TrendCardProps = {
 };
 
 export const TrendCard = ({ trend, emptyAction }: TrendCardProps) => {
-  const { t } = useTranslation('insights');
+  const { t } = useTranslation(['insights', 'measure']);
+  const { formatDateTime } = useTimeFormat();
+  const { latestReading } = trend;
   const title = t(`metrics.${trend.metric}.title`);
   const unit = t(`metrics.${trend.metric}.unit`);
-  const readingCount = sumBy(trend.summaries, summary => summary.readingCount);
 
-  if (readingCount === 0) {
+  if (!latestReading) {
     return (
       <InsightCard title={title} value={null} summary={t(`metrics.${trend.metric}.empty`)}>
         {emptyAction}
@@ -28,13 +29,16 @@ export const TrendCard = ({ trend, emptyAction }: TrendCardProps) => {
     );
   }
 
-  const hasAveragedPoints = readingCount > trend.points.length;
+  const hasAveragedPoints = trend.points.some(point => point.readingCount > 1);
   return (
     <InsightCard
       title={title}
-      value={formatExtent(getExtent(trend))}
+      value={latestReading.value}
       unit={unit}
-      summary={t('trend.summary', { count: readingCount })}
+      summary={t('trend.latest', {
+        contextLabel: t(`measure:contexts.${latestReading.context}`),
+        dateTime: formatDateTime(latestReading.takenAt),
+      })}
     >
       <TrendChart trend={trend} />
       {trend.summaries.map(summary => (

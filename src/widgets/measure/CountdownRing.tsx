@@ -7,14 +7,13 @@ import { MEASUREMENT_DURATION_SECONDS } from '../../features/heartRate/measureme
 import type { MeasurementStore } from '../../features/heartRate/measurementStore';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
 import { AppText } from '../../shared/ui/AppText';
+import { LargeValue } from '../insights/LargeValue';
 
 const RING_SIZE = 176;
 const STROKE_WIDTH = 10;
 const CENTER = RING_SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-/** Keeps the digits, which are large already, inside the ring. */
-const MAX_DIGIT_FONT_SCALE = 1.2;
 
 type CountdownRingProps = {
   store: MeasurementStore;
@@ -55,13 +54,7 @@ export const CountdownRing = ({ store }: CountdownRingProps) => {
         </G>
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.texts]}>
-        <AppText
-          variant="measurement"
-          color="onGradient"
-          maxFontSizeMultiplier={MAX_DIGIT_FONT_SCALE}
-        >
-          {remainingSeconds}
-        </AppText>
+        <LargeValue value={remainingSeconds} color="onGradient" />
         <AppText variant="label" color="onGradient">
           {isPaused ? t('live.paused') : t('live.seconds', { count: remainingSeconds })}
         </AppText>

@@ -7,6 +7,7 @@ import { useTimeFormat } from '../../shared/time/useTimeFormat';
 import { AppBar } from '../../shared/ui/AppBar';
 import { AppText } from '../../shared/ui/AppText';
 import { GradientHeader } from '../../shared/ui/GradientHeader';
+import { LargeValue } from '../insights/LargeValue';
 
 type ResultHeaderProps = {
   measurement: Measurement;
@@ -30,12 +31,7 @@ export const ResultHeader = ({ measurement, onBack }: ResultHeaderProps) => {
           aria-label={t('result.bpmLabel', { bpm })}
           style={styles.rate}
         >
-          <AppText variant="measurement" color="onGradient">
-            {bpm}
-          </AppText>
-          <AppText variant="title" color="onGradient">
-            {t('result.unit')}
-          </AppText>
+          <LargeValue value={bpm} unit={t('result.unit')} color="onGradient" />
         </View>
         <AppText color="onGradient" isCentered>
           {t('result.summary', {
@@ -51,11 +47,5 @@ export const ResultHeader = ({ measurement, onBack }: ResultHeaderProps) => {
 const styles = StyleSheet.create({
   // Cancels the header's padding, so that Back has the same position as on other screens.
   appBar: { margin: -spacing.lg },
-  rate: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
-  },
+  rate: { alignItems: 'center' },
 });

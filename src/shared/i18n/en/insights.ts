@@ -34,8 +34,7 @@ export const insights = {
     },
   },
   trend: {
-    summary_one: 'From {{count}} reading',
-    summary_other: 'Lowest to highest of {{count}} readings',
+    latest: 'Latest reading\n{{contextLabel}} · {{dateTime}}',
     chart: '{{title}} chart, {{firstDate}} to {{lastDate}}',
     average: 'Average {{average}} {{unit}}',
     series_one: '{{count}} reading',
