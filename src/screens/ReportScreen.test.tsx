@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { parseLocalTime } from '../../test/support/builders';
 import { insertNotes } from '../../test/support/insertHistory';
@@ -67,14 +67,31 @@ it('refuses a report without sections with a message', async () => {
   expect(screen.getByRole('button', { name: 'Create PDF' })).toBeDisabled();
 });
 
-it('shows progress and ignores a second press while the report is being created', async () => {
-  const readFont = jest.spyOn(app.fileSystem, 'readFont').mockReturnValue(new Promise(() => {}));
+it('shows progress while the report is being created', async () => {
+  jest.spyOn(app.fileSystem, 'readFont').mockReturnValue(new Promise(() => {}));
 
-  await pressControl('Create PDF');
   await pressControl('Create PDF');
 
   expect(screen.getByRole('progressbar', { name: PROGRESS_TEXT })).toBeOnTheScreen();
+});
+
+it('ignores a second press while the report is being created', async () => {
+  const readFont = jest.spyOn(app.fileSystem, 'readFont').mockReturnValue(new Promise(() => {}));
+  const createButton = screen.getByRole('button', { name: 'Create PDF' });
+  await pressControl('Create PDF');
+
+  await runAndRender(() => fireEvent.press(createButton));
+
   expect(readFont).toHaveBeenCalledTimes(1);
+});
+
+it('ignores a second press while the share sheet opens', async () => {
+  const shareFile = jest.spyOn(app.fileSystem, 'shareFile').mockReturnValue(new Promise(() => {}));
+  await createPdf();
+
+  await createPdf();
+
+  expect(shareFile).toHaveBeenCalledTimes(1);
 });
 
 it.each([

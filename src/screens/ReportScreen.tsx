@@ -12,8 +12,8 @@ import { AppText } from '../shared/ui/AppText';
 import { Banner } from '../shared/ui/Banner';
 import { Button } from '../shared/ui/Button';
 import { Screen } from '../shared/ui/Screen';
+import { ProgressDialog } from '../widgets/data/ProgressDialog';
 import { DateRangeCard } from '../widgets/report/DateRangeCard';
-import { ReportProgress } from '../widgets/report/ReportProgress';
 import { SectionsCard } from '../widgets/report/SectionsCard';
 import { UnsupportedTextDialog } from '../widgets/report/UnsupportedTextDialog';
 
@@ -23,18 +23,17 @@ export const ReportScreen = () => {
   const today = useToday();
   const [range, setRange] = useState(getTrailingRange(today, DEFAULT_PERIOD_DAY_COUNT));
   const [sections, setSections] = useState(DEFAULT_SECTIONS);
-  const { progress, unconfirmedReport, exportReport, shareReport, discardReport } =
+  const { percent, isPending, unconfirmedReport, exportReport, shareReport, discardReport } =
     useReportExport();
   const hasSections = sections.length > 0;
 
   const footer = (
     <>
       {!hasSections && <Banner tone="warning" text={t('noSections')} />}
-      {progress !== null && <ReportProgress progress={progress} />}
       <Button
         label={t('create')}
         isDisabled={!hasSections || isRangeReversed(range)}
-        isLoading={progress !== null}
+        isLoading={isPending}
         onPress={() => exportReport({ range, sections })}
       />
     </>
@@ -47,6 +46,7 @@ export const ReportScreen = () => {
       </AppText>
       <DateRangeCard range={range} onChange={setRange} />
       <SectionsCard sections={sections} onChange={setSections} />
+      {percent !== null && <ProgressDialog title={t('creating')} percent={percent} />}
       {unconfirmedReport && (
         <UnsupportedTextDialog
           texts={unconfirmedReport.unsupportedTexts}

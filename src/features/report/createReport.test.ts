@@ -60,6 +60,7 @@ it.each([
   ['Polish', 'Żółć', 'Żółć'],
   ['decomposed Polish', 'Żółć'.normalize('NFD'), 'Żółć'],
   ['Cyrillic', 'Метформин', 'Метформин'],
+  ['pasted text with direction controls', '\u202a5 mg\u202c \u2068daily\u2069', '5 mg daily'],
   ['a tab and a narrow space', 'at\t8:00\u202fAM', 'at 8:00 AM'],
 ])('prints %s without a warning', async (_title, noteText, expected) => {
   await insertNotes(app.database, [{ text: noteText }]);
@@ -84,6 +85,13 @@ it.each([
     text: expect.stringContaining(` ${'\ufffd'.repeat(markCount)} end`),
     unsupportedTexts: [`${characters} end`],
   });
+});
+
+it('wraps a long strength without dividing a number or a unit', async () => {
+  const strength = '12.5 mg / 160 mg / 1000 mg / 2500 mcg per extended release tablet';
+  await app.addMedication({ strength });
+
+  expect((await createAndReadReport()).text).toContain(strength);
 });
 
 it('prints a text with every character of the font', async () => {
@@ -126,6 +134,6 @@ describe('a report of several pages', () => {
 
     await createReport(app, OPTIONS, onProgress);
 
-    expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75, 1]);
+    expect(onProgress.mock.calls.flat()).toEqual([25, 50, 75, 100]);
   });
 });

@@ -1,3 +1,4 @@
+import type { ProgressListener } from '../../shared/progress/createProgressReporter';
 import type { OutgoingFile } from '../../shared/services/fileSystem';
 import type { Services } from '../../shared/services/services';
 import { getReportContent } from './content/getReportContent';
@@ -9,11 +10,10 @@ export type Report = {
   unsupportedTexts: string[];
 };
 
-/** Builds the PDF. `onProgress` receives the completed fraction, from 0 to 1. */
 export const createReport = async (
   services: Pick<Services, 'clock' | 'database' | 'deviceLocale' | 'fileSystem'>,
   options: ReportOptions,
-  onProgress: (progress: number) => void,
+  onProgress: ProgressListener,
 ): Promise<Report> => {
   const { firstDate, lastDate } = options.range;
   if (isRangeReversed(options.range)) {

@@ -1,8 +1,11 @@
 import fontkit from '@pdf-lib/fontkit';
-import { delay } from 'es-toolkit';
 import { PDFDocument, rgb, type Color, type PDFFont, type PDFPage } from 'pdf-lib';
 
 import { i18n } from '../../shared/i18n/i18n';
+import {
+  createProgressReporter,
+  type ProgressListener,
+} from '../../shared/progress/createProgressReporter';
 import type { FileSystem, FontFileName } from '../../shared/services/fileSystem';
 import { lightPalette, type ColorName } from '../../shared/theme/palette';
 import type { ReportContent } from './content/reportContent';
@@ -47,14 +50,19 @@ const drawBlock = (
 export const renderPdf = async (
   content: ReportContent,
   fileSystem: FileSystem,
-  onProgress: (progress: number) => void,
+  onProgress: ProgressListener,
 ) => {
   const pdf = await PDFDocument.create({ updateMetadata: false });
   pdf.setTitle(i18n.t('report:pdf.footerTitle', { dateRange: content.dateRange }));
   pdf.setLanguage(i18n.language);
   pdf.registerFontkit(fontkit);
   const embedFont = async (fileName: FontFileName) =>
-    pdf.embedFont(await fileSystem.readFont(fileName), { subset: true });
+    pdf.embedFont(await fileSystem.readFont(fileName), {
+      subset: true,
+      // pdf-lib discards glyph positions, which are most of the cost of laying out a text, and the
+      // typesetter measures without ligatures.
+      features: { kern: false, mark: false, mkmk: false, liga: false },
+    });
   const fonts = {
     regular: await embedFont('Roboto-Regular.ttf'),
     bold: await embedFont('Roboto-Bold.ttf'),
@@ -62,14 +70,14 @@ export const renderPdf = async (
 
   const typesetter = createTypesetter(fonts);
   const pages = layOutReport(content, typesetter);
-  for (const [pageIndex, blocks] of pages.entries()) {
-    onProgress((pageIndex + 1) / (pages.length + 1));
-    // Yields to the event loop, so that the screen can render the progress.
-    await delay(0);
+  // Saving counts as one more page.
+  const reportProgress = createProgressReporter(pages.length + 1, onProgress);
+  for (const blocks of pages) {
     const page = pdf.addPage([PAGE.width, PAGE.height]);
     blocks.forEach(block => drawBlock(page, block, fonts));
+    await reportProgress(1);
   }
   const base64 = await pdf.saveAsBase64();
-  onProgress(1);
+  await reportProgress(1);
   return { base64, unsupportedTexts: typesetter.listUnsupportedTexts() };
 };

@@ -12,11 +12,11 @@ export const useReportExport = () => {
   const { t } = useTranslation('report');
   const services = useServices();
   const showToast = useShowToast();
-  const [progress, setProgress] = useState(0);
+  const [percent, setPercent] = useState(0);
   const [unconfirmedReport, setUnconfirmedReport] = useState<Report | null>(null);
 
   const createMutation = useMutation({
-    mutationFn: (options: ReportOptions) => createReport(services, options, setProgress),
+    mutationFn: (options: ReportOptions) => createReport(services, options, setPercent),
     onError: () => showToast({ message: t('createFailed'), tone: 'error' }),
   });
   const shareMutation = useMutation({
@@ -30,7 +30,7 @@ export const useReportExport = () => {
   };
 
   const exportReport = (options: ReportOptions) => {
-    setProgress(0);
+    setPercent(0);
     // A callback passed to mutate does not run after unmount, so leaving the screen shares nothing.
     createMutation.mutate(options, {
       onSuccess: report =>
@@ -39,8 +39,9 @@ export const useReportExport = () => {
   };
 
   return {
-    /** From 0 to 1 while a report is being created, otherwise null. */
-    progress: createMutation.isPending ? progress : null,
+    /** Null unless a report is being created. */
+    percent: createMutation.isPending ? percent : null,
+    isPending: createMutation.isPending || shareMutation.isPending,
     unconfirmedReport,
     exportReport,
     shareReport,

@@ -1,10 +1,8 @@
 import { isEqual } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { getTrailingRange } from '../../features/insights/periods';
 import { isRangeReversed, QUICK_RANGE_DAY_COUNTS } from '../../features/report/reportOptions';
-import { spacing } from '../../shared/theme/tokens';
 import { getStartOfDate, toCalendarDate, type DateRange } from '../../shared/time/calendarDate';
 import { formatFullDate } from '../../shared/time/formatDateTime';
 import { useToday } from '../../shared/time/useNow';
@@ -37,7 +35,7 @@ export const DateRangeCard = ({ range, onChange }: DateRangeCardProps) => {
   );
 
   return (
-    <Card title={t('range.title')} style={styles.card}>
+    <Card title={t('range.title')}>
       <ChoiceChips
         accessibilityLabel={t('range.quickRanges')}
         options={QUICK_RANGE_DAY_COUNTS.map(count => ({
@@ -52,7 +50,3 @@ export const DateRangeCard = ({ range, onChange }: DateRangeCardProps) => {
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.xl },
-});

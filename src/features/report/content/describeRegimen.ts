@@ -6,7 +6,7 @@ import { getDoseAmount, type Medication } from '../../medications/medication';
 import { describeSchedule } from '../../schedules/describeSchedule';
 import type { Schedule } from '../../schedules/schedule';
 import { findLastDate } from '../../schedules/scheduleEnd';
-import { formatDateRange, preventLineBreaks } from './formatValues';
+import { formatDateRange, joinNumbersToUnits, preventLineBreaks } from './formatValues';
 
 /** Returns null for a schedule without an end that is `prn` or covers all of `range`. */
 const describeDates = (schedule: Schedule, range: DateRange): string | null => {
@@ -27,7 +27,7 @@ export const describeRegimen = (
 ): string => {
   const lines = medication.schedules.map(schedule => {
     const amount = formatAmount(getDoseAmount(medication, schedule), medication.doseUnit);
-    const recurrence = describeSchedule(schedule, uses24HourClock);
+    const recurrence = joinNumbersToUnits(describeSchedule(schedule, uses24HourClock));
     const dates = describeDates(schedule, range);
     return dates === null
       ? i18n.t('report:pdf.adherence.schedule', { amount, recurrence })

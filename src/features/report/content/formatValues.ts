@@ -7,9 +7,12 @@ const NO_BREAK_SPACE = '\u00a0';
 
 export const preventLineBreaks = (text: string): string => text.replace(/ /g, NO_BREAK_SPACE);
 
-/** Keeps the number of `strength` on the same line as its unit. */
+/** Keeps each number in `text` on the same line as the word after it, as in "10 mg". */
+export const joinNumbersToUnits = (text: string): string =>
+  text.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`);
+
 export const formatMedicationCell = (name: string, strength: string | null): string =>
-  formatMedicationLabel(name, strength && preventLineBreaks(strength));
+  formatMedicationLabel(name, strength && joinNumbersToUnits(strength));
 
 export const formatDateRange = ({ firstDate, lastDate }: DateRange): string =>
   firstDate === lastDate

@@ -40,8 +40,8 @@ export const getNotesSection = async (input: SectionInput): Promise<SectionConte
     table: {
       columns: [
         { title: i18n.t('report:pdf.notes.date'), width: 14 },
-        { title: i18n.t('report:pdf.notes.subject'), width: 20 },
-        { title: i18n.t('report:pdf.notes.text'), width: 66 },
+        { title: i18n.t('report:pdf.notes.subject'), width: 23 },
+        { title: i18n.t('report:pdf.notes.text'), width: 63 },
       ],
       rows: notes.map(({ date, createdAt, type, text, mood, medicationName }) => ({
         cells: [

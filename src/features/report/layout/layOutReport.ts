@@ -100,7 +100,7 @@ const layOutFooter = (
 ): PositionedBlock => {
   const { columnTitle, footnote } = TEXT_STYLES;
   const title = i18n.t('report:pdf.footerTitle', { dateRange });
-  const disclaimerLines = breakLines(i18n.t('report:pdf.disclaimer'), footnote, BODY_WIDTH);
+  const disclaimerLines = breakLines(i18n.t('onboarding:disclaimer.summary'), footnote, BODY_WIDTH);
   const disclaimerTop = FOOTER_GAP + columnTitle.lineHeight;
   return {
     top: BODY_HEIGHT + FOOTER_GAP,

@@ -1,8 +1,9 @@
 export const REPLACEMENT_MARK = '\ufffd';
 
 const LINE_BREAKS = /\r\n?|[\u2028\u2029]/g;
-/** Soft hyphens, zero-width characters, direction marks and variation selectors. */
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]|[\ufe00-\ufe0f]/g;
+/** Soft hyphens, zero-width characters, direction controls and variation selectors. */
+const INVISIBLE_CHARACTERS =
+  /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|[\ufe00-\ufe0f]/g;
 /** All white space except the line feed and the no-break space. */
 const BREAKING_SPACES = /[^\S\n\u00a0]/g;
 /** The font maps some control characters below this code point to blank glyphs. */

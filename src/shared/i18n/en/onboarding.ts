@@ -6,6 +6,8 @@ export const onboarding = {
   disclaimer: {
     title: 'Before you start',
     action: 'I understand and accept',
+    summary:
+      'For information, fitness and wellness only. Dosebeat is not a medical device and does not diagnose or treat any condition. Readings are for reference. Ask a health professional before changing medication or exercise.',
     purpose: {
       title: 'Not a medical device',
       text: 'Dosebeat is for information, fitness and wellness only. It does not diagnose or treat any condition.',

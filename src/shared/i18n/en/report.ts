@@ -36,8 +36,6 @@ export const report = {
     continued: '{{title}} (continued)',
     pageNumber: 'Page {{pageNumber}} of {{pageCount}}',
     footerTitle: 'Dosebeat report, {{dateRange}}',
-    disclaimer:
-      'For information, fitness and wellness only. Dosebeat is not a medical device and does not diagnose or treat any condition. Readings are for reference. Consult a health professional before changing medication or exercise.',
     medication: 'Medication',
     doses: 'Doses',
     adherence: {
@@ -86,7 +84,7 @@ export const report = {
       date: 'Date',
       subject: 'About',
       text: 'Note',
-      mood: 'Mood {{mood}} of 5',
+      mood: 'Feeling {{mood}} of 5 (5 is best)',
     },
   },
 } as const;
