@@ -98,6 +98,12 @@ it('reads "Below Zone 1" under half of the maximum heart rate', async () => {
   expect(screen.getByText('Below Zone 1')).toBeOnTheScreen();
 });
 
+it('shows the disclaimer', async () => {
+  await renderResult();
+
+  expect(screen.getByText(/not a medical device/)).toBeOnTheScreen();
+});
+
 it('explains a missing RMSSD', async () => {
   await renderResult(41);
 

@@ -1,13 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 
 import { saveReading } from '../features/heartRate/readingCommands';
-import { EMPTY_NOTE_CONTENT, noteContentSchema } from '../features/notes/noteSchemas';
+import { EMPTY_NOTE_CONTENT } from '../features/notes/noteSchemas';
+import { useReadingNoteForm } from '../features/notes/useReadingNoteForm';
 import type { StackScreenProps } from '../shared/navigation/routes';
 import { useCommand } from '../shared/services/useCommand';
 import { AppText } from '../shared/ui/AppText';
@@ -19,23 +17,18 @@ import { Screen } from '../shared/ui/Screen';
 import { useShowToast } from '../shared/ui/useShowToast';
 import { useUnsavedChangesGuard } from '../shared/ui/useUnsavedChangesGuard';
 import { WrappingRow } from '../shared/ui/WrappingRow';
-import { NoteContentFields } from '../widgets/noteEditor/NoteContentFields';
+import { ReadingNoteFields } from '../widgets/noteEditor/ReadingNoteFields';
 import { ResultHeader } from '../widgets/result/ResultHeader';
 import { VariabilityCard } from '../widgets/result/VariabilityCard';
 import { ZoneCard } from '../widgets/result/ZoneCard';
 
 export const ResultScreen = ({ navigation, route }: StackScreenProps<'Result'>) => {
   const { measurement } = route.params;
-  const { t } = useTranslation(['measure', 'common']);
+  const { t } = useTranslation(['measure', 'onboarding', 'common']);
   const showToast = useShowToast();
   const guard = useUnsavedChangesGuard(true);
   const [readingId] = useState(() => generateUuid());
-  const [isNoteOpen, setIsNoteOpen] = useState(false);
-  const noteForm = useForm({
-    defaultValues: EMPTY_NOTE_CONTENT,
-    mode: 'onChange',
-    resolver: zodResolver(noteContentSchema),
-  });
+  const noteForm = useReadingNoteForm(EMPTY_NOTE_CONTENT);
 
   const closeScreen = () => {
     guard.allowLeave();
@@ -75,27 +68,14 @@ export const ResultScreen = ({ navigation, route }: StackScreenProps<'Result'>) 
     >
       <VariabilityCard rmssdMs={measurement.rmssdMs} />
       <ZoneCard measurement={measurement} />
+      <Card>
+        <ReadingNoteFields form={noteForm} />
+      </Card>
       <Gutter>
         <AppText variant="caption" color="onSurfaceVariant" isCentered>
-          {t('result.disclaimer')}
+          {t('onboarding:disclaimer.summary')}
         </AppText>
       </Gutter>
-      {isNoteOpen ? (
-        <Card>
-          <FormProvider {...noteForm}>
-            <NoteContentFields autoFocus />
-          </FormProvider>
-        </Card>
-      ) : (
-        <Gutter>
-          <Button
-            variant="tonal"
-            icon={NotebookPen}
-            label={t('result.addNote')}
-            onPress={() => setIsNoteOpen(true)}
-          />
-        </Gutter>
-      )}
       <ConfirmDialog
         isOpen={guard.isConfirming}
         title={t('result.leaveTitle')}

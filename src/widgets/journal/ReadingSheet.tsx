@@ -1,13 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { deleteReading, editReading } from '../../features/heartRate/readingCommands';
 import type { JournalReading } from '../../features/journal/journalEntry';
-import { EMPTY_NOTE_CONTENT, noteContentSchema } from '../../features/notes/noteSchemas';
+import { EMPTY_NOTE_CONTENT } from '../../features/notes/noteSchemas';
+import { useReadingNoteForm } from '../../features/notes/useReadingNoteForm';
 import { useCommand } from '../../shared/services/useCommand';
 import { Button } from '../../shared/ui/Button';
 import { ConfirmDialog } from '../../shared/ui/ConfirmDialog';
@@ -15,7 +13,7 @@ import { Sheet } from '../../shared/ui/Sheet';
 import { UnsavedChangesDialog } from '../../shared/ui/UnsavedChangesDialog';
 import { useShowToast } from '../../shared/ui/useShowToast';
 import { ContextChips } from '../measure/ContextChips';
-import { NoteContentFields } from '../noteEditor/NoteContentFields';
+import { ReadingNoteFields } from '../noteEditor/ReadingNoteFields';
 import { ReadingFacts } from './ReadingFacts';
 
 type ReadingSheetProps = {
@@ -25,19 +23,14 @@ type ReadingSheetProps = {
 
 /** Shows a reading and edits its context and note. It is open while mounted. */
 export const ReadingSheet = ({ reading, onClose }: ReadingSheetProps) => {
-  const { t } = useTranslation(['journal', 'measure', 'common']);
+  const { t } = useTranslation(['journal', 'common']);
   const showToast = useShowToast();
   const hasNote = reading.noteText !== null;
   const [context, setContext] = useState(reading.context);
-  const [isNoteOpen, setIsNoteOpen] = useState(hasNote);
   const [openDialog, setOpenDialog] = useState<'delete' | 'unsavedChanges' | null>(null);
-  const noteForm = useForm({
-    defaultValues: {
-      type: reading.noteType ?? EMPTY_NOTE_CONTENT.type,
-      text: reading.noteText ?? '',
-    },
-    mode: 'onChange',
-    resolver: zodResolver(noteContentSchema),
+  const noteForm = useReadingNoteForm({
+    type: reading.noteType ?? EMPTY_NOTE_CONTENT.type,
+    text: reading.noteText ?? '',
   });
   const hasChanges = noteForm.formState.isDirty || context !== reading.context;
 
@@ -63,18 +56,7 @@ export const ReadingSheet = ({ reading, onClose }: ReadingSheetProps) => {
       >
         <ReadingFacts reading={reading} />
         <ContextChips value={context} onChange={setContext} />
-        {isNoteOpen ? (
-          <FormProvider {...noteForm}>
-            <NoteContentFields />
-          </FormProvider>
-        ) : (
-          <Button
-            variant="tonal"
-            icon={NotebookPen}
-            label={t('measure:result.addNote')}
-            onPress={() => setIsNoteOpen(true)}
-          />
-        )}
+        <ReadingNoteFields form={noteForm} />
         <Button
           label={t('common:save')}
           isLoading={editCommand.isPending}

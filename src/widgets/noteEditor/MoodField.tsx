@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MOOD_RATINGS, type NoteValues } from '../../features/notes/noteSchemas';
 import { radii, sizes, spacing } from '../../shared/theme/tokens';
@@ -13,7 +13,6 @@ import { WrappingRow } from '../../shared/ui/WrappingRow';
 export const MoodField = () => {
   const { t } = useTranslation('notes');
   const { colors } = useAppTheme();
-  const { fontScale } = useWindowDimensions();
   const { field } = useController<NoteValues, 'mood'>({ name: 'mood' });
 
   return (
@@ -32,10 +31,7 @@ export const MoodField = () => {
               onPress={() => field.onChange(isSelected ? null : rating)}
               style={[
                 styles.cell,
-                {
-                  flexBasis: sizes.touchTarget * fontScale,
-                  backgroundColor: isSelected ? colors.primary : colors.surfaceContainerHighest,
-                },
+                { backgroundColor: isSelected ? colors.primary : colors.surfaceContainerHighest },
               ]}
             >
               <AppText variant="title" color={color}>
@@ -56,6 +52,8 @@ const styles = StyleSheet.create({
   cell: {
     flexGrow: 1,
     alignItems: 'center',
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.cell,
   },

@@ -59,8 +59,6 @@ export const measure = {
     unit: 'BPM',
     bpmLabel: '{{bpm}} beats per minute',
     summary: '{{contextLabel}} · {{dateTime}}',
-    disclaimer:
-      'For reference only. Dosebeat is not a medical device and does not diagnose or treat. Ask a health professional before you change your medication or exercise.',
     addNote: 'Add a note',
     discard: 'Discard',
     saved: 'Reading saved to your Journal',

@@ -1,0 +1,32 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useState } from 'react';
+import { FormProvider, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { NoteContent } from '../../features/notes/noteSchemas';
+import { Button } from '../../shared/ui/Button';
+import { NoteContentFields } from './NoteContentFields';
+
+type ReadingNoteFieldsProps = {
+  form: UseFormReturn<NoteContent>;
+};
+
+/** Edits the note of a reading. Without a stored note, a button reveals the fields. */
+export const ReadingNoteFields = ({ form }: ReadingNoteFieldsProps) => {
+  const { t } = useTranslation('measure');
+  const hasStoredNote = Boolean(form.formState.defaultValues?.text);
+  const [isOpen, setIsOpen] = useState(hasStoredNote);
+
+  return isOpen ? (
+    <FormProvider {...form}>
+      <NoteContentFields autoFocus={!hasStoredNote} />
+    </FormProvider>
+  ) : (
+    <Button
+      variant="tonal"
+      icon={NotebookPen}
+      label={t('result.addNote')}
+      onPress={() => setIsOpen(true)}
+    />
+  );
+};
