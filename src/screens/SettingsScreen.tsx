@@ -5,10 +5,8 @@ import { useAppNavigation } from '../shared/navigation/useAppNavigation';
 import { QueryContent } from '../shared/ui/QueryContent';
 import { Screen } from '../shared/ui/Screen';
 import { DataSection } from '../widgets/data/DataSection';
-import { AboutSection } from '../widgets/settings/AboutSection';
-import { AppearanceSection } from '../widgets/settings/AppearanceSection';
+import { GeneralSection } from '../widgets/settings/GeneralSection';
 import { PrivacySection } from '../widgets/settings/PrivacySection';
-import { ProfileSection } from '../widgets/settings/ProfileSection';
 import { RemindersSection } from '../widgets/settings/RemindersSection';
 import { ReminderStatusSection } from '../widgets/settings/ReminderStatusSection';
 
@@ -18,16 +16,14 @@ export const SettingsScreen = () => {
   const profileQuery = useProfile();
 
   return (
-    <Screen title={t('title')} onBack={() => navigation.goBack()}>
+    <Screen title={t('title')} onBack={navigation.goBack}>
       <QueryContent query={profileQuery}>
         {profile => (
           <>
+            <GeneralSection profile={profile} />
             <RemindersSection profile={profile} />
             <ReminderStatusSection />
-            <ProfileSection profile={profile} />
-            <AppearanceSection />
             <PrivacySection profile={profile} />
-            <AboutSection />
             <DataSection />
           </>
         )}

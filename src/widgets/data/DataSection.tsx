@@ -1,12 +1,14 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing } from '../../shared/theme/tokens';
-import { AppPressable } from '../../shared/ui/AppPressable';
+import { spacing } from '../../shared/theme/tokens';
 import { AppText } from '../../shared/ui/AppText';
+import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
 import { Divider } from '../../shared/ui/Divider';
+import { Gutter } from '../../shared/ui/Gutter';
 import { BackupRow } from './BackupRow';
 import { DeleteAllDialog } from './DeleteAllDialog';
 import { RestoreRow } from './RestoreRow';
@@ -24,11 +26,14 @@ export const DataSection = () => {
         <Divider />
         <RestoreRow />
       </Card>
-      <AppPressable onPress={() => setIsDeleteDialogOpen(true)} style={styles.deleteButton}>
-        <AppText variant="name" color="error" isCentered>
-          {t('deleteAll.label')}
-        </AppText>
-      </AppPressable>
+      <Gutter>
+        <Button
+          variant="destructive"
+          icon={Trash}
+          label={t('deleteAll.label')}
+          onPress={() => setIsDeleteDialogOpen(true)}
+        />
+      </Gutter>
       {isDeleteDialogOpen && <DeleteAllDialog onClose={() => setIsDeleteDialogOpen(false)} />}
     </>
   );
@@ -36,10 +41,4 @@ export const DataSection = () => {
 
 const styles = StyleSheet.create({
   explanation: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
-  deleteButton: {
-    alignSelf: 'center',
-    justifyContent: 'center',
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.xl,
-  },
 });

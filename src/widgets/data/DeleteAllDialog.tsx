@@ -39,7 +39,7 @@ const DeleteAllForm = ({ onClose }: DeleteAllDialogProps) => {
         isLoading={deleteCommand.isPending}
         onPress={() => deleteCommand.mutate()}
       />
-      <Button variant="text" label={t('common:cancel')} onPress={onClose} />
+      <Button variant="neutral" label={t('common:cancel')} onPress={onClose} />
     </>
   );
 };

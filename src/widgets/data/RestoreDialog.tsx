@@ -10,11 +10,11 @@ import { spacing } from '../../shared/theme/tokens';
 import { toCalendarDate } from '../../shared/time/calendarDate';
 import { formatFullDate } from '../../shared/time/formatDateTime';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { AppText } from '../../shared/ui/AppText';
 import { Banner } from '../../shared/ui/Banner';
 import { Button } from '../../shared/ui/Button';
 import { Dialog } from '../../shared/ui/Dialog';
 import { useShowToast } from '../../shared/ui/useShowToast';
+import { StatisticRow } from '../insights/StatisticRow';
 import { ProgressDialog } from './ProgressDialog';
 
 const RECORD_KINDS = ['medications', 'doses', 'readings', 'notes'] as const;
@@ -57,20 +57,17 @@ export const RestoreDialog = ({ backup, onClose }: RestoreDialogProps) => {
       buttons={
         <>
           <Button variant="destructive" label={t('restore.confirm')} onPress={handleRestore} />
-          <Button variant="text" label={t('common:cancel')} onPress={onClose} />
+          <Button variant="neutral" label={t('common:cancel')} onPress={onClose} />
         </>
       }
     >
       <View style={styles.contents}>
         {RECORD_KINDS.map(kind => (
-          <View key={kind} accessible style={styles.row}>
-            <AppText color="onSurfaceVariant" style={styles.label}>
-              {t(`restore.contents.${kind}`)}
-            </AppText>
-            <AppText variant="name">
-              {t('restore.recordCount', { recordCount: recordCounts[kind] })}
-            </AppText>
-          </View>
+          <StatisticRow
+            key={kind}
+            label={t(`restore.contents.${kind}`)}
+            value={t('restore.recordCount', { recordCount: recordCounts[kind] })}
+          />
         ))}
       </View>
       <Banner tone="warning" title={t('restore.warningTitle')} text={t('restore.warningText')} />
@@ -80,6 +77,4 @@ export const RestoreDialog = ({ backup, onClose }: RestoreDialogProps) => {
 
 const styles = StyleSheet.create({
   contents: { gap: spacing.xs, paddingHorizontal: spacing.md },
-  row: { flexDirection: 'row', gap: spacing.md },
-  label: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
 import { updateProfile, type Profile } from '../../features/profile/profile';
+import { toSqlBoolean } from '../../shared/database/schema';
 import { useCommand } from '../../shared/services/useCommand';
 import { Banner } from '../../shared/ui/Banner';
 import { Card } from '../../shared/ui/Card';
@@ -23,7 +24,9 @@ export const PrivacySection = ({ profile }: PrivacySectionProps) => {
         label={t('privacy.lookup')}
         description={t('privacy.lookupText')}
         value={profile.onlineLookup === 1}
-        onChange={isOn => updateCommand.mutate({ onlineLookup: isOn ? 1 : 0, wasLookupOffered: 1 })}
+        onChange={isOn =>
+          updateCommand.mutate({ onlineLookup: toSqlBoolean(isOn), wasLookupOffered: 1 })
+        }
       />
       <CardInset>
         <Banner

@@ -4,6 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 
 import { updateProfile, type Profile } from '../../features/profile/profile';
+import { toSqlBoolean } from '../../shared/database/schema';
 import { useCommand } from '../../shared/services/useCommand';
 import { Card } from '../../shared/ui/Card';
 import { Divider } from '../../shared/ui/Divider';
@@ -34,7 +35,7 @@ export const RemindersSection = ({ profile }: RemindersSectionProps) => {
         label={t('reminders.repeat')}
         description={t('reminders.repeatText')}
         value={profile.repeatsReminders === 1}
-        onChange={isOn => updateCommand.mutate({ repeatsReminders: isOn ? 1 : 0 })}
+        onChange={isOn => updateCommand.mutate({ repeatsReminders: toSqlBoolean(isOn) })}
       />
       <Divider />
       <ShowNamesSwitch icon={Eye} profile={profile} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { updateProfile, type Profile } from '../../features/profile/profile';
+import { toSqlBoolean } from '../../shared/database/schema';
 import { useCommand } from '../../shared/services/useCommand';
 import { SwitchRow } from '../../shared/ui/SwitchRow';
 import type { IconComponent } from '../../shared/ui/types';
@@ -19,7 +20,7 @@ export const ShowNamesSwitch = ({ profile, icon }: ShowNamesSwitchProps) => {
       label={t('reminders.showNames')}
       description={t('reminders.showNamesText')}
       value={profile.showsNamesInNotifications === 1}
-      onChange={isOn => updateCommand.mutate({ showsNamesInNotifications: isOn ? 1 : 0 })}
+      onChange={isOn => updateCommand.mutate({ showsNamesInNotifications: toSqlBoolean(isOn) })}
     />
   );
 };

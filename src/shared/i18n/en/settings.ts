@@ -43,7 +43,7 @@ export const settings = {
     testSent: 'A test reminder arrives in {{seconds}} seconds. Lock your phone to see it there.',
     testBlocked: 'Turn reminders on first, then send the test again.',
   },
-  profile: { title: 'Profile' },
+  general: { title: 'General', disclaimer: 'Medical disclaimer' },
   birthYear: {
     label: 'Birth year',
     hint: 'Four digits, such as 1958',
@@ -55,11 +55,10 @@ export const settings = {
       outOfRange: 'Enter a year from {{minYear}} to {{maxYear}}.',
     },
   },
-  appearance: {
-    title: 'Appearance',
-    theme: 'Theme',
-    themeText: '“System” follows your phone’s light or dark setting.',
-    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  theme: {
+    label: 'Theme',
+    text: '“System” follows your phone’s light or dark setting.',
+    options: { system: 'System', light: 'Light', dark: 'Dark' },
   },
   privacy: {
     title: 'Privacy',
@@ -70,5 +69,4 @@ export const settings = {
     statementText:
       'Your medications, readings and notes stay on this phone unless you share a report or a backup yourself.',
   },
-  about: { title: 'About', disclaimer: 'Medical disclaimer' },
 } as const;

@@ -1,0 +1,40 @@
+import Cake from 'lucide-react-native/icons/cake';
+import Info from 'lucide-react-native/icons/info';
+import { useTranslation } from 'react-i18next';
+
+import type { Profile } from '../../features/profile/profile';
+import { Card } from '../../shared/ui/Card';
+import { Divider } from '../../shared/ui/Divider';
+import { BirthYearEditor } from './BirthYearEditor';
+import { Disclaimer } from './Disclaimer';
+import { SheetRow } from './SheetRow';
+import { ThemeRow } from './ThemeRow';
+
+type GeneralSectionProps = {
+  profile: Profile;
+};
+
+export const GeneralSection = ({ profile }: GeneralSectionProps) => {
+  const { t } = useTranslation(['settings', 'onboarding', 'common']);
+  return (
+    <Card variant="list" title={t('general.title')}>
+      <SheetRow
+        icon={Cake}
+        label={t('birthYear.label')}
+        value={profile.birthYear?.toString() ?? t('common:notSet')}
+      >
+        {closeSheet => <BirthYearEditor initialYear={profile.birthYear} onSaved={closeSheet} />}
+      </SheetRow>
+      <Divider />
+      <ThemeRow />
+      <Divider />
+      <SheetRow
+        icon={Info}
+        label={t('general.disclaimer')}
+        value={t('onboarding:disclaimer.purpose.title')}
+      >
+        {() => <Disclaimer />}
+      </SheetRow>
+    </Card>
+  );
+};
