@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { buildMedication, buildSchedule } from '../../test/support/builders';
 import { openMedications, selectOption } from '../../test/support/editorActions';
-import { pressControl, renderApp, runAndRender, typeText } from '../../test/support/renderApp';
+import {
+  pressControl,
+  renderApp,
+  renderWithMedication,
+  runAndRender,
+  typeText,
+} from '../../test/support/renderApp';
 import { saveMedication, type MedicationInput } from '../features/medications/medicationCommands';
 
 const renderList = async (overrides?: Partial<MedicationInput>) => {
@@ -86,4 +92,15 @@ it('finds one of 500 medications without rendering them all', async () => {
   await typeText('Search medications', 'drug 499');
 
   expect(screen.getByText(/^Drug /)).toHaveTextContent('Drug 499');
+});
+
+it('closes the action sheet when a tap on a notification opens Today', async () => {
+  const { app } = await renderWithMedication();
+  await runAndRender(() => app.advanceClock('08:00'));
+  await pressControl('Medications', 'tab');
+  await pressControl('More for Metformin');
+
+  await runAndRender(() => app.tapNotification('press'));
+
+  expect(screen.queryByRole('button', { name: 'Archive' })).toBeNull();
 });

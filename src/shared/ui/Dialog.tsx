@@ -41,7 +41,7 @@ const DialogHeader = ({ title, tone, icon = TriangleAlert }: DialogHeaderProps) 
       ]}
     >
       {tone && <Icon icon={icon} color={foreground} size={ICON_SIZE} />}
-      <AppText role="heading" variant="title" color={foreground} isCentered>
+      <AppText role="heading" variant="title" color={foreground} isCentered style={styles.title}>
         {title}
       </AppText>
     </View>
@@ -115,6 +115,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   header: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
+  title: { alignSelf: 'stretch' },
   plainHeader: { paddingBottom: 0 },
   content: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.lg },
   buttons: { gap: spacing.sm, marginTop: spacing.sm },

@@ -1,16 +1,17 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
+import { use, useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 
 import { fadeIn, fadeOut } from '../theme/motion';
 import { useAppTheme } from '../theme/useAppTheme';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { getCoveredViewProps, OverlayStackContext } from './OverlayHost';
 import { useAndroidBack } from './useAndroidBack';
 
 type OverlayProps = {
-  /** Called for the backdrop, Android's Back button and VoiceOver's escape gesture. */
+  /** Called for the backdrop, Android's Back button, VoiceOver's escape and a change of route. */
   onClose: () => void;
   children: ReactNode;
 };
@@ -33,6 +34,10 @@ export const Overlay = ({ onClose, children }: OverlayProps) => {
 
   useAndroidBack(onClose);
 
+  // A tap on a notification changes the route, and the portal would stay above the new one.
+  const handleBlur = useEffectEvent(onClose);
+  useEffect(() => navigation?.addListener('blur', () => handleBlur()), [navigation]);
+
   return (
     <Portal>
       <Animated.View
@@ -49,6 +54,7 @@ export const Overlay = ({ onClose, children }: OverlayProps) => {
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
         <NavigationContext value={navigation}>{children}</NavigationContext>
+        <DoubleTapGuard />
       </Animated.View>
     </Portal>
   );

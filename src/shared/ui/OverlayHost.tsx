@@ -3,6 +3,8 @@ import { createContext, useCallback, useMemo, useState, type ReactNode } from 'r
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
+
 type OverlayStack = {
   /** The ids of the open overlays that have another one above them. */
   coveredIds: string[];
@@ -30,10 +32,14 @@ type OverlayHostProps = {
 /** Renders sheets and dialogs above `children`, in the order in which they were opened. */
 export const OverlayHost = ({ children }: OverlayHostProps) => {
   const [openIds, setOpenIds] = useState<string[]>([]);
+  const [closeCount, setCloseCount] = useState(0);
 
   const pushOverlay = useCallback((id: string) => {
     setOpenIds(ids => [...ids, id]);
-    return () => setOpenIds(ids => ids.filter(openId => openId !== id));
+    return () => {
+      setOpenIds(ids => ids.filter(openId => openId !== id));
+      setCloseCount(count => count + 1);
+    };
   }, []);
   const stack = useMemo(
     () => ({ coveredIds: openIds.slice(0, -1), pushOverlay }),
@@ -46,6 +52,7 @@ export const OverlayHost = ({ children }: OverlayHostProps) => {
         <View {...getCoveredViewProps(openIds.length > 0)} style={styles.content}>
           {children}
         </View>
+        {closeCount > 0 && <DoubleTapGuard key={closeCount} />}
       </Portal.Host>
     </OverlayStackContext>
   );

@@ -1,5 +1,7 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
 
+import { OverlayHost } from './OverlayHost';
 import { Toast } from './Toast';
 import { ShowToastContext, type ToastOptions } from './useShowToast';
 
@@ -9,6 +11,10 @@ type ToastProviderProps = {
   children: ReactNode;
 };
 
+/**
+ * Toasts share one `OverlayHost` with sheets and dialogs, so the newest is on top: a failed save
+ * shows above its dialog, and an earlier success never covers a warning.
+ */
 export const ToastProvider = ({ children }: ToastProviderProps) => {
   // Each toast has its own key, so that a repeated message is announced again.
   const [toast, setToast] = useState<{ key: number; options: ToastOptions } | null>(null);
@@ -27,8 +33,14 @@ export const ToastProvider = ({ children }: ToastProviderProps) => {
 
   return (
     <ShowToastContext value={showToast}>
-      {children}
-      {toast && <Toast key={toast.key} {...toast.options} onClose={() => setToast(null)} />}
+      <OverlayHost>
+        {children}
+        {toast && (
+          <Portal key={toast.key}>
+            <Toast {...toast.options} onClose={() => setToast(null)} />
+          </Portal>
+        )}
+      </OverlayHost>
     </ShowToastContext>
   );
 };

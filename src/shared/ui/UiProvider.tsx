@@ -5,7 +5,6 @@ import { PaperProvider } from 'react-native-paper';
 
 import { i18n } from '../i18n/i18n';
 import { darkTheme, lightTheme } from '../theme/themes';
-import { OverlayHost } from './OverlayHost';
 import { ToastProvider } from './ToastProvider';
 
 type UiProviderProps = {
@@ -13,14 +12,11 @@ type UiProviderProps = {
   children: ReactNode;
 };
 
-/** `ToastProvider` wraps `OverlayHost`, so toasts are drawn above sheets and dialogs. */
 export const UiProvider = ({ isDark, children }: UiProviderProps) => (
   <I18nextProvider i18n={i18n}>
     <KeyboardProvider>
       <PaperProvider theme={isDark ? darkTheme : lightTheme}>
-        <ToastProvider>
-          <OverlayHost>{children}</OverlayHost>
-        </ToastProvider>
+        <ToastProvider>{children}</ToastProvider>
       </PaperProvider>
     </KeyboardProvider>
   </I18nextProvider>

@@ -1,6 +1,4 @@
-import { hoursToMilliseconds } from 'date-fns';
-import { noop } from 'es-toolkit';
-import { useEffect, useState } from 'react';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { useTranslation } from 'react-i18next';
 
 import type { OverdoseWarning } from '../../features/doses/checkOverdose';
@@ -11,9 +9,6 @@ import { useTimeFormat } from '../../shared/time/useTimeFormat';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { Dialog } from '../../shared/ui/Dialog';
-
-/** The second tap of a double tap on Take must neither accept nor dismiss the warning. */
-const INPUT_DELAY_MS = 500;
 
 type OverdoseDialogProps = {
   name: string;
@@ -33,28 +28,17 @@ export const OverdoseDialog = ({
   const { t } = useTranslation(['doses', 'common']);
   const { formatDateTime } = useTimeFormat();
   const { intakeAt, previousIntakeAt, gap, limit } = warning;
-  const [acceptsInput, setAcceptsInput] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setAcceptsInput(true), INPUT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <Dialog
       isOpen
       tone="error"
       title={t(limit ? 'overdose.limitTitle' : 'overdose.gapTitle')}
-      onClose={acceptsInput ? onCancel : noop}
+      onClose={onCancel}
       buttons={
         <>
-          <Button label={t('common:cancel')} isDisabled={!acceptsInput} onPress={onCancel} />
-          <Button
-            variant="destructive"
-            label={t('overdose.takeAnyway')}
-            isDisabled={!acceptsInput}
-            onPress={onTakeAnyway}
-          />
+          <Button label={t('common:cancel')} onPress={onCancel} />
+          <Button variant="destructive" label={t('overdose.takeAnyway')} onPress={onTakeAnyway} />
         </>
       }
     >

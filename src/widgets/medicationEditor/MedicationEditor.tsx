@@ -22,6 +22,7 @@ import { spacing } from '../../shared/theme/tokens';
 import { useToday } from '../../shared/time/useNow';
 import { Button } from '../../shared/ui/Button';
 import { Card } from '../../shared/ui/Card';
+import { DoubleTapGuard } from '../../shared/ui/DoubleTapGuard';
 import { Screen } from '../../shared/ui/Screen';
 import { UnsavedChangesDialog } from '../../shared/ui/UnsavedChangesDialog';
 import { useShowToast } from '../../shared/ui/useShowToast';
@@ -136,6 +137,7 @@ export const MedicationEditor = ({ medication }: MedicationEditorProps) => {
           </View>
         </ScrollRequestContext>
       </Screen>
+      <DoubleTapGuard />
       <UnsavedChangesDialog guard={guard} />
     </FormProvider>
   );
