@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { amountSchema, formatAmountInput } from '../../features/medications/amountInput';
@@ -14,6 +13,7 @@ import { useTimeFormat } from '../../shared/time/useTimeFormat';
 import { Button } from '../../shared/ui/Button';
 import { DateTimeField } from '../../shared/ui/DateTimeField';
 import { FormTextField } from '../../shared/ui/FormTextField';
+import { AMOUNT_INPUT_PROPS } from '../../shared/ui/numberInputProps';
 import type { IntakeRequest } from './intakeRequest';
 
 type IntakeFormProps = {
@@ -45,31 +45,29 @@ export const IntakeForm = ({ request, isSaving, onSubmit, onCancel }: IntakeForm
 
   return (
     <>
-      <View>
-        <FormTextField
-          control={control}
-          name="amount"
-          label={t('form.amount')}
-          suffix={formatUnitName(request.unit)}
-          inputMode="decimal"
-        />
-        <DateTimeField
-          mode="date"
-          label={t('form.date')}
-          value={intakeDate}
-          valueText={formatFullDate(toCalendarDate(intakeDate))}
-          maximumDate={new Date(clock.getNow())}
-          onChange={day => field.onChange(setClockTime(day, toClockTime(intakeDate)))}
-        />
-        <DateTimeField
-          mode="time"
-          label={t('form.time')}
-          value={intakeDate}
-          valueText={formatTime(field.value)}
-          error={fieldState.error?.message}
-          onChange={time => field.onChange(setClockTime(intakeDate, toClockTime(time)))}
-        />
-      </View>
+      <FormTextField
+        control={control}
+        name="amount"
+        label={t('form.amount')}
+        suffix={formatUnitName(request.unit)}
+        {...AMOUNT_INPUT_PROPS}
+      />
+      <DateTimeField
+        mode="date"
+        label={t('form.date')}
+        value={intakeDate}
+        valueText={formatFullDate(toCalendarDate(intakeDate))}
+        maximumDate={new Date(clock.getNow())}
+        onChange={day => field.onChange(setClockTime(day, toClockTime(intakeDate)))}
+      />
+      <DateTimeField
+        mode="time"
+        label={t('form.time')}
+        value={intakeDate}
+        valueText={formatTime(field.value)}
+        error={fieldState.error?.message}
+        onChange={time => field.onChange(setClockTime(intakeDate, toClockTime(time)))}
+      />
       <Button label={t('common:save')} isLoading={isSaving} onPress={() => void submitForm()} />
       <Button variant="text" label={t('common:cancel')} onPress={onCancel} />
     </>

@@ -11,8 +11,8 @@ import { useCommand } from '../../shared/services/useCommand';
 import { Button } from '../../shared/ui/Button';
 import { Dialog } from '../../shared/ui/Dialog';
 import { FormTextField } from '../../shared/ui/FormTextField';
+import { AMOUNT_INPUT_PROPS } from '../../shared/ui/numberInputProps';
 import { useShowToast } from '../../shared/ui/useShowToast';
-import { AMOUNT_KEYBOARD_TYPE } from './amountKeyboard';
 
 type RefillDialogProps = {
   medication: MedicationRow;
@@ -54,7 +54,7 @@ const RefillForm = ({ medication, onClose }: RefillDialogProps) => {
         name="amount"
         label={t('refill.amount')}
         suffix={formatUnitName(medication.doseUnit)}
-        keyboardType={AMOUNT_KEYBOARD_TYPE}
+        {...AMOUNT_INPUT_PROPS}
         autoFocus
       />
       <Button
