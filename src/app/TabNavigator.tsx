@@ -6,11 +6,16 @@ import { MedicationsScreen } from '../screens/MedicationsScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import type { TabRoutes } from '../shared/navigation/routes';
 import { TabBar } from '../widgets/tabBar/TabBar';
+import { TabTransition } from '../widgets/tabBar/TabTransition';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export const TabNavigator = () => (
-  <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+  <Tab.Navigator
+    screenOptions={{ headerShown: false }}
+    screenLayout={({ children }) => <TabTransition>{children}</TabTransition>}
+    tabBar={props => <TabBar {...props} />}
+  >
     <Tab.Screen name="Today" component={TodayScreen} />
     <Tab.Screen name="Medications" component={MedicationsScreen} />
     <Tab.Screen name="Journal" component={JournalScreen} />
