@@ -1,5 +1,4 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,10 +11,9 @@ type AppBarProps = {
   title: string;
   color: ColorName;
   onBack?: () => void;
-  action?: ReactNode;
 };
 
-export const AppBar = ({ title, color, onBack, action }: AppBarProps) => {
+export const AppBar = ({ title, color, onBack }: AppBarProps) => {
   const { t } = useTranslation();
   return (
     <View style={styles.bar}>
@@ -35,7 +33,6 @@ export const AppBar = ({ title, color, onBack, action }: AppBarProps) => {
       >
         {title}
       </AppText>
-      {action}
     </View>
   );
 };

@@ -1,7 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
+import { fadeIn } from '../theme/motion';
 import { radii, sizes, spacing } from '../theme/tokens';
 import { tones, type Tone } from '../theme/tones';
 import { useAppTheme } from '../theme/useAppTheme';
@@ -12,6 +14,10 @@ import { IconButton } from './IconButton';
 import { TONE_ICONS } from './toneIcons';
 import type { IconComponent } from './types';
 import { useAnnouncement } from './useAnnouncement';
+import { WrappingRow } from './WrappingRow';
+
+/** The action moves below the text when it would leave less than this width. */
+const MIN_TEXT_WIDTH = 180;
 
 type BannerProps = {
   /** An `error` banner is announced when it appears. */
@@ -33,23 +39,27 @@ export const Banner = ({
 }: BannerProps) => {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const { foreground, container } = tones[tone];
   const isError = tone === 'error';
   useAnnouncement(isError ? (title ?? text) : undefined);
 
   return (
-    <View
+    <Animated.View
+      entering={fadeIn}
       role={isError ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[container] }]}
     >
       <Icon icon={icon} color={foreground} />
-      <View style={styles.content}>
-        {title !== undefined && (
-          <AppText variant="name" color={foreground}>
-            {title}
-          </AppText>
-        )}
-        <AppText color={foreground}>{text}</AppText>
+      <WrappingRow style={styles.content}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          {title !== undefined && (
+            <AppText variant="name" color={foreground}>
+              {title}
+            </AppText>
+          )}
+          <AppText color={foreground}>{text}</AppText>
+        </View>
         {action && (
           <AppPressable
             aria-label={action.accessibilityLabel}
@@ -61,7 +71,7 @@ export const Banner = ({
             </AppText>
           </AppPressable>
         )}
-      </View>
+      </WrappingRow>
       {onDismiss && (
         <View style={styles.dismiss}>
           <IconButton
@@ -72,7 +82,7 @@ export const Banner = ({
           />
         </View>
       )}
-    </View>
+    </Animated.View>
   );
 };
 
@@ -85,11 +95,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.surface,
   },
   content: { flex: 1, alignSelf: 'center' },
+  texts: { flexGrow: 1, flexShrink: 1 },
   action: {
-    alignSelf: 'flex-start',
+    maxWidth: '100%',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    marginTop: spacing.sm,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
     borderRadius: radii.full,

@@ -31,7 +31,7 @@ export const Card = ({ title, variant = 'padded', style, children }: CardProps) 
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card },
-  padded: { gap: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.xl },
+  padded: { gap: spacing.md, padding: spacing.xl },
   list: { paddingVertical: spacing.xs },
   listTitle: { paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
 });

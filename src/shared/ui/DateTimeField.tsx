@@ -1,14 +1,11 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { DateTimePickerProps } from '../services/nativeComponents';
 import { useServices } from '../services/ServicesContext';
 import { Field, type FieldTexts } from './Field';
 import { FieldButton } from './FieldButton';
-import { IconButton } from './IconButton';
 import { InputFrame } from './InputFrame';
 
 type DateTimeFieldProps = FieldTexts &
@@ -16,8 +13,6 @@ type DateTimeFieldProps = FieldTexts &
     /** The text in the field. `value` is only the picker's initial selection. */
     valueText: string;
     onChange: (value: Date) => void;
-    /** Shows a clear button. */
-    onClear?: () => void;
   };
 
 export const DateTimeField = ({
@@ -26,10 +21,8 @@ export const DateTimeField = ({
   error,
   valueText,
   onChange,
-  onClear,
   ...pickerProps
 }: DateTimeFieldProps) => {
-  const { t } = useTranslation();
   const { DateTimePicker } = useServices().components;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -47,9 +40,6 @@ export const DateTimeField = ({
           icon={pickerProps.mode === 'date' ? Calendar : Clock}
           onPress={() => setIsPickerOpen(true)}
         />
-        {onClear && (
-          <IconButton icon={X} accessibilityLabel={t('clearField', { label })} onPress={onClear} />
-        )}
       </InputFrame>
       {isPickerOpen && (
         <DateTimePicker

@@ -1,4 +1,5 @@
-import { format, isSameYear } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import { useTranslation } from 'react-i18next';
 
 import { countDaysBetween, getStartOfDate, type CalendarDate } from '../time/calendarDate';
@@ -12,7 +13,7 @@ const RELATIVE_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
   1: 'tomorrow',
 };
 
-export type DayGroupHeaderProps = {
+type DayGroupHeaderProps = {
   date: CalendarDate;
   /** For example "3 doses". */
   countText?: string;

@@ -13,7 +13,6 @@ type IconButtonProps = {
   onPress: () => void;
   color?: ColorName;
   backgroundColor?: ColorName;
-  isDisabled?: boolean;
 };
 
 export const IconButton = ({
@@ -22,13 +21,11 @@ export const IconButton = ({
   onPress,
   color,
   backgroundColor,
-  isDisabled,
 }: IconButtonProps) => {
   const { colors } = useAppTheme();
   return (
     <AppPressable
       aria-label={accessibilityLabel}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, backgroundColor && { backgroundColor: colors[backgroundColor] }]}
     >

@@ -9,6 +9,9 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { SheetContext } from './SheetContext';
 
+/** The header does not scroll, so a long title must leave room for the content. */
+const MAX_TITLE_LINE_COUNT = 4;
+
 /** The draggable part of a sheet. BottomSheet passes no custom props to it, hence the context. */
 export const SheetHeader = () => {
   const { t } = useTranslation();
@@ -20,7 +23,12 @@ export const SheetHeader = () => {
       <View style={styles.header}>
         <View style={[styles.handle, { backgroundColor: colors.outline }]} />
         <View style={styles.titleRow}>
-          <AppText role="heading" variant="title" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={MAX_TITLE_LINE_COUNT}
+            style={styles.title}
+          >
             {sheet.title}
           </AppText>
           <IconButton icon={X} accessibilityLabel={t('close')} onPress={sheet.onClose} />

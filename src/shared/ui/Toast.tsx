@@ -14,6 +14,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TONE_ICONS } from './toneIcons';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
 import type { ToastOptions } from './useShowToast';
 
 type ToastProps = ToastOptions & {
@@ -24,6 +25,7 @@ export const Toast = ({ message, tone = 'success', onUndo, onClose }: ToastProps
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const { foreground, onSolid } = tones[tone];
   useAnnouncement(message);
 
@@ -40,16 +42,18 @@ export const Toast = ({ message, tone = 'success', onUndo, onClose }: ToastProps
     >
       <View role="status" style={[styles.toast, { backgroundColor: colors[foreground] }]}>
         <Icon icon={TONE_ICONS[tone]} color={onSolid} />
-        <AppText color={onSolid} style={styles.message}>
-          {message}
-        </AppText>
-        {onUndo && (
-          <AppPressable onPress={handleUndo} style={styles.undoButton}>
-            <AppText variant="name" color={onSolid} style={styles.undoLabel}>
-              {t('undo')}
-            </AppText>
-          </AppPressable>
-        )}
+        <View style={isLargeText ? styles.stackedContent : styles.content}>
+          <AppText color={onSolid} style={styles.message}>
+            {message}
+          </AppText>
+          {onUndo && (
+            <AppPressable onPress={handleUndo} style={styles.undoButton}>
+              <AppText variant="name" color={onSolid} style={styles.undoLabel}>
+                {t('undo')}
+              </AppText>
+            </AppPressable>
+          )}
+        </View>
         <IconButton icon={X} color={onSolid} accessibilityLabel={t('dismiss')} onPress={onClose} />
       </View>
     </Animated.View>
@@ -65,11 +69,14 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     borderRadius: radii.card,
   },
-  message: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.sm },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  stackedContent: { flex: 1 },
+  message: { flexShrink: 1, paddingLeft: spacing.md, paddingVertical: spacing.sm },
   undoButton: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
   },
   undoLabel: { textDecorationLine: 'underline' },
 });

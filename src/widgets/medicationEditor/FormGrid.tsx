@@ -24,7 +24,7 @@ export const FormGrid = ({ value, onChange }: FormGridProps) => {
   const { t } = useTranslation('editor');
   const { colors } = useAppTheme();
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [gridWidth, setGridWidth] = useState(windowWidth - 2 * spacing.md);
+  const [gridWidth, setGridWidth] = useState(windowWidth - 2 * spacing.xl);
   const columnCount = clamp(
     Math.floor(gridWidth / (MIN_CELL_WIDTH * fontScale)),
     1,

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -68,11 +68,12 @@ export const DayCell = ({ date, isToday, isSelected, hasDoses, onPress }: DayCel
 };
 
 const styles = StyleSheet.create({
-  day: { flex: 1, gap: spacing.xs, paddingHorizontal: 3 },
+  day: { flex: 1, gap: spacing.xs },
   cell: {
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
+    marginHorizontal: 3,
     borderRadius: radii.cell,
     borderWidth: 1.5,
   },

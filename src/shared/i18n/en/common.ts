@@ -11,7 +11,6 @@ export const common = {
   loading: 'Loading',
   notSet: 'Not set',
   clearSearch: 'Clear search',
-  clearField: 'Clear {{label}}',
   removeItem: 'Remove {{label}}',
   labelWithValue: '{{label}}, {{value}}',
   characterCount: '{{length}} / {{maxLength}}',

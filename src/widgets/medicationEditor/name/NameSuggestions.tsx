@@ -51,6 +51,6 @@ export const NameSuggestions = ({ typedText, onSelect }: NameSuggestionsProps) =
 
 const styles = StyleSheet.create({
   placeholder: { minHeight: sizes.touchTarget },
-  list: { marginHorizontal: -spacing.md },
-  listContent: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  list: { marginHorizontal: -spacing.xl },
+  listContent: { gap: spacing.sm, paddingHorizontal: spacing.xl },
 });
