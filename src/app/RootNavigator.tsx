@@ -1,9 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
 
-import { subscribeToPresses } from '../features/reminders/reminderStore';
-import { useReminderStore } from '../features/reminders/useReminderStore';
 import { MeasureScreen } from '../screens/MeasureScreen';
 import { MedicationEditorScreen } from '../screens/MedicationEditorScreen';
 import { NoteEditorScreen } from '../screens/NoteEditorScreen';
@@ -15,6 +12,7 @@ import type { StackRoutes } from '../shared/navigation/routes';
 import { getNavigationTheme } from '../shared/theme/navigationTheme';
 import { useAppTheme } from '../shared/theme/useAppTheme';
 import { DoseReviewQueue } from '../widgets/dose/DoseReviewQueue';
+import { useNotificationPress } from '../widgets/today/useNotificationPress';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -26,17 +24,12 @@ type RootNavigatorProps = {
 export const RootNavigator = ({ isOnboardingComplete }: RootNavigatorProps) => {
   const { dark: isDark } = useAppTheme();
   const navigationRef = useNavigationContainerRef<StackRoutes>();
-  const reminderStore = useReminderStore();
 
-  useEffect(
-    () =>
-      subscribeToPresses(reminderStore, () => {
-        if (isOnboardingComplete) {
-          navigationRef.navigate('Tabs', { screen: 'Today' }, { pop: true });
-        }
-      }),
-    [isOnboardingComplete, navigationRef, reminderStore],
-  );
+  useNotificationPress(() => {
+    if (isOnboardingComplete) {
+      navigationRef.navigate('Tabs', { screen: 'Today' }, { pop: true });
+    }
+  });
 
   return (
     <NavigationContainer

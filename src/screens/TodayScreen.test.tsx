@@ -35,6 +35,19 @@ describe('a dose card', () => {
     expect(screen.getByText('Take from 6:00 PM')).toBeOnTheScreen();
   });
 
+  it('shows the strength apart from the amount', async () => {
+    await renderWithMedication({ doseAmount: 2, strength: '500 mg' });
+
+    expect(screen.getByText('500 mg')).toBeOnTheScreen();
+    expect(screen.getByText('2 tablets')).toBeOnTheScreen();
+  });
+
+  it.each(['daily', 'prn'] as const)('shows the notes of a %s medication', async type => {
+    await renderWithMedication({ notes: 'Take with food', schedules: [buildSchedule({ type })] });
+
+    expect(screen.getByText('Take with food')).toBeOnTheScreen();
+  });
+
   it('has no button once its dose is taken', async () => {
     await renderWithMedication();
 
@@ -121,6 +134,49 @@ describe('Take all', () => {
     expect(
       await screen.findByRole('heading', { name: 'Too close to another dose' }),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('a tap on a notification', () => {
+  it.each([
+    ['sheet', /^Metformin, 8:00 AM/, 'Metformin'],
+    ['time question', 'Take Metformin, 8:00 AM', 'When did you take Metformin?'],
+  ])('closes the %s of an earlier dose', async (_, controlName, title) => {
+    const { app } = await renderWithMedication({
+      schedules: [buildSchedule({ times: ['08:00', '20:00'] })],
+    });
+    await runAndRender(() => app.advanceClock('20:00'));
+    await pressControl(controlName);
+    const heading = await screen.findByRole('heading', { name: title });
+
+    await runAndRender(() => app.tapNotification('press'));
+
+    expect(heading).not.toBeOnTheScreen();
+  });
+});
+
+describe('a refill banner caused by Take', () => {
+  const takeDoseAtThreshold = async () => {
+    await renderWithMedication({ stockCount: 6, refillThreshold: 5 });
+    await pressControl('Take Metformin, 8:00 AM');
+  };
+
+  const listTextsInOrder = () =>
+    screen.getAllByText(/^(Time to refill|Taken at)/).map(text => text.props.children);
+
+  it('appears below the doses, so that no card moves', async () => {
+    await takeDoseAtThreshold();
+
+    expect(listTextsInOrder()).toEqual(['Taken at 7:00 AM', 'Time to refill Metformin']);
+  });
+
+  it('is above the doses on the next visit', async () => {
+    await takeDoseAtThreshold();
+    await pressControl('Medications', 'tab');
+
+    await pressControl('Today', 'tab');
+
+    expect(listTextsInOrder()).toEqual(['Time to refill Metformin', 'Taken at 7:00 AM']);
   });
 });
 

@@ -7,9 +7,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { NamedDose } from '../features/doses/dose';
 import { useDayOverview } from '../features/doses/useDoseQueries';
+import { useMedicationNotes } from '../features/medications/useMedicationNotes';
 import { useAppNavigation } from '../shared/navigation/useAppNavigation';
+import { spacing } from '../shared/theme/tokens';
 import { useToday } from '../shared/time/useNow';
 import { EmptyState } from '../shared/ui/EmptyState';
+import { Gutter } from '../shared/ui/Gutter';
 import { QueryContent } from '../shared/ui/QueryContent';
 import { ScreenStatusBar } from '../shared/ui/ScreenStatusBar';
 import { StatusBarBackground } from '../shared/ui/StatusBarBackground';
@@ -20,8 +23,11 @@ import { useIntakeFlow } from '../widgets/dose/useIntakeFlow';
 import { buildDayItems } from '../widgets/today/buildDayItems';
 import { DayListItem } from '../widgets/today/DayListItem';
 import { NextDoseCard } from '../widgets/today/NextDoseCard';
+import { RefillBanners } from '../widgets/today/RefillBanners';
 import { TodayBanners } from '../widgets/today/TodayBanners';
 import { TodayHeader } from '../widgets/today/TodayHeader';
+import { useLowStockGroups } from '../widgets/today/useLowStockGroups';
+import { useNotificationPress } from '../widgets/today/useNotificationPress';
 import { useScrollToNextDose } from '../widgets/today/useScrollToNextDose';
 import { useSelectedDate } from '../widgets/today/useSelectedDate';
 import { WeekStrip } from '../widgets/today/WeekStrip';
@@ -38,11 +44,22 @@ export const TodayScreen = () => {
   const overviewQuery = useDayOverview(selectedDate);
   // After a failed refresh the cached overview could show a taken dose as due.
   const overview = overviewQuery.isError ? undefined : overviewQuery.data;
-  const items = useMemo(() => (overview ? buildDayItems(overview, today) : []), [overview, today]);
+  const { data: notes } = useMedicationNotes();
+  const { initiallyLow, newlyLow } = useLowStockGroups();
+  const items = useMemo(
+    () => (overview ? buildDayItems(overview, notes ?? {}, today) : []),
+    [overview, notes, today],
+  );
   const { listRef, handleListLoad, scrollToNextDose } = useScrollToNextDose(
     items,
     overview?.nextDoses[0]?.id,
   );
+
+  // A sheet or a question left open for another dose could be mistaken for the reminded one.
+  useNotificationPress(() => {
+    setOpenDose(null);
+    intakeFlow.finishFlow();
+  });
 
   return (
     <View style={styles.screen}>
@@ -64,18 +81,24 @@ export const TodayScreen = () => {
           />
         )}
         ListHeaderComponent={
-          <View>
+          <View style={styles.header}>
             <TodayHeader>
               {overview?.hasMedications && (
                 <NextDoseCard nextDoses={overview.nextDoses} onShowDose={scrollToNextDose} />
               )}
             </TodayHeader>
-            <TodayBanners />
+            <TodayBanners lowStockMedications={initiallyLow} />
             {overview?.hasMedications && (
               <WeekStrip selectedDate={selectedDate} onSelect={selectDate} />
             )}
           </View>
         }
+        ListFooterComponent={
+          <Gutter>
+            <RefillBanners medications={newlyLow} />
+          </Gutter>
+        }
+        ListFooterComponentStyle={styles.footer}
         ListEmptyComponent={
           <QueryContent query={overviewQuery}>
             {() => (
@@ -104,4 +127,6 @@ export const TodayScreen = () => {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  header: { gap: spacing.xs },
+  footer: { paddingBottom: spacing.md },
 });

@@ -73,3 +73,16 @@ export const listLowStockMedications = async (database: Database): Promise<Medic
     .execute();
   return rows.filter(isStockLow).sort(compareByName);
 };
+
+/** Omits the medications that have no notes. */
+export const getNotesByMedicationId = async (
+  database: Database,
+): Promise<Record<string, string>> => {
+  const rows = await database
+    .selectFrom('medication')
+    .select(['id', 'notes'])
+    .where('notes', 'is not', null)
+    .$narrowType<{ notes: string }>()
+    .execute();
+  return Object.fromEntries(rows.map(({ id, notes }) => [id, notes]));
+};

@@ -8,13 +8,14 @@ import { useAppTheme } from '../theme/useAppTheme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { RowNote } from './RowNote';
+import { RowTitle } from './RowTitle';
 import type { IconComponent } from './types';
+import { useIsLargeText } from './useIsLargeText';
 import { WrappingRow } from './WrappingRow';
 
 /** Fits "12:00 PM" at a font scale of 1. */
 const TIME_COLUMN_WIDTH = 72;
-/** Above this font scale the time moves above the name, which then keeps the row's width. */
-const MAX_COLUMN_FONT_SCALE = 1.3;
 const STATE_ICON_SIZE = 16;
 
 type TimelineRowProps = {
@@ -23,8 +24,10 @@ type TimelineRowProps = {
   stateIcon?: IconComponent;
   tone: Tone;
   title: string;
+  titleSuffix?: string | null;
   titleLineLimit?: number;
   detail?: string;
+  note?: string;
   avatar: ReactNode;
   onPress: () => void;
   /** Buttons in a wrapping row below the pressable area. */
@@ -37,16 +40,19 @@ export const TimelineRow = ({
   stateIcon,
   tone,
   title,
+  titleSuffix,
   titleLineLimit,
   detail,
+  note,
   avatar,
   onPress,
   footer,
 }: TimelineRowProps) => {
   const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
-  const hasTimeColumn = fontScale <= MAX_COLUMN_FONT_SCALE;
+  const hasTimeColumn = !useIsLargeText();
   const stateColor = tones[tone].foreground;
+  const spokenDetail = compact([detail, titleSuffix]).join(' · ');
   const timeText = (
     <AppText variant="name" color="onSurfaceVariant" isCentered={hasTimeColumn}>
       {time}
@@ -56,7 +62,8 @@ export const TimelineRow = ({
   return (
     <View>
       <AppPressable
-        aria-label={compact([title, time, stateLabel, detail]).join(', ')}
+        aria-label={compact([title, time, stateLabel, spokenDetail]).join(', ')}
+        accessibilityHint={note}
         onPress={() => onPress()}
         style={styles.row}
       >
@@ -74,14 +81,13 @@ export const TimelineRow = ({
               {stateLabel}
             </AppText>
           </View>
-          <AppText variant="name" numberOfLines={titleLineLimit}>
-            {title}
-          </AppText>
+          <RowTitle title={title} suffix={titleSuffix} lineLimit={titleLineLimit} />
           {Boolean(detail) && (
             <AppText variant="caption" color="onSurfaceVariant">
               {detail}
             </AppText>
           )}
+          <RowNote text={note} />
         </View>
         {avatar}
       </AppPressable>

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { NamedDose } from '../../features/doses/dose';
+import { formatAmount } from '../../features/medications/amounts';
 import { spacing } from '../../shared/theme/tokens';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
 import { AppText } from '../../shared/ui/AppText';
 import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
-import { formatDoseDetail } from './formatDoseDetail';
 
 type DoseFactsProps = {
   dose: NamedDose;
@@ -19,7 +19,12 @@ export const DoseFacts = ({ dose }: DoseFactsProps) => {
     <View style={styles.row}>
       <MedicationAvatar form={dose.form} colorSeed={dose.medicationId} />
       <View style={styles.texts}>
-        <AppText variant="name">{formatDoseDetail(dose)}</AppText>
+        <AppText variant="name">{formatAmount(dose.amount, dose.unit)}</AppText>
+        {dose.strength !== null && (
+          <AppText color="onSurfaceVariant">
+            {t('sheet.strength', { strength: dose.strength })}
+          </AppText>
+        )}
         <AppText color="onSurfaceVariant">
           {dose.scheduledAt === null
             ? t('sheet.unscheduled')

@@ -2,22 +2,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getTimelineAt, type NamedDose } from '../../features/doses/dose';
+import { formatAmount } from '../../features/medications/amounts';
 import { useNow } from '../../shared/time/useNow';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
 import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
 import { TimelineRow } from '../../shared/ui/TimelineRow';
 import { DOSE_STATUS_STYLES, getDoseStatus } from './doseStatus';
-import { formatDoseDetail } from './formatDoseDetail';
 
 type DoseRowProps = {
   dose: NamedDose;
   /** Replaces the name of the dose's status. */
   stateLabel?: string;
+  note?: string;
   onPress: () => void;
   footer?: ReactNode;
 };
 
-export const DoseRow = ({ dose, stateLabel, onPress, footer }: DoseRowProps) => {
+export const DoseRow = ({ dose, stateLabel, note, onPress, footer }: DoseRowProps) => {
   const { t } = useTranslation('doses');
   const { formatTime } = useTimeFormat();
   const status = getDoseStatus(dose, useNow());
@@ -33,7 +34,9 @@ export const DoseRow = ({ dose, stateLabel, onPress, footer }: DoseRowProps) => 
       stateIcon={icon}
       tone={tone}
       title={dose.name}
-      detail={formatDoseDetail(dose)}
+      titleSuffix={dose.strength}
+      detail={formatAmount(dose.amount, dose.unit)}
+      note={note}
       avatar={<MedicationAvatar form={dose.form} colorSeed={dose.medicationId} />}
       onPress={onPress}
       footer={footer}

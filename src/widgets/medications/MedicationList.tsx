@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import type { Medication } from '../../features/medications/medication';
 import { createMedicationSearch } from '../../features/medications/searchMedications';
@@ -84,6 +84,7 @@ export const MedicationList = ({ medications }: MedicationListProps) => {
           />
         }
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.listContent}
       />

@@ -12,6 +12,8 @@ import { AppPressable } from '../../shared/ui/AppPressable';
 import { AppText } from '../../shared/ui/AppText';
 import { IconButton } from '../../shared/ui/IconButton';
 import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
+import { RowTitle } from '../../shared/ui/RowTitle';
+import { useIsLargeText } from '../../shared/ui/useIsLargeText';
 import { StockSummary } from './StockSummary';
 
 type MedicationListItemProps = {
@@ -25,6 +27,7 @@ export const MedicationListItem = memo(
     const { t } = useTranslation('medications');
     const { uses24HourClock } = useTimeFormat();
     const today = useToday();
+    const isLargeText = useIsLargeText();
     const { id, name, strength, form, stockCount } = medication;
 
     return (
@@ -35,18 +38,9 @@ export const MedicationListItem = memo(
           style={styles.item}
         >
           <View style={styles.row}>
-            <MedicationAvatar form={form} colorSeed={id} />
+            {!isLargeText && <MedicationAvatar form={form} colorSeed={id} />}
             <View style={styles.texts}>
-              <View style={styles.title}>
-                <AppText variant="name" style={styles.titlePart}>
-                  {name}
-                </AppText>
-                {strength !== null && (
-                  <AppText color="onSurfaceVariant" style={styles.titlePart}>
-                    {strength}
-                  </AppText>
-                )}
-              </View>
+              <RowTitle title={name} suffix={strength} />
               {describeDosage(medication, today, uses24HourClock).map((line, index) => (
                 <AppText key={index} variant="caption" color="onSurfaceVariant">
                   {line}
@@ -73,7 +67,5 @@ const styles = StyleSheet.create({
   item: { gap: spacing.md, padding: spacing.lg },
   row: { flexDirection: 'row', gap: spacing.md, paddingRight: sizes.touchTarget - spacing.md },
   texts: { flex: 1, justifyContent: 'center' },
-  title: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  titlePart: { maxWidth: '100%' },
   actionsButton: { position: 'absolute', top: spacing.lg, right: spacing.xs },
 });

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,40 +10,45 @@ import { AppPressable } from '../../shared/ui/AppPressable';
 import { AppText } from '../../shared/ui/AppText';
 import { Button } from '../../shared/ui/Button';
 import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
-import { formatDoseDetail } from '../dose/formatDoseDetail';
+import { RowNote } from '../../shared/ui/RowNote';
+import { RowTitle } from '../../shared/ui/RowTitle';
 
 type AsNeededRowProps = {
   summary: AsNeededSummary;
+  note?: string;
   onTakeNow: () => void;
   onLogOther: () => void;
 };
 
-export const AsNeededRow = ({ summary, onTakeNow, onLogOther }: AsNeededRowProps) => {
+export const AsNeededRow = ({ summary, note, onTakeNow, onLogOther }: AsNeededRowProps) => {
   const { t } = useTranslation('today');
   const { formatDateTime } = useTimeFormat();
   const { name, doseAmount, doseUnit, strength, lastIntakeAt } = summary;
-  const detailLines = [
-    formatDoseDetail({ amount: doseAmount, unit: doseUnit, strength }),
+  const amount = formatAmount(doseAmount, doseUnit);
+  const historyLines = [
     lastIntakeAt === null
       ? t('asNeeded.neverTaken')
       : t('asNeeded.lastTaken', { dateTime: formatDateTime(lastIntakeAt) }),
     t('asNeeded.total', { total: formatAmount(summary.totalIn24Hours, doseUnit) }),
   ];
+  const spokenSummary = [name, compact([amount, strength]).join(' · '), ...historyLines].join(', ');
 
   return (
     <View style={styles.container}>
       <AppPressable
-        aria-label={t('asNeeded.logOtherLabel', { summary: [name, ...detailLines].join(', ') })}
+        aria-label={t('asNeeded.logOtherLabel', { summary: spokenSummary })}
+        accessibilityHint={note}
         onPress={onLogOther}
         style={styles.row}
       >
         <View style={styles.texts}>
-          <AppText variant="name">{name}</AppText>
-          {detailLines.map(line => (
+          <RowTitle title={name} suffix={strength} />
+          {[amount, ...historyLines].map(line => (
             <AppText key={line} variant="caption" color="onSurfaceVariant">
               {line}
             </AppText>
           ))}
+          <RowNote text={note} />
         </View>
         <MedicationAvatar form={summary.form} colorSeed={summary.medicationId} />
       </AppPressable>

@@ -37,7 +37,11 @@ const DateHeader = ({ date, doses }: { date: CalendarDate; doses: NamedScheduled
   return <DayGroupHeader date={date} countText={count > 0 ? countText : undefined} />;
 };
 
-const CardRowContent = ({ row, ...actions }: DayActions & { row: CardRow }) => {
+type CardRowContentProps = DayActions & {
+  row: CardRow;
+};
+
+const CardRowContent = ({ row, ...actions }: CardRowContentProps) => {
   const { t } = useTranslation('today');
   const now = useNow();
   switch (row.kind) {
@@ -51,7 +55,9 @@ const CardRowContent = ({ row, ...actions }: DayActions & { row: CardRow }) => {
           onSnooze={() => actions.onSnooze(dose)}
         />
       );
-      return <DoseRow dose={dose} onPress={() => actions.onOpen(dose)} footer={footer} />;
+      return (
+        <DoseRow dose={dose} note={row.note} onPress={() => actions.onOpen(dose)} footer={footer} />
+      );
     }
     case 'takeAll':
       return <TakeAllRow scheduledAt={row.scheduledAt} doses={row.doses} />;
@@ -60,6 +66,7 @@ const CardRowContent = ({ row, ...actions }: DayActions & { row: CardRow }) => {
       return (
         <AsNeededRow
           summary={row.summary}
+          note={row.note}
           onTakeNow={() => actions.onTakeAsNeeded(request)}
           onLogOther={() => actions.onLogAsNeeded(request)}
         />

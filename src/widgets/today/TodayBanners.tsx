@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { dismissTimeZoneNotice } from '../../features/doses/doseAlerts';
 import { useDoseAlerts } from '../../features/doses/useDoseQueries';
+import type { MedicationRow } from '../../shared/database/schema';
 import { useCommand } from '../../shared/services/useCommand';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
 import { Banner } from '../../shared/ui/Banner';
@@ -10,7 +11,11 @@ import { Gutter } from '../../shared/ui/Gutter';
 import { RefillBanners } from './RefillBanners';
 import { ReminderBanners } from './ReminderBanners';
 
-export const TodayBanners = () => {
+type TodayBannersProps = {
+  lowStockMedications: MedicationRow[];
+};
+
+export const TodayBanners = ({ lowStockMedications }: TodayBannersProps) => {
   const { t } = useTranslation('today');
   const { formatDateTime } = useTimeFormat();
   const { data: alerts } = useDoseAlerts();
@@ -27,7 +32,7 @@ export const TodayBanners = () => {
         />
       ))}
       <ReminderBanners />
-      <RefillBanners medications={alerts?.lowStockMedications ?? []} />
+      <RefillBanners medications={lowStockMedications} />
       {alerts?.hasTimeZoneNotice && (
         <Banner
           tone="primary"

@@ -6,10 +6,10 @@ import type { NamedScheduledDose } from '../../features/doses/dose';
 import type { CalendarDate } from '../../shared/time/calendarDate';
 
 export type CardRow = { key: string; hasDivider?: boolean } & (
-  | { kind: 'dose'; dose: NamedScheduledDose }
+  | { kind: 'dose'; dose: NamedScheduledDose; note?: string }
   | { kind: 'takeAll'; scheduledAt: number; doses: NamedScheduledDose[] }
   | { kind: 'noDoses'; isToday: boolean }
-  | { kind: 'asNeeded'; summary: AsNeededSummary }
+  | { kind: 'asNeeded'; summary: AsNeededSummary; note?: string }
 );
 
 export type DayItem =
@@ -17,10 +17,13 @@ export type DayItem =
   | { kind: 'asNeededHeader'; key: string }
   | (CardRow & { isFirst: boolean; isLast: boolean });
 
+/** The notes of each medication, by its id. */
+type MedicationNotes = Record<string, string>;
+
 const toCardItems = (rows: CardRow[]): DayItem[] =>
   rows.map((row, index) => ({ ...row, isFirst: index === 0, isLast: index === rows.length - 1 }));
 
-const buildDoseRows = (doses: NamedScheduledDose[]): CardRow[] =>
+const buildDoseRows = (doses: NamedScheduledDose[], notes: MedicationNotes): CardRow[] =>
   Object.entries(groupBy(doses, dose => dose.scheduledAt)).flatMap(
     ([scheduledAt, sharedTimeDoses]): CardRow[] => {
       const isSingle = sharedTimeDoses.length === 1;
@@ -28,6 +31,7 @@ const buildDoseRows = (doses: NamedScheduledDose[]): CardRow[] =>
         kind: 'dose',
         key: dose.id,
         dose,
+        note: notes[dose.medicationId],
         hasDivider: isSingle,
       }));
       return isSingle
@@ -45,20 +49,25 @@ const buildDoseRows = (doses: NamedScheduledDose[]): CardRow[] =>
     },
   );
 
-const buildAsNeededItems = (summaries: AsNeededSummary[]): DayItem[] => [
+const buildAsNeededItems = (summaries: AsNeededSummary[], notes: MedicationNotes): DayItem[] => [
   { kind: 'asNeededHeader', key: 'asNeededHeader' },
   ...toCardItems(
     summaries.map(summary => ({
       kind: 'asNeeded',
       key: summary.scheduleId,
       summary,
+      note: notes[summary.medicationId],
       hasDivider: true,
     })),
   ),
 ];
 
 /** Flattens `overview` into the items of a virtualised list: one card a date, then as needed. */
-export const buildDayItems = (overview: DayOverview, today: CalendarDate): DayItem[] => {
+export const buildDayItems = (
+  overview: DayOverview,
+  notes: MedicationNotes,
+  today: CalendarDate,
+): DayItem[] => {
   if (!overview.hasMedications) {
     return [];
   }
@@ -69,7 +78,7 @@ export const buildDayItems = (overview: DayOverview, today: CalendarDate): DayIt
       const doses = dosesByDate[date] ?? [];
       const rows: CardRow[] =
         doses.length > 0
-          ? buildDoseRows(doses)
+          ? buildDoseRows(doses, notes)
           : [{ kind: 'noDoses', key: 'noDoses', isToday: date === today }];
       // Another date shows only some of its doses, so a count would mislead.
       const countedDoses = date === overview.date ? doses : [];
@@ -77,6 +86,6 @@ export const buildDayItems = (overview: DayOverview, today: CalendarDate): DayIt
     });
   const showsAsNeeded = overview.date === today && overview.asNeededSummaries.length > 0;
   return showsAsNeeded
-    ? [...dateItems, ...buildAsNeededItems(overview.asNeededSummaries)]
+    ? [...dateItems, ...buildAsNeededItems(overview.asNeededSummaries, notes)]
     : dateItems;
 };

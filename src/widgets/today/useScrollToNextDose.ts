@@ -1,9 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef } from 'react';
+import { useRef } from 'react';
 
-import { subscribeToPresses } from '../../features/reminders/reminderStore';
 import { useReminderStore } from '../../features/reminders/useReminderStore';
 import type { DayItem } from './buildDayItems';
+import { useNotificationPress } from './useNotificationPress';
 
 /** The item is placed this far down the list's viewport, from 0 at the top to 1 at the bottom. */
 const VIEW_POSITION = 0.25;
@@ -20,16 +20,13 @@ export const useScrollToNextDose = (items: DayItem[], nextDoseId: string | undef
   const listRef = useRef<FlashListRef<DayItem>>(null);
   const index = items.findIndex(item => containsDose(item, nextDoseId));
 
-  const scrollToNextDose = useCallback(() => {
+  const scrollToNextDose = () => {
     if (index >= 0) {
       void listRef.current?.scrollToIndex({ index, viewPosition: VIEW_POSITION, animated: true });
     }
-  }, [index]);
+  };
 
-  useEffect(
-    () => subscribeToPresses(reminderStore, scrollToNextDose),
-    [reminderStore, scrollToNextDose],
-  );
+  useNotificationPress(scrollToNextDose);
 
   /** Covers the tap that launched the app, which comes before the list exists. */
   const handleListLoad = () => {

@@ -9,7 +9,6 @@ export const doses = {
     skipped: 'Skipped',
     missed: 'Missed',
   },
-  detail: '{{amount}} · {{strength}}',
   take: 'Take',
   skip: 'Skip',
   snooze: 'Snooze',
@@ -56,6 +55,7 @@ export const doses = {
     },
   },
   sheet: {
+    strength: 'Strength: {{strength}}',
     scheduled: 'Scheduled {{dateTime}}',
     unscheduled: 'As-needed or extra dose',
     taken: 'Taken {{dateTime}}',

@@ -3,7 +3,9 @@ export const today = {
   measure: 'Measure',
   measureLabel: 'Measure your pulse',
   settings: 'Settings',
-  streak: '{{count}}-day streak',
+  streak_zero: 'Start a streak',
+  streak_one: '{{count}}-day streak',
+  streak_other: '{{count}}-day streak',
   nextDose: {
     label: 'Next dose',
     show: 'Show the next dose',
