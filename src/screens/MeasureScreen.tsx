@@ -8,6 +8,7 @@ import { useServices } from '../shared/services/ServicesContext';
 import { useIsForeground } from '../shared/services/useIsForeground';
 import { Button } from '../shared/ui/Button';
 import { Card } from '../shared/ui/Card';
+import { DoubleTapGuard } from '../shared/ui/DoubleTapGuard';
 import { Screen } from '../shared/ui/Screen';
 import { ContextChips } from '../widgets/measure/ContextChips';
 import { LiveMeasurement } from '../widgets/measure/LiveMeasurement';
@@ -49,18 +50,22 @@ export const MeasureScreen = ({ navigation }: StackScreenProps<'Measure'>) => {
       );
     case 'measuring':
       return (
-        <Screen
-          key={step}
-          {...appBarProps}
-          background="gradient"
-          footer={
-            <Button variant="onGradient" label={t('common:cancel')} onPress={navigation.goBack} />
-          }
-        >
-          {isForeground && (
-            <LiveMeasurement onComplete={handleComplete} onCameraError={reportCameraError} />
-          )}
-        </Screen>
+        <>
+          <Screen
+            key={step}
+            {...appBarProps}
+            background="gradient"
+            footer={
+              <Button variant="onGradient" label={t('common:cancel')} onPress={navigation.goBack} />
+            }
+          >
+            {isForeground && (
+              <LiveMeasurement onComplete={handleComplete} onCameraError={reportCameraError} />
+            )}
+          </Screen>
+          {/* Cancel has the position that Start had. */}
+          <DoubleTapGuard />
+        </>
       );
     default:
       return (

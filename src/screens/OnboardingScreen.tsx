@@ -1,9 +1,11 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '../features/profile/profile';
 import { useOnboardingFlow } from '../features/profile/useOnboardingFlow';
 import { useProfile } from '../features/profile/useProfile';
 import { Button } from '../shared/ui/Button';
+import { DoubleTapGuard } from '../shared/ui/DoubleTapGuard';
 import { QueryContent } from '../shared/ui/QueryContent';
 import { Screen } from '../shared/ui/Screen';
 import { BirthYearStep } from '../widgets/onboarding/BirthYearStep';
@@ -22,22 +24,26 @@ const OnboardingSteps = ({ profile }: OnboardingStepsProps) => {
     profile.birthYear,
   );
 
+  // The key resets the scroll offset and the guard for each step.
   return (
-    <Screen
-      header={<OnboardingHero step={step} onBack={goBack} />}
-      footer={
-        <>
-          <Button label={t(`${step}.action`)} isLoading={isSubmitting} onPress={submitStep} />
-          {skipStep && <Button variant="text" label={t('notNow')} onPress={skipStep} />}
-        </>
-      }
-    >
-      <StepCard step={step}>
-        {step === 'disclaimer' && <Disclaimer />}
-        {step === 'birthYear' && <BirthYearStep form={birthYearForm} />}
-        {step === 'notifications' && <NotificationsStep profile={profile} />}
-      </StepCard>
-    </Screen>
+    <Fragment key={step}>
+      <Screen
+        header={<OnboardingHero step={step} onBack={goBack} />}
+        footer={
+          <>
+            <Button label={t(`${step}.action`)} isLoading={isSubmitting} onPress={submitStep} />
+            {skipStep && <Button variant="text" label={t('notNow')} onPress={skipStep} />}
+          </>
+        }
+      >
+        <StepCard step={step}>
+          {step === 'disclaimer' && <Disclaimer />}
+          {step === 'birthYear' && <BirthYearStep form={birthYearForm} />}
+          {step === 'notifications' && <NotificationsStep profile={profile} />}
+        </StepCard>
+      </Screen>
+      <DoubleTapGuard />
+    </Fragment>
   );
 };
 

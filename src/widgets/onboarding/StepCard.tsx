@@ -32,7 +32,7 @@ export const StepCard = ({ step, children }: StepCardProps) => {
 
   return (
     <Card style={styles.card}>
-      <Animated.View key={step} entering={fadeIn} style={styles.content}>
+      <Animated.View entering={fadeIn} style={styles.content}>
         <View style={styles.heading}>
           <AppText variant="label" color="primary">
             {t('progress', { stepNumber: STEP_NUMBERS[step], stepCount: STEP_COUNT })}
@@ -53,7 +53,6 @@ const styles = StyleSheet.create({
   card: {
     marginTop: -(spacing.lg + radii.card),
     marginBottom: -spacing.lg,
-    paddingHorizontal: spacing.xl,
   },
   content: { gap: spacing.lg },
   heading: { gap: spacing.xs },
