@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
 import { buildMedication, buildSchedule } from '../../test/support/builders';
-import { buildNoteInput, failNoteInsert } from '../../test/support/journalData';
+import { buildNoteInput } from '../../test/support/journalData';
 import { pressControl, renderApp, runAndRender, typeText } from '../../test/support/renderApp';
+import { failStatements } from '../../test/support/statementHooks';
 import { saveMedication, setMedicationStatus } from '../features/medications/medicationCommands';
 import { saveNote } from '../features/notes/noteCommands';
 
@@ -74,7 +75,7 @@ it('rejects longer text without truncating it', async () => {
 it('keeps the text when the save fails', async () => {
   await pressControl('Add note');
   await typeText('Note', 'Dizzy');
-  app.setStatementHook(failNoteInsert);
+  failStatements(app, 'insert into "note"');
 
   await pressControl('Save');
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { failNoteInsert } from '../../test/support/journalData';
 import { createFrameEmitter, FULL_MEASUREMENT_SECONDS } from '../../test/support/pulseCamera';
 import { pressControl, renderApp, runAndRender, typeText } from '../../test/support/renderApp';
+import { failStatements } from '../../test/support/statementHooks';
 import { updateProfile } from '../features/profile/profile';
 
 const renderResult = async (bpm = 72) => {
@@ -52,7 +52,7 @@ it('stores nothing and keeps the note when the save fails', async () => {
   const app = await renderResult();
   await pressControl('Add a note');
   await typeText('Note', 'Climbed the stairs');
-  app.setStatementHook(failNoteInsert);
+  failStatements(app, 'insert into "note"');
 
   await pressControl('Save');
 
@@ -84,9 +84,16 @@ it('asks before leaving by Back', async () => {
   await renderResult();
 
   await pressControl('Back');
+
   expect(screen.getByText('Discard this reading?')).toBeOnTheScreen();
+});
+
+it('returns to Today when leaving by Back is confirmed', async () => {
+  await renderResult();
+  await pressControl('Back');
 
   await pressControl('Discard');
+
   expectTodayScreen();
 });
 

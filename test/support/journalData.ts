@@ -2,7 +2,6 @@ import { v4 as generateUuid } from 'uuid';
 
 import type { NoteValues } from '../../src/features/notes/noteSchemas';
 import type { Measurement } from '../../src/shared/navigation/routes';
-import type { StatementHook } from '../fakes/sqlJsDatabase';
 import { parseLocalTime } from './builders';
 
 /** Builds the input of `saveNote`. */
@@ -33,9 +32,3 @@ export const buildReadingInput = ({
     ...overrides,
   },
 });
-
-export const failNoteInsert: StatementHook = sql => {
-  if (sql.startsWith('insert into "note"')) {
-    throw new Error('database or disk is full');
-  }
-};

@@ -3,6 +3,7 @@ import { range } from 'es-toolkit';
 import { buildMedication, buildSchedule, parseLocalTime } from '../../../test/support/builders';
 import { buildNoteInput, buildReadingInput } from '../../../test/support/journalData';
 import { startTestApp } from '../../../test/support/startTestApp';
+import { recordPlanSteps } from '../../../test/support/statementHooks';
 import { saveReading } from '../heartRate/readingCommands';
 import { saveMedication } from '../medications/medicationCommands';
 import { saveNote } from '../notes/noteCommands';
@@ -85,11 +86,7 @@ it.each([
 ])(
   'reads the %s page through the date indexes, without sorting a whole table',
   async (_, cursor) => {
-    const planSteps: unknown[] = [];
-    app.setStatementHook((sql, parameters) => {
-      const [plan] = app.sqlJsHandle.exec(`explain query plan ${sql}`, parameters);
-      planSteps.push(...(plan?.values.map(row => row.at(-1)) ?? []));
-    });
+    const planSteps = recordPlanSteps(app);
 
     await getJournalPage(app.database, 'all', cursor);
 

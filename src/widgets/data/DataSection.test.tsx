@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { POPULATED_TIME } from '../../../test/support/addEveryRecordKind';
 import { readFixture, type TestApp } from '../../../test/support/backupHelpers';
 import { pressControl, renderApp, runAndRender, typeText } from '../../../test/support/renderApp';
+import { failStatements } from '../../../test/support/statementHooks';
 import { MAX_BACKUP_BYTES } from '../../features/backup/backupFormat';
 import { listMedications } from '../../features/medications/medicationQueries';
 
@@ -28,13 +29,6 @@ const pickFile = async (text: string | null, sizeBytes?: number) => {
   app.fileSystem.setPickedFile(text, sizeBytes);
   await pressControl(/^Restore,/);
 };
-
-const injectWriteFailure = () =>
-  app.setStatementHook(sql => {
-    if (sql.startsWith('create table')) {
-      throw new Error('database or disk is full');
-    }
-  });
 
 describe('Back up', () => {
   it('says that anyone with the file can read it', () => {
@@ -132,7 +126,7 @@ describe('Restore', () => {
     });
 
     it('reports a failed write, keeps the data and offers the restore again', async () => {
-      injectWriteFailure();
+      failStatements(app, 'create table');
 
       await pressControl('Replace my data');
 
@@ -178,7 +172,7 @@ describe('Delete all data', () => {
   });
 
   it('reports a failed write and keeps the data', async () => {
-    injectWriteFailure();
+    failStatements(app, 'create table');
 
     await confirmDeletion('DELETE');
 

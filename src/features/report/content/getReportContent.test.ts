@@ -1,4 +1,3 @@
-import { executeSqlJsStatement } from '../../../../test/fakes/sqlJsDatabase';
 import {
   buildIntervalSchedule,
   buildSchedule,
@@ -6,6 +5,7 @@ import {
 } from '../../../../test/support/builders';
 import { insertDoses, insertNotes } from '../../../../test/support/insertHistory';
 import { startTestApp } from '../../../../test/support/startTestApp';
+import { recordPlanSteps } from '../../../../test/support/statementHooks';
 import { getInsights } from '../../insights/getInsights';
 import { getTrailingRange } from '../../insights/periods';
 import { setMedicationStatus } from '../../medications/medicationCommands';
@@ -126,22 +126,14 @@ it('says so when it lists only the latest notes', async () => {
 });
 
 it('reads history for the report and for Insights only through the date indexes', async () => {
-  const planSteps = [];
-  app.setStatementHook((sql, parameters) =>
-    planSteps.push(
-      ...executeSqlJsStatement(app.sqlJsHandle, `explain query plan ${sql}`, parameters),
-    ),
-  );
+  const planSteps = recordPlanSteps(app);
 
   await getReportContent(app, { range, sections: [...REPORT_SECTIONS] });
   await getInsights(app, 90);
 
-  const stepsWithoutDateRange = planSteps
-    .map(({ detail }) => detail)
-    .filter(
-      detail =>
-        /\b(doseEvent|reading|note)\b/.test(detail) && !detail.includes('date>? AND date<?'),
-    );
+  const stepsWithoutDateRange = planSteps.filter(
+    detail => /\b(doseEvent|reading|note)\b/.test(detail) && !detail.includes('date>? AND date<?'),
+  );
   // The resting average reads seven rows in index order.
   expect(stepsWithoutDateRange).toEqual([
     'SEARCH reading USING INDEX readingByContext (context=?)',
