@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { get, set } from 'idb-keyval';
 
 import type { SqlValue } from '../../src/shared/database/createDatabase';
@@ -6,29 +7,40 @@ import { readStoredValue, writeStoredValue } from './browserStorage';
 export type Statement = { sql: string; parameters: SqlValue[] };
 
 type Snapshot = { id: string; bytes: Uint8Array };
-type WriteLog = { snapshotId?: string; statements: Statement[] };
 
 const SNAPSHOT_KEY = 'databaseSnapshot';
-const LOG_KEY = 'databaseLog';
+const LOG_KEY_PREFIX = 'databaseLog';
+
+const listKeys = (prefix: string) =>
+  Object.keys(localStorage).filter(key => key.startsWith(prefix));
 
 /**
  * Opens the stored database: a snapshot of the file in IndexedDB, and a log of the later writes in
- * localStorage. Saving the log is synchronous, and its cost does not depend on the file's size.
+ * localStorage, one entry per commit. Appending is synchronous and rewrites nothing.
  */
 export const openDatabaseStore = async () => {
   const snapshot = await get<Snapshot>(SNAPSHOT_KEY);
-  const log = readStoredValue<WriteLog>(LOG_KEY);
-  let snapshotId = snapshot?.id;
+  let snapshotId = snapshot?.id ?? 'empty';
+  // An entry with another snapshotId is older than the snapshot, which contains its writes.
+  const getEntryPrefix = () => `${LOG_KEY_PREFIX}:${snapshotId}:`;
+  let entryCount = listKeys(getEntryPrefix()).length;
 
   return {
     bytes: snapshot?.bytes,
-    // A log with another snapshotId is older than the snapshot, which contains its writes.
-    statements: log && log.snapshotId === snapshotId ? log.statements : [],
-    saveLog: (statements: Statement[]) => writeStoredValue(LOG_KEY, { snapshotId, statements }),
+    statements: range(entryCount).flatMap(
+      index => readStoredValue<Statement[]>(getEntryPrefix() + index) ?? [],
+    ),
+    appendLog: (statements: Statement[]) => {
+      writeStoredValue(getEntryPrefix() + entryCount, statements);
+      entryCount++;
+    },
+    /** Replaces the snapshot and empties the log. */
     saveSnapshot: async (bytes: Uint8Array) => {
       const id = crypto.randomUUID();
       await set(SNAPSHOT_KEY, { id, bytes });
+      listKeys(LOG_KEY_PREFIX).forEach(key => localStorage.removeItem(key));
       snapshotId = id;
+      entryCount = 0;
     },
   };
 };

@@ -3,65 +3,69 @@ import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
 import type { ExecuteSql } from '../../src/shared/database/createDatabase';
 import { executeSqlJsStatement } from '../../test/fakes/sqlJsDatabase';
-import { openDatabaseStore } from './databaseStore';
+import { openDatabaseStore, type Statement } from './databaseStore';
 
 const WRITE_PATTERN = /\b(insert|replace|update|delete|create|drop|alter|vacuum)\b|^pragma .*=/i;
 const CONNECTION_PRAGMA_PATTERN = /^pragma (foreign_keys|secure_delete) =/;
 // After these statements, deleted data must not remain in the log or in the previous snapshot.
 const ERASURE_PATTERN = /^(drop|vacuum)\b/;
-// The limits keep the replay short and the log well inside the localStorage quota.
-const MAX_LOG_STATEMENT_COUNT = 1000;
+// The limit keeps the replay short and the log well inside the localStorage quota.
 const MAX_LOG_CHARACTER_COUNT = 500_000;
 
 /** Opens a sql.js connection that stores each commit in the browser before it resolves. */
 export const openPreviewConnection = async (): Promise<ExecuteSql> => {
   const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
-  const { bytes, statements, saveLog, saveSnapshot } = await openDatabaseStore();
+  const { bytes, statements, appendLog, saveSnapshot } = await openDatabaseStore();
   const handle = new sqlJs.Database(bytes);
-  const connectionPragmas: string[] = [];
-  let log = statements;
-  // The index in `log` of the open transaction's begin statement.
-  let beginIndex: number | null = null;
+  const connectionPragmas: Statement[] = [];
+  let unsavedWrites: Statement[] = [];
+  let isInTransaction = false;
+  let logCharacterCount = JSON.stringify(statements).length;
 
-  const replayLog = () => log.forEach(({ sql, parameters }) => handle.run(sql, parameters));
+  const runStatement = ({ sql, parameters }: Statement) => handle.run(sql, parameters);
 
-  const isSnapshotDue = () =>
-    log.length > MAX_LOG_STATEMENT_COUNT ||
-    JSON.stringify(log).length > MAX_LOG_CHARACTER_COUNT ||
-    log.some(({ sql }) => ERASURE_PATTERN.test(sql));
-
-  const saveWrites = async () => {
-    if (isSnapshotDue()) {
-      // export() reopens the connection, which resets its pragmas.
-      const exportedBytes = handle.export();
-      connectionPragmas.forEach(sql => handle.run(sql));
-      await saveSnapshot(exportedBytes);
-      log = connectionPragmas.map(sql => ({ sql, parameters: [] }));
-    }
-    saveLog(log);
+  const replaceSnapshot = async () => {
+    // export() reopens the connection, which resets its pragmas.
+    const exportedBytes = handle.export();
+    connectionPragmas.forEach(runStatement);
+    await saveSnapshot(exportedBytes);
+    appendLog(connectionPragmas);
+    logCharacterCount = 0;
   };
 
-  replayLog();
+  const saveWrites = async (writes: Statement[]) => {
+    logCharacterCount += JSON.stringify(writes).length;
+    if (
+      logCharacterCount > MAX_LOG_CHARACTER_COUNT ||
+      writes.some(({ sql }) => ERASURE_PATTERN.test(sql))
+    ) {
+      await replaceSnapshot();
+    } else {
+      appendLog(writes);
+    }
+  };
+
+  statements.forEach(runStatement);
 
   return async (sql, parameters) => {
-    if (sql === 'rollback' && beginIndex !== null) {
-      log.splice(beginIndex);
-      beginIndex = null;
+    if (sql === 'rollback') {
+      unsavedWrites = [];
+      isInTransaction = false;
     }
     const rows = executeSqlJsStatement(handle, sql, parameters);
     if (CONNECTION_PRAGMA_PATTERN.test(sql)) {
-      connectionPragmas.push(sql);
+      connectionPragmas.push({ sql, parameters });
     }
-    if (sql === 'begin') {
-      beginIndex = log.length;
-    } else if (sql === 'commit') {
-      beginIndex = null;
+    if (sql === 'begin' || sql === 'commit') {
+      isInTransaction = sql === 'begin';
     } else if (!WRITE_PATTERN.test(sql)) {
       return rows;
     }
-    log.push({ sql, parameters });
-    if (beginIndex === null) {
-      await saveWrites();
+    unsavedWrites.push({ sql, parameters });
+    const committedWrites = isInTransaction ? [] : unsavedWrites.splice(0);
+    // A transaction that only reads is not stored.
+    if (committedWrites.some(write => WRITE_PATTERN.test(write.sql))) {
+      await saveWrites(committedWrites);
     }
     return rows;
   };
