@@ -60,6 +60,8 @@ export default defineConfig({
       args: [
         '--disable-background-networking',
         '--disable-component-update',
+        // Software compositing costs less CPU time than an emulated GPU.
+        '--disable-gpu',
         '--disable-sync',
         '--disable-quic',
         '--no-first-run',

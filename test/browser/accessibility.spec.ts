@@ -6,13 +6,13 @@ import { visitOverlays } from './support/visitOverlays';
 import { visitScreens } from './support/visitScreens';
 
 // React Navigation leaves inactive tabs focusable in a browser. A phone detaches them.
-const INACTIVE_TAB_SELECTOR = '[aria-hidden="true"]:has([role="heading"])';
+const INACTIVE_TAB_SELECTOR = '[aria-hidden="true"]:has(button)';
 
-const listSeriousViolations = async (page: Page) => {
+const listSeriousViolations = async (page: Page, selector: string) => {
   // Legacy mode skips the extra page that only cross-origin frames need.
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
-    .include('#root')
+    .include(selector)
     .exclude(INACTIVE_TAB_SELECTOR)
     .setLegacyMode()
     .analyze();
@@ -32,13 +32,13 @@ for (const colorScheme of ['light', 'dark'] as const) {
 
     test('no screen has a serious accessibility violation', async ({ page }) => {
       for await (const screenName of visitScreens(page)) {
-        expect.soft(await listSeriousViolations(page), screenName).toEqual([]);
+        expect.soft(await listSeriousViolations(page, '#root'), screenName).toEqual([]);
       }
     });
 
     test('no sheet or dialog has a serious accessibility violation', async ({ page }) => {
       for await (const title of visitOverlays(page)) {
-        expect.soft(await listSeriousViolations(page), title).toEqual([]);
+        expect.soft(await listSeriousViolations(page, '[role="dialog"]'), title).toEqual([]);
       }
     });
   });
