@@ -44,7 +44,8 @@ export default defineConfig({
   outputDir: 'test-results/browser',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: 2,
+  // Tests spend much of their time on the app's timers, so three workers suit two cores.
+  workers: 3,
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },
