@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit';
+
 import { createDatabase } from '../../src/shared/database/createDatabase';
 import type { Clock } from '../../src/shared/services/clock';
 import type { SystemSettingsPage } from '../../src/shared/services/permissions';
@@ -23,6 +25,7 @@ import { previewLabelLookup } from './previewLabelLookup';
 export type PreviewServices = ReturnType<typeof createPreviewServices>;
 
 const NOTIFIER_STORAGE_KEY = 'notifier';
+const NATIVE_CALL_DURATION_MS = 10;
 
 const createPreviewNotifier = (clock: Clock) => {
   const notifier = createFakeNotifier({ clock, platform: 'android' });
@@ -31,7 +34,11 @@ const createPreviewNotifier = (clock: Clock) => {
     notifier.restoreSnapshot(snapshot);
   }
   notifier.subscribe(() => writeStoredValue(NOTIFIER_STORAGE_KEY, notifier.getSnapshot()));
-  return notifier;
+  return {
+    ...notifier,
+    // Each sync starts with this call. As on a phone, it returns in a later task.
+    listScheduled: () => delay(NATIVE_CALL_DURATION_MS).then(notifier.listScheduled),
+  };
 };
 
 const createPreviewPermissions = (notifier: FakeNotifier) => {

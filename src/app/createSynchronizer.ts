@@ -1,14 +1,14 @@
-import { matchQuery, type QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import { getNextSyncAt } from '../features/doses/sync/getNextSyncAt';
 import { syncDoseEvents } from '../features/doses/sync/syncDoseEvents';
 import { syncStreak } from '../features/insights/streak';
-import { REMINDER_STATUS_QUERY_KEY } from '../features/reminders/reminderStatus';
 import type { ReminderStore } from '../features/reminders/reminderStore';
 import { syncReminders } from '../features/reminders/syncReminders';
 import { migrateDatabase } from '../shared/database/migrateDatabase';
+import { isDeferredQuery } from '../shared/services/deferredQuery';
 import type { Services } from '../shared/services/services';
 
 const RETRY_DELAY_MS = minutesToMilliseconds(1);
@@ -59,10 +59,7 @@ export const createSynchronizer = (
 
   const syncAppState = async (onQueriesRefreshed?: () => void) => {
     const refreshQueries = async () => {
-      // The reminder status comes from the notifier, which the screens do not wait for.
-      await queryClient.invalidateQueries({
-        predicate: query => !matchQuery({ queryKey: REMINDER_STATUS_QUERY_KEY }, query),
-      });
+      await queryClient.invalidateQueries({ predicate: query => !isDeferredQuery(query) });
       onQueriesRefreshed?.();
     };
     try {
@@ -73,7 +70,7 @@ export const createSynchronizer = (
       reminderStore.setState({ hasSyncFailed: true });
       scheduleSync(clock.getNow() + RETRY_DELAY_MS);
     }
-    await queryClient.invalidateQueries({ queryKey: REMINDER_STATUS_QUERY_KEY });
+    await queryClient.invalidateQueries({ predicate: isDeferredQuery });
   };
 
   return { syncDatabase, syncAppState };

@@ -1,3 +1,4 @@
+import { zipObject } from 'es-toolkit';
 import type { Database as SqlJsHandle } from 'sql.js';
 
 import { createDatabase, type SqlValue } from '../../src/shared/database/createDatabase';
@@ -13,9 +14,10 @@ export const executeSqlJsStatement = (
 ): unknown[] => {
   const statement = handle.prepare(sql, parameters);
   try {
+    const columnNames = statement.getColumnNames();
     const rows = [];
     while (statement.step()) {
-      rows.push(statement.getAsObject());
+      rows.push(zipObject(columnNames, statement.get()));
     }
     return rows;
   } finally {

@@ -83,7 +83,7 @@ const addReadingAndNotes = async (app: TestApp) => {
  * Uses the app's commands to fill every table, with every schedule type and dose state. `app` must
  * be at its default time.
  */
-export const addEveryRecordKind = async (app: TestApp): Promise<void> => {
+const addEveryRecordKind = async (app: TestApp): Promise<void> => {
   await updateProfile(app, {
     birthYear: 1960,
     disclaimerAcceptedAt: app.clock.getNow(),

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { DEFERRED_QUERY_META } from '../../shared/services/deferredQuery';
 import { useServices } from '../../shared/services/ServicesContext';
 import { findMedication } from '../medications/medicationQueries';
 import { forecastStock } from './forecastStock';
@@ -12,5 +13,6 @@ export const useStockForecast = (medicationId: string) => {
       const medication = await findMedication(services.database, medicationId);
       return medication ? forecastStock(services, medication) : null;
     },
+    meta: DEFERRED_QUERY_META,
   });
 };

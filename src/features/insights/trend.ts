@@ -19,7 +19,7 @@ export type TrendSummary = {
   max: number;
 };
 
-export type TrendPoint = TrendSummary & {
+type TrendPoint = TrendSummary & {
   /** The mean number of days from the first date of the range to the readings. */
   dayOffset: number;
 };

@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
+import { DEFERRED_QUERY_META } from '../../shared/services/deferredQuery';
 import { useServices } from '../../shared/services/ServicesContext';
 import { getInsights } from './getInsights';
 
@@ -9,5 +10,6 @@ export const useInsights = (dayCount: number) => {
     queryKey: ['insights', dayCount],
     queryFn: () => getInsights(services, dayCount),
     placeholderData: keepPreviousData,
+    meta: DEFERRED_QUERY_META,
   });
 };

@@ -9,8 +9,6 @@ import { buildMessagePayload } from './notificationPayloads';
 /** Leaves the user time to lock the screen. */
 export const TEST_REMINDER_DELAY_SECONDS = 5;
 
-export const REMINDER_STATUS_QUERY_KEY = ['reminderStatus'];
-
 export type ReminderStatus = NotifierStatus & {
   /** The time of the last scheduled dose reminder, or null when there is none. */
   scheduledUntil: number | null;

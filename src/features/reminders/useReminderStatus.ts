@@ -1,12 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { DEFERRED_QUERY_META } from '../../shared/services/deferredQuery';
 import { useServices } from '../../shared/services/ServicesContext';
-import { getReminderStatus, REMINDER_STATUS_QUERY_KEY } from './reminderStatus';
+import { getReminderStatus } from './reminderStatus';
 
 export const useReminderStatus = () => {
   const services = useServices();
   return useQuery({
-    queryKey: REMINDER_STATUS_QUERY_KEY,
+    queryKey: ['reminderStatus'],
     queryFn: () => getReminderStatus(services),
+    meta: DEFERRED_QUERY_META,
   });
 };

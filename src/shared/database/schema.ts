@@ -154,7 +154,7 @@ export type StreakDayRow = {
 };
 
 /** The table always has exactly one row. */
-export type SyncStateRow = {
+type SyncStateRow = {
   /** The time zone of the last sync. */
   timeZone: string | null;
   hasTimeZoneNotice: SqlBoolean;

@@ -26,7 +26,7 @@ export const formatFullDate = (date: CalendarDate): string =>
   format(getStartOfDate(date), 'MMM d, yyyy');
 
 /** Formats `date` as "Mon, Mar 1", or in full when its year differs from that of `today`. */
-export const formatShortDate = (date: CalendarDate, today: CalendarDate): string =>
+const formatShortDate = (date: CalendarDate, today: CalendarDate): string =>
   date.slice(0, 4) === today.slice(0, 4)
     ? format(getStartOfDate(date), 'EEE, MMM d')
     : formatFullDate(date);
