@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+
 import { insertRows } from '../../shared/database/insertRows';
 import type { Database } from '../../shared/database/schema';
 import type { Dose } from './dose';
@@ -13,12 +15,18 @@ export const listDoses = (database: Database, doseIds: string[]): Promise<Dose[]
 export const insertNewDoses = (database: Database, doses: Dose[]): Promise<void> =>
   insertRows(database, 'doseEvent', doses, { ignoresDuplicates: true });
 
+const listDifferentDoses = (doses: Dose[], otherDoses: Dose[]): Dose[] => {
+  const otherDoseById = new Map(otherDoses.map(dose => [dose.id, dose]));
+  return doses.filter(dose => !isEqual(dose, otherDoseById.get(dose.id)));
+};
+
+/** Replaces the stored `oldDoses` with `newDoses`. A dose that is in both is not rewritten. */
 export const replaceDoses = async (
   transaction: Database,
   oldDoses: Dose[],
   newDoses: Dose[],
 ): Promise<void> => {
-  const oldDoseIds = oldDoses.map(dose => dose.id);
+  const oldDoseIds = listDifferentDoses(oldDoses, newDoses).map(dose => dose.id);
   await transaction.deleteFrom('doseEvent').where('id', 'in', oldDoseIds).execute();
-  await insertNewDoses(transaction, newDoses);
+  await insertNewDoses(transaction, listDifferentDoses(newDoses, oldDoses));
 };
