@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
 
 import { handleNotificationEvent } from '../features/reminders/handleNotificationEvent';
 import { SAVE_FAILURE_ID } from '../features/reminders/notificationIds';
@@ -7,6 +7,9 @@ import { createReminderStore, type ReminderStore } from '../features/reminders/r
 import type { NotificationEvent } from '../shared/services/notifier';
 import type { Services } from '../shared/services/services';
 import { createSynchronizer, type Synchronizer } from './createSynchronizer';
+
+// The default, a zero timeout, delays each screen update by a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 export type AppRuntime = Synchronizer & {
   services: Services;

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,7 +29,7 @@ type WeekStripProps = {
   onSelect: (date: CalendarDate) => void;
 };
 
-export const WeekStrip = ({ selectedDate, onSelect }: WeekStripProps) => {
+export const WeekStrip = memo(({ selectedDate, onSelect }: WeekStripProps) => {
   const { t } = useTranslation(['today', 'common']);
   const { DateTimePicker } = useServices().components;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -98,7 +98,7 @@ export const WeekStrip = ({ selectedDate, onSelect }: WeekStripProps) => {
       )}
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '../../shared/services/ServicesContext';
 import type { CalendarDate } from '../../shared/time/calendarDate';
@@ -17,6 +17,9 @@ export const useSelectedDate = () => {
   useEffect(() => appLifecycle.onChange(() => setOtherDate(null)), [appLifecycle]);
   useNotificationPress(() => setOtherDate(null));
 
-  const selectDate = (date: CalendarDate) => setOtherDate(date === today ? null : date);
+  const selectDate = useCallback(
+    (date: CalendarDate) => setOtherDate(date === today ? null : date),
+    [today],
+  );
   return [otherDate ?? today, selectDate] as const;
 };
