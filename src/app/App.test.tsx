@@ -7,9 +7,9 @@ import {
   type StatementHook,
 } from '../../test/fakes/sqlJsDatabase';
 import { parseLocalTime } from '../../test/support/builders';
-import { relaunchApp } from '../../test/support/relaunchApp';
 import {
   pressControl,
+  relaunchApp,
   renderApp,
   renderWithMedication,
   runAndRender,

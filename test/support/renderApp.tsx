@@ -1,15 +1,19 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../src/app/App';
+import { startAppRuntime, type AppRuntime } from '../../src/app/appRuntime';
 import type { MedicationInput } from '../../src/features/medications/medicationCommands';
 import { completeOnboarding } from '../../src/features/profile/onboarding';
 import { updateProfile } from '../../src/features/profile/profile';
+import type { Services } from '../../src/shared/services/services';
 import { fakeComponents } from '../fakes/fakeComponents';
 import { startTestApp, type TestAppOptions } from './startTestApp';
 
 type RenderAppOptions = TestAppOptions & { isOnboarded?: boolean };
 
-/** The fakes resolve in microtasks, and React Query notifies its observers on a zero timeout. */
+configure({ asyncUtilTimeout: 10_000 });
+
+/** Each turn settles the fakes' promises and one render, which can start further queries. */
 const waitForPendingWork = async () => {
   for (let turnIndex = 0; turnIndex < 3; turnIndex++) {
     await act(() => new Promise(resolve => setTimeout(resolve, 0)));
@@ -25,9 +29,7 @@ export const runAndRender = async <Result,>(action: () => Result | Promise<Resul
 
 /** Presses the control with the accessible `name` and waits for the result. */
 export const pressControl = async (name: string | RegExp, role = 'button') => {
-  await fireEvent.press(
-    await screen.findByRole(role, { name, disabled: false }, { timeout: 10_000 }),
-  );
+  await fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
   await waitForPendingWork();
 };
 
@@ -42,6 +44,19 @@ export const confirmPicker = async (value: number) => {
   await waitForPendingWork();
 };
 
+const mountApp = async (runtime: AppRuntime) => {
+  // The real timers of toasts and navigators can fire between two steps of a test, outside act.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  // Garbage collection timers would keep the test process alive.
+  const { queries, mutations } = runtime.queryClient.getDefaultOptions();
+  runtime.queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
+  await render(<App runtime={runtime} />);
+  await waitForPendingWork();
+};
+
 /** Renders the whole app over the services of `startTestApp`. It opens on Today by default. */
 export const renderApp = async ({ isOnboarded = true, ...options }: RenderAppOptions = {}) => {
   const app = await startTestApp({ ...options, components: fakeComponents });
@@ -49,14 +64,7 @@ export const renderApp = async ({ isOnboarded = true, ...options }: RenderAppOpt
     await updateProfile(app.services, { disclaimerAcceptedAt: app.clock.getNow() });
     await completeOnboarding(app.services);
   }
-  // Garbage collection timers would keep the test process alive.
-  app.runtime.queryClient.setQueryDefaults([], { gcTime: Infinity });
-  app.runtime.queryClient.setDefaultOptions({
-    ...app.runtime.queryClient.getDefaultOptions(),
-    mutations: { ...app.runtime.queryClient.getDefaultOptions().mutations, gcTime: Infinity },
-  });
-  await render(<App runtime={app.runtime} />);
-  await waitForPendingWork();
+  await mountApp(app.runtime);
   return app;
 };
 
@@ -65,4 +73,10 @@ export const renderWithMedication = async (overrides?: Partial<MedicationInput>)
   const app = await renderApp({ now: '07:00' });
   const medication = await runAndRender(() => app.addMedication(overrides));
   return { app, medication };
+};
+
+/** Unmounts the rendered app and starts a new runtime over `services`, as a cold start does. */
+export const relaunchApp = async (services: Services) => {
+  await screen.unmount();
+  await mountApp(startAppRuntime(services));
 };
