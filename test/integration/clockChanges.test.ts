@@ -1,5 +1,5 @@
 import { setTimeZone } from '../setup/timeZone';
-import { buildIntervalSchedule, buildSchedule } from '../support/builders';
+import { buildIntervalSchedule, buildSchedule, parseLocalTime } from '../support/builders';
 import { startTestApp } from '../support/startTestApp';
 
 describe('after the clock is set back', () => {
@@ -26,6 +26,16 @@ describe('after the clock is set back', () => {
     await app.advanceClock('2027-03-20 06:05');
 
     expect(await app.listDoseTimes('missed')).toEqual(missedTimes);
+  });
+
+  it('reminds of a snoozed dose at its scheduled time', async () => {
+    const app = await startTestApp({ now: '08:00' });
+    await app.addMedication();
+    await app.tapNotification('snooze');
+
+    await app.advanceClock('07:00');
+
+    expect((await app.notifier.listScheduled())[0].at).toBe(parseLocalTime('08:00'));
   });
 
   it('reminds of a time that had seemed past when it was added', async () => {

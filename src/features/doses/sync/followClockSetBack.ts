@@ -1,9 +1,9 @@
 import type { Database } from '../../../shared/database/schema';
-import { getLastStoredDate, getStartOfUnstoredDates, UNLOGGED_STATES } from '../dose';
+import { getLastStoredDate, UNLOGGED_STATES } from '../dose';
 
 /**
- * Makes missed and optional doses ordinary pending ones when their time is ahead again. Returns
- * true when such a dose, or a stored date too far ahead, shows that the clock has been set back.
+ * Makes missed, optional and snoozed doses ordinary pending ones when their time is ahead again.
+ * Returns true when such a dose, or a stored date too far ahead, shows that the clock was set back.
  */
 export const followClockSetBack = async (transaction: Database, now: number): Promise<boolean> => {
   const reopenedDoses = await transaction
@@ -11,8 +11,10 @@ export const followClockSetBack = async (transaction: Database, now: number): Pr
     .select('id')
     .where('state', 'in', UNLOGGED_STATES)
     .where('scheduledAt', '>', now)
-    .where('scheduledAt', '<', getStartOfUnstoredDates(now))
-    .where(builder => builder.or({ state: 'missed', isOptional: 1 }))
+    .where('date', '<=', getLastStoredDate(now))
+    .where(builder =>
+      builder.or({ state: 'missed', isOptional: 1 }).or('snoozedUntil', 'is not', null),
+    )
     .where(
       ({ selectFrom }) =>
         selectFrom('medication').select('status').whereRef('id', '=', 'medicationId'),
