@@ -9,7 +9,7 @@ import type { Services } from '../shared/services/services';
 import { createSynchronizer, type Synchronizer } from './createSynchronizer';
 
 // The default, a zero timeout, delays each screen update by a frame.
-notifyManager.setScheduler(queueMicrotask);
+notifyManager.setScheduler(callback => void Promise.resolve().then(callback));
 
 export type AppRuntime = Synchronizer & {
   services: Services;

@@ -6,18 +6,21 @@ import { getStartOfUnstoredDates, type NamedScheduledDose } from './dose';
 import { compareDoses, DUE_AT_SQL, selectScheduledDoses } from './doseQueries';
 import { generateNamedDoses } from './generateDoses';
 
+const REQUIRED_PENDING_DOSE = { state: 'pending', isOptional: 0 } as const;
+
 /** Returns the pending doses that share the earliest due time, which can be in the past. */
 export const listNextDoses = async ({
   clock,
   database,
 }: DataServices): Promise<NamedScheduledDose[]> => {
-  const pendingDoses = selectScheduledDoses(database)
-    .where('state', '=', 'pending')
-    .where('isOptional', '=', 0);
-  const earliestDueAt = pendingDoses
-    .clearSelect()
-    .select(sql<number>`min(${DUE_AT_SQL})`.as('dueAt'));
-  const storedDoses = await pendingDoses.where(DUE_AT_SQL, '=', earliestDueAt).execute();
+  const earliestDueAt = database
+    .selectFrom('doseEvent')
+    .select(sql<number>`min(${DUE_AT_SQL})`.as('dueAt'))
+    .where(builder => builder.and(REQUIRED_PENDING_DOSE));
+  const storedDoses = await selectScheduledDoses(database)
+    .where(builder => builder.and(REQUIRED_PENDING_DOSE))
+    .where(DUE_AT_SQL, '=', earliestDueAt)
+    .execute();
   if (storedDoses.length > 0) {
     return storedDoses.sort(compareDoses);
   }

@@ -106,7 +106,7 @@ const INDEXES = [
   'create index doseEventByDate on doseEvent (date, state, scheduledAt)',
   'create index doseEventByMedication on doseEvent (medicationId, date)',
   'create index doseEventByIntakeTime on doseEvent (medicationId, state, actedAt)',
-  'create index doseEventByState on doseEvent (state, scheduledAt)',
+  'create index doseEventByState on doseEvent (state, scheduledAt, snoozedUntil, isOptional)',
   'create index doseEventByOverdoseFlag on doseEvent (overdoseFlag, actedAt)',
   'create index noteByDate on note (date, createdAt)',
   'create index noteByMedication on note (medicationId)',
