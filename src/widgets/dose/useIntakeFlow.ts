@@ -46,9 +46,10 @@ export const useIntakeFlow = (onFinish?: () => void, initialStep: IntakeStep | n
         return;
       }
       if (result.status === 'recorded') {
-        const message =
-          request.kind === 'edit' ? t('toasts.edited') : t('toasts.taken', { name: request.name });
-        showUndoToast([result.change], message, 'success');
+        const isFlagged = result.change.after?.overdoseFlag === 1;
+        const outcome = request.kind === 'edit' ? 'edited' : 'taken';
+        const message = t(`toasts.${isFlagged ? 'flagged' : outcome}`, { name: request.name });
+        showUndoToast([result.change], message, isFlagged ? 'error' : 'success');
       }
       finishFlow();
     },

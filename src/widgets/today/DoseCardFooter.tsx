@@ -51,7 +51,13 @@ export const DoseCardFooter = ({ dose, onTake, onSkip, onSnooze }: DoseCardFoote
   return (
     <>
       {canTake(dose, now) ? (
-        <Button {...getButtonProps('take')} icon={Check} onPress={onTake} style={styles.take} />
+        <Button
+          {...getButtonProps('take')}
+          variant={dose.state === 'missed' ? 'tonal' : 'primary'}
+          icon={Check}
+          onPress={onTake}
+          style={styles.take}
+        />
       ) : (
         <DoseCardNote text={t('takeFrom', { time: formatTime(getEarliestTakeAt(dose)) })} />
       )}

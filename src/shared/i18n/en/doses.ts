@@ -15,6 +15,7 @@ export const doses = {
   actionLabel: '{{action}} {{name}}, {{time}}',
   toasts: {
     taken: '{{name}} taken',
+    flagged: '{{name}} taken despite a warning',
     takenGroup_one: '{{count}} dose taken',
     takenGroup_other: '{{count}} doses taken',
     skipped: '{{name}} skipped',
