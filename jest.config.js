@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULE_PACKAGES = ['d3-[^/]+', 'internmap', 'kysely', 'uuid'];
 const REACT_NATIVE_PACKAGES = [
   '(@[^/]+/)?[^/]*react-native[^/]*',
@@ -24,6 +26,8 @@ const sharedConfig = {
 };
 
 module.exports = {
+  // Jest's default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 6),
   testTimeout: 120_000,
   projects: [
     {

@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
 import { v4 as generateUuid } from 'uuid';
 
 import type { MedicationInput } from '../../src/features/medications/medicationCommands';

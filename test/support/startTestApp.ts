@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import { startAppRuntime } from '../../src/app/appRuntime';
 import { takeDose } from '../../src/features/doses/commands/takeCommands';
