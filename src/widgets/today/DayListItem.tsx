@@ -17,6 +17,7 @@ import { createUnscheduledRequest, type IntakeRequest } from '../dose/intakeRequ
 import { AsNeededRow } from './AsNeededRow';
 import type { CardRow, DayItem } from './buildDayItems';
 import { DoseCardFooter } from './DoseCardFooter';
+import { NonShrinkingRow } from './NonShrinkingRow';
 import { TakeAllRow } from './TakeAllRow';
 
 type DayActions = {
@@ -48,12 +49,14 @@ const CardRowContent = ({ row, ...actions }: CardRowContentProps) => {
     case 'dose': {
       const { dose } = row;
       const footer = canSkip(dose, now) && (
-        <DoseCardFooter
-          dose={dose}
-          onTake={() => actions.onTake(dose)}
-          onSkip={() => actions.onSkip(dose)}
-          onSnooze={() => actions.onSnooze(dose)}
-        />
+        <NonShrinkingRow key={dose.id}>
+          <DoseCardFooter
+            dose={dose}
+            onTake={() => actions.onTake(dose)}
+            onSkip={() => actions.onSkip(dose)}
+            onSnooze={() => actions.onSnooze(dose)}
+          />
+        </NonShrinkingRow>
       );
       return (
         <DoseRow dose={dose} note={row.note} onPress={() => actions.onOpen(dose)} footer={footer} />
