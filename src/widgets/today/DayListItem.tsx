@@ -17,7 +17,7 @@ import { createUnscheduledRequest, type IntakeRequest } from '../dose/intakeRequ
 import { AsNeededRow } from './AsNeededRow';
 import type { CardRow, DayItem } from './buildDayItems';
 import { DoseCardFooter } from './DoseCardFooter';
-import { NonShrinkingRow } from './NonShrinkingRow';
+import { NonShrinkingView } from './NonShrinkingView';
 import { TakeAllRow } from './TakeAllRow';
 
 type DayActions = {
@@ -49,17 +49,22 @@ const CardRowContent = ({ row, ...actions }: CardRowContentProps) => {
     case 'dose': {
       const { dose } = row;
       const footer = canSkip(dose, now) && (
-        <NonShrinkingRow key={dose.id}>
-          <DoseCardFooter
-            dose={dose}
-            onTake={() => actions.onTake(dose)}
-            onSkip={() => actions.onSkip(dose)}
-            onSnooze={() => actions.onSnooze(dose)}
-          />
-        </NonShrinkingRow>
+        <DoseCardFooter
+          dose={dose}
+          onTake={() => actions.onTake(dose)}
+          onSkip={() => actions.onSkip(dose)}
+          onSnooze={() => actions.onSnooze(dose)}
+        />
       );
       return (
-        <DoseRow dose={dose} note={row.note} onPress={() => actions.onOpen(dose)} footer={footer} />
+        <NonShrinkingView key={dose.id}>
+          <DoseRow
+            dose={dose}
+            note={row.note}
+            onPress={() => actions.onOpen(dose)}
+            footer={footer}
+          />
+        </NonShrinkingView>
       );
     }
     case 'takeAll':
