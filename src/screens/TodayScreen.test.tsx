@@ -8,6 +8,7 @@ import {
   runAndRender,
   typeText,
 } from '../../test/support/renderApp';
+import { failStatements } from '../../test/support/statementHooks';
 import { takeUnscheduledDose } from '../features/doses/commands/takeCommands';
 
 const listCardActions = () =>
@@ -67,11 +68,7 @@ describe('a dose card', () => {
 
   it('stays pending and reports a failed write', async () => {
     const { app } = await renderWithMedication();
-    app.setStatementHook(sql => {
-      if (sql.startsWith('insert')) {
-        throw new Error('database or disk is full');
-      }
-    });
+    failStatements(app, 'insert');
 
     await pressControl('Take Metformin, 8:00 AM');
 

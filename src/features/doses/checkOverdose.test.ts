@@ -43,7 +43,8 @@ describe('minimum gap', () => {
 
 describe('daily limit', () => {
   const limits = { minGapHours: null, maxPerDay: 4 };
-  const fourIntakes = () => ['10:00', '14:00', '18:00', '22:00'].map(time => buildIntake(time));
+  const buildFourIntakes = () =>
+    ['10:00', '14:00', '18:00', '22:00'].map(time => buildIntake(time));
 
   it('passes at exactly the limit with decimal amounts', () => {
     const otherIntakes = [buildIntake('08:00', 0.4), buildIntake('12:00', 0.4)];
@@ -54,25 +55,25 @@ describe('daily limit', () => {
   });
 
   it('warns above the limit of the calendar day', () => {
-    const warning = checkOverdose(limits, buildScheduledIntake('23:00'), fourIntakes());
+    const warning = checkOverdose(limits, buildScheduledIntake('23:00'), buildFourIntakes());
 
     expect(warning.limit).toEqual({ period: 'calendarDay', total: 5, maxPerDay: 4 });
   });
 
   it('checks an unscheduled dose against the trailing 24 hours', () => {
-    const warning = checkOverdose(limits, buildIntake('2027-03-02 02:00'), fourIntakes());
+    const warning = checkOverdose(limits, buildIntake('2027-03-02 02:00'), buildFourIntakes());
 
     expect(warning.limit).toEqual({ period: 'rolling24Hours', total: 5, maxPerDay: 4 });
   });
 
   it('no longer counts a dose after exactly 24 hours', () => {
-    expect(checkOverdose(limits, buildIntake('2027-03-02 10:00'), fourIntakes())).toBeNull();
+    expect(checkOverdose(limits, buildIntake('2027-03-02 10:00'), buildFourIntakes())).toBeNull();
   });
 
   it('checks a back-dated dose against the 24 hours that follow it', () => {
-    expect(checkOverdose(limits, buildIntake('2027-02-28 23:00'), fourIntakes()).limit.total).toBe(
-      5,
-    );
+    expect(
+      checkOverdose(limits, buildIntake('2027-02-28 23:00'), buildFourIntakes()).limit.total,
+    ).toBe(5);
   });
 
   it("passes a scheduled dose after yesterday's was taken late", () => {

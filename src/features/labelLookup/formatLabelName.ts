@@ -1,6 +1,6 @@
 import { capitalize } from 'es-toolkit';
 
-const MAX_NAME_LENGTH = 80;
+import { MAX_NAME_LENGTH } from '../../shared/database/schema';
 
 // The first word of each common dosage form, as in "TABLET, FILM COATED".
 const DOSAGE_FORMS = `

@@ -1,8 +1,6 @@
 import type { MedicationRow } from '../../shared/database/schema';
 import type { Schedule } from '../schedules/schedule';
 
-export const MAX_NAME_LENGTH = 80;
-
 export type Medication = MedicationRow & { schedules: Schedule[] };
 
 export const isStockLow = ({ stockCount, refillThreshold }: MedicationRow): boolean =>

@@ -1,5 +1,6 @@
 import { buildSchedule } from '../../../test/support/builders';
 import { startTestApp } from '../../../test/support/startTestApp';
+import { failStatements } from '../../../test/support/statementHooks';
 import { takeUnscheduledDose } from '../doses/commands/takeCommands';
 
 const listDisplayedTitles = async app =>
@@ -106,11 +107,7 @@ it('says in a notification that an action could not be saved', async () => {
   const app = await startTestApp();
   await app.addMedication();
   await app.advanceClockWhileClosed('08:00');
-  app.setStatementHook(sql => {
-    if (sql.startsWith('insert')) {
-      throw new Error('database or disk is full');
-    }
-  });
+  failStatements(app, 'insert');
 
   await app.tapNotification('take');
 

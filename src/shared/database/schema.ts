@@ -31,6 +31,8 @@ export type ProfileRow = {
   theme: ThemePreference;
 };
 
+export const MAX_NAME_LENGTH = 80;
+
 export type MedicationRow = {
   id: string;
   name: string;

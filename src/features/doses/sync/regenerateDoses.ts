@@ -1,3 +1,4 @@
+import { insertRows } from '../../../shared/database/insertRows';
 import type { Database } from '../../../shared/database/schema';
 import type { Medication } from '../../medications/medication';
 import { attachSchedules, listMedications } from '../../medications/medicationQueries';
@@ -20,9 +21,7 @@ const regenerateDoses = async (
   await replaceDoses(transaction, oldDoses, newDoses);
 
   await transaction.deleteFrom('unpairedEdit').where('medicationId', '=', medication.id).execute();
-  if (unpairedEdits.length > 0) {
-    await transaction.insertInto('unpairedEdit').values(unpairedEdits).execute();
-  }
+  await insertRows(transaction, 'unpairedEdit', unpairedEdits);
 };
 
 /** Applies every save, archive, restore and undo since the last sync to the pending doses. */

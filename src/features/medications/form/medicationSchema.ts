@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { DOSE_UNITS, MEDICATION_FORMS } from '../../../shared/database/enums';
+import { MAX_NAME_LENGTH } from '../../../shared/database/schema';
 import { i18n } from '../../../shared/i18n/i18n';
 import { HOURS_PER_DAY, MAX_PERIOD_DAYS } from '../../schedules/schedule';
 import { amountSchema, quantitySchema } from '../amountInput';
 import { roundAmount } from '../amounts';
-import { MAX_NAME_LENGTH } from '../medication';
 import { allowBlank, createTextSchema } from './fieldSchemas';
 import { scheduleSchema } from './scheduleSchema';
 
