@@ -18,6 +18,7 @@ import {
   type CalendarDate,
 } from '../src/shared/time/calendarDate';
 import { setClockTime } from '../src/shared/time/clockTime';
+import { getUtcOffsetMinutes } from '../src/shared/time/utcOffset';
 import { AS_NEEDED_MEDICATION_ID, buildSampleMedications } from './sampleMedications';
 
 const HISTORY_DAY_COUNT = 45;
@@ -29,13 +30,16 @@ const buildReadings = (today: CalendarDate): ReadingRow[] =>
     const isExercise = daysAgo % 6 === 0;
     const bpm = Math.round((isExercise ? 112 : 64) + daysAgo / 9 + 3 * Math.sin(daysAgo * 1.7));
     const rmssdMs = (isExercise ? 14 : 40) + 6 * Math.cos(daysAgo * 1.3);
+    const takenAt = setClockTime(getStartOfDate(date), isExercise ? '17:40' : '07:25');
     return {
       id: `sample-reading-${daysAgo}`,
       date,
-      takenAt: setClockTime(getStartOfDate(date), isExercise ? '17:40' : '07:25'),
+      takenAt,
+      utcOffsetMinutes: getUtcOffsetMinutes(takenAt),
       bpm,
       rmssdMs,
       sdnnMs: rmssdMs * 1.2,
+      variabilityIssue: null,
       beatIntervalsMs: JSON.stringify(range(30).map(() => Math.round(60_000 / bpm))),
       quality: 0.9,
       context: isExercise ? 'exercise' : 'resting',
@@ -59,7 +63,14 @@ const buildNotes = (today: CalendarDate): NoteRow[] =>
   SAMPLE_NOTES.map(({ daysAgo, ...note }) => {
     const date = addCalendarDays(today, -daysAgo);
     const createdAt = setClockTime(getStartOfDate(date), '19:10');
-    return { ...note, id: `sample-note-${daysAgo}`, date, createdAt, medicationId: null };
+    return {
+      ...note,
+      id: `sample-note-${daysAgo}`,
+      date,
+      createdAt,
+      utcOffsetMinutes: getUtcOffsetMinutes(createdAt),
+      medicationId: null,
+    };
   });
 
 /** Takes most elapsed doses of `medicationIds`. Before `streakStartDate`, a few are not taken. */

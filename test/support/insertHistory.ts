@@ -2,6 +2,7 @@ import { v4 as generateUuid } from 'uuid';
 
 import { insertRows } from '../../src/shared/database/insertRows';
 import type { Database, DoseEventRow, NoteRow, ReadingRow } from '../../src/shared/database/schema';
+import { getUtcOffsetMinutes } from '../../src/shared/time/utcOffset';
 import { DEFAULT_DATE, parseLocalTime } from './builders';
 
 /** Inserts readings. The default is a resting pulse of 70 at 05:00 on `DEFAULT_DATE`. */
@@ -13,6 +14,7 @@ export const insertReadings = (database: Database, readings: Partial<ReadingRow>
       id: generateUuid(),
       date,
       takenAt: parseLocalTime(`${date} 05:00`),
+      utcOffsetMinutes: getUtcOffsetMinutes(parseLocalTime(`${date} 05:00`)),
       bpm: 70,
       rmssdMs: 40,
       sdnnMs: 45,
@@ -34,6 +36,7 @@ export const insertNotes = (database: Database, notes: Partial<NoteRow>[]) =>
       id: generateUuid(),
       date,
       createdAt: parseLocalTime(`${date} 05:00`),
+      utcOffsetMinutes: getUtcOffsetMinutes(parseLocalTime(`${date} 05:00`)),
       type: 'symptom',
       text: 'Headache',
       mood: null,

@@ -8,6 +8,7 @@ import {
   NOTE_TYPES,
   READING_CONTEXTS,
   THEME_PREFERENCES,
+  VARIABILITY_ISSUES,
 } from '../../shared/database/enums';
 import type {
   NoteRow,
@@ -48,13 +49,13 @@ export const envelopeSchema = z.strictObject({
   format: z.literal(BACKUP_FORMAT),
   version: z.literal(BACKUP_VERSION),
   createdAt: instantSchema,
-  profile: z.strictObject({
+  profile: z.object({
     birthYear: z.int().min(MIN_BIRTH_YEAR).max(MAX_BIRTH_YEAR).nullable(),
     disclaimerAcceptedAt: instantSchema.nullable(),
     snoozeMinutes: z.literal(SNOOZE_MINUTE_OPTIONS),
     onlineLookup: sqlBooleanSchema,
     wasLookupOffered: sqlBooleanSchema,
-    repeatsReminders: sqlBooleanSchema,
+    repeatMinutes: z.int().positive().nullable().default(30),
     showsNamesInNotifications: sqlBooleanSchema,
     theme: z.enum(THEME_PREFERENCES),
   }),
@@ -96,6 +97,7 @@ export const noteRecordSchema = z.strictObject({
   id: idSchema,
   date: dateSchema,
   createdAt: instantSchema,
+  utcOffsetMinutes: z.int().default(0),
   type: z.enum(NOTE_TYPES),
   text: textSchema,
   mood: moodSchema,
@@ -106,6 +108,8 @@ export const readingRecordSchema = z.strictObject({
   id: idSchema,
   date: dateSchema,
   takenAt: instantSchema,
+  utcOffsetMinutes: z.int().default(0),
+  variabilityIssue: z.enum(VARIABILITY_ISSUES).nullable().default(null),
   bpm: z.int().min(1).max(MAX_BPM),
   rmssdMs: beatDurationSchema.nullable(),
   sdnnMs: beatDurationSchema.nullable(),

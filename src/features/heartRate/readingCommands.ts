@@ -5,6 +5,7 @@ import type { Database } from '../../shared/database/schema';
 import type { Measurement } from '../../shared/navigation/routes';
 import type { DataServices } from '../../shared/services/services';
 import { toCalendarDate } from '../../shared/time/calendarDate';
+import { getUtcOffsetMinutes } from '../../shared/time/utcOffset';
 import { upsertNote } from '../notes/noteCommands';
 import type { NoteContent } from '../notes/noteSchemas';
 import { getAge, getProfile } from '../profile/profile';
@@ -54,6 +55,7 @@ export const saveReading = (
         ...measurement,
         id: readingId,
         date: toCalendarDate(measurement.takenAt),
+        utcOffsetMinutes: getUtcOffsetMinutes(measurement.takenAt),
         bpm: Math.round(measurement.bpm),
         beatIntervalsMs: JSON.stringify(measurement.beatIntervalsMs.map(Math.round)),
         zone: age === null ? null : getZone(measurement.bpm, age),

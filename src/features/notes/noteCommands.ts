@@ -1,6 +1,7 @@
 import type { Database } from '../../shared/database/schema';
 import type { DataServices } from '../../shared/services/services';
 import { toCalendarDate } from '../../shared/time/calendarDate';
+import { getUtcOffsetMinutes } from '../../shared/time/utcOffset';
 import type { NoteContent, NoteValues } from './noteSchemas';
 
 /** Inserts `note` at `createdAt`. An existing note keeps its time and the columns that `note` omits. */
@@ -11,7 +12,13 @@ export const upsertNote = async (
 ): Promise<void> => {
   await database
     .insertInto('note')
-    .values({ ...values, id, createdAt, date: toCalendarDate(createdAt) })
+    .values({
+      ...values,
+      id,
+      createdAt,
+      date: toCalendarDate(createdAt),
+      utcOffsetMinutes: getUtcOffsetMinutes(createdAt),
+    })
     .onConflict(conflict => conflict.column('id').doUpdateSet(values))
     .execute();
 };

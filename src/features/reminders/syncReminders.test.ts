@@ -155,7 +155,7 @@ describe('the repeat reminder', () => {
   it('can be turned off', async () => {
     const { app } = await startWithTwoMedications();
 
-    await app.runCommand(updateProfile, { repeatsReminders: 0 });
+    await app.runCommand(updateProfile, { repeatMinutes: null });
     await app.advanceClockWhileClosed('12:00');
 
     expect(app.listDeliveryTimes()).toEqual(['2027-03-01 08:00']);

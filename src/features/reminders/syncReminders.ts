@@ -102,7 +102,7 @@ export const syncReminders = async (
     [...storedDoses, ...laterDoses],
     {
       showsNames,
-      repeatsReminders: profile.repeatsReminders === 1,
+      repeatsReminders: profile.repeatMinutes !== null,
       uses24HourClock: deviceLocale.uses24HourClock(),
     },
     now,

@@ -56,8 +56,14 @@ export type DoseState = (typeof DOSE_STATES)[number];
 export const READING_CONTEXTS = ['resting', 'exercise', 'other'] as const;
 export type ReadingContext = (typeof READING_CONTEXTS)[number];
 
+export const VARIABILITY_ISSUES = ['unevenPulse', 'weakSignal'] as const;
+export type VariabilityIssue = (typeof VARIABILITY_ISSUES)[number];
+
 export const NOTE_TYPES = ['symptom', 'mood', 'side_effect'] as const;
 export type NoteType = (typeof NOTE_TYPES)[number];
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
+export const LANGUAGES = ['en', 'es', 'de', 'fr', 'pt-BR', 'ru'] as const;
+export type Language = (typeof LANGUAGES)[number];

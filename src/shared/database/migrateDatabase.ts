@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 
 import { initialSchema } from './migrations/001-initialSchema';
+import { doseFacts } from './migrations/002-doseFacts';
 import type { Database } from './schema';
 
 /** Each migration is a list of statements. Append new ones; a released migration never changes. */
-const MIGRATIONS = [initialSchema];
+const MIGRATIONS = [initialSchema, doseFacts];
 
 /** The database was written by a later release than this one. */
 export class NewerDatabaseError extends Error {

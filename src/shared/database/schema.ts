@@ -4,15 +4,18 @@ import type { CalendarDate } from '../time/calendarDate';
 import type {
   DoseState,
   DoseUnit,
+  Language,
   MedicationForm,
   MedicationStatus,
   NoteType,
   ReadingContext,
   ScheduleType,
   ThemePreference,
+  VariabilityIssue,
 } from './enums';
 
 // Columns whose names end in `At` or `Until` hold instants in epoch milliseconds.
+// `utcOffsetMinutes` is the device's offset at the time of the record, in minutes east of UTC.
 
 export type SqlBoolean = 0 | 1;
 
@@ -26,9 +29,16 @@ export type ProfileRow = {
   snoozeMinutes: number;
   onlineLookup: SqlBoolean;
   wasLookupOffered: SqlBoolean;
-  repeatsReminders: SqlBoolean;
+  /** The interval at which an unanswered reminder repeats. Null is never. */
+  repeatMinutes: number | null;
   showsNamesInNotifications: SqlBoolean;
   theme: ThemePreference;
+  /** Null follows the device's language. */
+  language: Language | null;
+  patientName: string | null;
+  allergies: string | null;
+  lastBackupAt: number | null;
+  backupPromptDismissedAt: number | null;
 };
 
 export const MAX_NAME_LENGTH = 80;
@@ -118,9 +128,12 @@ export type ReadingRow = {
   /** The local date of `takenAt`. */
   date: CalendarDate;
   takenAt: number;
+  utcOffsetMinutes: number;
   bpm: number;
   rmssdMs: number | null;
   sdnnMs: number | null;
+  /** The reason for which `rmssdMs` and `sdnnMs` were withheld. */
+  variabilityIssue: VariabilityIssue | null;
   /** A JSON array of numbers. */
   beatIntervalsMs: string;
   quality: number;
@@ -134,6 +147,7 @@ export type NoteRow = {
   /** The local date of `createdAt`. */
   date: CalendarDate;
   createdAt: number;
+  utcOffsetMinutes: number;
   type: NoteType;
   text: string;
   mood: number | null;

@@ -4,7 +4,6 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 
 import { updateProfile, type Profile } from '../../features/profile/profile';
-import { toSqlBoolean } from '../../shared/database/schema';
 import { useCommand } from '../../shared/services/useCommand';
 import { Card } from '../../shared/ui/Card';
 import { Divider } from '../../shared/ui/Divider';
@@ -34,8 +33,8 @@ export const RemindersSection = ({ profile }: RemindersSectionProps) => {
         icon={Repeat}
         label={t('reminders.repeat')}
         description={t('reminders.repeatText')}
-        value={profile.repeatsReminders === 1}
-        onChange={isOn => updateCommand.mutate({ repeatsReminders: toSqlBoolean(isOn) })}
+        value={profile.repeatMinutes !== null}
+        onChange={isOn => updateCommand.mutate({ repeatMinutes: isOn ? 30 : null })}
       />
       <Divider />
       <ShowNamesSwitch icon={Eye} profile={profile} />

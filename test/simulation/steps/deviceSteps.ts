@@ -64,7 +64,7 @@ export const deviceSteps = {
   changeSettings: (simulation: Simulation, step: StepOf<'changeSettings'>) =>
     openAppAndRun(simulation, async services => {
       await updateProfile(services, {
-        repeatsReminders: toSqlBoolean(step.repeatsReminders),
+        repeatMinutes: step.repeatsReminders ? 30 : null,
         showsNamesInNotifications: toSqlBoolean(step.showsNames),
       });
       await sendTestReminder(simulation.device.getRuntime().services);
