@@ -4,7 +4,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { englishResources } from './en';
+import { englishResources } from './locales/en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
