@@ -17,7 +17,6 @@ import { createUnscheduledRequest, type IntakeRequest } from '../dose/intakeRequ
 import { AsNeededRow } from './AsNeededRow';
 import type { CardRow, DayItem } from './buildDayItems';
 import { DoseCardFooter } from './DoseCardFooter';
-import { NonShrinkingView } from './NonShrinkingView';
 import { TakeAllRow } from './TakeAllRow';
 
 type DayActions = {
@@ -57,14 +56,7 @@ const CardRowContent = ({ row, ...actions }: CardRowContentProps) => {
         />
       );
       return (
-        <NonShrinkingView key={dose.id}>
-          <DoseRow
-            dose={dose}
-            note={row.note}
-            onPress={() => actions.onOpen(dose)}
-            footer={footer}
-          />
-        </NonShrinkingView>
+        <DoseRow dose={dose} note={row.note} onPress={() => actions.onOpen(dose)} footer={footer} />
       );
     }
     case 'takeAll':
