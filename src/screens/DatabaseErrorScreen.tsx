@@ -5,11 +5,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NewerDatabaseError } from '../shared/database/migrateDatabase';
-import { AppText } from '../shared/ui/AppText';
-import { Banner } from '../shared/ui/Banner';
-import { Button } from '../shared/ui/Button';
-import { Screen } from '../shared/ui/Screen';
-import { useAnnouncement } from '../shared/ui/useAnnouncement';
+import { useAnnouncement } from '../shared/ui/accessibility/useAnnouncement';
+import { Button } from '../shared/ui/controls/Button';
+import { Banner } from '../shared/ui/feedback/Banner';
+import { Screen } from '../shared/ui/layout/Screen';
+import { AppText } from '../shared/ui/primitives/AppText';
 import { FailureMessage } from '../widgets/failure/FailureMessage';
 
 type DatabaseErrorScreenProps = {

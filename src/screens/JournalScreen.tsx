@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { JournalEntry, JournalFilter } from '../features/journal/journalEntry';
 import { useAppNavigation } from '../shared/navigation/useAppNavigation';
-import { AddButton } from '../shared/ui/AddButton';
-import { Screen } from '../shared/ui/Screen';
+import { AddButton } from '../shared/ui/controls/AddButton';
+import { Screen } from '../shared/ui/layout/Screen';
 import { DoseSheet } from '../widgets/dose/DoseSheet';
 import { JournalFilterChips } from '../widgets/journal/JournalFilterChips';
 import { JournalList } from '../widgets/journal/JournalList';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useMedications } from '../features/medications/useMedications';
 import { useAppNavigation } from '../shared/navigation/useAppNavigation';
-import { EmptyState } from '../shared/ui/EmptyState';
-import { QueryContent } from '../shared/ui/QueryContent';
-import { Screen } from '../shared/ui/Screen';
+import { EmptyState } from '../shared/ui/feedback/EmptyState';
+import { QueryContent } from '../shared/ui/feedback/QueryContent';
+import { Screen } from '../shared/ui/layout/Screen';
 import { MedicationList } from '../widgets/medications/MedicationList';
 
 export const MedicationsScreen = () => {

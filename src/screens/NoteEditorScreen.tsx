@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useNote } from '../features/notes/useNote';
 import type { StackScreenProps } from '../shared/navigation/routes';
 import { useAppNavigation } from '../shared/navigation/useAppNavigation';
-import { QueryContent } from '../shared/ui/QueryContent';
-import { Screen } from '../shared/ui/Screen';
+import { QueryContent } from '../shared/ui/feedback/QueryContent';
+import { Screen } from '../shared/ui/layout/Screen';
 import { NoteForm } from '../widgets/noteEditor/NoteForm';
 
 const StoredNoteEditor = ({ noteId }: { noteId: string }) => {

@@ -2,8 +2,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../shared/ui/Button';
-import { Screen } from '../shared/ui/Screen';
+import { Button } from '../shared/ui/controls/Button';
+import { Screen } from '../shared/ui/layout/Screen';
 import { FailureMessage } from '../widgets/failure/FailureMessage';
 
 export const RenderErrorScreen = ({ resetErrorBoundary }: FallbackProps) => {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useProfile } from '../features/profile/useProfile';
 import { useAppNavigation } from '../shared/navigation/useAppNavigation';
-import { QueryContent } from '../shared/ui/QueryContent';
-import { Screen } from '../shared/ui/Screen';
+import { QueryContent } from '../shared/ui/feedback/QueryContent';
+import { Screen } from '../shared/ui/layout/Screen';
 import { DataSection } from '../widgets/data/DataSection';
 import { GeneralSection } from '../widgets/settings/GeneralSection';
 import { PrivacySection } from '../widgets/settings/PrivacySection';

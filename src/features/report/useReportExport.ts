@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../shared/services/ServicesContext';
-import { useShowToast } from '../../shared/ui/useShowToast';
+import { useShowToast } from '../../shared/ui/feedback/useShowToast';
 import { createReport, type Report } from './createReport';
 import type { ReportOptions } from './reportOptions';
 

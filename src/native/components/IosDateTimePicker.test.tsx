@@ -2,7 +2,7 @@ import RNDateTimePicker from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { ServicesContext } from '../../shared/services/ServicesContext';
-import { Dialog } from '../../shared/ui/Dialog';
+import { Dialog } from '../../shared/ui/overlays/Dialog';
 import { UiProvider } from '../../shared/ui/UiProvider';
 import { IosDateTimePicker } from './IosDateTimePicker';
 import { NativeLinearGradient } from './NativeLinearGradient';

@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DateTimePickerProps } from '../../shared/services/nativeComponents';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
-import { Button } from '../../shared/ui/Button';
-import { Dialog } from '../../shared/ui/Dialog';
+import { Button } from '../../shared/ui/controls/Button';
+import { Dialog } from '../../shared/ui/overlays/Dialog';
 
 export const IosDateTimePicker = ({
   mode,

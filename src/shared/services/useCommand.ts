@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useShowToast } from '../ui/useShowToast';
+import { useShowToast } from '../ui/feedback/useShowToast';
 import type { Services } from './services';
 import { useServices } from './ServicesContext';
 

@@ -5,7 +5,7 @@ import { PaperProvider } from 'react-native-paper';
 
 import { i18n } from '../i18n/i18n';
 import { darkTheme, lightTheme } from '../theme/themes';
-import { ToastProvider } from './ToastProvider';
+import { ToastProvider } from './feedback/ToastProvider';
 
 type UiProviderProps = {
   isDark: boolean;

@@ -9,17 +9,17 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { fakeComponents } from '../../../test/fakes/fakeComponents';
 import { ServicesContext } from '../services/ServicesContext';
-import { Button } from './Button';
-import { Dialog } from './Dialog';
-import { FormTextField } from './FormTextField';
-import { PickerField } from './PickerField';
-import { QueryContent } from './QueryContent';
-import { Screen } from './Screen';
-import { Sheet } from './Sheet';
+import { Button } from './controls/Button';
+import { QueryContent } from './feedback/QueryContent';
+import { useShowToast } from './feedback/useShowToast';
+import { FormTextField } from './fields/FormTextField';
+import { PickerField } from './fields/PickerField';
+import { Screen } from './layout/Screen';
+import { Dialog } from './overlays/Dialog';
+import { Sheet } from './overlays/Sheet';
+import { UnsavedChangesDialog } from './overlays/UnsavedChangesDialog';
+import { useUnsavedChangesGuard } from './overlays/useUnsavedChangesGuard';
 import { UiProvider } from './UiProvider';
-import { UnsavedChangesDialog } from './UnsavedChangesDialog';
-import { useShowToast } from './useShowToast';
-import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 const renderWithProviders = element =>
   render(

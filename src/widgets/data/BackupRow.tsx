@@ -2,7 +2,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 
 import { useShareBackup } from '../../features/backup/useShareBackup';
-import { SettingRow } from '../../shared/ui/SettingRow';
+import { SettingRow } from '../../shared/ui/lists/SettingRow';
 import { FailureDialog } from './FailureDialog';
 import { ProgressDialog } from './ProgressDialog';
 

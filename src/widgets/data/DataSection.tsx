@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../shared/theme/tokens';
-import { AppText } from '../../shared/ui/AppText';
-import { Button } from '../../shared/ui/Button';
-import { Card } from '../../shared/ui/Card';
-import { Divider } from '../../shared/ui/Divider';
-import { Gutter } from '../../shared/ui/Gutter';
+import { Button } from '../../shared/ui/controls/Button';
+import { Card } from '../../shared/ui/layout/Card';
+import { Gutter } from '../../shared/ui/layout/Gutter';
+import { Divider } from '../../shared/ui/lists/Divider';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { BackupRow } from './BackupRow';
 import { DeleteAllDialog } from './DeleteAllDialog';
 import { RestoreRow } from './RestoreRow';

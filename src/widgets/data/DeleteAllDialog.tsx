@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteAllData } from '../../features/backup/deleteAllData';
 import { useReplaceDataCommand } from '../../features/backup/useReplaceDataCommand';
-import { Button } from '../../shared/ui/Button';
-import { Dialog } from '../../shared/ui/Dialog';
-import { TextField } from '../../shared/ui/TextField';
-import { useShowToast } from '../../shared/ui/useShowToast';
+import { Button } from '../../shared/ui/controls/Button';
+import { useShowToast } from '../../shared/ui/feedback/useShowToast';
+import { TextField } from '../../shared/ui/fields/TextField';
+import { Dialog } from '../../shared/ui/overlays/Dialog';
 
 type DeleteAllDialogProps = {
   onClose: () => void;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../shared/ui/Button';
-import { Dialog } from '../../shared/ui/Dialog';
+import { Button } from '../../shared/ui/controls/Button';
+import { Dialog } from '../../shared/ui/overlays/Dialog';
 
 type FailureDialogProps = {
   title: string;

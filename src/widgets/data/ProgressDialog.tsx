@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
 import { radii, spacing } from '../../shared/theme/tokens';
-import { AppText } from '../../shared/ui/AppText';
-import { Dialog } from '../../shared/ui/Dialog';
+import { Dialog } from '../../shared/ui/overlays/Dialog';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 type ProgressDialogProps = {
   title: string;

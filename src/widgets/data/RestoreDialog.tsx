@@ -10,10 +10,10 @@ import { spacing } from '../../shared/theme/tokens';
 import { toCalendarDate } from '../../shared/time/calendarDate';
 import { formatFullDate } from '../../shared/time/formatDateTime';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { Banner } from '../../shared/ui/Banner';
-import { Button } from '../../shared/ui/Button';
-import { Dialog } from '../../shared/ui/Dialog';
-import { useShowToast } from '../../shared/ui/useShowToast';
+import { Button } from '../../shared/ui/controls/Button';
+import { Banner } from '../../shared/ui/feedback/Banner';
+import { useShowToast } from '../../shared/ui/feedback/useShowToast';
+import { Dialog } from '../../shared/ui/overlays/Dialog';
 import { StatisticRow } from '../insights/StatisticRow';
 import { ProgressDialog } from './ProgressDialog';
 

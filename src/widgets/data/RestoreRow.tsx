@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupRejectedError, MAX_BACKUP_MEGABYTES } from '../../features/backup/backupFormat';
 import { usePickBackup } from '../../features/backup/usePickBackup';
-import { SettingRow } from '../../shared/ui/SettingRow';
+import { SettingRow } from '../../shared/ui/lists/SettingRow';
 import { FailureDialog } from './FailureDialog';
 import { ProgressDialog } from './ProgressDialog';
 import { RestoreDialog } from './RestoreDialog';

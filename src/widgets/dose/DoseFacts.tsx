@@ -5,8 +5,8 @@ import type { NamedDose } from '../../features/doses/dose';
 import { formatAmount } from '../../features/medications/amounts';
 import { spacing } from '../../shared/theme/tokens';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { AppText } from '../../shared/ui/AppText';
-import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
+import { MedicationAvatar } from '../../shared/ui/avatars/MedicationAvatar';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 type DoseFactsProps = {
   dose: NamedDose;

@@ -5,8 +5,8 @@ import { getTimelineAt, type NamedDose } from '../../features/doses/dose';
 import { formatAmount } from '../../features/medications/amounts';
 import { useNow } from '../../shared/time/useNow';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
-import { TimelineRow } from '../../shared/ui/TimelineRow';
+import { MedicationAvatar } from '../../shared/ui/avatars/MedicationAvatar';
+import { TimelineRow } from '../../shared/ui/lists/TimelineRow';
 import { DOSE_STATUS_STYLES, getDoseStatus } from './doseStatus';
 
 type DoseRowProps = {

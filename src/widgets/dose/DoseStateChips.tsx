@@ -10,8 +10,8 @@ import {
 } from '../../features/doses/dose';
 import { useNow } from '../../shared/time/useNow';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { AppText } from '../../shared/ui/AppText';
-import { ChoiceChips } from '../../shared/ui/ChoiceChips';
+import { ChoiceChips } from '../../shared/ui/controls/ChoiceChips';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 export type DoseStateChoice = 'taken' | 'skipped' | 'unlogged';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '../../shared/ui/Dialog';
+import { Dialog } from '../../shared/ui/overlays/Dialog';
 import { IntakeForm } from './IntakeForm';
 import { createDoseRequest } from './intakeRequest';
 import { IntakeTimeDialog } from './IntakeTimeDialog';

@@ -10,10 +10,10 @@ import { toCalendarDate } from '../../shared/time/calendarDate';
 import { setClockTime, toClockTime } from '../../shared/time/clockTime';
 import { formatFullDate } from '../../shared/time/formatDateTime';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { Button } from '../../shared/ui/Button';
-import { DateTimeField } from '../../shared/ui/DateTimeField';
-import { FormTextField } from '../../shared/ui/FormTextField';
-import { AMOUNT_INPUT_PROPS } from '../../shared/ui/numberInputProps';
+import { Button } from '../../shared/ui/controls/Button';
+import { DateTimeField } from '../../shared/ui/fields/DateTimeField';
+import { FormTextField } from '../../shared/ui/fields/FormTextField';
+import { AMOUNT_INPUT_PROPS } from '../../shared/ui/fields/numberInputProps';
 import type { IntakeRequest } from './intakeRequest';
 
 type IntakeFormProps = {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { NamedScheduledDose } from '../../features/doses/dose';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { Button } from '../../shared/ui/Button';
-import { Dialog } from '../../shared/ui/Dialog';
+import { Button } from '../../shared/ui/controls/Button';
+import { Dialog } from '../../shared/ui/overlays/Dialog';
 
 type IntakeTimeDialogProps = {
   dose: NamedScheduledDose;

@@ -6,9 +6,9 @@ import { formatAmount } from '../../features/medications/amounts';
 import type { DoseUnit } from '../../shared/database/enums';
 import { formatDuration } from '../../shared/time/formatDateTime';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { AppText } from '../../shared/ui/AppText';
-import { Button } from '../../shared/ui/Button';
-import { Dialog } from '../../shared/ui/Dialog';
+import { Button } from '../../shared/ui/controls/Button';
+import { Dialog } from '../../shared/ui/overlays/Dialog';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 type OverdoseDialogProps = {
   name: string;

@@ -10,7 +10,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { getDueAt, isScheduled, type Dose } from '../../features/doses/dose';
 import type { Tone } from '../../shared/theme/tones';
-import type { IconComponent } from '../../shared/ui/types';
+import type { IconComponent } from '../../shared/ui/primitives/types';
 
 export const DOSE_STATUS_STYLES = {
   upcoming: { tone: 'primary', icon: Clock },

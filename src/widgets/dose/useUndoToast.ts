@@ -4,7 +4,7 @@ import type { DoseChange } from '../../features/doses/commands/changeDose';
 import { undoDoseChanges } from '../../features/doses/commands/stateCommands';
 import { useCommand } from '../../shared/services/useCommand';
 import type { Tone } from '../../shared/theme/tones';
-import { useShowToast } from '../../shared/ui/useShowToast';
+import { useShowToast } from '../../shared/ui/feedback/useShowToast';
 
 /** Returns a function that reports `changes` in a toast with Undo. No change shows no toast. */
 export const useUndoToast = () => {

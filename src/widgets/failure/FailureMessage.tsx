@@ -2,11 +2,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../shared/ui/Banner';
-import { EmptyState } from '../../shared/ui/EmptyState';
-import { Gutter } from '../../shared/ui/Gutter';
-import type { IconComponent } from '../../shared/ui/types';
-import { useAnnouncement } from '../../shared/ui/useAnnouncement';
+import { useAnnouncement } from '../../shared/ui/accessibility/useAnnouncement';
+import { Banner } from '../../shared/ui/feedback/Banner';
+import { EmptyState } from '../../shared/ui/feedback/EmptyState';
+import { Gutter } from '../../shared/ui/layout/Gutter';
+import type { IconComponent } from '../../shared/ui/primitives/types';
 
 type FailureMessageProps = {
   icon: IconComponent;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatAdherence, sumDoseCounts, type DoseCounts } from '../../features/insights/adherence';
 import type { StreakStateRow } from '../../shared/database/schema';
-import { WrappingRow } from '../../shared/ui/WrappingRow';
+import { WrappingRow } from '../../shared/ui/layout/WrappingRow';
 import { InsightCard } from './InsightCard';
 import { StatisticRow } from './StatisticRow';
 import { StatisticTile } from './StatisticTile';

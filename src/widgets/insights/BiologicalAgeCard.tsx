@@ -9,9 +9,9 @@ import {
   type BiologicalAgeInputs,
 } from '../../features/insights/biologicalAge';
 import { sizes, spacing } from '../../shared/theme/tokens';
-import { AppText } from '../../shared/ui/AppText';
-import { Button } from '../../shared/ui/Button';
-import { Icon } from '../../shared/ui/Icon';
+import { Button } from '../../shared/ui/controls/Button';
+import { AppText } from '../../shared/ui/primitives/AppText';
+import { Icon } from '../../shared/ui/primitives/Icon';
 import { InsightCard } from './InsightCard';
 
 type BiologicalAgeCardProps = {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '../../shared/ui/AppText';
-import { Card } from '../../shared/ui/Card';
+import { Card } from '../../shared/ui/layout/Card';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { LargeValue } from './LargeValue';
 
 type InsightCardProps = {

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../../shared/theme/palette';
 import { typography } from '../../shared/theme/typography';
-import { AppText } from '../../shared/ui/AppText';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 /** The value is large already. Scaling it further would break it across lines. */
 const MAX_FONT_SCALE = 1.2;

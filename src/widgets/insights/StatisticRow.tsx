@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../shared/ui/AppText';
-import { WrappingRow } from '../../shared/ui/WrappingRow';
+import { WrappingRow } from '../../shared/ui/layout/WrappingRow';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 type StatisticRowProps = {
   label: string;

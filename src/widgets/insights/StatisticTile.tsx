@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../shared/theme/tokens';
 import { tones, type Tone } from '../../shared/theme/tones';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
-import { AppText } from '../../shared/ui/AppText';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 type StatisticTileProps = {
   label: string;

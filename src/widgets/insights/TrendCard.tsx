@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Trend } from '../../features/insights/trend';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { AppText } from '../../shared/ui/AppText';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { InsightCard } from './InsightCard';
 import { TrendChart } from './TrendChart';
 import { TrendLegendRow } from './TrendLegendRow';

@@ -6,7 +6,7 @@ import { buildMarkerPath, SERIES_COLORS } from '../../features/insights/chartSer
 import { formatExtent, type TrendSummary } from '../../features/insights/trend';
 import { sizes, spacing } from '../../shared/theme/tokens';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
-import { AppText } from '../../shared/ui/AppText';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { StatisticRow } from './StatisticRow';
 
 const MARKER_SIZE = 10;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { JournalFilter } from '../../features/journal/journalEntry';
 import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
-import { EmptyState } from '../../shared/ui/EmptyState';
+import { EmptyState } from '../../shared/ui/feedback/EmptyState';
 
 const FILTER_ICONS = { all: BookOpen, doses: Pill, readings: HeartPulse, notes: NotebookPen };
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { JOURNAL_FILTERS, type JournalFilter } from '../../features/journal/journalEntry';
-import { ChoiceChips } from '../../shared/ui/ChoiceChips';
-import { Gutter } from '../../shared/ui/Gutter';
+import { ChoiceChips } from '../../shared/ui/controls/ChoiceChips';
+import { Gutter } from '../../shared/ui/layout/Gutter';
 
 type JournalFilterChipsProps = {
   value: JournalFilter;

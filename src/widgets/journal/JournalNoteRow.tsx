@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { JournalNote } from '../../features/journal/journalEntry';
 import { MOOD_RATINGS } from '../../features/notes/noteSchemas';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { Avatar } from '../../shared/ui/Avatar';
-import { TimelineRow } from '../../shared/ui/TimelineRow';
+import { Avatar } from '../../shared/ui/avatars/Avatar';
+import { TimelineRow } from '../../shared/ui/lists/TimelineRow';
 import { formatExcerpt, joinDetails } from './entryText';
 
 const TEXT_LINE_LIMIT = 3;

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { JournalReading } from '../../features/journal/journalEntry';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { Avatar } from '../../shared/ui/Avatar';
-import { TimelineRow } from '../../shared/ui/TimelineRow';
+import { Avatar } from '../../shared/ui/avatars/Avatar';
+import { TimelineRow } from '../../shared/ui/lists/TimelineRow';
 import { formatExcerpt, formatReadingTitle, joinDetails } from './entryText';
 
 type JournalReadingRowProps = {

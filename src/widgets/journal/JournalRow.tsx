@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { JournalEntry } from '../../features/journal/journalEntry';
 import { spacing } from '../../shared/theme/tokens';
-import { DayGroupSegment } from '../../shared/ui/DayGroupSegment';
-import { Divider } from '../../shared/ui/Divider';
+import { DayGroupSegment } from '../../shared/ui/lists/DayGroupSegment';
+import { Divider } from '../../shared/ui/lists/Divider';
 import { JournalDoseRow } from './JournalDoseRow';
 import { JournalNoteRow } from './JournalNoteRow';
 import { JournalReadingRow } from './JournalReadingRow';

@@ -6,8 +6,8 @@ import { getStressLevel } from '../../features/heartRate/stressLevel';
 import type { JournalReading } from '../../features/journal/journalEntry';
 import { spacing } from '../../shared/theme/tokens';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { AppText } from '../../shared/ui/AppText';
-import { Avatar } from '../../shared/ui/Avatar';
+import { Avatar } from '../../shared/ui/avatars/Avatar';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { formatReadingTitle, joinDetails } from './entryText';
 
 type ReadingFactsProps = {

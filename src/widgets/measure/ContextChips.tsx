@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { READING_CONTEXTS, type ReadingContext } from '../../shared/database/enums';
-import { ChoiceChips } from '../../shared/ui/ChoiceChips';
+import { ChoiceChips } from '../../shared/ui/controls/ChoiceChips';
 
 type ContextChipsProps = {
   value: ReadingContext;

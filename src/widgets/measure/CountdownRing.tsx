@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { MEASUREMENT_DURATION_SECONDS } from '../../features/heartRate/measurementSession';
 import type { MeasurementStore } from '../../features/heartRate/measurementStore';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
-import { AppText } from '../../shared/ui/AppText';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { LargeValue } from '../insights/LargeValue';
 
 const RING_SIZE = 176;

@@ -9,9 +9,9 @@ import { createMeasurementStore } from '../../features/heartRate/measurementStor
 import { useServices } from '../../shared/services/ServicesContext';
 import { radii, spacing } from '../../shared/theme/tokens';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
-import { AppText } from '../../shared/ui/AppText';
-import { Banner } from '../../shared/ui/Banner';
-import { useAnnouncement } from '../../shared/ui/useAnnouncement';
+import { useAnnouncement } from '../../shared/ui/accessibility/useAnnouncement';
+import { Banner } from '../../shared/ui/feedback/Banner';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { CountdownRing } from './CountdownRing';
 import { SignalCard } from './SignalCard';
 

@@ -4,8 +4,8 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../shared/services/ServicesContext';
-import { EmptyState } from '../../shared/ui/EmptyState';
-import { useAnnouncement } from '../../shared/ui/useAnnouncement';
+import { useAnnouncement } from '../../shared/ui/accessibility/useAnnouncement';
+import { EmptyState } from '../../shared/ui/feedback/EmptyState';
 import type { MeasureFailure } from './useMeasureStep';
 
 const FAILURE_ICONS = { permissionDenied: Camera, cameraError: CameraOff, poorQuality: Activity };

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { MEASUREMENT_DURATION_SECONDS } from '../../features/heartRate/measurementSession';
 import { spacing } from '../../shared/theme/tokens';
-import { AppText } from '../../shared/ui/AppText';
-import { Card } from '../../shared/ui/Card';
-import { Icon } from '../../shared/ui/Icon';
+import { Card } from '../../shared/ui/layout/Card';
+import { AppText } from '../../shared/ui/primitives/AppText';
+import { Icon } from '../../shared/ui/primitives/Icon';
 import { PlacementIllustration } from './PlacementIllustration';
 
 const STEPS = [

@@ -5,8 +5,8 @@ import { useStore } from 'zustand';
 import type { MeasurementStore } from '../../features/heartRate/measurementStore';
 import { radii, spacing } from '../../shared/theme/tokens';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
-import { AppText } from '../../shared/ui/AppText';
-import { useAnnouncement } from '../../shared/ui/useAnnouncement';
+import { useAnnouncement } from '../../shared/ui/accessibility/useAnnouncement';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { Waveform } from './Waveform';
 
 type SignalCardProps = {

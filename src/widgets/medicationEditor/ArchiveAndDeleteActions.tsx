@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { Medication } from '../../features/medications/medication';
 import { deleteMedication } from '../../features/medications/medicationCommands';
 import { useCommand } from '../../shared/services/useCommand';
-import { Button } from '../../shared/ui/Button';
-import { Dialog } from '../../shared/ui/Dialog';
-import { Gutter } from '../../shared/ui/Gutter';
-import { useShowToast } from '../../shared/ui/useShowToast';
+import { Button } from '../../shared/ui/controls/Button';
+import { useShowToast } from '../../shared/ui/feedback/useShowToast';
+import { Gutter } from '../../shared/ui/layout/Gutter';
+import { Dialog } from '../../shared/ui/overlays/Dialog';
 import { StatusButton } from '../medications/StatusButton';
 import { useStatusChange } from '../medications/useStatusChange';
 

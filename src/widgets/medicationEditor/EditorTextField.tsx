@@ -1,9 +1,9 @@
 import type { FieldPathByValue } from 'react-hook-form';
 
 import type { MedicationValues } from '../../features/medications/form/formValues';
-import { FormTextField } from '../../shared/ui/FormTextField';
-import { AMOUNT_INPUT_PROPS, INTEGER_INPUT_PROPS } from '../../shared/ui/numberInputProps';
-import type { TextFieldProps } from '../../shared/ui/TextField';
+import { FormTextField } from '../../shared/ui/fields/FormTextField';
+import { AMOUNT_INPUT_PROPS, INTEGER_INPUT_PROPS } from '../../shared/ui/fields/numberInputProps';
+import type { TextFieldProps } from '../../shared/ui/fields/TextField';
 import { ScrollAnchor } from './ScrollAnchor';
 import { useEditorForm } from './useEditorForm';
 

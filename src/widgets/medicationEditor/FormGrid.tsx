@@ -6,9 +6,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MEDICATION_FORMS, type MedicationForm } from '../../shared/database/enums';
 import { radii, spacing } from '../../shared/theme/tokens';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
-import { AppPressable } from '../../shared/ui/AppPressable';
-import { AppText } from '../../shared/ui/AppText';
-import { MedicationFormIcon } from '../../shared/ui/MedicationFormIcon';
+import { MedicationFormIcon } from '../../shared/ui/avatars/MedicationFormIcon';
+import { AppPressable } from '../../shared/ui/primitives/AppPressable';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 /** Fits the longest label, "Suppository", on one line at the default text size. */
 const MIN_CELL_WIDTH = 80;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useNextDosePreview } from '../../features/doses/useNextDosePreview';
 import { formatAmount } from '../../features/medications/amounts';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { AppText } from '../../shared/ui/AppText';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { useDosage } from './useDosage';
 
 type NextDoseLineProps = {

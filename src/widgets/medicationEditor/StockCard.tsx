@@ -2,8 +2,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatUnitName } from '../../features/medications/amounts';
-import { AppText } from '../../shared/ui/AppText';
-import { Card } from '../../shared/ui/Card';
+import { Card } from '../../shared/ui/layout/Card';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { EditorTextField } from './EditorTextField';
 import { useEditorForm } from './useEditorForm';
 

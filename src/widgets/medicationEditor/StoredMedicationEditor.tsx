@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useMedicationSnapshot } from '../../features/medications/useMedicationSnapshot';
 import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
-import { EmptyState } from '../../shared/ui/EmptyState';
-import { QueryContent } from '../../shared/ui/QueryContent';
-import { Screen } from '../../shared/ui/Screen';
+import { EmptyState } from '../../shared/ui/feedback/EmptyState';
+import { QueryContent } from '../../shared/ui/feedback/QueryContent';
+import { Screen } from '../../shared/ui/layout/Screen';
 import { MedicationEditor } from './MedicationEditor';
 
 type StoredMedicationEditorProps = {

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatMedicationLabel, type Medication } from '../../features/medications/medication';
-import { Button } from '../../shared/ui/Button';
-import { Sheet } from '../../shared/ui/Sheet';
+import { Button } from '../../shared/ui/controls/Button';
+import { Sheet } from '../../shared/ui/overlays/Sheet';
 import { IntakeDialogs } from '../dose/IntakeDialogs';
 import { createUnscheduledRequest } from '../dose/intakeRequest';
 import { useIntakeFlow } from '../dose/useIntakeFlow';

@@ -4,7 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
 import type { MedicationStatus } from '../../shared/database/enums';
-import { EmptyState } from '../../shared/ui/EmptyState';
+import { EmptyState } from '../../shared/ui/feedback/EmptyState';
 import { getOppositeStatus } from './useStatusChange';
 
 type MedicationListEmptyStateProps = {

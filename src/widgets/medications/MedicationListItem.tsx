@@ -8,12 +8,12 @@ import type { Medication } from '../../features/medications/medication';
 import { sizes, spacing } from '../../shared/theme/tokens';
 import { useToday } from '../../shared/time/useNow';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { AppPressable } from '../../shared/ui/AppPressable';
-import { AppText } from '../../shared/ui/AppText';
-import { IconButton } from '../../shared/ui/IconButton';
-import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
-import { RowTitle } from '../../shared/ui/RowTitle';
-import { useIsLargeText } from '../../shared/ui/useIsLargeText';
+import { useIsLargeText } from '../../shared/ui/accessibility/useIsLargeText';
+import { MedicationAvatar } from '../../shared/ui/avatars/MedicationAvatar';
+import { IconButton } from '../../shared/ui/controls/IconButton';
+import { RowTitle } from '../../shared/ui/lists/RowTitle';
+import { AppPressable } from '../../shared/ui/primitives/AppPressable';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { StockSummary } from './StockSummary';
 
 type MedicationListItemProps = {

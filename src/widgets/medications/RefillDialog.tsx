@@ -8,11 +8,11 @@ import { formatAmount, formatUnitName, MAX_AMOUNT } from '../../features/medicat
 import { refillStock } from '../../features/medications/stock';
 import type { MedicationRow } from '../../shared/database/schema';
 import { useCommand } from '../../shared/services/useCommand';
-import { Button } from '../../shared/ui/Button';
-import { Dialog } from '../../shared/ui/Dialog';
-import { FormTextField } from '../../shared/ui/FormTextField';
-import { AMOUNT_INPUT_PROPS } from '../../shared/ui/numberInputProps';
-import { useShowToast } from '../../shared/ui/useShowToast';
+import { Button } from '../../shared/ui/controls/Button';
+import { useShowToast } from '../../shared/ui/feedback/useShowToast';
+import { FormTextField } from '../../shared/ui/fields/FormTextField';
+import { AMOUNT_INPUT_PROPS } from '../../shared/ui/fields/numberInputProps';
+import { Dialog } from '../../shared/ui/overlays/Dialog';
 
 type RefillDialogProps = {
   medication: MedicationRow;

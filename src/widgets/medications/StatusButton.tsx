@@ -3,7 +3,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useTranslation } from 'react-i18next';
 
 import type { MedicationStatus } from '../../shared/database/enums';
-import { Button } from '../../shared/ui/Button';
+import { Button } from '../../shared/ui/controls/Button';
 import { getOppositeStatus } from './useStatusChange';
 
 type StatusButtonProps = {

@@ -12,7 +12,7 @@ import { useAppTheme } from '../../shared/theme/useAppTheme';
 import { countDaysBetween, type CalendarDate } from '../../shared/time/calendarDate';
 import { formatRelativeDate } from '../../shared/time/formatDateTime';
 import { useToday } from '../../shared/time/useNow';
-import { AppText } from '../../shared/ui/AppText';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 /** The supply at which the pill is drawn full. */
 const FULL_SUPPLY_DAY_COUNT = 30;

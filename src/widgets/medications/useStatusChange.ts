@@ -4,7 +4,7 @@ import type { Medication } from '../../features/medications/medication';
 import { setMedicationStatus } from '../../features/medications/medicationCommands';
 import type { MedicationStatus } from '../../shared/database/enums';
 import { useCommand } from '../../shared/services/useCommand';
-import { useShowToast } from '../../shared/ui/useShowToast';
+import { useShowToast } from '../../shared/ui/feedback/useShowToast';
 
 type StatusChange = { medicationId: string; name: string; status: MedicationStatus };
 

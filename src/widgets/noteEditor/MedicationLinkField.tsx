@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Medication } from '../../features/medications/medication';
 import type { NoteValues } from '../../features/notes/noteSchemas';
-import { Field } from '../../shared/ui/Field';
-import { FieldButton } from '../../shared/ui/FieldButton';
-import { InputFrame } from '../../shared/ui/InputFrame';
-import { Sheet } from '../../shared/ui/Sheet';
+import { Field } from '../../shared/ui/fields/Field';
+import { FieldButton } from '../../shared/ui/fields/FieldButton';
+import { InputFrame } from '../../shared/ui/fields/InputFrame';
+import { Sheet } from '../../shared/ui/overlays/Sheet';
 import { formatLinkLabel } from './formatLinkLabel';
 import { MedicationOptionList } from './MedicationOptionList';
 

@@ -7,10 +7,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Medication } from '../../features/medications/medication';
 import { createMedicationSearch } from '../../features/medications/searchMedications';
 import { sizes, spacing } from '../../shared/theme/tokens';
-import { AppPressable } from '../../shared/ui/AppPressable';
-import { AppText } from '../../shared/ui/AppText';
-import { Icon } from '../../shared/ui/Icon';
-import { SearchField } from '../../shared/ui/SearchField';
+import { SearchField } from '../../shared/ui/fields/SearchField';
+import { AppPressable } from '../../shared/ui/primitives/AppPressable';
+import { AppText } from '../../shared/ui/primitives/AppText';
+import { Icon } from '../../shared/ui/primitives/Icon';
 import { formatLinkLabel } from './formatLinkLabel';
 
 /** A sheet does not virtualize its content, so further options are reached through the search. */

@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import { MOOD_RATINGS, type NoteValues } from '../../features/notes/noteSchemas';
 import { radii, sizes, spacing } from '../../shared/theme/tokens';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
-import { AppPressable } from '../../shared/ui/AppPressable';
-import { AppText } from '../../shared/ui/AppText';
-import { Field } from '../../shared/ui/Field';
-import { WrappingRow } from '../../shared/ui/WrappingRow';
+import { Field } from '../../shared/ui/fields/Field';
+import { WrappingRow } from '../../shared/ui/layout/WrappingRow';
+import { AppPressable } from '../../shared/ui/primitives/AppPressable';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 export const MoodField = () => {
   const { t } = useTranslation('notes');

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_NOTE_LENGTH, type NoteContent } from '../../features/notes/noteSchemas';
 import { NOTE_TYPES } from '../../shared/database/enums';
-import { FormTextField } from '../../shared/ui/FormTextField';
-import { PickerField } from '../../shared/ui/PickerField';
+import { FormTextField } from '../../shared/ui/fields/FormTextField';
+import { PickerField } from '../../shared/ui/fields/PickerField';
 
 type NoteContentFieldsProps = {
   autoFocus?: boolean;

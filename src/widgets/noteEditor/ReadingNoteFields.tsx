@@ -4,7 +4,7 @@ import { FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { NoteContent } from '../../features/notes/noteSchemas';
-import { Button } from '../../shared/ui/Button';
+import { Button } from '../../shared/ui/controls/Button';
 import { NoteContentFields } from './NoteContentFields';
 
 type ReadingNoteFieldsProps = {

@@ -2,7 +2,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 
 import type { BirthYearForm } from '../../features/profile/useBirthYearForm';
-import { Banner } from '../../shared/ui/Banner';
+import { Banner } from '../../shared/ui/feedback/Banner';
 import { BirthYearField } from '../settings/BirthYearField';
 
 type BirthYearStepProps = {

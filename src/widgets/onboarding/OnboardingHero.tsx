@@ -8,12 +8,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { OnboardingStep } from '../../features/profile/useOnboardingFlow';
 import { radii, sizes, spacing } from '../../shared/theme/tokens';
-import { AppText } from '../../shared/ui/AppText';
-import { GradientBackground } from '../../shared/ui/GradientBackground';
-import { Icon } from '../../shared/ui/Icon';
-import { IconButton } from '../../shared/ui/IconButton';
-import { Logo } from '../../shared/ui/Logo';
-import { useAndroidBack } from '../../shared/ui/useAndroidBack';
+import { IconButton } from '../../shared/ui/controls/IconButton';
+import { GradientBackground } from '../../shared/ui/layout/GradientBackground';
+import { useAndroidBack } from '../../shared/ui/overlays/useAndroidBack';
+import { AppText } from '../../shared/ui/primitives/AppText';
+import { Icon } from '../../shared/ui/primitives/Icon';
+import { Logo } from '../../shared/ui/primitives/Logo';
 import { DriftingGlows } from './DriftingGlows';
 
 const LOGO_SIZE = 72;

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../shared/theme/tokens';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { AppPressable } from '../../shared/ui/AppPressable';
-import { AppText } from '../../shared/ui/AppText';
-import { Icon } from '../../shared/ui/Icon';
-import { Logo } from '../../shared/ui/Logo';
+import { AppPressable } from '../../shared/ui/primitives/AppPressable';
+import { AppText } from '../../shared/ui/primitives/AppText';
+import { Icon } from '../../shared/ui/primitives/Icon';
+import { Logo } from '../../shared/ui/primitives/Logo';
 import { buildSamplePayload } from './buildSamplePayload';
 
 type SampleNotificationProps = {

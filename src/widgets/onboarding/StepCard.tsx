@@ -6,9 +6,9 @@ import Animated from 'react-native-reanimated';
 import type { OnboardingStep } from '../../features/profile/useOnboardingFlow';
 import { fadeIn } from '../../shared/theme/motion';
 import { radii, spacing } from '../../shared/theme/tokens';
-import { AppText } from '../../shared/ui/AppText';
-import { Card } from '../../shared/ui/Card';
-import { useAnnouncement } from '../../shared/ui/useAnnouncement';
+import { useAnnouncement } from '../../shared/ui/accessibility/useAnnouncement';
+import { Card } from '../../shared/ui/layout/Card';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 const STEP_COUNT = 3;
 

@@ -6,9 +6,9 @@ import { isRangeReversed, QUICK_RANGE_DAY_COUNTS } from '../../features/report/r
 import { getStartOfDate, toCalendarDate, type DateRange } from '../../shared/time/calendarDate';
 import { formatFullDate } from '../../shared/time/formatDateTime';
 import { useToday } from '../../shared/time/useNow';
-import { Card } from '../../shared/ui/Card';
-import { ChoiceChips } from '../../shared/ui/ChoiceChips';
-import { DateTimeField } from '../../shared/ui/DateTimeField';
+import { ChoiceChips } from '../../shared/ui/controls/ChoiceChips';
+import { DateTimeField } from '../../shared/ui/fields/DateTimeField';
+import { Card } from '../../shared/ui/layout/Card';
 
 type DateRangeCardProps = {
   range: DateRange;

@@ -3,9 +3,9 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { REPORT_SECTIONS, type ReportSection } from '../../features/report/reportOptions';
-import { Card } from '../../shared/ui/Card';
-import { Divider } from '../../shared/ui/Divider';
-import { SwitchRow } from '../../shared/ui/SwitchRow';
+import { Card } from '../../shared/ui/layout/Card';
+import { Divider } from '../../shared/ui/lists/Divider';
+import { SwitchRow } from '../../shared/ui/lists/SwitchRow';
 
 type SectionsCardProps = {
   sections: ReportSection[];

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../shared/ui/AppText';
-import { Button } from '../../shared/ui/Button';
-import { Dialog } from '../../shared/ui/Dialog';
+import { Button } from '../../shared/ui/controls/Button';
+import { Dialog } from '../../shared/ui/overlays/Dialog';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 const MAX_EXAMPLE_COUNT = 3;
 

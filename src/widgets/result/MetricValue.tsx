@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../shared/theme/tokens';
-import { AppText } from '../../shared/ui/AppText';
-import { WrappingRow } from '../../shared/ui/WrappingRow';
+import { WrappingRow } from '../../shared/ui/layout/WrappingRow';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 type MetricValueProps = {
   value: string;

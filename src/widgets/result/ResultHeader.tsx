@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Measurement } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme/tokens';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { AppBar } from '../../shared/ui/AppBar';
-import { AppText } from '../../shared/ui/AppText';
-import { GradientHeader } from '../../shared/ui/GradientHeader';
+import { AppBar } from '../../shared/ui/layout/AppBar';
+import { GradientHeader } from '../../shared/ui/layout/GradientHeader';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { LargeValue } from '../insights/LargeValue';
 
 type ResultHeaderProps = {

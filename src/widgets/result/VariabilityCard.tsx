@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { getStressLevel } from '../../features/heartRate/stressLevel';
-import { AppText } from '../../shared/ui/AppText';
-import { Card } from '../../shared/ui/Card';
+import { Card } from '../../shared/ui/layout/Card';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { MetricValue } from './MetricValue';
 
 type VariabilityCardProps = {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { HEART_RATE_ZONES, type HeartRateZone } from '../../features/heartRate/zones';
 import { radii, spacing } from '../../shared/theme/tokens';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
-import { AppText } from '../../shared/ui/AppText';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 type ZoneBarProps = {
   activeZone: HeartRateZone | null;

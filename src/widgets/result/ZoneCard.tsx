@@ -5,10 +5,10 @@ import { getAge } from '../../features/profile/profile';
 import { useProfile } from '../../features/profile/useProfile';
 import type { Measurement } from '../../shared/navigation/routes';
 import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
-import { AppText } from '../../shared/ui/AppText';
-import { Button } from '../../shared/ui/Button';
-import { Card } from '../../shared/ui/Card';
-import { QueryContent } from '../../shared/ui/QueryContent';
+import { Button } from '../../shared/ui/controls/Button';
+import { QueryContent } from '../../shared/ui/feedback/QueryContent';
+import { Card } from '../../shared/ui/layout/Card';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { MetricValue } from './MetricValue';
 import { ZoneBar } from './ZoneBar';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useBirthYearForm } from '../../features/profile/useBirthYearForm';
-import { AppText } from '../../shared/ui/AppText';
-import { Button } from '../../shared/ui/Button';
+import { Button } from '../../shared/ui/controls/Button';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { BirthYearField } from './BirthYearField';
 
 type BirthYearEditorProps = {

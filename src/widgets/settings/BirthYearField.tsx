@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { BirthYearForm } from '../../features/profile/useBirthYearForm';
-import { FormTextField } from '../../shared/ui/FormTextField';
+import { FormTextField } from '../../shared/ui/fields/FormTextField';
 
 type BirthYearFieldProps = {
   form: BirthYearForm;

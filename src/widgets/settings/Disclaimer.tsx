@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../shared/theme/tokens';
-import { AppText } from '../../shared/ui/AppText';
-import { Avatar } from '../../shared/ui/Avatar';
+import { Avatar } from '../../shared/ui/avatars/Avatar';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 const DISCLAIMER_ITEMS = [
   { key: 'purpose', icon: Info, color: 'blue' },

@@ -3,8 +3,8 @@ import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '../../features/profile/profile';
-import { Card } from '../../shared/ui/Card';
-import { Divider } from '../../shared/ui/Divider';
+import { Card } from '../../shared/ui/layout/Card';
+import { Divider } from '../../shared/ui/lists/Divider';
 import { BirthYearEditor } from './BirthYearEditor';
 import { Disclaimer } from './Disclaimer';
 import { SheetRow } from './SheetRow';

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { updateProfile, type Profile } from '../../features/profile/profile';
 import { toSqlBoolean } from '../../shared/database/schema';
 import { useCommand } from '../../shared/services/useCommand';
-import { Banner } from '../../shared/ui/Banner';
-import { Card } from '../../shared/ui/Card';
-import { SwitchRow } from '../../shared/ui/SwitchRow';
+import { Banner } from '../../shared/ui/feedback/Banner';
+import { Card } from '../../shared/ui/layout/Card';
+import { SwitchRow } from '../../shared/ui/lists/SwitchRow';
 import { CardInset } from './CardInset';
 
 type PrivacySectionProps = {

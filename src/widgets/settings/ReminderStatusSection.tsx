@@ -11,11 +11,11 @@ import {
 import { useReminderStatus } from '../../features/reminders/useReminderStatus';
 import { useCommand } from '../../shared/services/useCommand';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { Banner } from '../../shared/ui/Banner';
-import { Button } from '../../shared/ui/Button';
-import { Card } from '../../shared/ui/Card';
-import { QueryContent } from '../../shared/ui/QueryContent';
-import { useShowToast } from '../../shared/ui/useShowToast';
+import { Button } from '../../shared/ui/controls/Button';
+import { Banner } from '../../shared/ui/feedback/Banner';
+import { QueryContent } from '../../shared/ui/feedback/QueryContent';
+import { useShowToast } from '../../shared/ui/feedback/useShowToast';
+import { Card } from '../../shared/ui/layout/Card';
 import { CardInset } from './CardInset';
 import { SystemSettingRow } from './SystemSettingRow';
 

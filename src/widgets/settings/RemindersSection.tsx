@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { updateProfile, type Profile } from '../../features/profile/profile';
 import { useCommand } from '../../shared/services/useCommand';
-import { Card } from '../../shared/ui/Card';
-import { Divider } from '../../shared/ui/Divider';
-import { SwitchRow } from '../../shared/ui/SwitchRow';
+import { Card } from '../../shared/ui/layout/Card';
+import { Divider } from '../../shared/ui/lists/Divider';
+import { SwitchRow } from '../../shared/ui/lists/SwitchRow';
 import { SheetRow } from './SheetRow';
 import { ShowNamesSwitch } from './ShowNamesSwitch';
 import { SnoozeEditor } from './SnoozeEditor';

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { SettingRow } from '../../shared/ui/SettingRow';
-import { Sheet } from '../../shared/ui/Sheet';
-import type { IconComponent } from '../../shared/ui/types';
+import { SettingRow } from '../../shared/ui/lists/SettingRow';
+import { Sheet } from '../../shared/ui/overlays/Sheet';
+import type { IconComponent } from '../../shared/ui/primitives/types';
 
 type SheetRowProps = {
   icon: IconComponent;

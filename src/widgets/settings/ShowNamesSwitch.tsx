@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { updateProfile, type Profile } from '../../features/profile/profile';
 import { toSqlBoolean } from '../../shared/database/schema';
 import { useCommand } from '../../shared/services/useCommand';
-import { SwitchRow } from '../../shared/ui/SwitchRow';
-import type { IconComponent } from '../../shared/ui/types';
+import { SwitchRow } from '../../shared/ui/lists/SwitchRow';
+import type { IconComponent } from '../../shared/ui/primitives/types';
 
 type ShowNamesSwitchProps = {
   profile: Profile;

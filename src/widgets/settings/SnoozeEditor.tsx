@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SNOOZE_MINUTE_OPTIONS, updateProfile } from '../../features/profile/profile';
 import { useCommand } from '../../shared/services/useCommand';
-import { Button } from '../../shared/ui/Button';
-import { PickerField } from '../../shared/ui/PickerField';
+import { Button } from '../../shared/ui/controls/Button';
+import { PickerField } from '../../shared/ui/fields/PickerField';
 
 type SnoozeEditorProps = {
   initialMinutes: number;

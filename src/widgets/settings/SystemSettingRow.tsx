@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { useReminderSettingsLink } from '../../features/reminders/useReminderSettingsLink';
 import type { SystemSettingsPage } from '../../shared/services/permissions';
 import { sizes } from '../../shared/theme/tokens';
-import { Divider } from '../../shared/ui/Divider';
-import { Icon } from '../../shared/ui/Icon';
-import { SettingRowLayout } from '../../shared/ui/SettingRowLayout';
+import { Divider } from '../../shared/ui/lists/Divider';
+import { SettingRowLayout } from '../../shared/ui/lists/SettingRowLayout';
+import { Icon } from '../../shared/ui/primitives/Icon';
 
 type SystemSettingRowProps = {
   page: Exclude<SystemSettingsPage, 'app'>;

@@ -5,8 +5,8 @@ import { saveThemePreference } from '../../features/profile/themePreference';
 import { useThemePreference } from '../../features/profile/useThemePreference';
 import { THEME_PREFERENCES } from '../../shared/database/enums';
 import { useCommand } from '../../shared/services/useCommand';
-import { AppText } from '../../shared/ui/AppText';
-import { ChoiceChips } from '../../shared/ui/ChoiceChips';
+import { ChoiceChips } from '../../shared/ui/controls/ChoiceChips';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { SheetRow } from './SheetRow';
 
 export const ThemeRow = () => {

@@ -9,10 +9,10 @@ import Animated, {
 import { selectionTiming } from '../../shared/theme/motion';
 import { radii, spacing } from '../../shared/theme/tokens';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
-import { AppPressable } from '../../shared/ui/AppPressable';
-import { AppText } from '../../shared/ui/AppText';
-import { Icon } from '../../shared/ui/Icon';
-import type { IconComponent } from '../../shared/ui/types';
+import { AppPressable } from '../../shared/ui/primitives/AppPressable';
+import { AppText } from '../../shared/ui/primitives/AppText';
+import { Icon } from '../../shared/ui/primitives/Icon';
+import type { IconComponent } from '../../shared/ui/primitives/types';
 
 const PRESSED_SCALE = 0.92;
 

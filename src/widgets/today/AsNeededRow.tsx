@@ -6,12 +6,12 @@ import type { AsNeededSummary } from '../../features/doses/asNeededSummary';
 import { formatAmount } from '../../features/medications/amounts';
 import { spacing } from '../../shared/theme/tokens';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { AppPressable } from '../../shared/ui/AppPressable';
-import { AppText } from '../../shared/ui/AppText';
-import { Button } from '../../shared/ui/Button';
-import { MedicationAvatar } from '../../shared/ui/MedicationAvatar';
-import { RowNote } from '../../shared/ui/RowNote';
-import { RowTitle } from '../../shared/ui/RowTitle';
+import { MedicationAvatar } from '../../shared/ui/avatars/MedicationAvatar';
+import { Button } from '../../shared/ui/controls/Button';
+import { RowNote } from '../../shared/ui/lists/RowNote';
+import { RowTitle } from '../../shared/ui/lists/RowTitle';
+import { AppPressable } from '../../shared/ui/primitives/AppPressable';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 type AsNeededRowProps = {
   summary: AsNeededSummary;

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../shared/theme/tokens';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
 import { getStartOfDate, type CalendarDate } from '../../shared/time/calendarDate';
-import { AppPressable } from '../../shared/ui/AppPressable';
-import { AppText } from '../../shared/ui/AppText';
+import { AppPressable } from '../../shared/ui/primitives/AppPressable';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 /** Seven cells share the screen's width, so their text cannot grow further. */
 const MAX_FONT_SCALE = 1.4;

@@ -7,11 +7,11 @@ import { canSkip, type NamedDose, type NamedScheduledDose } from '../../features
 import { spacing } from '../../shared/theme/tokens';
 import type { CalendarDate } from '../../shared/time/calendarDate';
 import { useNow, useToday } from '../../shared/time/useNow';
-import { AppText } from '../../shared/ui/AppText';
-import { DayGroupHeader } from '../../shared/ui/DayGroupHeader';
-import { DayGroupSegment } from '../../shared/ui/DayGroupSegment';
-import { Divider } from '../../shared/ui/Divider';
-import { GroupHeader } from '../../shared/ui/GroupHeader';
+import { DayGroupHeader } from '../../shared/ui/lists/DayGroupHeader';
+import { DayGroupSegment } from '../../shared/ui/lists/DayGroupSegment';
+import { Divider } from '../../shared/ui/lists/Divider';
+import { GroupHeader } from '../../shared/ui/lists/GroupHeader';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { DoseRow } from '../dose/DoseRow';
 import { createUnscheduledRequest, type IntakeRequest } from '../dose/intakeRequest';
 import { AsNeededRow } from './AsNeededRow';

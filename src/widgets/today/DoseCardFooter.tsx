@@ -11,7 +11,7 @@ import {
 import { toCalendarDate } from '../../shared/time/calendarDate';
 import { useNow } from '../../shared/time/useNow';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { Button } from '../../shared/ui/Button';
+import { Button } from '../../shared/ui/controls/Button';
 import { DoseCardNote } from './DoseCardNote';
 
 type DoseCardFooterProps = {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '../../shared/theme/palette';
 import { sizes, spacing } from '../../shared/theme/tokens';
-import { AppText } from '../../shared/ui/AppText';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 type DoseCardNoteProps = {
   text: string;

@@ -11,8 +11,8 @@ import { useAppTheme } from '../../shared/theme/useAppTheme';
 import { formatDuration } from '../../shared/time/formatDateTime';
 import { useNow } from '../../shared/time/useNow';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { AppText } from '../../shared/ui/AppText';
-import { IconButton } from '../../shared/ui/IconButton';
+import { IconButton } from '../../shared/ui/controls/IconButton';
+import { AppText } from '../../shared/ui/primitives/AppText';
 
 const MAX_COUNTDOWN_MS = hoursToMilliseconds(12);
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { formatAmount } from '../../features/medications/amounts';
 import type { MedicationRow } from '../../shared/database/schema';
 import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
-import { Banner } from '../../shared/ui/Banner';
+import { Banner } from '../../shared/ui/feedback/Banner';
 import { RefillDialog } from '../medications/RefillDialog';
 
 /** More banners than this would push the doses off the screen. */

@@ -6,7 +6,7 @@ import { useReminderSettingsLink } from '../../features/reminders/useReminderSet
 import { useReminderStatus } from '../../features/reminders/useReminderStatus';
 import { useReminderStore } from '../../features/reminders/useReminderStore';
 import type { NotifierStatus } from '../../shared/services/notifier';
-import { Banner } from '../../shared/ui/Banner';
+import { Banner } from '../../shared/ui/feedback/Banner';
 
 /** Returns the system page that fixes the most serious problem in `status`, or null for none. */
 const findSettingsPage = (status: NotifierStatus) => {

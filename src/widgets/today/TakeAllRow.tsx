@@ -10,8 +10,8 @@ import { useCommand } from '../../shared/services/useCommand';
 import { sizes, spacing } from '../../shared/theme/tokens';
 import { useNow } from '../../shared/time/useNow';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { AppText } from '../../shared/ui/AppText';
-import { Button } from '../../shared/ui/Button';
+import { Button } from '../../shared/ui/controls/Button';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { useUndoToast } from '../dose/useUndoToast';
 
 type TakeAllRowProps = {

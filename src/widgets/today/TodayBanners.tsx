@@ -6,8 +6,8 @@ import { useDoseAlerts } from '../../features/doses/useDoseQueries';
 import type { MedicationRow } from '../../shared/database/schema';
 import { useCommand } from '../../shared/services/useCommand';
 import { useTimeFormat } from '../../shared/time/useTimeFormat';
-import { Banner } from '../../shared/ui/Banner';
-import { Gutter } from '../../shared/ui/Gutter';
+import { Banner } from '../../shared/ui/feedback/Banner';
+import { Gutter } from '../../shared/ui/layout/Gutter';
 import { RefillBanners } from './RefillBanners';
 import { ReminderBanners } from './ReminderBanners';
 

@@ -8,12 +8,12 @@ import { StyleSheet, View } from 'react-native';
 import { useStreak } from '../../features/insights/useStreak';
 import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
 import { spacing } from '../../shared/theme/tokens';
-import { AppText } from '../../shared/ui/AppText';
-import { Button } from '../../shared/ui/Button';
-import { GradientHeader } from '../../shared/ui/GradientHeader';
-import { Icon } from '../../shared/ui/Icon';
-import { IconButton } from '../../shared/ui/IconButton';
-import { WrappingRow } from '../../shared/ui/WrappingRow';
+import { Button } from '../../shared/ui/controls/Button';
+import { IconButton } from '../../shared/ui/controls/IconButton';
+import { GradientHeader } from '../../shared/ui/layout/GradientHeader';
+import { WrappingRow } from '../../shared/ui/layout/WrappingRow';
+import { AppText } from '../../shared/ui/primitives/AppText';
+import { Icon } from '../../shared/ui/primitives/Icon';
 
 type TodayHeaderProps = {
   children: ReactNode;

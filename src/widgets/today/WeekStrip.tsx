@@ -18,10 +18,10 @@ import {
   type CalendarDate,
 } from '../../shared/time/calendarDate';
 import { useToday } from '../../shared/time/useNow';
-import { AppPressable } from '../../shared/ui/AppPressable';
-import { AppText } from '../../shared/ui/AppText';
-import { Button } from '../../shared/ui/Button';
-import { IconButton } from '../../shared/ui/IconButton';
+import { Button } from '../../shared/ui/controls/Button';
+import { IconButton } from '../../shared/ui/controls/IconButton';
+import { AppPressable } from '../../shared/ui/primitives/AppPressable';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { DayCell } from './DayCell';
 
 type WeekStripProps = {

@@ -6,9 +6,9 @@ import { updateProfile, type Profile } from '../../../features/profile/profile';
 import { useCommand } from '../../../shared/services/useCommand';
 import { radii, spacing } from '../../../shared/theme/tokens';
 import { useAppTheme } from '../../../shared/theme/useAppTheme';
-import { AppText } from '../../../shared/ui/AppText';
-import { Button } from '../../../shared/ui/Button';
-import { WrappingRow } from '../../../shared/ui/WrappingRow';
+import { Button } from '../../../shared/ui/controls/Button';
+import { WrappingRow } from '../../../shared/ui/layout/WrappingRow';
+import { AppText } from '../../../shared/ui/primitives/AppText';
 
 type LookupOfferProps = {
   profile: Profile;

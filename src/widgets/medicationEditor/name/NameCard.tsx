@@ -6,8 +6,8 @@ import { findDuplicateByName } from '../../../features/medications/searchMedicat
 import { useMedications } from '../../../features/medications/useMedications';
 import { useProfile } from '../../../features/profile/useProfile';
 import type { LabelSuggestion } from '../../../shared/services/labelLookup';
-import { Banner } from '../../../shared/ui/Banner';
-import { Card } from '../../../shared/ui/Card';
+import { Banner } from '../../../shared/ui/feedback/Banner';
+import { Card } from '../../../shared/ui/layout/Card';
 import { EditorTextField } from '../EditorTextField';
 import { useEditorForm } from '../useEditorForm';
 import { LookupOffer } from './LookupOffer';

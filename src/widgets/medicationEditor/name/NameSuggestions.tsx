@@ -5,8 +5,8 @@ import { useLabelSuggestions } from '../../../features/labelLookup/useLabelSugge
 import { formatMedicationLabel } from '../../../features/medications/medication';
 import type { LabelSuggestion } from '../../../shared/services/labelLookup';
 import { sizes, spacing } from '../../../shared/theme/tokens';
-import { AppText } from '../../../shared/ui/AppText';
-import { Chip } from '../../../shared/ui/Chip';
+import { Chip } from '../../../shared/ui/controls/Chip';
+import { AppText } from '../../../shared/ui/primitives/AppText';
 
 type NameSuggestionsProps = {
   typedText: string;

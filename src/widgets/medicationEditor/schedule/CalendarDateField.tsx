@@ -8,8 +8,8 @@ import {
 } from '../../../shared/time/calendarDate';
 import { formatRelativeDate } from '../../../shared/time/formatDateTime';
 import { useToday } from '../../../shared/time/useNow';
-import { DateTimeField } from '../../../shared/ui/DateTimeField';
-import type { FieldTexts } from '../../../shared/ui/Field';
+import { DateTimeField } from '../../../shared/ui/fields/DateTimeField';
+import type { FieldTexts } from '../../../shared/ui/fields/Field';
 
 const toPickerDate = (date: CalendarDate): Date => new Date(getStartOfDate(date));
 

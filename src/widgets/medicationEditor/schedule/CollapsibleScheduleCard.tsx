@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../shared/theme/tokens';
-import { AppPressable } from '../../../shared/ui/AppPressable';
-import { AppText } from '../../../shared/ui/AppText';
-import { Button } from '../../../shared/ui/Button';
-import { Card } from '../../../shared/ui/Card';
-import { Icon } from '../../../shared/ui/Icon';
+import { Button } from '../../../shared/ui/controls/Button';
+import { Card } from '../../../shared/ui/layout/Card';
+import { AppPressable } from '../../../shared/ui/primitives/AppPressable';
+import { AppText } from '../../../shared/ui/primitives/AppText';
+import { Icon } from '../../../shared/ui/primitives/Icon';
 import { ScheduleFields } from './ScheduleFields';
 import { ScheduleSummary } from './ScheduleSummary';
 

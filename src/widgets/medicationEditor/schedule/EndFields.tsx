@@ -2,8 +2,8 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { END_KINDS } from '../../../features/medications/form/formValues';
-import { ChoiceChips } from '../../../shared/ui/ChoiceChips';
-import { Field } from '../../../shared/ui/Field';
+import { ChoiceChips } from '../../../shared/ui/controls/ChoiceChips';
+import { Field } from '../../../shared/ui/fields/Field';
 import { EditorTextField } from '../EditorTextField';
 import { ScrollAnchor } from '../ScrollAnchor';
 import { useEditorForm } from '../useEditorForm';

@@ -5,9 +5,9 @@ import { DEFAULT_TIME, INTERVAL_UNITS } from '../../../features/medications/form
 import { toClockTime } from '../../../shared/time/clockTime';
 import { formatClockTime } from '../../../shared/time/formatDateTime';
 import { useTimeFormat } from '../../../shared/time/useTimeFormat';
-import { DateTimeField } from '../../../shared/ui/DateTimeField';
-import { Field } from '../../../shared/ui/Field';
-import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
+import { SegmentedControl } from '../../../shared/ui/controls/SegmentedControl';
+import { DateTimeField } from '../../../shared/ui/fields/DateTimeField';
+import { Field } from '../../../shared/ui/fields/Field';
 import { EditorTextField } from '../EditorTextField';
 import { FieldPair } from '../FieldPair';
 import { useEditorForm } from '../useEditorForm';

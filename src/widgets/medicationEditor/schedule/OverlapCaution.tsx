@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useTimeFormat } from '../../../shared/time/useTimeFormat';
-import { Banner } from '../../../shared/ui/Banner';
+import { Banner } from '../../../shared/ui/feedback/Banner';
 import { useDosageAnalysis } from '../useDosage';
 
 export const OverlapCaution = () => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScheduleType } from '../../../shared/database/enums';
 import { useToday } from '../../../shared/time/useNow';
-import { Button } from '../../../shared/ui/Button';
+import { Button } from '../../../shared/ui/controls/Button';
 import { useEditorForm } from '../useEditorForm';
 import { CalendarDateField } from './CalendarDateField';
 import { EndFields } from './EndFields';

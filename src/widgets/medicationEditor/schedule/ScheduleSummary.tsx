@@ -9,7 +9,7 @@ import { spacing } from '../../../shared/theme/tokens';
 import { toCalendarDate } from '../../../shared/time/calendarDate';
 import { useNow } from '../../../shared/time/useNow';
 import { useTimeFormat } from '../../../shared/time/useTimeFormat';
-import { AppText } from '../../../shared/ui/AppText';
+import { AppText } from '../../../shared/ui/primitives/AppText';
 import { useEditorForm } from '../useEditorForm';
 
 type ScheduleSummaryProps = {

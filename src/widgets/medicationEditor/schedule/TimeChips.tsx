@@ -11,10 +11,10 @@ import { useServices } from '../../../shared/services/ServicesContext';
 import { toClockTime, type ClockTime } from '../../../shared/time/clockTime';
 import { formatClockTime } from '../../../shared/time/formatDateTime';
 import { useTimeFormat } from '../../../shared/time/useTimeFormat';
-import { Button } from '../../../shared/ui/Button';
-import { Chip } from '../../../shared/ui/Chip';
-import { Field } from '../../../shared/ui/Field';
-import { WrappingRow } from '../../../shared/ui/WrappingRow';
+import { Button } from '../../../shared/ui/controls/Button';
+import { Chip } from '../../../shared/ui/controls/Chip';
+import { Field } from '../../../shared/ui/fields/Field';
+import { WrappingRow } from '../../../shared/ui/layout/WrappingRow';
 import { toPickerTime } from './toPickerTime';
 
 /** The picker for a new time opens this long after the last time. */

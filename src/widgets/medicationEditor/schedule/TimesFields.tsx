@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceChips } from '../../../shared/ui/ChoiceChips';
-import { Field } from '../../../shared/ui/Field';
+import { ChoiceChips } from '../../../shared/ui/controls/ChoiceChips';
+import { Field } from '../../../shared/ui/fields/Field';
 import { useEditorForm } from '../useEditorForm';
 import { TimeChips } from './TimeChips';
 

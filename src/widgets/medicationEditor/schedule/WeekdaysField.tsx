@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ISO_WEEKDAYS } from '../../../features/medications/form/formValues';
 import { formatWeekday } from '../../../features/schedules/describeSchedule';
-import { Chip } from '../../../shared/ui/Chip';
-import { Field } from '../../../shared/ui/Field';
-import { WrappingRow } from '../../../shared/ui/WrappingRow';
+import { Chip } from '../../../shared/ui/controls/Chip';
+import { Field } from '../../../shared/ui/fields/Field';
+import { WrappingRow } from '../../../shared/ui/layout/WrappingRow';
 import { ScrollAnchor } from '../ScrollAnchor';
 import { useEditorForm } from '../useEditorForm';
 

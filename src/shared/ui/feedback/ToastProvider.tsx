@@ -1,0 +1,46 @@
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { OverlayHost } from '../overlays/OverlayHost';
+import { Toast } from './Toast';
+import { ShowToastContext, type ToastOptions } from './useShowToast';
+
+const TOAST_TIMEOUT_MS = 6000;
+
+type ToastProviderProps = {
+  children: ReactNode;
+};
+
+/**
+ * Toasts share one `OverlayHost` with sheets and dialogs, so the newest is on top: a failed save
+ * shows above its dialog, and an earlier success never covers a warning.
+ */
+export const ToastProvider = ({ children }: ToastProviderProps) => {
+  // Each toast has its own key, so that a repeated message is announced again.
+  const [toast, setToast] = useState<{ key: number; options: ToastOptions } | null>(null);
+
+  const showToast = useCallback((options: ToastOptions) => {
+    setToast(previous => ({ key: (previous?.key ?? 0) + 1, options }));
+  }, []);
+
+  useEffect(() => {
+    if (toast === null) {
+      return;
+    }
+    const timeoutId = setTimeout(() => setToast(null), TOAST_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    <ShowToastContext value={showToast}>
+      <OverlayHost>
+        {children}
+        {toast && (
+          <Portal key={toast.key}>
+            <Toast {...toast.options} onClose={() => setToast(null)} />
+          </Portal>
+        )}
+      </OverlayHost>
+    </ShowToastContext>
+  );
+};

@@ -1,0 +1,81 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { selectionTiming } from '../../theme/motion';
+import { radii, spacing } from '../../theme/tokens';
+import { useAppTheme } from '../../theme/useAppTheme';
+import { Overlay } from './Overlay';
+import { SheetContext } from './SheetContext';
+import { SheetHeader } from './SheetHeader';
+
+// The library's default background presents itself to screen readers as a slider.
+const SheetBackground = ({ style }: BottomSheetBackgroundProps) => {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[style, styles.background, { backgroundColor: colors.surfaceContainerLow }]} />
+  );
+};
+
+type SheetProps = {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  /** Mounted only while the sheet is open. `Overlay` describes the limits of its portal. */
+  children: ReactNode;
+};
+
+export const Sheet = ({ isOpen, onClose, title, children }: SheetProps) => {
+  const insets = useSafeAreaInsets();
+  // A new key reopens a sheet that was dragged down while its owner keeps `isOpen` true.
+  const [dragCloseCount, setDragCloseCount] = useState(0);
+
+  if (!isOpen) {
+    return null;
+  }
+
+  const handleDragClose = () => {
+    setDragCloseCount(count => count + 1);
+    onClose();
+  };
+
+  return (
+    <Overlay onClose={onClose}>
+      <SheetContext value={{ title, onClose }}>
+        <View role="dialog" aria-modal aria-label={title} style={styles.container}>
+          <BottomSheet
+            key={dragCloseCount}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={selectionTiming}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHeader}
+            // Panning the content would take the gesture from picker wheels.
+            enableContentPanningGesture={false}
+            enablePanDownToClose
+            keyboardBlurBehavior="restore"
+            topInset={insets.top + spacing.lg}
+            onClose={handleDragClose}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </SheetContext>
+    </Overlay>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { flex: 1, pointerEvents: 'box-none' },
+  background: { borderTopLeftRadius: radii.surface, borderTopRightRadius: radii.surface },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+});
