@@ -1,5 +1,6 @@
+import { resetDatabase } from '../../shared/database/migrateDatabase';
+import { runSchemaTransaction } from '../../shared/database/runSchemaTransaction';
 import type { Services } from '../../shared/services/services';
-import { resetDatabase } from './resetDatabase';
 
 /** Deletes the records, cached files, notifications and flags. If it rejects, every record stays. */
 export const deleteAllData = async ({
@@ -9,7 +10,7 @@ export const deleteAllData = async ({
   notifier,
 }: Services): Promise<void> => {
   await fileSystem.deleteCachedFiles();
-  await database.transaction().execute(resetDatabase);
+  await runSchemaTransaction(database, resetDatabase);
   // A rejection after the commit would skip the sync and leave deleted data on the screens. That
   // sync also cancels the reminders, and onboarding restarts from the empty profile alone.
   await Promise.allSettled([notifier.cancelAll(), flagStorage.clearFlags()]);

@@ -2,6 +2,8 @@ import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { noop } from 'es-toolkit';
 
 import { insertRows } from '../../shared/database/insertRows';
+import { resetDatabase } from '../../shared/database/migrateDatabase';
+import { runSchemaTransaction } from '../../shared/database/runSchemaTransaction';
 import { toSqlBoolean, type Database, type MedicationRow } from '../../shared/database/schema';
 import {
   createProgressReporter,
@@ -12,7 +14,6 @@ import { isStockLow } from '../medications/medication';
 import { SNOOZE_MINUTE_OPTIONS } from '../profile/profile';
 import { countDoses, decodeDoseGroup } from './doseGroups';
 import type { Backup } from './recordSchemas';
-import { resetDatabase } from './resetDatabase';
 
 const MAX_SNOOZE_MS = minutesToMilliseconds(Math.max(...SNOOZE_MINUTE_OPTIONS));
 
@@ -70,7 +71,7 @@ export const restoreBackup = async (
   const now = clock.getNow();
   // Without an accepted disclaimer the app would return to onboarding.
   const disclaimerAcceptedAt = backup.profile.disclaimerAcceptedAt ?? now;
-  await database.transaction().execute(async transaction => {
+  await runSchemaTransaction(database, async transaction => {
     await resetDatabase(transaction);
     await transaction
       .updateTable('profile')

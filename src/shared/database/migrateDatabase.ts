@@ -1,16 +1,19 @@
 import { sql } from 'kysely';
 
-import { initialSchema } from './migrations/001-initialSchema';
-import { doseFacts } from './migrations/002-doseFacts';
+import { createInitialSchema } from './migrations/001-initialSchema';
+import { migrateToDoseFacts } from './migrations/002-doseFacts';
+import { runSchemaTransaction } from './runSchemaTransaction';
 import type { Database } from './schema';
 
-/** Each migration is a list of statements. Append new ones; a released migration never changes. */
-const MIGRATIONS = [initialSchema, doseFacts];
+/** Element `n` migrates version `n` to `n + 1`. Append only: a released migration never changes. */
+const MIGRATIONS = [createInitialSchema, migrateToDoseFacts];
+
+export const DATABASE_VERSION = MIGRATIONS.length;
 
 /** The database was written by a later release than this one. */
 export class NewerDatabaseError extends Error {
   constructor(version: number) {
-    super(`Database version ${version} is newer than the supported version ${MIGRATIONS.length}`);
+    super(`Database version ${version} is newer than the supported version ${DATABASE_VERSION}`);
   }
 }
 
@@ -19,25 +22,39 @@ const getDatabaseVersion = async (database: Database): Promise<number> => {
   return rows[0]?.user_version ?? 0;
 };
 
-/** Runs the migrations that follow `currentVersion` inside the caller's `transaction`. */
+/** Migrates to `targetVersion` inside a `transaction` of `runSchemaTransaction`. */
 export const applyMigrations = async (
   transaction: Database,
-  currentVersion: number,
+  targetVersion = DATABASE_VERSION,
 ): Promise<void> => {
-  for (const statement of MIGRATIONS.slice(currentVersion).flat()) {
-    await sql.raw(statement).execute(transaction);
+  for (const migrate of MIGRATIONS.slice(await getDatabaseVersion(transaction), targetVersion)) {
+    await migrate(transaction);
   }
-  await sql`pragma user_version = ${sql.lit(MIGRATIONS.length)}`.execute(transaction);
+  await sql`pragma user_version = ${sql.lit(targetVersion)}`.execute(transaction);
+};
+
+/** Replaces every table with the empty ones of `version`, inside a `runSchemaTransaction`. */
+export const resetDatabase = async (
+  transaction: Database,
+  version = DATABASE_VERSION,
+): Promise<void> => {
+  const { rows: tables } = await sql<{ name: string }>`
+    select name from sqlite_master where type = 'table' and name not like 'sqlite_%'
+  `.execute(transaction);
+  for (const { name } of tables) {
+    await transaction.schema.dropTable(name).execute();
+  }
+  await sql`pragma user_version = 0`.execute(transaction);
+  await applyMigrations(transaction, version);
 };
 
 /** Brings the database to the current version in one transaction, or leaves it unchanged. */
-export const migrateDatabase = (database: Database): Promise<void> =>
-  database.transaction().execute(async transaction => {
-    const version = await getDatabaseVersion(transaction);
-    if (version > MIGRATIONS.length) {
-      throw new NewerDatabaseError(version);
-    }
-    if (version < MIGRATIONS.length) {
-      await applyMigrations(transaction, version);
-    }
-  });
+export const migrateDatabase = async (database: Database): Promise<void> => {
+  const version = await getDatabaseVersion(database);
+  if (version > DATABASE_VERSION) {
+    throw new NewerDatabaseError(version);
+  }
+  if (version < DATABASE_VERSION) {
+    await runSchemaTransaction(database, applyMigrations);
+  }
+};

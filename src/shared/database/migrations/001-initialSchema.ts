@@ -1,3 +1,6 @@
+import { executeStatements } from '../executeStatements';
+import type { Database } from '../schema';
+
 const TABLES = [
   `create table profile (
     id text primary key,
@@ -141,4 +144,5 @@ const SINGLETON_ROWS = [
   'insert into syncState (hasTimeZoneNotice) values (0)',
 ];
 
-export const initialSchema = [...TABLES, ...INDEXES, ...TRIGGERS, ...SINGLETON_ROWS];
+export const createInitialSchema = (transaction: Database): Promise<void> =>
+  executeStatements(transaction, [...TABLES, ...INDEXES, ...TRIGGERS, ...SINGLETON_ROWS]);

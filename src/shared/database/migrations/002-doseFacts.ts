@@ -1,4 +1,7 @@
-export const doseFacts = [
+import { executeStatements } from '../executeStatements';
+import type { Database } from '../schema';
+
+const STATEMENTS = [
   'alter table profile add column repeatMinutes integer default 30',
   'update profile set repeatMinutes = null where repeatsReminders = 0',
   'alter table profile drop column repeatsReminders',
@@ -11,3 +14,6 @@ export const doseFacts = [
   'alter table reading add column variabilityIssue text',
   'alter table note add column utcOffsetMinutes integer not null default 0',
 ];
+
+export const migrateToDoseFacts = (transaction: Database): Promise<void> =>
+  executeStatements(transaction, STATEMENTS);
