@@ -1,4 +1,4 @@
-import type { FileSystem, OutgoingFile, PickedFile } from '../../src/shared/services/fileSystem';
+import type { FileSystem, PickedFile } from '../../src/shared/services/fileSystem';
 
 const FONT_LOADERS = {
   'Roboto-Regular.ttf': () => import('../../assets/fonts/Roboto-Regular.ttf?inline'),
@@ -8,7 +8,7 @@ const FONT_LOADERS = {
 const decodeBase64 = (text: string) =>
   Uint8Array.from(atob(text), character => character.charCodeAt(0));
 
-const downloadFile = async ({ name, mimeType, encoding, chunks }: OutgoingFile) => {
+const downloadFile: FileSystem['shareFile'] = async ({ name, mimeType, encoding, chunks }) => {
   const parts: BlobPart[] = [];
   for await (const chunk of chunks) {
     parts.push(encoding === 'base64' ? decodeBase64(chunk) : chunk);
@@ -18,7 +18,14 @@ const downloadFile = async ({ name, mimeType, encoding, chunks }: OutgoingFile) 
   link.download = name;
   link.click();
   URL.revokeObjectURL(link.href);
+  return 'shared';
 };
+
+const toPickedFile = (file: File): PickedFile => ({
+  sizeBytes: file.size,
+  readStart: byteCount => file.slice(0, byteCount).text(),
+  readText: () => file.text(),
+});
 
 const pickFile = () =>
   new Promise<PickedFile | null>(resolve => {
@@ -26,7 +33,7 @@ const pickFile = () =>
     const handleClose = () => {
       const file = input.files?.[0];
       input.remove();
-      resolve(file ? { sizeBytes: file.size, readText: () => file.text() } : null);
+      resolve(file ? toPickedFile(file) : null);
     };
     input.type = 'file';
     input.hidden = true;

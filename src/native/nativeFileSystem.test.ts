@@ -12,6 +12,11 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   exists: jest.fn(async () => true),
   mkdir: jest.fn(),
   moveFile: jest.fn(),
+  read: jest.fn(async () => '{"fo'),
+  readDir: jest.fn(async () => [
+    { path: '/cache/transfer/old.pdf', mtime: new Date(1000) },
+    { path: '/cache/transfer/new.pdf', mtime: new Date(2000) },
+  ]),
   readFile: jest.fn(async () => 'content'),
   readFileAssets: jest.fn(async () => 'content'),
   stat: jest.fn(async () => ({ size: 42 })),
@@ -25,7 +30,7 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(async () => [{ uri: 'content://backup', size: null }]),
   types: { json: 'json', plainText: 'text' },
 }));
-jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
 
 const REPORT = { name: 'My report.pdf', mimeType: 'application/pdf', encoding: 'base64' };
 const REPORT_PATH = '/cache/transfer/My report.pdf';
@@ -67,6 +72,15 @@ describe('shareFile', () => {
     });
   });
 
+  it.each([
+    [{ success: true, message: 'OK' }, 'shared'],
+    [{ success: false, message: 'CANCELED', dismissedAction: true }, 'cancelled'],
+  ])('maps the share result %j to %s', async (shareResult, expectedResult) => {
+    Share.open.mockResolvedValueOnce(shareResult);
+
+    expect(await nativeFileSystem.shareFile({ ...REPORT, chunks: [] })).toBe(expectedResult);
+  });
+
   it('shares nothing after a failed write', async () => {
     fs.appendFile.mockRejectedValueOnce(new Error('ENOSPC'));
 
@@ -104,6 +118,14 @@ describe('pickFile', () => {
     expect(fetch).not.toHaveBeenCalled();
   });
 
+  it('reads the start of the copy without the rest', async () => {
+    const file = await nativeFileSystem.pickFile();
+
+    expect(await file.readStart(4)).toBe('{"fo');
+    expect(fs.read).toHaveBeenCalledWith(PICKED_PATH, 4);
+    expect(fetch).not.toHaveBeenCalled();
+  });
+
   it('reads the copy through its file URL', async () => {
     const file = await nativeFileSystem.pickFile();
 
@@ -125,10 +147,19 @@ describe('pickFile', () => {
 });
 
 describe('deleteCachedFiles', () => {
-  it('deletes the transfer directory', async () => {
+  it('deletes every file in the transfer directory', async () => {
     await nativeFileSystem.deleteCachedFiles();
 
-    expect(fs.unlink.mock.calls).toEqual([['/cache/transfer']]);
+    expect(fs.unlink.mock.calls).toEqual([
+      ['/cache/transfer/old.pdf'],
+      ['/cache/transfer/new.pdf'],
+    ]);
+  });
+
+  it('deletes only the files whose modification time is selected', async () => {
+    await nativeFileSystem.deleteCachedFiles(modifiedAt => modifiedAt < 2000);
+
+    expect(fs.unlink.mock.calls).toEqual([['/cache/transfer/old.pdf']]);
   });
 
   it('does nothing when the directory is absent', async () => {

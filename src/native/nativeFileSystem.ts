@@ -5,6 +5,8 @@ import {
   MainBundlePath,
   mkdir,
   moveFile,
+  read,
+  readDir,
   readFile,
   readFileAssets,
   stat,
@@ -48,7 +50,12 @@ const shareFile: FileSystem['shareFile'] = async ({ name, mimeType, encoding, ch
   for await (const chunk of chunks) {
     await appendFile(path, chunk, encoding);
   }
-  await Share.open({ url: toFileUrl(path), type: mimeType, failOnCancel: false });
+  const { success } = await Share.open({
+    url: toFileUrl(path),
+    type: mimeType,
+    failOnCancel: false,
+  });
+  return success ? 'shared' : 'cancelled';
 };
 
 /** Resolves to null when the user cancels. */
@@ -84,13 +91,27 @@ const pickFile: FileSystem['pickFile'] = async () => {
   await moveFile(copy.localUri, PICKED_FILE_PATH);
   // The picker's own `size` is null for some document providers.
   const { size } = await stat(PICKED_FILE_PATH);
-  return { sizeBytes: size, readText: () => readTextFile(PICKED_FILE_PATH) };
+  return {
+    sizeBytes: size,
+    readStart: byteCount => read(PICKED_FILE_PATH, byteCount),
+    readText: () => readTextFile(PICKED_FILE_PATH),
+  };
+};
+
+const deleteCachedFiles: FileSystem['deleteCachedFiles'] = async (shouldDelete = () => true) => {
+  const files = (await exists(TRANSFER_DIRECTORY)) ? await readDir(TRANSFER_DIRECTORY) : [];
+  for (const { path, mtime } of files) {
+    // readDir reports a modification time of zero as null.
+    if (shouldDelete(mtime?.getTime() ?? 0)) {
+      await unlink(path);
+    }
+  }
 };
 
 export const nativeFileSystem: FileSystem = {
   shareFile,
   pickFile,
-  deleteCachedFiles: () => deleteIfPresent(TRANSFER_DIRECTORY),
+  deleteCachedFiles,
   readFont: fileName =>
     Platform.OS === 'android'
       ? readFileAssets(`fonts/${fileName}`, 'base64')

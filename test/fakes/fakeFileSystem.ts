@@ -1,3 +1,4 @@
+import type { Clock } from '../../src/shared/services/clock';
 import type { FileSystem, OutgoingFile, PickedFile } from '../../src/shared/services/fileSystem';
 
 type SharedFile = Omit<OutgoingFile, 'chunks'> & { content: string };
@@ -6,14 +7,23 @@ type FakeFileSystem = FileSystem & {
   sharedFiles: SharedFile[];
   /** Sets the content that the picker returns. Null stands for a cancelled picker. */
   setPickedFile: (text: string | null, sizeBytes?: number) => void;
-  /** Returns the number of files shared or picked since the last `deleteCachedFiles`. */
+  /** Returns the number of shared and picked files that `deleteCachedFiles` has not deleted. */
   getCachedFileCount: () => number;
 };
 
-export const createFakeFileSystem = (readFont: FileSystem['readFont']): FakeFileSystem => {
+export const createPickedFile = (text: string, sizeBytes = text.length): PickedFile => ({
+  sizeBytes,
+  readStart: async byteCount => text.slice(0, byteCount),
+  readText: async () => text,
+});
+
+export const createFakeFileSystem = (
+  clock: Clock,
+  readFont: FileSystem['readFont'],
+): FakeFileSystem => {
   const sharedFiles: SharedFile[] = [];
   let pickedFile: PickedFile | null = null;
-  let cachedFileCount = 0;
+  let cachedFileTimes: number[] = [];
   return {
     shareFile: async ({ chunks, ...metadata }) => {
       let content = '';
@@ -21,21 +31,23 @@ export const createFakeFileSystem = (readFont: FileSystem['readFont']): FakeFile
         content += chunk;
       }
       sharedFiles.push({ ...metadata, content });
-      cachedFileCount += 1;
+      cachedFileTimes.push(clock.getNow());
+      return 'shared';
     },
     pickFile: async () => {
-      cachedFileCount += pickedFile ? 1 : 0;
+      if (pickedFile) {
+        cachedFileTimes.push(clock.getNow());
+      }
       return pickedFile;
     },
-    deleteCachedFiles: async () => {
-      cachedFileCount = 0;
+    deleteCachedFiles: async (shouldDelete = () => true) => {
+      cachedFileTimes = cachedFileTimes.filter(modifiedAt => !shouldDelete(modifiedAt));
     },
     readFont,
     sharedFiles,
     setPickedFile: (text, sizeBytes) => {
-      pickedFile =
-        text === null ? null : { sizeBytes: sizeBytes ?? text.length, readText: async () => text };
+      pickedFile = text === null ? null : createPickedFile(text, sizeBytes);
     },
-    getCachedFileCount: () => cachedFileCount,
+    getCachedFileCount: () => cachedFileTimes.length,
   };
 };

@@ -50,7 +50,7 @@ export const createFakeServices = async ({
     clock,
     database,
     deviceLocale: { uses24HourClock: (): boolean => false },
-    fileSystem: createFakeFileSystem(fileName =>
+    fileSystem: createFakeFileSystem(clock, fileName =>
       readFile(path.join(FONT_DIRECTORY, fileName), 'base64'),
     ),
     flagStorage: createFakeFlagStorage(),

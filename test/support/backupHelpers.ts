@@ -7,6 +7,7 @@ import { DERIVED_COLUMNS } from '../../src/features/backup/backupFormat';
 import { readBackup } from '../../src/features/backup/readBackup';
 import { restoreBackup } from '../../src/features/backup/restoreBackup';
 import { shareBackup } from '../../src/features/backup/shareBackup';
+import { createPickedFile } from '../fakes/fakeFileSystem';
 import { executeSqlJsStatement } from '../fakes/sqlJsDatabase';
 import type { startTestApp } from './startTestApp';
 
@@ -40,10 +41,7 @@ export const createBackupText = async (app: TestApp): Promise<string> => {
 };
 
 export const readBackupText = (app: TestApp, text: string) =>
-  readBackup(
-    { sizeBytes: Buffer.byteLength(text), readText: async () => text },
-    app.clock.getNow(),
-  );
+  readBackup(createPickedFile(text), app.clock.getNow());
 
 /** Validates and restores `text`, and then syncs, as the Settings screen does. */
 export const restoreBackupText = async (app: TestApp, text: string): Promise<void> =>
