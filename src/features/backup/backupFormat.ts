@@ -25,7 +25,7 @@ export type RejectionReason =
   | 'tooOld';
 
 /** A file cannot be restored. `reason` selects the message that the user sees. */
-export class BackupRejectedError extends Error {
+export class BackupError extends Error {
   readonly reason: RejectionReason;
 
   constructor(reason: RejectionReason, message: string) {
@@ -33,3 +33,12 @@ export class BackupRejectedError extends Error {
     this.reason = reason;
   }
 }
+
+export const checkBackupSize = (sizeBytes: number): void => {
+  if (sizeBytes > MAX_BACKUP_BYTES) {
+    throw new BackupError(
+      'tooLarge',
+      `sizeBytes must be at most ${MAX_BACKUP_BYTES}, received ${sizeBytes}`,
+    );
+  }
+};

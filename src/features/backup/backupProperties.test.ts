@@ -24,7 +24,7 @@ import { MAX_AMOUNT } from '../medications/amounts';
 import { setMedicationStatus } from '../medications/medicationCommands';
 import { refillStock } from '../medications/stock';
 import { upsertNote } from '../notes/noteCommands';
-import { BackupRejectedError } from './backupFormat';
+import { BackupError } from './backupFormat';
 import { restoreBackup } from './restoreBackup';
 
 const SEED = 20270301;
@@ -211,7 +211,7 @@ it('rejects a damaged file with nothing changed, or restores it as valid data', 
         await restoreBackupText(app, text);
       } catch (error) {
         outcomes.add('rejected');
-        return error instanceof BackupRejectedError && isEqual(dumpTables(app), previousTables);
+        return error instanceof BackupError && isEqual(dumpTables(app), previousTables);
       }
       outcomes.add('restored');
       await readBackupText(app, await createBackupText(app));

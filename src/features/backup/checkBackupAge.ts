@@ -4,7 +4,7 @@ import { countDaysBetween, toCalendarDate } from '../../shared/time/calendarDate
 import { getLastStoredDate } from '../doses/dose';
 import { HOURS_PER_DAY, type Schedule } from '../schedules/schedule';
 import { toSchedule } from '../schedules/scheduleRows';
-import { BackupRejectedError } from './backupFormat';
+import { BackupError } from './backupFormat';
 import type { Backup } from './recordSchemas';
 
 /** More than 20 years of 20 medications at 3 doses a day. */
@@ -23,7 +23,7 @@ export const checkBackupAge = (backup: Backup, now: number): void => {
   const doseCount =
     countDaysBetween(firstDate, getLastStoredDate(now)) * sumBy(schedules, getMaxDailyDoseCount);
   if (doseCount > MAX_GENERATED_DOSE_COUNT) {
-    throw new BackupRejectedError(
+    throw new BackupError(
       'tooOld',
       `The dose count since ${firstDate} must be at most ${MAX_GENERATED_DOSE_COUNT}, estimated ${doseCount}`,
     );

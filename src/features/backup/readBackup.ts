@@ -6,16 +6,12 @@ import {
   type ProgressListener,
 } from '../../shared/progress/createProgressReporter';
 import type { PickedFile } from '../../shared/services/fileSystem';
-import {
-  BACKUP_FORMAT,
-  BACKUP_VERSION,
-  BackupRejectedError,
-  MAX_BACKUP_BYTES,
-} from './backupFormat';
+import { BACKUP_FORMAT, BACKUP_VERSION, BackupError } from './backupFormat';
 import { checkBackupAge } from './checkBackupAge';
 import { checkDoseConsistency } from './checkDoseConsistency';
 import { checkRecordConsistency } from './checkRecordConsistency';
 import { doseGroupSchema } from './doseGroups';
+import { parseBackupFile } from './parseBackupFile';
 import {
   envelopeSchema,
   medicationRecordSchema,
@@ -29,24 +25,13 @@ import { scheduleRecordSchema } from './scheduleRecordSchema';
 /** The part of a file that is the same in every version. */
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number() });
 
-const parseJson = (text: string): unknown => {
-  // trimStart also removes a byte order mark.
-  const json = text.trimStart();
-  try {
-    return JSON.parse(json);
-  } catch (error) {
-    const isTruncated = json === '' || json.startsWith('{');
-    throw new BackupRejectedError(isTruncated ? 'truncated' : 'unknownFormat', String(error));
-  }
-};
-
 const checkHeader = (content: unknown): void => {
   const { data: header } = headerSchema.safeParse(content);
   if (!header) {
-    throw new BackupRejectedError('unknownFormat', `The file has no ${BACKUP_FORMAT} header`);
+    throw new BackupError('unknownFormat', `The file has no ${BACKUP_FORMAT} header`);
   }
   if (header.version > BACKUP_VERSION) {
-    throw new BackupRejectedError(
+    throw new BackupError(
       'newerVersion',
       `version must be at most ${BACKUP_VERSION}, received ${header.version}`,
     );
@@ -56,7 +41,7 @@ const checkHeader = (content: unknown): void => {
 const parseValue = <Value>(schema: z.ZodType<Value>, value: unknown): Value => {
   const result = schema.safeParse(value);
   if (!result.success) {
-    throw new BackupRejectedError('invalidValue', z.prettifyError(result.error));
+    throw new BackupError('invalidValue', z.prettifyError(result.error));
   }
   return result.data;
 };
@@ -97,19 +82,13 @@ const validateContent = async (
   return backup;
 };
 
-/** Reads and validates `file` for a restore at `now`. A refusal is a `BackupRejectedError`. */
+/** Reads and validates `file` for a restore at `now`. A refusal is a `BackupError`. */
 export const readBackup = async (
   file: PickedFile,
   now: number,
   onProgress?: ProgressListener,
 ): Promise<Backup> => {
-  if (file.sizeBytes > MAX_BACKUP_BYTES) {
-    throw new BackupRejectedError(
-      'tooLarge',
-      `sizeBytes must be at most ${MAX_BACKUP_BYTES}, received ${file.sizeBytes}`,
-    );
-  }
-  const content = parseJson(await file.readText());
+  const content = await parseBackupFile(file, Object.keys(envelopeSchema.shape));
   checkHeader(content);
   const backup = await validateContent(content, onProgress);
   checkBackupAge(backup, now);

@@ -75,7 +75,7 @@ export const restoreBackup = async (
     await resetDatabase(transaction);
     await transaction
       .updateTable('profile')
-      .set({ ...backup.profile, disclaimerAcceptedAt })
+      .set({ ...backup.profile, disclaimerAcceptedAt, lastBackupAt: backup.createdAt })
       .execute();
     await transaction.updateTable('syncState').set(backup.syncState).execute();
     await insertRecords(transaction, backup, onProgress);

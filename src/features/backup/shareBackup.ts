@@ -7,9 +7,12 @@ import {
 } from '../../shared/progress/createProgressReporter';
 import type { DataServices, Services } from '../../shared/services/services';
 import { toCalendarDate } from '../../shared/time/calendarDate';
-import { getProfile } from '../profile/profile';
-import { BACKUP_FORMAT, BACKUP_VERSION, DERIVED_COLUMNS } from './backupFormat';
+import { getProfile, updateProfile } from '../profile/profile';
+import { BACKUP_FORMAT, BACKUP_VERSION, checkBackupSize, DERIVED_COLUMNS } from './backupFormat';
 import { encodeDoseGroups, MAX_DOSES_PER_GROUP } from './doseGroups';
+
+// Hermes provides TextEncoder, but React Native's types omit it.
+declare const TextEncoder: new () => { encode: (text: string) => Uint8Array };
 
 /** Reads every table of the backup except `doseEvent`, the only one that needs paging. */
 const readSmallTables = async (transaction: Database) => {
@@ -67,14 +70,29 @@ async function* serializeBackup({ clock, database }: DataServices, onProgress?: 
   }
 }
 
+/** Passes `chunks` through, and throws before they exceed the size that a restore accepts. */
+async function* limitSize(chunks: AsyncIterable<string>) {
+  let sizeBytes = 0;
+  for await (const chunk of chunks) {
+    sizeBytes += new TextEncoder().encode(chunk).length;
+    checkBackupSize(sizeBytes);
+    yield chunk;
+  }
+}
+
 /** Writes all data to one JSON file and opens the share sheet for it. */
-export const shareBackup = (
+export const shareBackup = async (
   services: DataServices & Pick<Services, 'fileSystem'>,
   onProgress?: ProgressListener,
-): Promise<void> =>
-  services.fileSystem.shareFile({
-    name: `dosebeat-backup-${toCalendarDate(services.clock.getNow())}.json`,
+): Promise<void> => {
+  const createdAt = services.clock.getNow();
+  const result = await services.fileSystem.shareFile({
+    name: `dosebeat-backup-${toCalendarDate(createdAt)}.json`,
     mimeType: 'application/json',
     encoding: 'utf8',
-    chunks: serializeBackup(services, onProgress),
+    chunks: limitSize(serializeBackup(services, onProgress)),
   });
+  if (result === 'shared') {
+    await updateProfile(services, { lastBackupAt: createdAt });
+  }
+};

@@ -1,30 +1,30 @@
 import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 
-import { useShareBackup } from '../../features/backup/useShareBackup';
+import { useBackupExport } from '../../features/backup/backupHooks';
+import { useProfile } from '../../features/profile/useProfile';
+import { toCalendarDate } from '../../shared/time/calendarDate';
+import { formatFullDate } from '../../shared/time/formatDateTime';
 import { SettingRow } from '../../shared/ui/lists/SettingRow';
-import { FailureDialog } from './FailureDialog';
-import { ProgressDialog } from './ProgressDialog';
+import { BackupExportDialog } from './BackupExportDialog';
 
 export const BackupRow = () => {
   const { t } = useTranslation('backup');
-  const { start, isPending, percent, isError, reset } = useShareBackup();
+  const lastBackupAt = useProfile().data?.lastBackupAt ?? null;
+  const backupExport = useBackupExport();
   return (
     <>
       <SettingRow
         label={t('backUp.label')}
-        value={t('backUp.detail')}
+        value={
+          lastBackupAt === null
+            ? t('backUp.never')
+            : t('backUp.last', { date: formatFullDate(toCalendarDate(lastBackupAt)) })
+        }
         icon={Upload}
-        onPress={start}
+        onPress={backupExport.exportBackup}
       />
-      {isPending && <ProgressDialog title={t('backUp.progress')} percent={percent} />}
-      {isError && (
-        <FailureDialog
-          title={t('backUp.failedTitle')}
-          text={t('backUp.failedText')}
-          onClose={reset}
-        />
-      )}
+      <BackupExportDialog backupExport={backupExport} />
     </>
   );
 };

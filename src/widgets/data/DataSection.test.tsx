@@ -4,11 +4,10 @@ import { POPULATED_TIME } from '../../../test/support/addEveryRecordKind';
 import { readFixture, type TestApp } from '../../../test/support/backupHelpers';
 import { pressControl, renderApp, runAndRender, typeText } from '../../../test/support/renderApp';
 import { failStatements } from '../../../test/support/statementHooks';
-import { MAX_BACKUP_BYTES } from '../../features/backup/backupFormat';
+import { BackupError, MAX_BACKUP_BYTES } from '../../features/backup/backupFormat';
 import { listMedications } from '../../features/medications/medicationQueries';
 
 const BACKUP_TEXT = readFixture('backup-v1.json');
-const SAVE_FAILED_TEXT = 'That could not be saved. Please try again.';
 /** Each progress step takes one turn of the event loop and one render. */
 const PROGRESS_WAIT_OPTIONS = { timeout: 30_000 };
 
@@ -41,6 +40,20 @@ describe('Back up', () => {
     expect(app.fileSystem.sharedFiles).toMatchObject([
       { content: expect.stringContaining('Lisinopril') },
     ]);
+  });
+
+  it('says when the last backup was made', async () => {
+    await pressControl('Back up, No backup yet');
+
+    expect(await findText('Last backup: Mar 2, 2027')).toBeOnTheScreen();
+  });
+
+  it('says when the data exceeds the size limit', async () => {
+    jest.spyOn(app.fileSystem, 'shareFile').mockRejectedValue(new BackupError('tooLarge', ''));
+
+    await pressControl(/^Back up,/);
+
+    expect(await findText(/more than the 64 MB that a backup can hold/)).toBeOnTheScreen();
   });
 
   it('shows progress while the file is written', async () => {
@@ -130,7 +143,7 @@ describe('Restore', () => {
 
       await pressControl('Replace my data');
 
-      expect(await findText(SAVE_FAILED_TEXT)).toBeOnTheScreen();
+      expect(await findText('The backup could not be restored')).toBeOnTheScreen();
       expect(screen.getByRole('button', { name: 'Replace my data' })).toBeOnTheScreen();
       expect(await listMedicationNames()).toEqual(['Lisinopril']);
     });
@@ -176,7 +189,7 @@ describe('Delete all data', () => {
 
     await confirmDeletion('DELETE');
 
-    expect(await findText(SAVE_FAILED_TEXT)).toBeOnTheScreen();
+    expect(await findText('Your data could not be deleted')).toBeOnTheScreen();
     expect(await listMedicationNames()).toEqual(['Lisinopril']);
   });
 });

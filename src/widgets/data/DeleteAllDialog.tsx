@@ -2,9 +2,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useReplaceDataCommand } from '../../features/backup/backupHooks';
 import { deleteAllData } from '../../features/backup/deleteAllData';
-import { useReplaceDataCommand } from '../../features/backup/useReplaceDataCommand';
 import { Button } from '../../shared/ui/controls/Button';
+import { Banner } from '../../shared/ui/feedback/Banner';
 import { useShowToast } from '../../shared/ui/feedback/useShowToast';
 import { TextField } from '../../shared/ui/fields/TextField';
 import { Dialog } from '../../shared/ui/overlays/Dialog';
@@ -32,6 +33,9 @@ const DeleteAllForm = ({ onClose }: DeleteAllDialogProps) => {
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      {deleteCommand.isError && (
+        <Banner tone="error" title={t('deleteAll.failedTitle')} text={t('storageFailure')} />
+      )}
       <Button
         variant="destructive"
         label={t('deleteAll.confirm')}

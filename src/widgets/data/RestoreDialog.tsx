@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useReplaceDataCommand } from '../../features/backup/backupHooks';
 import type { Backup } from '../../features/backup/recordSchemas';
 import { restoreBackup } from '../../features/backup/restoreBackup';
 import { summarizeBackup } from '../../features/backup/summarizeBackup';
-import { useReplaceDataCommand } from '../../features/backup/useReplaceDataCommand';
 import { spacing } from '../../shared/theme/tokens';
 import { toCalendarDate } from '../../shared/time/calendarDate';
 import { formatFullDate } from '../../shared/time/formatDateTime';
@@ -70,7 +70,11 @@ export const RestoreDialog = ({ backup, onClose }: RestoreDialogProps) => {
           />
         ))}
       </View>
-      <Banner tone="warning" title={t('restore.warningTitle')} text={t('restore.warningText')} />
+      {restoreCommand.isError ? (
+        <Banner tone="error" title={t('restore.failedTitle')} text={t('storageFailure')} />
+      ) : (
+        <Banner tone="warning" title={t('restore.warningTitle')} text={t('restore.warningText')} />
+      )}
     </Dialog>
   );
 };

@@ -1,8 +1,8 @@
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 
-import { BackupRejectedError, MAX_BACKUP_MEGABYTES } from '../../features/backup/backupFormat';
-import { usePickBackup } from '../../features/backup/usePickBackup';
+import { BackupError, MAX_BACKUP_MEGABYTES } from '../../features/backup/backupFormat';
+import { useBackupPicker } from '../../features/backup/backupHooks';
 import { SettingRow } from '../../shared/ui/lists/SettingRow';
 import { FailureDialog } from './FailureDialog';
 import { ProgressDialog } from './ProgressDialog';
@@ -10,24 +10,22 @@ import { RestoreDialog } from './RestoreDialog';
 
 export const RestoreRow = () => {
   const { t } = useTranslation('backup');
-  const { start, percent, backup, error, reset } = usePickBackup();
-  const reason = error instanceof BackupRejectedError ? error.reason : 'unreadable';
+  const { pickBackup, percent, backup, error, reset } = useBackupPicker();
+  const reason = error instanceof BackupError ? error.reason : 'unreadable';
   return (
     <>
       <SettingRow
         label={t('restore.label')}
         value={t('restore.detail')}
         icon={Download}
-        onPress={start}
+        onPress={pickBackup}
       />
       {percent !== null && <ProgressDialog title={t('restore.checking')} percent={percent} />}
       {backup && <RestoreDialog backup={backup} onClose={reset} />}
       {error && (
         <FailureDialog
           title={t(`rejection.${reason}.title`)}
-          text={t('rejection.text', {
-            advice: t(`rejection.${reason}.advice`, { maxMegabytes: MAX_BACKUP_MEGABYTES }),
-          })}
+          text={t(`rejection.${reason}.text`, { maxMegabytes: MAX_BACKUP_MEGABYTES })}
           onClose={reset}
         />
       )}
