@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { deleteExpiredFiles } from '../features/backup/deleteExpiredFiles';
 import { isOnboardingComplete } from '../features/profile/onboarding';
 import { DatabaseErrorScreen } from '../screens/DatabaseErrorScreen';
 import { migrateDatabase } from '../shared/database/migrateDatabase';
@@ -33,6 +34,10 @@ export const AppStartup = ({ runtime }: AppStartupProps) => {
       }
     });
   }, [services, syncAppState]);
+
+  useEffect(() => {
+    deleteExpiredFiles(services).catch(console.error);
+  }, [services]);
 
   // A refetch clears the query's error, and the error screen must stay mounted during a retry.
   const [lastError, setLastError] = useState<Error | null>(null);
