@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { createEmitter } from '../test/fakes/createEmitter';
+import { browserLocaleSettings } from './services/browserLocale';
 import { readStoredValue, writeStoredValue } from './services/browserStorage';
 
 export type LookupMode = 'normal' | 'delay' | 'fail' | 'refuse';
@@ -9,7 +10,7 @@ const STORAGE_KEY = 'previewSettings';
 
 const DEFAULT_SETTINGS = {
   clockOffsetMs: 0,
-  uses24HourClock: false,
+  uses24HourClock: browserLocaleSettings.uses24HourClock,
   lookupMode: 'normal' as LookupMode,
   isCameraGranted: true,
   hasTorch: true,

@@ -14,6 +14,7 @@ import { DateTimePicker } from '../components/DateTimePicker';
 import { LinearGradient } from '../components/LinearGradient';
 import { PulseCamera } from '../components/PulseCamera';
 import { getSettings } from '../previewSettings';
+import { browserLocaleSettings } from './browserLocale';
 import { readStoredValue, writeStoredValue } from './browserStorage';
 import { previewAppearance } from './previewAppearance';
 import { createPreviewClock } from './previewClock';
@@ -62,7 +63,12 @@ export const createPreviewServices = () => {
     clock,
     components: { DateTimePicker, LinearGradient, PulseCamera },
     database: createDatabase(openPreviewConnection),
-    deviceLocale: { uses24HourClock: () => getSettings().uses24HourClock },
+    deviceLocale: {
+      getSettings: () => ({
+        ...browserLocaleSettings,
+        uses24HourClock: getSettings().uses24HourClock,
+      }),
+    },
     fileSystem: previewFileSystem,
     flagStorage: previewFlagStorage,
     labelLookup: previewLabelLookup,

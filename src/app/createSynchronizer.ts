@@ -5,6 +5,7 @@ import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { getNextSyncAt } from '../features/doses/sync/getNextSyncAt';
 import { syncDoseEvents } from '../features/doses/sync/syncDoseEvents';
 import { syncStreak } from '../features/insights/streak';
+import { createLocaleSync } from '../features/profile/createLocaleSync';
 import type { ReminderStore } from '../features/reminders/reminderStore';
 import { syncReminders } from '../features/reminders/syncReminders';
 import { migrateDatabase } from '../shared/database/migrateDatabase';
@@ -14,7 +15,7 @@ import type { Services } from '../shared/services/services';
 const RETRY_DELAY_MS = minutesToMilliseconds(1);
 
 export type Synchronizer = {
-  /** Migrates the database when needed, and updates the doses and the streak in it. */
+  /** Migrates the database when needed, applies the locale, and updates the doses and the streak. */
   syncDatabase: () => Promise<void>;
   /**
    * Updates the database, then the screens, then the notifications. It never rejects: a failure
@@ -29,6 +30,7 @@ export const createSynchronizer = (
   reminderStore: ReminderStore,
 ): Synchronizer => {
   const { clock, database } = services;
+  const syncLocale = createLocaleSync(services);
   const notifierMutex = new Mutex();
   // Android can list alarms that it has deleted, so the first sync of a process renews all of them.
   let recreatesAlarms = true;
@@ -44,7 +46,7 @@ export const createSynchronizer = (
   };
 
   const syncDatabase = async () => {
-    await migrateDatabase(database);
+    await migrateDatabase(database).finally(syncLocale);
     await syncDoseEvents(services);
     await syncStreak(services);
   };

@@ -1,5 +1,4 @@
 import { Platform } from 'react-native';
-import { uses24HourClock } from 'react-native-localize';
 
 import type { Services } from '../shared/services/services';
 import { AndroidDateTimePicker } from './components/AndroidDateTimePicker';
@@ -11,6 +10,7 @@ import { createNativeClock } from './createNativeClock';
 import { createNativeDatabase } from './createNativeDatabase';
 import { createNativeLabelLookup } from './createNativeLabelLookup';
 import { nativeAppearance } from './nativeAppearance';
+import { nativeDeviceLocale } from './nativeDeviceLocale';
 import { nativeFileSystem } from './nativeFileSystem';
 import { nativeFlagStorage } from './nativeFlagStorage';
 import { nativePermissions } from './nativePermissions';
@@ -29,7 +29,7 @@ export const createNativeServices = (): Services => {
       PulseCamera: NativePulseCamera,
     },
     database: createNativeDatabase(),
-    deviceLocale: { uses24HourClock },
+    deviceLocale: nativeDeviceLocale,
     fileSystem: nativeFileSystem,
     flagStorage: nativeFlagStorage,
     labelLookup: createNativeLabelLookup(),

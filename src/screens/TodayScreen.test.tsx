@@ -80,7 +80,7 @@ describe('a dose card', () => {
     const { app } = await renderWithMedication({
       schedules: [buildSchedule({ times: ['20:00'] })],
     });
-    app.deviceLocale.uses24HourClock = () => true;
+    app.deviceLocale.updateSettings({ uses24HourClock: true });
 
     await runAndRender(() => app.advanceClock('07:01'));
 

@@ -7,6 +7,7 @@ import { migrateDatabase } from '../../src/shared/database/migrateDatabase';
 import { createFakeAppearance } from './fakeAppearance';
 import { createFakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeClock } from './fakeClock';
+import { createFakeDeviceLocale } from './fakeDeviceLocale';
 import { createFakeFileSystem } from './fakeFileSystem';
 import { createFakeFlagStorage } from './fakeFlagStorage';
 import { createFakeLabelLookup } from './fakeLabelLookup';
@@ -49,7 +50,7 @@ export const createFakeServices = async ({
     appLifecycle: createFakeAppLifecycle(),
     clock,
     database,
-    deviceLocale: { uses24HourClock: (): boolean => false },
+    deviceLocale: createFakeDeviceLocale(),
     fileSystem: createFakeFileSystem(clock, fileName =>
       readFile(path.join(FONT_DIRECTORY, fileName), 'base64'),
     ),

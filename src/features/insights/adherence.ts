@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../shared/database/schema';
 import { i18n } from '../../shared/i18n/i18n';
+import { formatPercent } from '../../shared/locale/formatPercent';
 import type { DateRange } from '../../shared/time/calendarDate';
 
 export const COUNTED_STATES = ['taken', 'skipped', 'missed'] as const;
@@ -40,5 +41,5 @@ export const getAdherencePercent = (counts: DoseCounts): number | null => {
 /** Formats the adherence as "80%", or as a dash when no dose is counted. */
 export const formatAdherence = (counts: DoseCounts): string => {
   const percent = getAdherencePercent(counts);
-  return percent === null ? i18n.t('insights:noValue') : i18n.t('insights:percent', { percent });
+  return percent === null ? i18n.t('insights:noValue') : formatPercent(percent);
 };

@@ -1,12 +1,12 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
-import { format } from 'date-fns/format';
 import { clamp, range as listIntegers, uniq } from 'es-toolkit';
 
 import type { ReadingContext } from '../../shared/database/enums';
 import { i18n } from '../../shared/i18n/i18n';
+import { formatDate } from '../../shared/locale/formatDateTime';
 import type { ColorName } from '../../shared/theme/palette';
-import { addCalendarDays, countDaysBetween, getStartOfDate } from '../../shared/time/calendarDate';
+import { addCalendarDays, countDaysBetween } from '../../shared/time/calendarDate';
 import { buildMarkerPath, SERIES_COLORS } from './chartSeries';
 import type { Trend } from './trend';
 
@@ -99,14 +99,14 @@ const buildDateAxis = (trend: Trend, { x }: Scales, size: ChartSize): ChartGeome
   const offsets = uniq(
     listIntegers(stepCount + 1).map(index => Math.round((index * lastOffset) / stepCount)),
   );
-  const pattern = lastOffset < MAX_DAY_COUNT_WITH_DAY_LABELS ? 'MMM d' : 'MMM yyyy';
+  const dateStyle = lastOffset < MAX_DAY_COUNT_WITH_DAY_LABELS ? 'monthDay' : 'monthYear';
   const gap = LABEL_GAP_EM * fontSize;
   const axisY = height - MARGIN_EM.bottom * fontSize;
   const tickMarks = offsets.map(offset => `M${x(offset)},${axisY}v${gap}`);
   return {
     shapes: [buildStroke(tickMarks, 'outline', 1)],
     labels: offsets.map(offset => ({
-      text: format(getStartOfDate(addCalendarDays(trend.range.firstDate, offset)), pattern),
+      text: formatDate(addCalendarDays(trend.range.firstDate, offset), dateStyle),
       x: x(offset),
       y: height - gap,
       anchor: 'middle',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { i18n } from '../../shared/i18n/i18n';
+import { formatNumberInput } from '../../shared/locale/formatNumber';
 import { MAX_AMOUNT, roundAmount } from './amounts';
 
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
@@ -30,7 +31,7 @@ const parseNumber = (text: string): number | null => {
 
 /** Formats `amount` as text that `quantitySchema` accepts: 29.875 becomes "29.8750". */
 export const formatAmountInput = (amount: number): string => {
-  const text = String(roundAmount(amount));
+  const text = formatNumberInput(roundAmount(amount));
   return AMBIGUOUS_PATTERN.test(text) ? `${text}0` : text;
 };
 

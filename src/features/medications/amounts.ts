@@ -2,6 +2,7 @@ import { round, sumBy } from 'es-toolkit';
 
 import type { DoseUnit } from '../../shared/database/enums';
 import { i18n } from '../../shared/i18n/i18n';
+import { formatNumber, getPluralCount } from '../../shared/locale/formatNumber';
 
 export const MAX_AMOUNT = 1_000_000;
 
@@ -21,5 +22,6 @@ export const formatUnitName = (unit: DoseUnit): string =>
 /** Formats an amount with its unit, such as "2 tablets". A fraction of one is singular. */
 export const formatAmount = (amount: number, unit: DoseUnit): string => {
   const displayedAmount = round(amount, DISPLAYED_DECIMAL_COUNT);
-  return `${displayedAmount} ${i18n.t(`amounts:units.${unit}`, { count: Math.ceil(displayedAmount) })}`;
+  const unitName = i18n.t(`amounts:units.${unit}`, { count: getPluralCount(displayedAmount) });
+  return `${formatNumber(displayedAmount)} ${unitName}`;
 };

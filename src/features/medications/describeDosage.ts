@@ -17,26 +17,21 @@ export const describeScheduleDosage = (
   dose: Pick<Dosage, 'doseAmount' | 'doseUnit'>,
   schedule: Schedule,
   today: CalendarDate,
-  uses24HourClock: boolean,
 ): string =>
   i18n.t('medications:scheduleLine', {
     amount: formatAmount(getDoseAmount(dose, schedule), dose.doseUnit),
-    schedule: describeCourse(schedule, today, uses24HourClock),
+    schedule: describeCourse(schedule, today),
   });
 
 /** Returns one line for each of the first unfinished schedules, then a count of the others. */
-export const describeDosage = (
-  dosage: Dosage,
-  today: CalendarDate,
-  uses24HourClock: boolean,
-): string[] => {
+export const describeDosage = (dosage: Dosage, today: CalendarDate): string[] => {
   const schedules = dosage.schedules.filter(schedule => !isScheduleFinished(schedule, today));
   if (schedules.length === 0) {
     return [i18n.t('medications:courseFinished')];
   }
   const lines = sortBy(schedules, ['startDate'])
     .slice(0, MAX_LISTED_SCHEDULE_COUNT)
-    .map(schedule => describeScheduleDosage(dosage, schedule, today, uses24HourClock));
+    .map(schedule => describeScheduleDosage(dosage, schedule, today));
   const omittedCount = schedules.length - lines.length;
   return omittedCount > 0
     ? [...lines, i18n.t('medications:moreSchedules', { count: omittedCount })]

@@ -2,8 +2,8 @@ import { memoize, uniq } from 'es-toolkit';
 
 import type { MedicationRow } from '../../shared/database/schema';
 import { i18n } from '../../shared/i18n/i18n';
+import { formatTime } from '../../shared/locale/formatDateTime';
 import type { NotificationPayload } from '../../shared/services/notifier';
-import { formatTime } from '../../shared/time/formatDateTime';
 import type { NamedDose, NamedScheduledDose } from '../doses/dose';
 import { formatAmount } from '../medications/amounts';
 import { formatMedicationLabel } from '../medications/medication';
@@ -13,7 +13,6 @@ const MAX_LISTED_NAME_COUNT = 20;
 
 export type TextSettings = {
   showsNames: boolean;
-  uses24HourClock: boolean;
 };
 
 // Each sync describes the same few doses in 64 notifications, and translation dominates its time.
@@ -40,13 +39,13 @@ const describeDoses = (doses: NamedDose[]): string => {
 export const buildReminderPayload = (
   kind: 'reminder' | 'repeat',
   doses: NamedScheduledDose[],
-  { showsNames, uses24HourClock }: TextSettings,
+  { showsNames }: TextSettings,
 ): NotificationPayload => ({
   category: doses.length === 1 ? 'singleDose' : 'doseGroup',
   title: i18n.t(`notifications:${kind}Title`, {
     count: uniq(doses.map(dose => dose.medicationId)).length,
     time: uniq(doses.map(dose => dose.scheduledAt))
-      .map(scheduledAt => formatTime(scheduledAt, uses24HourClock))
+      .map(scheduledAt => formatTime(scheduledAt))
       .join(', '),
   }),
   body: showsNames ? describeDoses(doses) : i18n.t('notifications:hiddenNamesBody'),

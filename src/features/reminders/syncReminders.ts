@@ -16,7 +16,7 @@ import { getRefillId, getReminderId, getReviewId } from './notificationIds';
 import { buildRefillPayload, buildReviewPayload } from './notificationPayloads';
 import { planReminders, type DueNotification, type NotificationPlan } from './planReminders';
 
-export type ReminderServices = Pick<Services, 'clock' | 'database' | 'deviceLocale' | 'notifier'>;
+export type ReminderServices = Pick<Services, 'clock' | 'database' | 'notifier'>;
 
 const planRefill = (medication: MedicationRow, showsNames: boolean): DueNotification => ({
   id: getRefillId(medication.id),
@@ -81,7 +81,7 @@ const recordRefillAlerts = async (
  * after `syncDoseEvents`, and never concurrently with itself.
  */
 export const syncReminders = async (
-  { clock, database, deviceLocale, notifier }: ReminderServices,
+  { clock, database, notifier }: ReminderServices,
   { recreatesAlarms }: { recreatesAlarms: boolean },
 ): Promise<NotifierResult> => {
   // In this order, a notification that is delivered between the reads is listed as displayed and due.
@@ -103,7 +103,6 @@ export const syncReminders = async (
     {
       showsNames,
       repeatsReminders: profile.repeatMinutes !== null,
-      uses24HourClock: deviceLocale.uses24HourClock(),
     },
     now,
   );

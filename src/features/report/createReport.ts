@@ -11,7 +11,7 @@ export type Report = {
 };
 
 export const createReport = async (
-  services: Pick<Services, 'clock' | 'database' | 'deviceLocale' | 'fileSystem'>,
+  services: Pick<Services, 'clock' | 'database' | 'fileSystem'>,
   options: ReportOptions,
   onProgress: ProgressListener,
 ): Promise<Report> => {

@@ -1,12 +1,12 @@
 import { partition } from 'es-toolkit';
 
 import { i18n } from '../../shared/i18n/i18n';
-import { getStartOfDate, toCalendarDate, type CalendarDate } from '../../shared/time/calendarDate';
 import {
   formatRelativeDate,
   formatRelativeDateTime,
   formatTime,
-} from '../../shared/time/formatDateTime';
+} from '../../shared/locale/formatDateTime';
+import { getStartOfDate, toCalendarDate, type CalendarDate } from '../../shared/time/calendarDate';
 import { describeSchedule } from './describeSchedule';
 import { findNextOccurrence } from './generateOccurrences';
 import type { Schedule } from './schedule';
@@ -25,23 +25,15 @@ const appendDates = (text: string, schedule: Schedule, today: CalendarDate): str
 };
 
 /** Describes the recurrence with its future start and its end: "Every 8 hours, for 21 doses". */
-export const describeCourse = (
-  schedule: Schedule,
-  today: CalendarDate,
-  uses24HourClock: boolean,
-): string => {
-  const text = appendDates(describeSchedule(schedule, uses24HourClock), schedule, today);
+export const describeCourse = (schedule: Schedule, today: CalendarDate): string => {
+  const text = appendDates(describeSchedule(schedule), schedule, today);
   return schedule.totalDoseCount === null
     ? text
     : i18n.t('schedules:period.doseCount', { schedule: text, count: schedule.totalDoseCount });
 };
 
 /** Returns sentences on the last dose of a counted course and on the doses that have elapsed. */
-export const describeCourseEnd = (
-  schedule: Schedule,
-  now: number,
-  uses24HourClock: boolean,
-): string[] => {
+export const describeCourseEnd = (schedule: Schedule, now: number): string[] => {
   if (schedule.type === 'prn') {
     return [];
   }
@@ -54,7 +46,7 @@ export const describeCourseEnd = (
     return [];
   }
   const today = toCalendarDate(now);
-  const dateTime = formatRelativeDateTime(lastOccurrence.scheduledAt, today, uses24HourClock);
+  const dateTime = formatRelativeDateTime(lastOccurrence.scheduledAt, today);
   const [elapsed, remaining] = partition(occurrences, ({ scheduledAt }) => scheduledAt < now);
   if (remaining.length === 0) {
     return [i18n.t('schedules:course.ended', { dateTime })];
@@ -65,9 +57,7 @@ export const describeCourseEnd = (
     const date = formatRelativeDate(schedule.startDate, today);
     sentences.push(i18n.t('schedules:course.countedFrom', { date, count: remaining.length }));
   } else if (elapsed.length > 0) {
-    const times = elapsed
-      .map(({ scheduledAt }) => formatTime(scheduledAt, uses24HourClock))
-      .join(', ');
+    const times = elapsed.map(({ scheduledAt }) => formatTime(scheduledAt)).join(', ');
     sentences.push(i18n.t('schedules:course.passedToday', { times, count: elapsed.length }));
   }
   return sentences;

@@ -1,25 +1,41 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
 
-import { createInstance } from 'i18next';
+import { noop } from 'es-toolkit';
+import { createInstance, type FormatterModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { englishResources } from './locales/en';
+import { formatNumber } from '../locale/formatNumber';
+import { catalogue as englishCatalogue } from './locales/en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: typeof englishResources;
+    resources: typeof englishCatalogue;
   }
 }
 
+/** Gives every interpolated number, `count` included, the separators of the device. */
+const numberFormatter: FormatterModule = {
+  type: 'formatter',
+  init: noop,
+  add: noop,
+  addCached: noop,
+  format: (value: number | string) => (typeof value === 'number' ? formatNumber(value) : value),
+};
+
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
-  lng: 'en',
-  defaultNS: 'common',
-  resources: { en: englishResources },
-  initAsync: false,
-  // Translations are rendered as plain text, never as HTML.
-  interpolation: { escapeValue: false },
-});
+void i18n
+  .use(initReactI18next)
+  .use(numberFormatter)
+  .init({
+    lng: 'en',
+    fallbackLng: 'en',
+    load: 'currentOnly',
+    defaultNS: 'common',
+    resources: { en: englishCatalogue },
+    initAsync: false,
+    // Translations are rendered as plain text, never as HTML.
+    interpolation: { escapeValue: false, alwaysFormat: true },
+  });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useBackupExport } from '../../features/backup/backupHooks';
 import { useProfile } from '../../features/profile/useProfile';
 import { toCalendarDate } from '../../shared/time/calendarDate';
-import { formatFullDate } from '../../shared/time/formatDateTime';
+import { formatFullDate } from '../../shared/locale/formatDateTime';
 import { SettingRow } from '../../shared/ui/lists/SettingRow';
 import { BackupExportDialog } from './BackupExportDialog';
 

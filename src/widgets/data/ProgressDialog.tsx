@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
+import { formatPercent } from '../../shared/locale/formatPercent';
 import { radii, spacing } from '../../shared/theme/tokens';
 import { Dialog } from '../../shared/ui/overlays/Dialog';
 import { AppText } from '../../shared/ui/primitives/AppText';
@@ -21,7 +22,7 @@ export const ProgressDialog = ({ title, percent }: ProgressDialogProps) => {
         <ProgressBar aria-label={title} progress={percent / 100} style={styles.bar} />
       </View>
       <AppText variant="name" isCentered>
-        {t('percent', { percent })}
+        {formatPercent(percent)}
       </AppText>
     </Dialog>
   );

@@ -8,8 +8,7 @@ import { restoreBackup } from '../../features/backup/restoreBackup';
 import { summarizeBackup } from '../../features/backup/summarizeBackup';
 import { spacing } from '../../shared/theme/tokens';
 import { toCalendarDate } from '../../shared/time/calendarDate';
-import { formatFullDate } from '../../shared/time/formatDateTime';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { formatFullDate, formatTime } from '../../shared/locale/formatDateTime';
 import { Button } from '../../shared/ui/controls/Button';
 import { Banner } from '../../shared/ui/feedback/Banner';
 import { useShowToast } from '../../shared/ui/feedback/useShowToast';
@@ -27,7 +26,6 @@ type RestoreDialogProps = {
 /** Describes `backup` and restores it once confirmed. After a failed write it asks again. */
 export const RestoreDialog = ({ backup, onClose }: RestoreDialogProps) => {
   const { t } = useTranslation(['backup', 'common']);
-  const { formatTime } = useTimeFormat();
   const showToast = useShowToast();
   const [percent, setPercent] = useState(0);
   const restoreCommand = useReplaceDataCommand(restoreBackup, () => {

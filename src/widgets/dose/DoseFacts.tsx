@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { NamedDose } from '../../features/doses/dose';
 import { formatAmount } from '../../features/medications/amounts';
+import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import { spacing } from '../../shared/theme/tokens';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { useToday } from '../../shared/time/useNow';
 import { MedicationAvatar } from '../../shared/ui/avatars/MedicationAvatar';
 import { AppText } from '../../shared/ui/primitives/AppText';
 
@@ -14,7 +15,7 @@ type DoseFactsProps = {
 
 export const DoseFacts = ({ dose }: DoseFactsProps) => {
   const { t } = useTranslation('doses');
-  const { formatDateTime } = useTimeFormat();
+  const today = useToday();
   return (
     <View style={styles.row}>
       <MedicationAvatar form={dose.form} colorSeed={dose.medicationId} />
@@ -28,11 +29,11 @@ export const DoseFacts = ({ dose }: DoseFactsProps) => {
         <AppText color="onSurfaceVariant">
           {dose.scheduledAt === null
             ? t('sheet.unscheduled')
-            : t('sheet.scheduled', { dateTime: formatDateTime(dose.scheduledAt) })}
+            : t('sheet.scheduled', { dateTime: formatRelativeDateTime(dose.scheduledAt, today) })}
         </AppText>
         {dose.state === 'taken' && dose.actedAt !== null && (
           <AppText color="success">
-            {t('sheet.taken', { dateTime: formatDateTime(dose.actedAt) })}
+            {t('sheet.taken', { dateTime: formatRelativeDateTime(dose.actedAt, today) })}
           </AppText>
         )}
         {dose.overdoseFlag === 1 && <AppText color="error">{t('status.flagged')}</AppText>}

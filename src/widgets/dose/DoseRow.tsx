@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getTimelineAt, type NamedDose } from '../../features/doses/dose';
 import { formatAmount } from '../../features/medications/amounts';
+import { formatTime } from '../../shared/locale/formatDateTime';
 import { useNow } from '../../shared/time/useNow';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
 import { MedicationAvatar } from '../../shared/ui/avatars/MedicationAvatar';
 import { TimelineRow } from '../../shared/ui/lists/TimelineRow';
 import { DOSE_STATUS_STYLES, getDoseStatus } from './doseStatus';
@@ -20,7 +20,6 @@ type DoseRowProps = {
 
 export const DoseRow = ({ dose, stateLabel, note, onPress, footer }: DoseRowProps) => {
   const { t } = useTranslation('doses');
-  const { formatTime } = useTimeFormat();
   const status = getDoseStatus(dose, useNow());
   const { tone, icon } = DOSE_STATUS_STYLES[status];
   const timelineAt = getTimelineAt(dose);

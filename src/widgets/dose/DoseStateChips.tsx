@@ -8,8 +8,8 @@ import {
   isLogged,
   type ScheduledDose,
 } from '../../features/doses/dose';
-import { useNow } from '../../shared/time/useNow';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
+import { useNow, useToday } from '../../shared/time/useNow';
 import { ChoiceChips } from '../../shared/ui/controls/ChoiceChips';
 import { AppText } from '../../shared/ui/primitives/AppText';
 
@@ -22,7 +22,7 @@ type DoseStateChipsProps = {
 
 export const DoseStateChips = ({ dose, onChange }: DoseStateChipsProps) => {
   const { t } = useTranslation('doses');
-  const { formatDateTime } = useTimeFormat();
+  const today = useToday();
   const now = useNow();
   const isMissed = dose.state === 'missed' || (!dose.isOptional && getMissedAt(dose) <= now);
   const currentChoice =
@@ -64,7 +64,9 @@ export const DoseStateChips = ({ dose, onChange }: DoseStateChipsProps) => {
       )}
       {!isLogged(dose) && !canTake(dose, now) && (
         <AppText color="onSurfaceVariant">
-          {t('sheet.takeFrom', { dateTime: formatDateTime(getEarliestTakeAt(dose)) })}
+          {t('sheet.takeFrom', {
+            dateTime: formatRelativeDateTime(getEarliestTakeAt(dose), today),
+          })}
         </AppText>
       )}
     </>

@@ -5,11 +5,10 @@ import { z } from 'zod';
 
 import { amountSchema, formatAmountInput } from '../../features/medications/amountInput';
 import { formatUnitName } from '../../features/medications/amounts';
+import { formatFullDate, formatTime } from '../../shared/locale/formatDateTime';
 import { useServices } from '../../shared/services/ServicesContext';
 import { toCalendarDate } from '../../shared/time/calendarDate';
 import { setClockTime, toClockTime } from '../../shared/time/clockTime';
-import { formatFullDate } from '../../shared/time/formatDateTime';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
 import { Button } from '../../shared/ui/controls/Button';
 import { DateTimeField } from '../../shared/ui/fields/DateTimeField';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
@@ -26,7 +25,6 @@ type IntakeFormProps = {
 export const IntakeForm = ({ request, isSaving, onSubmit, onCancel }: IntakeFormProps) => {
   const { t } = useTranslation(['doses', 'common']);
   const { clock } = useServices();
-  const { formatTime } = useTimeFormat();
   const { control, handleSubmit } = useForm({
     defaultValues: {
       amount: formatAmountInput(request.amount),

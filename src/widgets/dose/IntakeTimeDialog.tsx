@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { NamedScheduledDose } from '../../features/doses/dose';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
+import { useToday } from '../../shared/time/useNow';
 import { Button } from '../../shared/ui/controls/Button';
 import { Dialog } from '../../shared/ui/overlays/Dialog';
 
@@ -21,12 +22,12 @@ export const IntakeTimeDialog = ({
   onCancel,
 }: IntakeTimeDialogProps) => {
   const { t } = useTranslation(['doses', 'common']);
-  const { formatDateTime } = useTimeFormat();
+  const today = useToday();
   return (
     <Dialog
       isOpen
       title={t('intakeTime.title', { name: dose.name })}
-      text={t('intakeTime.text', { dateTime: formatDateTime(dose.scheduledAt) })}
+      text={t('intakeTime.text', { dateTime: formatRelativeDateTime(dose.scheduledAt, today) })}
       onClose={onCancel}
       buttons={
         <>

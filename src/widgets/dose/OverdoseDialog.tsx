@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { OverdoseWarning } from '../../features/doses/checkOverdose';
 import { formatAmount } from '../../features/medications/amounts';
 import type { DoseUnit } from '../../shared/database/enums';
-import { formatDuration } from '../../shared/time/formatDateTime';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { formatDuration, formatRelativeDateTime } from '../../shared/locale/formatDateTime';
+import { useToday } from '../../shared/time/useNow';
 import { Button } from '../../shared/ui/controls/Button';
 import { Dialog } from '../../shared/ui/overlays/Dialog';
 import { AppText } from '../../shared/ui/primitives/AppText';
@@ -26,7 +26,7 @@ export const OverdoseDialog = ({
   onCancel,
 }: OverdoseDialogProps) => {
   const { t } = useTranslation(['doses', 'common']);
-  const { formatDateTime } = useTimeFormat();
+  const today = useToday();
   const { intakeAt, previousIntakeAt, gap, limit } = warning;
 
   return (
@@ -44,7 +44,10 @@ export const OverdoseDialog = ({
     >
       {previousIntakeAt !== null && (
         <AppText>
-          {t('overdose.lastDose', { name, dateTime: formatDateTime(previousIntakeAt) })}
+          {t('overdose.lastDose', {
+            name,
+            dateTime: formatRelativeDateTime(previousIntakeAt, today),
+          })}
         </AppText>
       )}
       {gap && (
@@ -53,7 +56,7 @@ export const OverdoseDialog = ({
             name,
             gap: formatDuration(Math.abs(intakeAt - gap.nearestIntakeAt)),
             minGap: formatDuration(hoursToMilliseconds(gap.minGapHours)),
-            dateTime: formatDateTime(gap.nearestIntakeAt),
+            dateTime: formatRelativeDateTime(gap.nearestIntakeAt, today),
           })}
         </AppText>
       )}

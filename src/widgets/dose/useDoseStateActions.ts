@@ -8,14 +8,13 @@ import {
   snoozeDoses,
 } from '../../features/doses/commands/stateCommands';
 import type { NamedDose } from '../../features/doses/dose';
+import { formatTime } from '../../shared/locale/formatDateTime';
 import { useCommand } from '../../shared/services/useCommand';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
 import { useUndoToast } from './useUndoToast';
 
 /** Returns the dose actions that need no question. Each reports its result with Undo. */
 export const useDoseStateActions = () => {
   const { t } = useTranslation('doses');
-  const { formatTime } = useTimeFormat();
   const showUndoToast = useUndoToast();
 
   const skipCommand = useCommand(

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Trend } from '../../features/insights/trend';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
+import { useToday } from '../../shared/time/useNow';
 import { AppText } from '../../shared/ui/primitives/AppText';
 import { InsightCard } from './InsightCard';
 import { TrendChart } from './TrendChart';
@@ -16,7 +17,7 @@ type TrendCardProps = {
 
 export const TrendCard = ({ trend, emptyAction }: TrendCardProps) => {
   const { t } = useTranslation(['insights', 'measure']);
-  const { formatDateTime } = useTimeFormat();
+  const today = useToday();
   const { latestReading } = trend;
   const title = t(`metrics.${trend.metric}.title`);
   const unit = t(`metrics.${trend.metric}.unit`);
@@ -37,7 +38,7 @@ export const TrendCard = ({ trend, emptyAction }: TrendCardProps) => {
       unit={unit}
       summary={t('trend.latest', {
         contextLabel: t(`measure:contexts.${latestReading.context}`),
-        dateTime: formatDateTime(latestReading.takenAt),
+        dateTime: formatRelativeDateTime(latestReading.takenAt, today),
       })}
     >
       <TrendChart trend={trend} />

@@ -5,9 +5,9 @@ import Svg, { Path, Text } from 'react-native-svg';
 
 import { buildChartGeometry } from '../../features/insights/chartGeometry';
 import type { Trend } from '../../features/insights/trend';
+import { formatFullDate } from '../../shared/locale/formatDateTime';
 import { fontFamilies } from '../../shared/theme/typography';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
-import { formatFullDate } from '../../shared/time/formatDateTime';
 
 const HEIGHT = 200;
 const FONT_SIZE = 13;

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { NamedDose } from '../../features/doses/dose';
+import { formatRelativeDateTime, formatTime } from '../../shared/locale/formatDateTime';
 import { toCalendarDate } from '../../shared/time/calendarDate';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { useToday } from '../../shared/time/useNow';
 import { DoseRow } from '../dose/DoseRow';
 
 type JournalDoseRowProps = {
@@ -13,13 +14,13 @@ type JournalDoseRowProps = {
 /** A dose row whose state includes the intake time. */
 export const JournalDoseRow = ({ dose, onPress }: JournalDoseRowProps) => {
   const { t } = useTranslation('journal');
-  const { formatDateTime, formatTime } = useTimeFormat();
+  const today = useToday();
 
   const formatIntake = (intakeAt: number): string => {
     const intake =
       toCalendarDate(intakeAt) === dose.date
         ? t('dose.takenAt', { time: formatTime(intakeAt) })
-        : t('dose.takenOnOtherDate', { dateTime: formatDateTime(intakeAt) });
+        : t('dose.takenOnOtherDate', { dateTime: formatRelativeDateTime(intakeAt, today) });
     return dose.overdoseFlag ? t('dose.flagged', { intake }) : intake;
   };
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { JournalNote } from '../../features/journal/journalEntry';
 import { MOOD_RATINGS } from '../../features/notes/noteSchemas';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { formatTime } from '../../shared/locale/formatDateTime';
 import { Avatar } from '../../shared/ui/avatars/Avatar';
 import { TimelineRow } from '../../shared/ui/lists/TimelineRow';
 import { formatExcerpt, joinDetails } from './entryText';
@@ -17,7 +17,6 @@ type JournalNoteRowProps = {
 
 export const JournalNoteRow = ({ note, onPress }: JournalNoteRowProps) => {
   const { t } = useTranslation(['journal', 'notes']);
-  const { formatTime } = useTimeFormat();
   const mood = MOOD_RATINGS.find(rating => rating === note.mood);
 
   return (

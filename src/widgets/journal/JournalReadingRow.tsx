@@ -3,7 +3,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useTranslation } from 'react-i18next';
 
 import type { JournalReading } from '../../features/journal/journalEntry';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { formatTime } from '../../shared/locale/formatDateTime';
 import { Avatar } from '../../shared/ui/avatars/Avatar';
 import { TimelineRow } from '../../shared/ui/lists/TimelineRow';
 import { formatExcerpt, formatReadingTitle, joinDetails } from './entryText';
@@ -15,7 +15,6 @@ type JournalReadingRowProps = {
 
 export const JournalReadingRow = ({ reading, onPress }: JournalReadingRowProps) => {
   const { t } = useTranslation(['journal', 'measure']);
-  const { formatTime } = useTimeFormat();
   const { context, noteText, rmssdMs, takenAt } = reading;
   const detailLines = compact([
     rmssdMs !== null && t('reading.variability', { rmssd: Math.round(rmssdMs) }),

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { getStressLevel } from '../../features/heartRate/stressLevel';
 import type { JournalReading } from '../../features/journal/journalEntry';
+import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import { spacing } from '../../shared/theme/tokens';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { useToday } from '../../shared/time/useNow';
 import { Avatar } from '../../shared/ui/avatars/Avatar';
 import { AppText } from '../../shared/ui/primitives/AppText';
 import { formatReadingTitle, joinDetails } from './entryText';
@@ -16,7 +17,7 @@ type ReadingFactsProps = {
 
 export const ReadingFacts = ({ reading }: ReadingFactsProps) => {
   const { t } = useTranslation(['journal', 'measure']);
-  const { formatDateTime } = useTimeFormat();
+  const today = useToday();
   const { rmssdMs, takenAt } = reading;
 
   return (
@@ -33,7 +34,7 @@ export const ReadingFacts = ({ reading }: ReadingFactsProps) => {
           </AppText>
         )}
         <AppText color="onSurfaceVariant">
-          {t('reading.measuredAt', { dateTime: formatDateTime(takenAt) })}
+          {t('reading.measuredAt', { dateTime: formatRelativeDateTime(takenAt, today) })}
         </AppText>
       </View>
     </View>

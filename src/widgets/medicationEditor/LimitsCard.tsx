@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatAmount, formatUnitName, roundAmount } from '../../features/medications/amounts';
 import { maxPerDaySchema, minGapSchema } from '../../features/medications/form/medicationSchema';
-import { formatDuration } from '../../shared/time/formatDateTime';
+import { formatDuration } from '../../shared/locale/formatDateTime';
 import { Banner } from '../../shared/ui/feedback/Banner';
 import { Card } from '../../shared/ui/layout/Card';
 import { AppText } from '../../shared/ui/primitives/AppText';

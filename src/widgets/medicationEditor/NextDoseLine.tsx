@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useNextDosePreview } from '../../features/doses/useNextDosePreview';
 import { formatAmount } from '../../features/medications/amounts';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
+import { useToday } from '../../shared/time/useNow';
 import { AppText } from '../../shared/ui/primitives/AppText';
 import { useDosage } from './useDosage';
 
@@ -14,7 +15,7 @@ type NextDoseLineProps = {
 /** States the first reminder that saving the form would lead to. */
 export const NextDoseLine = ({ medicationId, isArchived }: NextDoseLineProps) => {
   const { t } = useTranslation('editor');
-  const { formatDateTime } = useTimeFormat();
+  const today = useToday();
   const dosage = useDosage();
   const { data: nextDose } = useNextDosePreview(
     dosage && { ...dosage, id: medicationId, strength: null },
@@ -33,7 +34,7 @@ export const NextDoseLine = ({ medicationId, isArchived }: NextDoseLineProps) =>
     }
     return t('nextDose.scheduled', {
       amount: formatAmount(nextDose.amount, nextDose.unit),
-      dateTime: formatDateTime(nextDose.scheduledAt),
+      dateTime: formatRelativeDateTime(nextDose.scheduledAt, today),
     });
   };
 

@@ -7,7 +7,6 @@ import { describeDosage } from '../../features/medications/describeDosage';
 import type { Medication } from '../../features/medications/medication';
 import { sizes, spacing } from '../../shared/theme/tokens';
 import { useToday } from '../../shared/time/useNow';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
 import { useIsLargeText } from '../../shared/ui/accessibility/useIsLargeText';
 import { MedicationAvatar } from '../../shared/ui/avatars/MedicationAvatar';
 import { IconButton } from '../../shared/ui/controls/IconButton';
@@ -25,7 +24,6 @@ type MedicationListItemProps = {
 export const MedicationListItem = memo(
   ({ medication, onEdit, onOpenActions }: MedicationListItemProps) => {
     const { t } = useTranslation('medications');
-    const { uses24HourClock } = useTimeFormat();
     const today = useToday();
     const isLargeText = useIsLargeText();
     const { id, name, strength, form, stockCount } = medication;
@@ -41,7 +39,7 @@ export const MedicationListItem = memo(
             {!isLargeText && <MedicationAvatar form={form} colorSeed={id} />}
             <View style={styles.texts}>
               <RowTitle title={name} suffix={strength} />
-              {describeDosage(medication, today, uses24HourClock).map((line, index) => (
+              {describeDosage(medication, today).map((line, index) => (
                 <AppText key={index} variant="caption" color="onSurfaceVariant">
                   {line}
                 </AppText>

@@ -6,11 +6,11 @@ import type { StockForecast } from '../../features/doses/forecastStock';
 import { useStockForecast } from '../../features/doses/useStockForecast';
 import { formatAmount } from '../../features/medications/amounts';
 import { isStockLow, type Medication } from '../../features/medications/medication';
+import { formatRelativeDate } from '../../shared/locale/formatDateTime';
 import { radii, spacing } from '../../shared/theme/tokens';
 import { tones } from '../../shared/theme/tones';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
 import { countDaysBetween, type CalendarDate } from '../../shared/time/calendarDate';
-import { formatRelativeDate } from '../../shared/time/formatDateTime';
 import { useToday } from '../../shared/time/useNow';
 import { AppText } from '../../shared/ui/primitives/AppText';
 

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../shared/theme/tokens';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
 import { AppPressable } from '../../shared/ui/primitives/AppPressable';
 import { AppText } from '../../shared/ui/primitives/AppText';
 import { Icon } from '../../shared/ui/primitives/Icon';
@@ -24,8 +23,7 @@ export const SampleNotification = ({
 }: SampleNotificationProps) => {
   const { t } = useTranslation('onboarding');
   const { colors } = useAppTheme();
-  const { uses24HourClock } = useTimeFormat();
-  const { title, body } = buildSamplePayload({ showsNames, uses24HourClock });
+  const { title, body } = buildSamplePayload({ showsNames });
   const backgroundColor = colors.surfaceContainerHigh;
   const borderColor = isSelected ? colors.primary : backgroundColor;
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getTrailingRange } from '../../features/insights/periods';
 import { isRangeReversed, QUICK_RANGE_DAY_COUNTS } from '../../features/report/reportOptions';
+import { formatFullDate } from '../../shared/locale/formatDateTime';
 import { getStartOfDate, toCalendarDate, type DateRange } from '../../shared/time/calendarDate';
-import { formatFullDate } from '../../shared/time/formatDateTime';
 import { useToday } from '../../shared/time/useNow';
 import { ChoiceChips } from '../../shared/ui/controls/ChoiceChips';
 import { DateTimeField } from '../../shared/ui/fields/DateTimeField';

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import type { Measurement } from '../../shared/navigation/routes';
 import { spacing } from '../../shared/theme/tokens';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { useToday } from '../../shared/time/useNow';
 import { AppBar } from '../../shared/ui/layout/AppBar';
 import { GradientHeader } from '../../shared/ui/layout/GradientHeader';
 import { AppText } from '../../shared/ui/primitives/AppText';
@@ -16,7 +17,7 @@ type ResultHeaderProps = {
 
 export const ResultHeader = ({ measurement, onBack }: ResultHeaderProps) => {
   const { t } = useTranslation('measure');
-  const { formatDateTime } = useTimeFormat();
+  const today = useToday();
   const bpm = Math.round(measurement.bpm);
 
   return (
@@ -36,7 +37,7 @@ export const ResultHeader = ({ measurement, onBack }: ResultHeaderProps) => {
         <AppText color="onGradient" isCentered>
           {t('result.summary', {
             contextLabel: t(`contexts.${measurement.context}`),
-            dateTime: formatDateTime(measurement.takenAt),
+            dateTime: formatRelativeDateTime(measurement.takenAt, today),
           })}
         </AppText>
       </View>

@@ -9,8 +9,9 @@ import {
   type ReminderStatus,
 } from '../../features/reminders/reminderStatus';
 import { useReminderStatus } from '../../features/reminders/useReminderStatus';
+import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import { useCommand } from '../../shared/services/useCommand';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { useToday } from '../../shared/time/useNow';
 import { Button } from '../../shared/ui/controls/Button';
 import { Banner } from '../../shared/ui/feedback/Banner';
 import { QueryContent } from '../../shared/ui/feedback/QueryContent';
@@ -25,7 +26,7 @@ type StatusProps = {
 
 const StatusBanner = ({ status }: StatusProps) => {
   const { t } = useTranslation('settings', { keyPrefix: 'status' });
-  const { formatDateTime } = useTimeFormat();
+  const today = useToday();
 
   if (!status.isPermissionGranted || status.isChannelBlocked) {
     return <Banner tone="warning" icon={BellOff} title={t('blocked')} text={t('blockedText')} />;
@@ -37,7 +38,9 @@ const StatusBanner = ({ status }: StatusProps) => {
     <Banner
       tone="primary"
       icon={CalendarCheck}
-      title={t('scheduledUntil', { dateTime: formatDateTime(status.scheduledUntil) })}
+      title={t('scheduledUntil', {
+        dateTime: formatRelativeDateTime(status.scheduledUntil, today),
+      })}
       text={t('scheduledText')}
     />
   );

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AsNeededSummary } from '../../features/doses/asNeededSummary';
 import { formatAmount } from '../../features/medications/amounts';
+import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import { spacing } from '../../shared/theme/tokens';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { useToday } from '../../shared/time/useNow';
 import { MedicationAvatar } from '../../shared/ui/avatars/MedicationAvatar';
 import { Button } from '../../shared/ui/controls/Button';
 import { RowNote } from '../../shared/ui/lists/RowNote';
@@ -22,13 +23,13 @@ type AsNeededRowProps = {
 
 export const AsNeededRow = ({ summary, note, onTakeNow, onLogOther }: AsNeededRowProps) => {
   const { t } = useTranslation('today');
-  const { formatDateTime } = useTimeFormat();
+  const today = useToday();
   const { name, doseAmount, doseUnit, strength, lastIntakeAt } = summary;
   const amount = formatAmount(doseAmount, doseUnit);
   const historyLines = [
     lastIntakeAt === null
       ? t('asNeeded.neverTaken')
-      : t('asNeeded.lastTaken', { dateTime: formatDateTime(lastIntakeAt) }),
+      : t('asNeeded.lastTaken', { dateTime: formatRelativeDateTime(lastIntakeAt, today) }),
     t('asNeeded.total', { total: formatAmount(summary.totalIn24Hours, doseUnit) }),
   ];
   const spokenSummary = [name, compact([amount, strength]).join(' · '), ...historyLines].join(', ');

@@ -1,7 +1,8 @@
-import { format } from 'date-fns/format';
+import { getISODay } from 'date-fns/getISODay';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDate, formatWeekday } from '../../shared/locale/formatDateTime';
 import { radii, sizes, spacing } from '../../shared/theme/tokens';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
 import { getStartOfDate, type CalendarDate } from '../../shared/time/calendarDate';
@@ -23,8 +24,8 @@ type DayCellProps = {
 export const DayCell = ({ date, isToday, isSelected, hasDoses, onPress }: DayCellProps) => {
   const { t } = useTranslation('today');
   const { colors } = useAppTheme();
-  const day = getStartOfDate(date);
-  const dateLabel = format(day, 'EEEE, MMMM d');
+  const day = new Date(getStartOfDate(date));
+  const dateLabel = formatDate(date, 'long');
   const cellColors = {
     backgroundColor: isSelected ? colors.primary : colors.surfaceContainerLow,
     borderColor: isSelected || isToday ? colors.primary : colors.surfaceContainerLow,
@@ -44,7 +45,7 @@ export const DayCell = ({ date, isToday, isSelected, hasDoses, onPress }: DayCel
         isCentered
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
-        {format(day, 'EEE')}
+        {formatWeekday(getISODay(day), 'short')}
       </AppText>
       <View style={[styles.cell, cellColors]}>
         {hasDoses && (
@@ -60,7 +61,7 @@ export const DayCell = ({ date, isToday, isSelected, hasDoses, onPress }: DayCel
           color={isSelected ? 'onPrimary' : 'onSurface'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {format(day, 'd')}
+          {day.getDate()}
         </AppText>
       </View>
     </AppPressable>

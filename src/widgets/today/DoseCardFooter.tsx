@@ -8,9 +8,9 @@ import {
   getEarliestTakeAt,
   type NamedScheduledDose,
 } from '../../features/doses/dose';
+import { formatRelativeDateTime, formatTime } from '../../shared/locale/formatDateTime';
 import { toCalendarDate } from '../../shared/time/calendarDate';
-import { useNow } from '../../shared/time/useNow';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { useNow, useToday } from '../../shared/time/useNow';
 import { Button } from '../../shared/ui/controls/Button';
 import { DoseCardNote } from './DoseCardNote';
 
@@ -24,14 +24,14 @@ type DoseCardFooterProps = {
 /** A logged dose shows a note of the buttons' height, so a second tap lands on no control. */
 export const DoseCardFooter = ({ dose, onTake, onSkip, onSnooze }: DoseCardFooterProps) => {
   const { t } = useTranslation(['today', 'doses']);
-  const { formatTime, formatDateTime } = useTimeFormat();
+  const today = useToday();
   const now = useNow();
 
   if (dose.state === 'taken' && dose.actedAt !== null) {
     const text =
       toCalendarDate(dose.actedAt) === dose.date
         ? t('takenAt', { time: formatTime(dose.actedAt) })
-        : t('takenOn', { dateTime: formatDateTime(dose.actedAt) });
+        : t('takenOn', { dateTime: formatRelativeDateTime(dose.actedAt, today) });
     return <DoseCardNote color="success" text={text} />;
   }
   if (dose.state === 'skipped') {

@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getDueAt, type NamedScheduledDose } from '../../features/doses/dose';
+import { formatDuration, formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import { radii, spacing } from '../../shared/theme/tokens';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
-import { formatDuration } from '../../shared/time/formatDateTime';
-import { useNow } from '../../shared/time/useNow';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { useNow, useToday } from '../../shared/time/useNow';
 import { IconButton } from '../../shared/ui/controls/IconButton';
 import { AppText } from '../../shared/ui/primitives/AppText';
 
@@ -25,7 +24,7 @@ type NextDoseCardProps = {
 export const NextDoseCard = ({ nextDoses, onShowDose }: NextDoseCardProps) => {
   const { t } = useTranslation('today');
   const { colors } = useAppTheme();
-  const { formatDateTime } = useTimeFormat();
+  const today = useToday();
   const now = useNow();
   const [firstDose, ...otherDoses] = nextDoses;
 
@@ -37,7 +36,7 @@ export const NextDoseCard = ({ nextDoses, onShowDose }: NextDoseCardProps) => {
     return upperFirst(
       remainingMs <= MAX_COUNTDOWN_MS
         ? t('nextDose.countdown', { duration: formatDuration(remainingMs) })
-        : formatDateTime(dueAt),
+        : formatRelativeDateTime(dueAt, today),
     );
   };
 

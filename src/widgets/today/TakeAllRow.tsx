@@ -6,10 +6,10 @@ import { takeDoses } from '../../features/doses/commands/takeCommands';
 import { canTake, type NamedScheduledDose } from '../../features/doses/dose';
 import { enqueueReviews } from '../../features/reminders/reminderStore';
 import { useReminderStore } from '../../features/reminders/useReminderStore';
+import { formatTime } from '../../shared/locale/formatDateTime';
 import { useCommand } from '../../shared/services/useCommand';
 import { sizes, spacing } from '../../shared/theme/tokens';
 import { useNow } from '../../shared/time/useNow';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
 import { Button } from '../../shared/ui/controls/Button';
 import { AppText } from '../../shared/ui/primitives/AppText';
 import { useUndoToast } from '../dose/useUndoToast';
@@ -22,7 +22,6 @@ type TakeAllRowProps = {
 /** Heads the doses that share a time. It keeps its height when nothing is left to take. */
 export const TakeAllRow = ({ scheduledAt, doses }: TakeAllRowProps) => {
   const { t } = useTranslation(['today', 'doses']);
-  const { formatTime } = useTimeFormat();
   const now = useNow();
   const reminderStore = useReminderStore();
   const showUndoToast = useUndoToast();

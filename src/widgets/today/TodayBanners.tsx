@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { dismissTimeZoneNotice } from '../../features/doses/doseAlerts';
 import { useDoseAlerts } from '../../features/doses/useDoseQueries';
 import type { MedicationRow } from '../../shared/database/schema';
+import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import { useCommand } from '../../shared/services/useCommand';
-import { useTimeFormat } from '../../shared/time/useTimeFormat';
+import { useToday } from '../../shared/time/useNow';
 import { Banner } from '../../shared/ui/feedback/Banner';
 import { Gutter } from '../../shared/ui/layout/Gutter';
 import { RefillBanners } from './RefillBanners';
@@ -17,7 +18,7 @@ type TodayBannersProps = {
 
 export const TodayBanners = ({ lowStockMedications }: TodayBannersProps) => {
   const { t } = useTranslation('today');
-  const { formatDateTime } = useTimeFormat();
+  const today = useToday();
   const { data: alerts } = useDoseAlerts();
   const dismissCommand = useCommand(dismissTimeZoneNotice);
 
@@ -28,7 +29,9 @@ export const TodayBanners = ({ lowStockMedications }: TodayBannersProps) => {
           key={dose.medicationId}
           tone="error"
           title={t('banners.overdoseTitle', { name: dose.name })}
-          text={t('banners.overdoseText', { dateTime: formatDateTime(dose.actedAt) })}
+          text={t('banners.overdoseText', {
+            dateTime: formatRelativeDateTime(dose.actedAt, today),
+          })}
         />
       ))}
       <ReminderBanners />

@@ -1,6 +1,4 @@
 import { daysInWeek } from 'date-fns/constants';
-import { format } from 'date-fns/format';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useState } from 'react';
@@ -8,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDoseDates } from '../../features/doses/useDoseQueries';
+import { formatDate } from '../../shared/locale/formatDateTime';
+import { getStartOfWeek } from '../../shared/locale/region';
 import { useServices } from '../../shared/services/ServicesContext';
 import { sizes, spacing } from '../../shared/theme/tokens';
 import {
@@ -35,10 +35,10 @@ export const WeekStrip = memo(({ selectedDate, onSelect }: WeekStripProps) => {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const today = useToday();
   const selectedDay = new Date(getStartOfDate(selectedDate));
-  const firstDate = toCalendarDate(startOfISOWeek(selectedDay));
+  const firstDate = getStartOfWeek(selectedDate);
   const week = { firstDate, lastDate: addCalendarDays(firstDate, daysInWeek - 1) };
   const { data: doseDates = [] } = useDoseDates(week);
-  const month = format(selectedDay, 'MMM yyyy');
+  const month = formatDate(selectedDate, 'monthYear');
 
   const handlePickerConfirm = (day: Date) => {
     setIsPickerOpen(false);

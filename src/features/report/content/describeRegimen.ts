@@ -1,6 +1,6 @@
 import { i18n } from '../../../shared/i18n/i18n';
+import { formatFullDate } from '../../../shared/locale/formatDateTime';
 import type { DateRange } from '../../../shared/time/calendarDate';
-import { formatFullDate } from '../../../shared/time/formatDateTime';
 import { formatAmount } from '../../medications/amounts';
 import { getDoseAmount, type Medication } from '../../medications/medication';
 import { describeSchedule } from '../../schedules/describeSchedule';
@@ -20,14 +20,10 @@ const describeDates = (schedule: Schedule, range: DateRange): string | null => {
 };
 
 /** Describes each schedule of `medication` on its own line, with its amount and dates. */
-export const describeRegimen = (
-  medication: Medication,
-  range: DateRange,
-  uses24HourClock: boolean,
-): string => {
+export const describeRegimen = (medication: Medication, range: DateRange): string => {
   const lines = medication.schedules.map(schedule => {
     const amount = formatAmount(getDoseAmount(medication, schedule), medication.doseUnit);
-    const recurrence = joinNumbersToUnits(describeSchedule(schedule, uses24HourClock));
+    const recurrence = joinNumbersToUnits(describeSchedule(schedule));
     const dates = describeDates(schedule, range);
     return dates === null
       ? i18n.t('report:pdf.adherence.schedule', { amount, recurrence })

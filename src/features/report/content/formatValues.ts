@@ -1,6 +1,6 @@
 import { i18n } from '../../../shared/i18n/i18n';
-import { toCalendarDate, type DateRange } from '../../../shared/time/calendarDate';
-import { formatFullDate, formatTime } from '../../../shared/time/formatDateTime';
+import { formatFullDate } from '../../../shared/locale/formatDateTime';
+import { type DateRange } from '../../../shared/time/calendarDate';
 import { formatMedicationLabel } from '../../medications/medication';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -21,10 +21,3 @@ export const formatDateRange = ({ firstDate, lastDate }: DateRange): string =>
         firstDate: formatFullDate(firstDate),
         lastDate: formatFullDate(lastDate),
       });
-
-/** Formats `instant` as "Mar 1, 2027 at 8:00 AM". */
-export const formatFullDateTime = (instant: number, uses24HourClock: boolean): string =>
-  i18n.t('time:dateAtTime', {
-    date: formatFullDate(toCalendarDate(instant)),
-    time: formatTime(instant, uses24HourClock),
-  });

@@ -42,7 +42,7 @@ const describeCounts = (counts: DoseCounts): string => {
 };
 
 export const getAdherenceSection = async (input: SectionInput): Promise<SectionContent> => {
-  const { database, range, uses24HourClock } = input;
+  const { database, range } = input;
   const totalCounts = await countDoses(database, range);
   const entries = await listMedicationCounts(input);
   const noValue = i18n.t('insights:noValue');
@@ -67,7 +67,7 @@ export const getAdherenceSection = async (input: SectionInput): Promise<SectionC
       rows: entries.map(({ medication, counts }) => ({
         cells: [
           formatMedicationCell(medication.name, medication.strength),
-          describeRegimen(medication, range, uses24HourClock),
+          describeRegimen(medication, range),
           ...COUNTED_STATES.map(state => (counts ? String(counts[state]) : noValue)),
           counts ? formatAdherence(counts) : noValue,
         ],

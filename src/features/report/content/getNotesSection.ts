@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import { i18n } from '../../../shared/i18n/i18n';
-import { formatFullDate, formatTime } from '../../../shared/time/formatDateTime';
+import { formatFullDate, formatTime } from '../../../shared/locale/formatDateTime';
 import type { SectionContent, SectionInput } from './reportContent';
 
 /** Bounds the page count, and with it the time and memory that a phone needs for the report. */
@@ -45,7 +45,7 @@ export const getNotesSection = async (input: SectionInput): Promise<SectionConte
       ],
       rows: notes.map(({ date, createdAt, type, text, mood, medicationName }) => ({
         cells: [
-          [formatFullDate(date), formatTime(createdAt, input.uses24HourClock)].join('\n'),
+          [formatFullDate(date), formatTime(createdAt)].join('\n'),
           compact([
             i18n.t(`notes:types.${type}`),
             mood !== null && i18n.t('report:pdf.notes.mood', { mood }),

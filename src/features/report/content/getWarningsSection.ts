@@ -2,8 +2,9 @@ import { uniq } from 'es-toolkit';
 import type { NotNull } from 'kysely';
 
 import { i18n } from '../../../shared/i18n/i18n';
+import { formatFullDateTime } from '../../../shared/locale/formatDateTime';
 import { formatAmount } from '../../medications/amounts';
-import { formatFullDateTime, formatMedicationCell } from './formatValues';
+import { formatMedicationCell } from './formatValues';
 import type { SectionContent, SectionInput } from './reportContent';
 
 const MAX_LISTED_DOSE_COUNT = 5;
@@ -26,7 +27,7 @@ export const getWarningsSection = async (input: SectionInput): Promise<SectionCo
   const doses = (await listFlaggedDoses(input)).map(dose => ({
     label: formatMedicationCell(dose.name, dose.strength),
     text: i18n.t('report:pdf.warnings.dose', {
-      dateTime: formatFullDateTime(dose.actedAt, input.uses24HourClock),
+      dateTime: formatFullDateTime(dose.actedAt),
       amount: formatAmount(dose.amount, dose.unit),
     }),
   }));

@@ -38,4 +38,4 @@ export type ReportContent = {
   sections: SectionContent[];
 };
 
-export type SectionInput = { database: Database; range: DateRange; uses24HourClock: boolean };
+export type SectionInput = { database: Database; range: DateRange };

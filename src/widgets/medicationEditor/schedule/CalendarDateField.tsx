@@ -1,12 +1,11 @@
-import { upperFirst } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
+import { formatDateLabel } from '../../../shared/locale/formatDateTime';
 import {
   getStartOfDate,
   toCalendarDate,
   type CalendarDate,
 } from '../../../shared/time/calendarDate';
-import { formatRelativeDate } from '../../../shared/time/formatDateTime';
 import { useToday } from '../../../shared/time/useNow';
 import { DateTimeField } from '../../../shared/ui/fields/DateTimeField';
 import type { FieldTexts } from '../../../shared/ui/fields/Field';
@@ -32,9 +31,7 @@ export const CalendarDateField = ({
       {...fieldTexts}
       mode="date"
       value={toPickerDate(value ?? minimumDate ?? today)}
-      valueText={
-        value === null ? t('period.chooseDate') : upperFirst(formatRelativeDate(value, today))
-      }
+      valueText={value === null ? t('period.chooseDate') : formatDateLabel(value, today)}
       minimumDate={minimumDate === undefined ? undefined : toPickerDate(minimumDate)}
       onChange={date => onChange(toCalendarDate(date))}
     />

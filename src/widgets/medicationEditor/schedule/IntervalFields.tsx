@@ -2,9 +2,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DEFAULT_TIME, INTERVAL_UNITS } from '../../../features/medications/form/formValues';
+import { formatClockTime } from '../../../shared/locale/formatDateTime';
 import { toClockTime } from '../../../shared/time/clockTime';
-import { formatClockTime } from '../../../shared/time/formatDateTime';
-import { useTimeFormat } from '../../../shared/time/useTimeFormat';
 import { SegmentedControl } from '../../../shared/ui/controls/SegmentedControl';
 import { DateTimeField } from '../../../shared/ui/fields/DateTimeField';
 import { Field } from '../../../shared/ui/fields/Field';
@@ -19,7 +18,6 @@ type IntervalFieldsProps = {
 
 export const IntervalFields = ({ index }: IntervalFieldsProps) => {
   const { t } = useTranslation('editor');
-  const { uses24HourClock } = useTimeFormat();
   const { control } = useEditorForm();
   const path = `schedules.${index}` as const;
   const { field: timesField } = useController({ control, name: `${path}.times` });
@@ -54,7 +52,7 @@ export const IntervalFields = ({ index }: IntervalFieldsProps) => {
         mode="time"
         label={t('times.firstDose')}
         value={toPickerTime(firstTime)}
-        valueText={formatClockTime(firstTime, uses24HourClock)}
+        valueText={formatClockTime(firstTime)}
         onChange={value => timesField.onChange([toClockTime(value)])}
       />
     </>

@@ -8,7 +8,6 @@ import { describeCourse, describeCourseEnd } from '../../../features/schedules/d
 import { spacing } from '../../../shared/theme/tokens';
 import { toCalendarDate } from '../../../shared/time/calendarDate';
 import { useNow } from '../../../shared/time/useNow';
-import { useTimeFormat } from '../../../shared/time/useTimeFormat';
 import { AppText } from '../../../shared/ui/primitives/AppText';
 import { useEditorForm } from '../useEditorForm';
 
@@ -21,7 +20,6 @@ type ScheduleSummaryProps = {
 /** Describes the schedule at `index` as typed so far. */
 export const ScheduleSummary = ({ index, incompleteText }: ScheduleSummaryProps) => {
   const { control } = useEditorForm();
-  const { uses24HourClock } = useTimeFormat();
   const now = useNow();
   const [values, doseAmountText, doseUnit] = useWatch({
     control,
@@ -39,10 +37,10 @@ export const ScheduleSummary = ({ index, incompleteText }: ScheduleSummaryProps)
     <View style={styles.lines}>
       <AppText variant="name">
         {doseAmount === undefined
-          ? describeCourse(schedule, today, uses24HourClock)
-          : describeScheduleDosage({ doseAmount, doseUnit }, schedule, today, uses24HourClock)}
+          ? describeCourse(schedule, today)
+          : describeScheduleDosage({ doseAmount, doseUnit }, schedule, today)}
       </AppText>
-      {describeCourseEnd(schedule, now, uses24HourClock).map(sentence => (
+      {describeCourseEnd(schedule, now).map(sentence => (
         <AppText key={sentence} variant="caption" color="onSurfaceVariant">
           {sentence}
         </AppText>

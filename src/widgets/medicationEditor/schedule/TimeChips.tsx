@@ -7,10 +7,9 @@ import { Keyboard } from 'react-native';
 
 import { DEFAULT_TIME } from '../../../features/medications/form/formValues';
 import { MAX_TIMES_PER_SCHEDULE } from '../../../features/schedules/schedule';
+import { formatClockTime } from '../../../shared/locale/formatDateTime';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { toClockTime, type ClockTime } from '../../../shared/time/clockTime';
-import { formatClockTime } from '../../../shared/time/formatDateTime';
-import { useTimeFormat } from '../../../shared/time/useTimeFormat';
 import { Button } from '../../../shared/ui/controls/Button';
 import { Chip } from '../../../shared/ui/controls/Chip';
 import { Field } from '../../../shared/ui/fields/Field';
@@ -31,13 +30,12 @@ type TimeChipsProps = {
 export const TimeChips = ({ times, onChange }: TimeChipsProps) => {
   const { t } = useTranslation('editor');
   const { DateTimePicker } = useServices().components;
-  const { uses24HourClock } = useTimeFormat();
   const [picker, setPicker] = useState<PickerState | null>(null);
   const [duplicateTime, setDuplicateTime] = useState<ClockTime | null>(null);
   const isFull = times.length >= MAX_TIMES_PER_SCHEDULE;
   const error =
     duplicateTime !== null && times.includes(duplicateTime)
-      ? t('times.duplicate', { time: formatClockTime(duplicateTime, uses24HourClock) })
+      ? t('times.duplicate', { time: formatClockTime(duplicateTime) })
       : undefined;
 
   const omitTime = (omittedTime?: ClockTime) => times.filter(time => time !== omittedTime);
@@ -72,7 +70,7 @@ export const TimeChips = ({ times, onChange }: TimeChipsProps) => {
     >
       <WrappingRow>
         {times.map(time => {
-          const label = formatClockTime(time, uses24HourClock);
+          const label = formatClockTime(time);
           const title = t('times.change', { time: label });
           return (
             <Chip

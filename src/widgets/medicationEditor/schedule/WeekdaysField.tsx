@@ -3,8 +3,8 @@ import Circle from 'lucide-react-native/icons/circle';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ISO_WEEKDAYS } from '../../../features/medications/form/formValues';
-import { formatWeekday } from '../../../features/schedules/describeSchedule';
+import { formatWeekday } from '../../../shared/locale/formatDateTime';
+import { listWeekdays } from '../../../shared/locale/region';
 import { Chip } from '../../../shared/ui/controls/Chip';
 import { Field } from '../../../shared/ui/fields/Field';
 import { WrappingRow } from '../../../shared/ui/layout/WrappingRow';
@@ -27,7 +27,7 @@ export const WeekdaysField = ({ index }: WeekdaysFieldProps) => {
     <ScrollAnchor name={field.name}>
       <Field label={t('schedule.weekdays')} error={fieldState.error?.message}>
         <WrappingRow role="group" aria-label={t('schedule.weekdays')}>
-          {ISO_WEEKDAYS.map(weekday => (
+          {listWeekdays().map(weekday => (
             <Chip
               key={weekday}
               role="checkbox"

@@ -18,7 +18,7 @@ import settings from './settings.json';
 import time from './time.json';
 import today from './today.json';
 
-export const englishResources = {
+export const catalogue = {
   amounts,
   backup,
   common,
