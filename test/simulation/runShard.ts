@@ -2,9 +2,9 @@
 import { countBy, identity } from 'es-toolkit';
 import fc from 'fast-check';
 
-import type { ReminderOutcome } from './properties/reminderOutcome';
+import { scenarioArbitrary } from './arbitraries/scenarioArbitrary';
+import type { ReminderOutcome } from './properties/deliveryTracker';
 import { runScenario } from './runScenario';
-import { scenarioArbitrary } from './scenarioArbitrary';
 
 const runShard = async (firstSeed: number, doseCount: number) => {
   const allOutcomes: ReminderOutcome[] = [];

@@ -1,8 +1,8 @@
 import { memoize } from 'es-toolkit';
 import fc from 'fast-check';
 
+import { denseScenarioArbitrary } from './arbitraries/scenarioArbitrary';
 import { runScenario } from './runScenario';
-import { denseScenarioArbitrary } from './scenarioArbitrary';
 import type { PropertyName } from './simulationState';
 
 // Shrinking takes minutes, so it is left to `npm run simulate`.
@@ -20,17 +20,27 @@ const expectNoViolation = (propertyName: PropertyName) =>
     PARAMETERS,
   );
 
-it('reminds of every dose that was ahead at the last completed sync', () =>
-  expectNoViolation('reminderDelivery'));
+it('asks for the doses of the regimen, and continues from the last one after a change', () =>
+  expectNoViolation('scheduledDoses'));
 
-it('lists no logged dose and no archived or deleted medication in a notification', () =>
+it('asks for exactly the count of a counted course', () => expectNoViolation('courseCount'));
+
+it('logs no two intakes too close without a question', () => expectNoViolation('intakeSpacing'));
+
+it('leaves no gap over twice the longest usual one after an edit or a journey', () =>
+  expectNoViolation('longestGap'));
+
+it('asks next for the dose that the editor announced', () => expectNoViolation('nextDosePreview'));
+
+it('changes history only by a correction', () => expectNoViolation('history'));
+
+it('shows the same after an extra sync or the deletion of the pending rows', () =>
+  expectNoViolation('syncIndependence'));
+
+it('reminds of every dose that falls due', () => expectNoViolation('reminderDelivery'));
+
+it('schedules at most 64 notifications, none for a logged dose or an inactive medication', () =>
   expectNoViolation('currentNotifications'));
-
-it('has no dose twice, and changes a logged dose only through the user', () =>
-  expectNoViolation('doseIntegrity'));
 
 it('keeps stock at its starting value plus refills minus deductions', () =>
   expectNoViolation('stockBalance'));
-
-it('schedules at most 64 notifications, and changes nothing in a second sync', () =>
-  expectNoViolation('stableQueue'));

@@ -1,29 +1,42 @@
-import type { DoseChange } from '../../src/features/doses/commands/changeDose';
-import type { Dose } from '../../src/features/doses/dose';
-import type { MedicationInput } from '../../src/features/medications/medicationCommands';
 import { setTimeZone } from '../setup/timeZone';
-import { createDevice } from './createDevice';
-import { toInstant } from './oracle';
-import type { Scenario } from './scenarioArbitrary';
+import type { DoseChange } from './appAdapter';
+import type { Scenario } from './arbitraries/scenarioArbitrary';
+import { createDevice } from './device/createDevice';
+import { toDayNumber, toInstant } from './oracle/localTime';
+import type { ListedDose, MedicationModel, ObservedMedication } from './oracle/model';
 
 export type PropertyName =
-  'reminderDelivery' | 'currentNotifications' | 'doseIntegrity' | 'stockBalance' | 'stableQueue';
+  | 'scheduledDoses'
+  | 'courseCount'
+  | 'intakeSpacing'
+  | 'longestGap'
+  | 'nextDosePreview'
+  | 'history'
+  | 'syncIndependence'
+  | 'reminderDelivery'
+  | 'currentNotifications'
+  | 'stockBalance';
 
-/** What the user entered for a medication. It is never read back from the database. */
-export type MedicationModel = {
-  input: MedicationInput;
-  status: 'active' | 'archived' | 'deleted';
-  refilledAmount: number;
-  /** The local dates on which the user edited the schedules. */
-  editDates: string[];
-};
+/** The user's entries and the app's doses directly after a sync. */
+export type Observation = { at: number; doses: ListedDose[]; medications: ObservedMedication[] };
 
 export type SimulationState = Awaited<ReturnType<typeof createSimulationState>>;
 
+/** Creates the record of what the user does between two observations. */
+export const createUserActions = () => ({
+  loggedDoseIds: new Set<string>(),
+  correctedDoseIds: new Set<string>(),
+  /** The doses for which Take showed a question or a warning. */
+  questionedDoseIds: new Set<string>(),
+});
+
+export const formatInstant = (instant: number) => new Date(instant).toISOString();
+
 export const createSimulationState = async (scenario: Scenario) => {
   const { platform, timeZone, startDate, startTime } = scenario;
+  const startAt = toInstant(toDayNumber(startDate), startTime, timeZone);
   setTimeZone(timeZone);
-  const device = await createDevice(platform, toInstant(startDate, startTime, timeZone));
+  const device = await createDevice(platform, startAt);
   const violations: { property: PropertyName; message: string }[] = [];
   return {
     ...device.services,
@@ -32,25 +45,18 @@ export const createSimulationState = async (scenario: Scenario) => {
     timeZone: timeZone as string,
     alarmDelayMs: 0,
     medications: [] as MedicationModel[],
+    snoozeEndByDoseId: new Map<string, number>(),
+    observation: { at: startAt, doses: [], medications: [] } as Observation,
+    userActions: createUserActions(),
     /** The end of the last sync; null when it was interrupted or a command has followed it. */
     syncedAt: null as number | null,
     crashesAfterCommand: false,
     /** What the undo button of the toast would revert. */
     undoableChanges: [] as DoseChange[],
-    /** The taken and skipped doses before the current step. */
-    loggedDoses: [] as Dose[],
-    /** The doses that the user logs, and the logged doses that the user corrects, in this step. */
-    userChanges: { loggedIds: new Set<string>(), correctedIds: new Set<string>() },
     violations,
     reportViolation: (property: PropertyName, message: string) => {
-      const time = new Date(device.services.clock.getNow()).toISOString();
+      const time = formatInstant(device.services.clock.getNow());
       violations.push({ property, message: `${time}: ${message}` });
     },
   };
 };
-
-export const listActiveMedications = ({ medications }: SimulationState): MedicationInput[] =>
-  medications.filter(({ status }) => status === 'active').map(({ input }) => input);
-
-export const selectDoses = ({ database }: SimulationState) =>
-  database.selectFrom('doseEvent').selectAll();

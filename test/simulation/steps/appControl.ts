@@ -1,9 +1,10 @@
 import type { DataServices } from '../../../src/shared/services/services';
-import { ignoreInjectedError } from '../createDevice';
-import type { ReminderLedger } from '../properties/reminderLedger';
+import { ignoreInjectedError } from '../device/createDevice';
+import { observeDoses } from '../observeDoses';
+import type { DeliveryTracker } from '../properties/deliveryTracker';
 import type { SimulationState } from '../simulationState';
 
-export type Simulation = SimulationState & { ledger: ReminderLedger };
+export type Simulation = SimulationState & { deliveryTracker: DeliveryTracker };
 
 export const selectByIndex = <Item>(items: Item[], index: number): Item | undefined =>
   items[index % items.length];
@@ -15,8 +16,9 @@ export const waitUntilIdle = async (simulation: Simulation) => {
   const syncOutcome = await simulation.device.waitUntilIdle();
   if (syncOutcome !== 'none') {
     simulation.syncedAt = syncOutcome === 'completed' ? simulation.clock.getNow() : null;
+    await observeDoses(simulation);
   }
-  await simulation.ledger.update(syncOutcome);
+  simulation.deliveryTracker.update(syncOutcome);
 };
 
 /** Lets time pass until `target`. Alarms and the app's timers fire on the way. */

@@ -5,7 +5,7 @@ import { updateProfile } from '../../../src/features/profile/profile';
 import { sendTestReminder } from '../../../src/features/reminders/reminderStatus';
 import { toSqlBoolean } from '../../../src/shared/database/schema';
 import { setTimeZone } from '../../setup/timeZone';
-import type { StepOf } from '../stepArbitraries';
+import type { StepOf } from '../arbitraries/stepArbitraries';
 import { openApp, openAppAndRun, waitUntil, type Simulation } from './appControl';
 
 /** Leaving the app or waiting also closes the toast with its undo button. */
@@ -59,6 +59,10 @@ export const deviceSteps = {
   changeClock: (simulation: Simulation, { hours }: StepOf<'changeClock'>) => {
     leaveApp(simulation);
     simulation.clock.advanceBy(hoursToMilliseconds(hours));
+    if (hours < 0) {
+      // An alarm that has fired does not fire again.
+      simulation.deliveryTracker.recordLostAlarms();
+    }
   },
 
   changeSettings: (simulation: Simulation, step: StepOf<'changeSettings'>) =>

@@ -1,41 +1,41 @@
-import { sql } from 'kysely';
+import { sortBy } from 'es-toolkit';
 
-import { getChangedDose } from '../../../src/features/doses/commands/changeDose';
-import { undoDoseChanges } from '../../../src/features/doses/commands/stateCommands';
-import { takeUnscheduledDose } from '../../../src/features/doses/commands/takeCommands';
-import { isLogged, type ScheduledDose } from '../../../src/features/doses/dose';
-import { checkLoggedDoses } from '../properties/doseIntegrity';
-import { listActiveMedications, selectDoses } from '../simulationState';
-import type { StepOf } from '../stepArbitraries';
+import { getChangedDose, takeUnscheduledDose, undoDoseChanges } from '../appAdapter';
+import type { StepOf } from '../arbitraries/stepArbitraries';
+import { roundDown } from '../oracle/localTime';
+import { isLogged } from '../oracle/model';
 import { openApp, openAppAndRun, runCommand, selectByIndex, type Simulation } from './appControl';
 import { DOSE_ACTIONS, listChanges } from './doseActions';
+import { selectMedication } from './medicationSteps';
 
 type ActionStep = StepOf<'actOnDose' | 'actOnNotification'>;
 
-const NEARBY_DOSE_COUNT = 50;
+const SNOOZE_DURATION_MS = 600_000;
+
+const recordSnooze = ({ clock, snoozeEndByDoseId }: Simulation, doseId: string) =>
+  snoozeEndByDoseId.set(doseId, roundDown(clock.getNow() + SNOOZE_DURATION_MS, 1000));
 
 /** Chooses among the doses nearest to now, and returns the function that taps the button. */
 const prepareDoseAction = async (simulation: Simulation, step: StepOf<'actOnDose'>) => {
   await openApp(simulation);
-  // That sync can give a logged dose the id under which the user now corrects it.
-  await checkLoggedDoses(simulation);
   const now = simulation.clock.getNow();
   const { isOffered, run } = DOSE_ACTIONS[step.action];
-  const doses = (await selectDoses(simulation)
-    .orderBy(sql`abs(coalesce(scheduledAt, actedAt) - ${now})`)
-    .limit(NEARBY_DOSE_COUNT)
-    .execute()) as ScheduledDose[];
+  const doses = sortBy(simulation.observation.doses, [
+    dose => Math.abs(Number(dose.scheduledAt ?? dose.actedAt) - now),
+  ]);
   const offeredDoses = doses.filter(dose => isOffered(dose, now));
   const dose = selectByIndex(offeredDoses, step.index);
   return async () => {
     if (!dose) {
       return;
     }
-    simulation.userChanges[isLogged(dose) ? 'correctedIds' : 'loggedIds'].add(dose.id);
-    if (step.action === 'snooze' || step.action === 'cancelSnooze') {
-      simulation.ledger.recordSnoozeChange(dose.id);
+    simulation.userActions[isLogged(dose) ? 'correctedDoseIds' : 'loggedDoseIds'].add(dose.id);
+    if (step.action === 'snooze') {
+      recordSnooze(simulation, dose.id);
+    } else if (step.action === 'cancelSnooze') {
+      simulation.snoozeEndByDoseId.delete(dose.id);
     }
-    const changes = await runCommand(simulation, services => run(services, dose.id));
+    const changes = await runCommand(simulation, () => run(simulation, dose.id));
     simulation.undoableChanges = changes ?? [];
   };
 };
@@ -60,9 +60,9 @@ const prepareNotificationAction = (simulation: Simulation, step: StepOf<'actOnNo
     }
     for (const doseId of event.payload.doseIds) {
       if (event.type === 'snooze') {
-        simulation.ledger.recordSnoozeChange(doseId);
+        recordSnooze(simulation, doseId);
       } else if (event.type !== 'press') {
-        simulation.userChanges.loggedIds.add(doseId);
+        simulation.userActions.loggedDoseIds.add(doseId);
       }
     }
     // A cold start reports its action both as an event and as the initial notification.
@@ -96,13 +96,16 @@ export const doseSteps = {
   },
 
   takeExtraDose: async (simulation: Simulation, { index }: StepOf<'takeExtraDose'>) => {
-    const medication = selectByIndex(listActiveMedications(simulation), index);
+    const medication = selectMedication(simulation, index);
     if (medication) {
       const input = { medicationId: medication.id, isWarningAccepted: true };
-      const changes = await openAppAndRun(simulation, services =>
+      await openApp(simulation);
+      const changes = await runCommand(simulation, services =>
         takeUnscheduledDose(services, input),
       ).then(listChanges);
-      changes.forEach(change => simulation.userChanges.loggedIds.add(getChangedDose(change).id));
+      changes.forEach(change =>
+        simulation.userActions.loggedDoseIds.add(getChangedDose(change).id),
+      );
       simulation.undoableChanges = changes;
     }
   },
@@ -111,8 +114,8 @@ export const doseSteps = {
     await openApp(simulation);
     const changes = simulation.undoableChanges;
     for (const { id } of changes.map(getChangedDose)) {
-      simulation.userChanges.correctedIds.add(id);
-      simulation.ledger.recordSnoozeChange(id);
+      simulation.userActions.correctedDoseIds.add(id);
+      simulation.snoozeEndByDoseId.delete(id);
     }
     await openAppAndRun(simulation, services => undoDoseChanges(services, changes));
   },

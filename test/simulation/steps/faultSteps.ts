@@ -1,17 +1,18 @@
 import { minutesToMilliseconds } from 'date-fns';
 
-import { InjectedError } from '../createDevice';
-import { getLocalDate, toInstant } from '../oracle';
+import type { StepOf } from '../arbitraries/stepArbitraries';
+import { InjectedError } from '../device/createDevice';
+import { getDayNumber, getStartOfDay } from '../oracle/localTime';
 import { checkCurrentNotifications } from '../properties/currentNotifications';
-import type { StepOf } from '../stepArbitraries';
-import { isSynced, syncApp, waitUntilIdle, type Simulation } from './appControl';
+import { checkSecondSync } from '../properties/syncIndependence';
+import { isSynced, openApp, syncApp, waitUntilIdle, type Simulation } from './appControl';
 import { getTimeToNextAlarm, leaveApp, waitFor } from './deviceSteps';
 import { performAction, prepareAction } from './doseSteps';
 
 const BOUNDARY_MARGIN_MS = 100;
 
 const getTimeToMidnight = ({ clock, timeZone }: Simulation) =>
-  toInstant(getLocalDate(clock.getNow(), timeZone, 1), '00:00', timeZone) - clock.getNow();
+  getStartOfDay(getDayNumber(clock.getNow(), timeZone) + 1, timeZone) - clock.getNow();
 
 export const faultSteps = {
   delayAlarms: async (simulation: Simulation, { minutes }: StepOf<'delayAlarms'>) => {
@@ -24,10 +25,10 @@ export const faultSteps = {
   },
 
   /** A force stop, or revoking the exact alarm permission, deletes alarms and ends the process. */
-  loseAlarms: ({ device, notifier, ledger }: Simulation) => {
+  loseAlarms: ({ device, notifier, deliveryTracker }: Simulation) => {
     device.killProcess();
     notifier.loseAlarms();
-    ledger.recordLostAlarms();
+    deliveryTracker.recordLostAlarms();
   },
 
   /** The user turns notifications off, may use the app, and turns them on in the system settings. */
@@ -40,7 +41,7 @@ export const faultSteps = {
       await waitUntilIdle(simulation);
     }
     if (isSynced(simulation)) {
-      await checkCurrentNotifications(simulation);
+      checkCurrentNotifications(simulation);
     }
     leaveApp(simulation);
     simulation.notifier.setStatus({ isPermissionGranted: true });
@@ -55,6 +56,14 @@ export const faultSteps = {
   /** The process ends directly after the notifier call `callIndex`. */
   crashDuringSync: ({ device }: Simulation, { callIndex }: StepOf<'crashDuringSync'>) =>
     device.interruptCall(callIndex, device.crashProcess),
+
+  deletePendingRows: async (simulation: Simulation) => {
+    await openApp(simulation);
+    await syncApp(simulation);
+    if (isSynced(simulation)) {
+      await checkSecondSync(simulation, { deletesPendingRows: true });
+    }
+  },
 
   crashAfterCommand: (simulation: Simulation) => {
     simulation.crashesAfterCommand = true;
@@ -72,7 +81,7 @@ export const faultSteps = {
     await waitUntilIdle(simulation);
     cancelInterruption();
     if (isSynced(simulation)) {
-      await checkCurrentNotifications(simulation);
+      checkCurrentNotifications(simulation);
     }
     // The sync started before the boundary, so the next one may have work to do.
     simulation.syncedAt = null;

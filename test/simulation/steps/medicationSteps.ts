@@ -1,37 +1,31 @@
-import { remove } from 'es-toolkit';
+import { minutesToMilliseconds } from 'date-fns';
+import { uniq, without } from 'es-toolkit';
 
-import {
-  deleteMedication,
-  saveMedication,
-  setMedicationStatus,
-} from '../../../src/features/medications/medicationCommands';
-import { refillStock } from '../../../src/features/medications/stock';
-import type { Schedule } from '../../../src/features/schedules/schedule';
-import { buildMedication } from '../../support/builders';
-import type { MedicationTemplate, ScheduleTemplate } from '../medicationArbitraries';
-import { getLocalDate, toInstant } from '../oracle';
-import type { MedicationModel } from '../simulationState';
-import type { StepOf } from '../stepArbitraries';
-import { openAppAndRun, selectByIndex, type Simulation } from './appControl';
+import * as app from '../appAdapter';
+import type { MedicationTemplate, ScheduleTemplate } from '../arbitraries/medicationArbitraries';
+import type { StepOf } from '../arbitraries/stepArbitraries';
+import { formatTime, getDayNumber, parseTime, toInstant } from '../oracle/localTime';
+import { getSegmentAt } from '../oracle/model';
+import type { MedicationModel, RegimenModel, ScheduleModel } from '../oracle/model';
+import { isSynced, openAppAndRun, selectByIndex, type Simulation } from './appControl';
 
 const buildSchedule = ({ clock, timeZone }: Simulation, id: string, template: ScheduleTemplate) => {
   const { recurrence, startDayOffset, durationDays, totalDoseCount, amount } = template;
-  const getDate = (dayOffset: number) => getLocalDate(clock.getNow(), timeZone, dayOffset);
-  const startDate = getDate(startDayOffset);
+  const firstDay = getDayNumber(clock.getNow(), timeZone) + startDayOffset;
   const [firstTime] = template.times;
   return {
     ...recurrence,
     id,
     times: recurrence.type === 'prn' ? [] : [...template.times].sort(),
-    startDate,
-    endDate: durationDays === null ? null : getDate(startDayOffset + durationDays),
+    firstDay,
+    lastDay: firstDay + (durationDays ?? Infinity),
     totalDoseCount,
     amount,
     ...(recurrence.type === 'interval' && {
       times: [firstTime],
-      intervalStartAt: toInstant(startDate, firstTime, timeZone),
+      intervalStartAt: toInstant(firstDay, firstTime, timeZone),
     }),
-  } as Schedule;
+  } as ScheduleModel;
 };
 
 export const selectMedication = (simulation: Simulation, index: number, status = 'active') =>
@@ -40,40 +34,100 @@ export const selectMedication = (simulation: Simulation, index: number, status =
     index,
   );
 
-export const saveSchedules = (
+const getRegimen = ({ clock }: Simulation, medication: MedicationModel) =>
+  getSegmentAt(medication, clock.getNow()).regimen;
+
+/** Saves `regimen`, and checks that the editor announced the dose that then comes next. */
+const saveRegimen = async (
   simulation: Simulation,
   medication: MedicationModel,
-  schedules: Schedule[],
-) =>
-  openAppAndRun(simulation, services => {
-    const { input } = medication;
-    medication.input = { ...input, schedules, initialStockCount: input.stockCount };
-    medication.editDates.push(getLocalDate(services.clock.getNow(), simulation.timeZone));
-    return saveMedication(services, medication.input);
+  regimen: RegimenModel,
+) => {
+  const { clock, timeZone: zone } = simulation;
+  let dueDoseIds: string[] = [];
+  const announcedAt = await openAppAndRun(simulation, async services => {
+    const start = clock.getNow();
+    const nextDoseAt = await app.previewRegimen(services, medication, regimen);
+    dueDoseIds = simulation.observation.doses
+      .filter(dose => Number(dose.scheduledAt) < start)
+      .map(({ id }) => id);
+    medication.segments = [...medication.segments, { start, cause: 'edit', regimen, zone }];
+    simulation.medications = uniq([...simulation.medications, medication]);
+    await app.saveRegimen(services, medication, regimen);
+    return nextDoseAt;
   });
+  const nextDose = simulation.observation.medications
+    .find(({ id }) => id === medication.id)
+    ?.doses.find(dose => dose.state === 'pending' && !dueDoseIds.includes(dose.id));
+  if (isSynced(simulation) && nextDose && nextDose.scheduledAt !== announcedAt) {
+    simulation.reportViolation(
+      'nextDosePreview',
+      `The editor announced ${announcedAt}, not ${nextDose.id}`,
+    );
+  }
+};
 
 export const medicationSteps = {
-  addMedication: (simulation: Simulation, { template }: { template: MedicationTemplate }) =>
-    openAppAndRun(simulation, services => {
-      const id = `medication${simulation.medications.length}`;
-      const schedules = template.schedules.map((scheduleTemplate, position) =>
-        buildSchedule(simulation, `${id}-${position}`, scheduleTemplate),
-      );
-      const input = buildMedication({ ...template, id, name: id, schedules });
-      simulation.medications.push({ input, status: 'active', refilledAmount: 0, editDates: [] });
-      return saveMedication(services, input);
-    }),
+  addMedication: (simulation: Simulation, { template }: { template: MedicationTemplate }) => {
+    const { stockCount, refillThreshold, minGapHours, maxPerDay } = template;
+    const id = `medication${simulation.medications.length}`;
+    const schedules = template.schedules.map((scheduleTemplate, index) =>
+      buildSchedule(simulation, `${id}-${index}`, scheduleTemplate),
+    );
+    return saveRegimen(
+      simulation,
+      {
+        id,
+        status: 'active',
+        segments: [],
+        pauses: [],
+        initialStockCount: stockCount,
+        refillThreshold,
+        refilledAmount: 0,
+      },
+      { name: id, doseAmount: 1, minGapHours, maxPerDay, schedules },
+    );
+  },
 
   /** Keeps the first `keptCount` schedules, and replaces or removes the others. */
   editSchedules: async (simulation: Simulation, step: StepOf<'editSchedules'>) => {
     const medication = selectMedication(simulation, step.index);
     if (medication && step.keptCount + step.templates.length > 0) {
-      const { id, schedules } = medication.input;
-      const keptSchedules = schedules.slice(0, step.keptCount);
-      const newSchedules = step.templates.map((template, offset) =>
-        buildSchedule(simulation, `${id}-${keptSchedules.length + offset}`, template),
+      const regimen = getRegimen(simulation, medication);
+      const newSchedules = step.templates.map((template, index) =>
+        buildSchedule(
+          simulation,
+          `${medication.id}-${medication.segments.length}.${index}`,
+          template,
+        ),
       );
-      await saveSchedules(simulation, medication, [...keptSchedules, ...newSchedules]);
+      const schedules = [...regimen.schedules.slice(0, step.keptCount), ...newSchedules];
+      await saveRegimen(simulation, medication, { ...regimen, schedules });
+    }
+  },
+
+  rename: async (simulation: Simulation, { index }: StepOf<'rename'>) => {
+    const medication = selectMedication(simulation, index);
+    if (medication) {
+      const regimen = getRegimen(simulation, medication);
+      await saveRegimen(simulation, medication, { ...regimen, name: `${regimen.name}+` });
+    }
+  },
+
+  /** Moves one time of the first schedule. */
+  moveTime: async (simulation: Simulation, { index, minutes }: StepOf<'moveTime'>) => {
+    const medication = selectMedication(simulation, index);
+    if (!medication) {
+      return;
+    }
+    const regimen = getRegimen(simulation, medication);
+    const [schedule, ...otherSchedules] = regimen.schedules;
+    const oldTime = selectByIndex(schedule.times, index);
+    if (oldTime && schedule.type !== 'interval') {
+      const newTime = formatTime(parseTime(oldTime) + minutesToMilliseconds(minutes));
+      const times = uniq([...without(schedule.times, oldTime), newTime]).sort();
+      const schedules = [{ ...schedule, times }, ...otherSchedules];
+      await saveRegimen(simulation, medication, { ...regimen, schedules });
     }
   },
 
@@ -84,24 +138,27 @@ export const medicationSteps = {
       status === 'active' ? 'archived' : 'active',
     );
     if (medication) {
-      const medicationId = medication.input.id;
       await openAppAndRun(simulation, services => {
+        const now = services.clock.getNow();
         medication.status = status;
-        if (status !== 'deleted') {
-          return setMedicationStatus(services, { medicationId, status });
-        }
-        remove(simulation.loggedDoses, dose => dose.medicationId === medicationId);
-        return deleteMedication(services, medicationId);
+        medication.pauses =
+          status === 'active'
+            ? medication.pauses.map(({ start, end }) => ({ start, end: Math.min(end, now) }))
+            : [...medication.pauses, { start: now, end: Infinity }];
+        return status === 'deleted'
+          ? app.deleteMedication(services, medication.id)
+          : app.setMedicationStatus(services, { medicationId: medication.id, status });
       });
     }
   },
 
   refill: async (simulation: Simulation, { index, amount }: StepOf<'refill'>) => {
     const medication = selectMedication(simulation, index);
-    if (medication && medication.input.stockCount !== null) {
-      medication.refilledAmount += amount;
-      const input = { medicationId: medication.input.id, amount };
-      await openAppAndRun(simulation, services => refillStock(services, input));
+    if (medication && medication.initialStockCount !== null) {
+      await openAppAndRun(simulation, services => {
+        medication.refilledAmount += amount;
+        return app.refillStock(services, { medicationId: medication.id, amount });
+      });
     }
   },
 };

@@ -1,8 +1,8 @@
 import { mapValues, pick } from 'es-toolkit';
 
-import type { Notifier } from '../../src/shared/services/notifier';
-import type { FakePlatform } from '../fakes/fakeNotifier';
-import type { FakeServices } from '../fakes/fakeServices';
+import type { Notifier } from '../../../src/shared/services/notifier';
+import type { FakePlatform } from '../../fakes/fakeNotifier';
+import type { FakeServices } from '../../fakes/fakeServices';
 
 export const WRITE_METHODS = [
   'schedule',

@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { startAppRuntime, type AppRuntime } from '../../src/app/appRuntime';
-import type { NativeComponents } from '../../src/shared/services/nativeComponents';
-import type { NotificationEvent } from '../../src/shared/services/notifier';
-import type { FakePlatform } from '../fakes/fakeNotifier';
-import { createFakeServices } from '../fakes/fakeServices';
+import { startAppRuntime, type AppRuntime } from '../../../src/app/appRuntime';
+import type { NativeComponents } from '../../../src/shared/services/nativeComponents';
+import type { NotificationEvent } from '../../../src/shared/services/notifier';
+import type { FakePlatform } from '../../fakes/fakeNotifier';
+import { createFakeServices } from '../../fakes/fakeServices';
 import { interceptNotifier } from './interceptNotifier';
 
 /** More events than this without a pause mean that the app's handler triggers itself. */
