@@ -1,6 +1,6 @@
 // Decides which doses follow an edit or a journey. Where the product rules leave a choice, a dose
 // is `allowed`, and only the properties about spacing and gaps restrict it.
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 import { sortBy, sumBy, uniq } from 'es-toolkit';
 
 import { MISSED_TIMEOUT_MS } from './dueTimes';
