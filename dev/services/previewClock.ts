@@ -15,6 +15,7 @@ export const createPreviewClock = (): PreviewClock => {
   return {
     getNow,
     getTimeZone: timerClock.getTimeZone,
+    refreshTimeZone: timerClock.refreshTimeZone,
     setTimer: timerClock.setTimer,
     setNow: now => {
       updateSettings({ clockOffsetMs: now - Date.now() });

@@ -2,9 +2,10 @@ import { delay } from 'es-toolkit';
 
 import { createDatabase } from '../../src/shared/database/createDatabase';
 import type { Clock } from '../../src/shared/services/clock';
+import { consoleLogger } from '../../src/shared/services/logger';
 import type { SystemSettingsPage } from '../../src/shared/services/permissions';
 import { createEmitter } from '../../test/fakes/createEmitter';
-import { createFakeAppLifecycle } from '../../test/fakes/fakeAppLifecycle';
+import { createFakeAppLifecycle, type FakeAppLifecycle } from '../../test/fakes/fakeAppLifecycle';
 import {
   createFakeNotifier,
   type FakeNotifier,
@@ -28,8 +29,8 @@ export type PreviewServices = ReturnType<typeof createPreviewServices>;
 const NOTIFIER_STORAGE_KEY = 'notifier';
 const NATIVE_CALL_DURATION_MS = 10;
 
-const createPreviewNotifier = (clock: Clock) => {
-  const notifier = createFakeNotifier({ clock, platform: 'android' });
+const createPreviewNotifier = (clock: Clock, appLifecycle: FakeAppLifecycle) => {
+  const notifier = createFakeNotifier({ appLifecycle, clock, platform: 'android' });
   const snapshot = readStoredValue<NotifierSnapshot>(NOTIFIER_STORAGE_KEY);
   if (snapshot) {
     notifier.restoreSnapshot(snapshot);
@@ -56,10 +57,11 @@ const createPreviewPermissions = (notifier: FakeNotifier) => {
 
 export const createPreviewServices = () => {
   const clock = createPreviewClock();
-  const notifier = createPreviewNotifier(clock);
+  const appLifecycle = createFakeAppLifecycle();
+  const notifier = createPreviewNotifier(clock, appLifecycle);
   return {
     appearance: previewAppearance,
-    appLifecycle: createFakeAppLifecycle(),
+    appLifecycle,
     clock,
     components: { DateTimePicker, LinearGradient, PulseCamera },
     database: createDatabase(openPreviewConnection),
@@ -72,6 +74,7 @@ export const createPreviewServices = () => {
     fileSystem: previewFileSystem,
     flagStorage: previewFlagStorage,
     labelLookup: previewLabelLookup,
+    logger: consoleLogger,
     notifier,
     permissions: createPreviewPermissions(notifier),
   };

@@ -1,10 +1,10 @@
 import { listNotificationButtons } from '../../src/shared/services/notificationButtons';
-import type { DisplayedNotification } from '../../src/shared/services/notifier';
+import type { LocalNotification } from '../../src/shared/services/notifier';
 import type { PreviewServices } from '../services/previewServices';
 
 type NotificationCardProps = {
   services: PreviewServices;
-  notification: DisplayedNotification;
+  notification: LocalNotification;
   onDismiss: () => void;
 };
 

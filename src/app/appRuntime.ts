@@ -1,9 +1,10 @@
-import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import { handleNotificationEvent } from '../features/reminders/handleNotificationEvent';
 import { SAVE_FAILURE_ID } from '../features/reminders/notificationIds';
 import { buildMessagePayload } from '../features/reminders/notificationPayloads';
 import { createReminderStore, type ReminderStore } from '../features/reminders/reminderStore';
+import { isCommand } from '../shared/services/commandMutation';
 import type { NotificationEvent } from '../shared/services/notifier';
 import type { Services } from '../shared/services/services';
 import { createSynchronizer, type Synchronizer } from './createSynchronizer';
@@ -28,7 +29,13 @@ export const startAppRuntime = (services: Services): AppRuntime => {
     },
     mutationCache: new MutationCache({
       // A mutation settles once the screens have its data. It does not wait for the notifier.
-      onSuccess: () => new Promise<void>(resolve => void synchronizer.syncAppState(resolve)),
+      onSuccess: (_result, _input, _context, { meta }) =>
+        isCommand(meta) && new Promise<void>(resolve => void synchronizer.syncAppState(resolve)),
+      onError: error => services.logger.logError('A command failed', error),
+    }),
+    queryCache: new QueryCache({
+      onError: (error, { queryKey }) =>
+        services.logger.logError(`The query ${String(queryKey[0])} failed`, error),
     }),
   });
   const synchronizer = createSynchronizer(services, queryClient, reminderStore);
@@ -39,12 +46,18 @@ export const startAppRuntime = (services: Services): AppRuntime => {
       await synchronizer.syncDatabase();
       await handleNotificationEvent(services, reminderStore, event);
       return true;
-    } catch {
+    } catch (error) {
+      services.logger.logError(`The notification event ${event.type} failed`, error);
       return false;
     }
   };
 
+  services.notifier.onSystemEvent(() => synchronizer.syncAppState());
+
   services.notifier.onAction(async event => {
+    if (event.type === 'display') {
+      return;
+    }
     const wasHandled = await tryHandleEvent(event);
     await synchronizer.syncAppState();
 

@@ -46,6 +46,7 @@ export const createSynchronizer = (
   };
 
   const syncDatabase = async () => {
+    clock.refreshTimeZone();
     await migrateDatabase(database).finally(syncLocale);
     await syncDoseEvents(services);
     await syncStreak(services);
@@ -68,7 +69,8 @@ export const createSynchronizer = (
       await syncDatabase().finally(refreshQueries);
       await syncNotifications();
       reminderStore.setState({ hasSyncFailed: false });
-    } catch {
+    } catch (error) {
+      services.logger.logError('The sync failed', error);
       reminderStore.setState({ hasSyncFailed: true });
       scheduleSync(clock.getNow() + RETRY_DELAY_MS);
     }

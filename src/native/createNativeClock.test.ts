@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { getTimeZone } from 'react-native-localize';
 
 import { createNativeClock } from './createNativeClock';
@@ -6,18 +7,40 @@ jest.mock('react-native-localize', () => ({ getTimeZone: jest.fn() }));
 
 const HOUR_MS = 3_600_000;
 
+const createClockAfterTravel = timeZone => {
+  getTimeZone.mockReturnValue('Europe/Berlin');
+  const clock = createNativeClock();
+  getTimeZone.mockReturnValue(timeZone);
+  return clock;
+};
+
 beforeEach(() => jest.useFakeTimers({ now: 0 }));
 afterEach(() => jest.useRealTimers());
 
 describe('createNativeClock', () => {
-  it('keeps the time zone that the device had at start-up', () => {
-    getTimeZone.mockReturnValue('Europe/Berlin');
-    const clock = createNativeClock();
+  it('follows the time zone of the device after a refresh', () => {
+    const clock = createClockAfterTravel('Asia/Tokyo');
 
-    getTimeZone.mockReturnValue('Asia/Tokyo');
+    clock.refreshTimeZone();
 
-    expect(clock.getTimeZone()).toBe('Europe/Berlin');
+    expect(clock.getTimeZone()).toBe('Asia/Tokyo');
   });
+
+  it.each([
+    ['Asia/Tokyo', [...range(64).map(index => index * 60 * 24 * HOUR_MS), HOUR_MS]],
+    ['Europe/Berlin', []],
+  ])(
+    'flushes the offset cache only in another zone than Berlin: %s',
+    (timeZone, expectedInstants) => {
+      const clock = createClockAfterTravel(timeZone);
+      jest.setSystemTime(HOUR_MS);
+      const getOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockClear();
+
+      clock.refreshTimeZone();
+
+      expect(getOffset.mock.contexts.map(Number)).toEqual(expectedInstants);
+    },
+  );
 
   it('calls a timer once, at its instant', () => {
     const clock = createNativeClock();

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { consoleLogger } from '../shared/services/logger';
 import type { Services } from '../shared/services/services';
 import { AndroidDateTimePicker } from './components/AndroidDateTimePicker';
 import { IosDateTimePicker } from './components/IosDateTimePicker';
@@ -21,7 +22,7 @@ export const createNativeServices = (): Services => {
   const clock = createNativeClock();
   return {
     appearance: nativeAppearance,
-    appLifecycle: createNativeAppLifecycle(clock),
+    appLifecycle: createNativeAppLifecycle(),
     clock,
     components: {
       DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
@@ -33,7 +34,8 @@ export const createNativeServices = (): Services => {
     fileSystem: nativeFileSystem,
     flagStorage: nativeFlagStorage,
     labelLookup: createNativeLabelLookup(),
-    notifier: createNativeNotifier(clock),
+    logger: consoleLogger,
+    notifier: createNativeNotifier(clock, consoleLogger),
     permissions: nativePermissions,
   };
 };

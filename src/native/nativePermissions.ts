@@ -10,12 +10,13 @@ import {
 } from 'react-native-permissions';
 
 import type { Permissions, SystemSettingsPage } from '../shared/services/permissions';
-import { REMINDER_CHANNEL_ID } from './notifier/registerNotificationTypes';
+import { ALARM_CHANNEL_ID, REMINDER_CHANNEL_ID } from './notifier/registerNotificationTypes';
 
 const SETTINGS_PAGE_OPENERS: Record<SystemSettingsPage, () => Promise<void>> = {
   app: () => openSettings('application'),
   notifications: () => openSettings('notifications'),
   reminderChannel: () => notifee.openNotificationSettings(REMINDER_CHANNEL_ID),
+  alarmChannel: () => notifee.openNotificationSettings(ALARM_CHANNEL_ID),
   exactAlarms: () => notifee.openAlarmPermissionSettings(),
   batteryOptimization: () => notifee.openBatteryOptimizationSettings(),
 };

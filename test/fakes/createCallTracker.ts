@@ -7,8 +7,10 @@ type FailureOptions<Method> = {
   count?: number;
 };
 
-/** Counts the calls of a fake's methods and makes chosen calls fail. */
-export const createCallTracker = <Method extends string>() => {
+/** Counts the calls of a fake's methods and makes chosen calls fail. `admitCall` can delay a call. */
+export const createCallTracker = <Method extends string>(
+  admitCall?: () => Promise<void> | undefined,
+) => {
   const callCounts = new Map<Method, number>();
   let failingMethod: Method | undefined;
   let remainingSkipCount = 0;
@@ -35,6 +37,10 @@ export const createCallTracker = <Method extends string>() => {
         implementation: (...parameters: Parameters) => Result,
       ) =>
       async (...parameters: Parameters): Promise<Result> => {
+        const admission = admitCall?.();
+        if (admission) {
+          await admission;
+        }
         recordCall(method);
         return implementation(...parameters);
       },

@@ -1,15 +1,15 @@
 import { sortBy } from 'es-toolkit';
 
 import type { Clock } from '../../src/shared/services/clock';
-import type { ScheduledNotification } from '../../src/shared/services/notifier';
+import type { LocalNotification } from '../../src/shared/services/notifier';
 
 /** The system's store of scheduled notifications and the alarms that deliver them. */
 export const createFakeAlarmQueue = (
   clock: Clock,
   capacity: number,
-  onAlarm: (notification: ScheduledNotification) => void,
+  onAlarm: (notification: LocalNotification) => void,
 ) => {
-  const notifications = new Map<string, ScheduledNotification>();
+  const notifications = new Map<string, LocalNotification>();
   // A notification without an entry here has lost its alarm.
   const timerCancellers = new Map<string, () => void>();
   let deliveryDelayMs = 0;
@@ -26,10 +26,10 @@ export const createFakeAlarmQueue = (
     notifications.delete(id);
   };
 
-  const setAlarm = (notification: ScheduledNotification) => {
+  const setAlarm = (notification: LocalNotification) => {
     clearAlarm(notification.id);
     const cancelTimer = clock.setTimer(notification.at + deliveryDelayMs, () => {
-      removeNotification(notification.id);
+      timerCancellers.delete(notification.id);
       onAlarm(notification);
     });
     timerCancellers.set(notification.id, cancelTimer);
@@ -39,7 +39,7 @@ export const createFakeAlarmQueue = (
     listNotifications,
     removeNotification,
     clearAlarm,
-    addNotification: (notification: ScheduledNotification) => {
+    addNotification: (notification: LocalNotification) => {
       notifications.set(notification.id, notification);
       setAlarm(notification);
       if (notifications.size > capacity) {

@@ -1,7 +1,7 @@
 import type { AppLifecycle } from '../../src/shared/services/appLifecycle';
 import { createEmitter } from './createEmitter';
 
-type FakeAppLifecycle = AppLifecycle & {
+export type FakeAppLifecycle = AppLifecycle & {
   setForeground: (isForeground: boolean) => void;
 };
 

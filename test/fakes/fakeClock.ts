@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy, noop } from 'es-toolkit';
 
 import type { Clock } from '../../src/shared/services/clock';
 
@@ -39,6 +39,7 @@ export const createFakeClock = (initialNow: number): FakeClock => {
   return {
     getNow: () => now,
     getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    refreshTimeZone: noop,
     setTimer: (at, callback) => {
       const timer = { at, callback };
       timers.add(timer);

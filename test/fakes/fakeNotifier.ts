@@ -1,151 +1,182 @@
 import type { Clock } from '../../src/shared/services/clock';
 import type {
-  DisplayedNotification,
   NotificationAction,
-  NotificationPayload,
+  NotificationEvent,
   Notifier,
   NotifierResult,
   NotifierStatus,
-  ScheduledNotification,
+  SystemEvent,
 } from '../../src/shared/services/notifier';
 import { createCallTracker } from './createCallTracker';
-import { createEmitter } from './createEmitter';
-import { createEventDispatcher } from './createEventDispatcher';
-import { createFakeAlarmQueue } from './fakeAlarmQueue';
+import { createTaskRunner } from './createTaskRunner';
+import type { FakeAppLifecycle } from './fakeAppLifecycle';
+import { createFakeNotificationCenter, type FakePlatform } from './fakeNotificationCenter';
 
-export type FakePlatform = 'android' | 'ios';
-
-export type NotifierSnapshot = {
-  status: NotifierStatus;
-  scheduled: ScheduledNotification[];
-  displayed: DisplayedNotification[];
-};
+export type { FakePlatform, NotifierSnapshot } from './fakeNotificationCenter';
 
 export type FakeNotifier = ReturnType<typeof createFakeNotifier>;
 
-type FakeNotifierOptions = { clock: Clock; platform: FakePlatform };
+type FakeNotifierOptions = { appLifecycle: FakeAppLifecycle; clock: Clock; platform: FakePlatform };
 
-const QUEUE_CAPACITY = { android: Infinity, ios: 64 };
+export const WRITE_METHODS = [
+  'schedule',
+  'display',
+  'displaySilently',
+  'cancel',
+  'cancelAll',
+] as const;
 
-const getInitialStatus = (platform: FakePlatform): NotifierStatus => ({
-  isPermissionGranted: true,
-  isChannelBlocked: false,
-  areExactAlarmsAllowed: platform === 'android' ? true : null,
-  isBatteryOptimized: platform === 'android' ? false : null,
-});
+/**
+ * Creates an in-memory notifier that behaves like react-native-notify-kit on `platform`. After
+ * `forceStop` and `reboot` the caller replaces the app's runtime, because its process has ended.
+ */
+export const createFakeNotifier = ({ appLifecycle, clock, platform }: FakeNotifierOptions) => {
+  const { startTask, admitCall, ...taskControls } = createTaskRunner();
+  const { trackMethod, ...callControls } = createCallTracker<keyof Notifier>(admitCall);
+  let actionHandler: ((event: NotificationEvent) => Promise<void>) | undefined;
+  let systemEventHandler: ((event: SystemEvent) => Promise<void>) | undefined;
+  let isForceStopped = false;
 
-/** Creates an in-memory notification system. Only Android runs the app's handler at delivery. */
-export const createFakeNotifier = ({ clock, platform }: FakeNotifierOptions) => {
-  const { trackMethod, ...callControls } = createCallTracker<keyof Notifier>();
-  const events = createEventDispatcher();
-  const changes = createEmitter();
-  const displayed = new Map<string, DisplayedNotification>();
-  const deliveries: ScheduledNotification[] = [];
-  let status = getInitialStatus(platform);
-
-  const deliverNotification = ({ id, payload }: DisplayedNotification) => {
-    if (status.isPermissionGranted && !status.isChannelBlocked) {
-      displayed.set(id, { id, payload });
-      deliveries.push({ id, at: clock.getNow(), payload });
-      if (platform === 'android') {
-        void events.emitEvent({ type: 'deliver', id, payload });
-      }
+  const resumeFrozenTask = () => {
+    if (taskControls.isFrozen()) {
+      taskControls.resumeTask();
     }
-    changes.emit();
   };
 
-  const queue = createFakeAlarmQueue(clock, QUEUE_CAPACITY[platform], deliverNotification);
+  appLifecycle.onChange(isForeground => {
+    if (isForeground) {
+      isForceStopped = false;
+      resumeFrozenTask();
+    }
+  });
 
-  const scheduleNotification = (
-    id: string,
-    at: number,
-    payload: NotificationPayload,
-  ): NotifierResult => {
-    if (!status.isPermissionGranted) {
+  const emitEvent = (event: NotificationEvent) => {
+    resumeFrozenTask();
+    return startTask(() => actionHandler?.(event));
+  };
+
+  const emitSystemEvent = async (event: SystemEvent) => {
+    if (platform === 'android' && !isForceStopped) {
+      resumeFrozenTask();
+      await startTask(() => systemEventHandler?.(event));
+    }
+  };
+
+  const center = createFakeNotificationCenter({
+    clock,
+    platform,
+    onPost: event => {
+      if (platform === 'android' || event.type === 'display' || appLifecycle.isForeground()) {
+        void emitEvent(event);
+      }
+    },
+  });
+
+  const postIfGranted = (post: () => void): NotifierResult => {
+    if (!center.getStatus().isPermissionGranted) {
       return 'denied';
     }
-    if (at > clock.getNow()) {
-      queue.addNotification({ id, at, payload });
-      changes.emit();
-    } else {
-      queue.removeNotification(id);
-      deliverNotification({ id, payload });
-    }
+    post();
     return 'accepted';
   };
 
-  const dismissNotification = (id: string) => {
-    displayed.delete(id);
-    changes.emit();
+  const endProcess = () => {
+    taskControls.killTask();
+    appLifecycle.setForeground(false);
   };
-
-  const cancelNotification = (id: string) => {
-    queue.removeNotification(id);
-    dismissNotification(id);
-  };
-
-  const listDisplayed = () => [...displayed.values()];
-
-  const cancelAll = () =>
-    [...queue.listNotifications(), ...listDisplayed()].forEach(({ id }) => cancelNotification(id));
 
   const notifier: Notifier = {
-    schedule: trackMethod('schedule', scheduleNotification),
-    display: trackMethod('display', (id, payload) =>
-      scheduleNotification(id, clock.getNow(), payload),
+    schedule: trackMethod('schedule', (id, at, payload) =>
+      postIfGranted(() => center.scheduleNotification({ id, at, payload })),
     ),
-    updateDisplayed: trackMethod('updateDisplayed', (id, payload) => {
-      if (displayed.has(id)) {
-        displayed.set(id, { id, payload });
-        changes.emit();
-      }
-    }),
-    cancel: trackMethod('cancel', cancelNotification),
-    cancelAll: trackMethod('cancelAll', cancelAll),
-    listScheduled: trackMethod('listScheduled', queue.listNotifications),
-    listDisplayed: trackMethod('listDisplayed', listDisplayed),
-    getStatus: trackMethod('getStatus', () => status),
-    onAction: events.onAction,
+    display: trackMethod('display', (id, payload) =>
+      postIfGranted(() => center.scheduleNotification({ id, at: clock.getNow(), payload })),
+    ),
+    displaySilently: trackMethod('displaySilently', (id, at, payload) =>
+      postIfGranted(() => center.postNotification({ id, at, payload }, 'displaySilently')),
+    ),
+    cancel: trackMethod('cancel', center.cancelNotification),
+    cancelAll: trackMethod('cancelAll', center.cancelAll),
+    listScheduled: trackMethod('listScheduled', center.listScheduled),
+    listDisplayed: trackMethod('listDisplayed', center.listDisplayed),
+    getStatus: trackMethod('getStatus', center.getStatus),
+    onAction: handler => {
+      actionHandler = handler;
+    },
+    onSystemEvent: handler => {
+      systemEventHandler = handler;
+    },
   };
 
   return {
     ...notifier,
-    ...events,
+    ...taskControls,
     ...callControls,
+    subscribe: center.subscribe,
+    getSnapshot: center.getSnapshot,
+    restoreSnapshot: center.restoreSnapshot,
     /** Every notification that sounded, in order. `at` is the instant at which it did. */
-    deliveries,
+    deliveries: center.deliveries,
+    /** Swipes the displayed notification `id` away. The app receives no event. */
+    dismiss: center.dismissNotification,
+    /** Makes pending and future alarms fire `delayMs` late. They stay listed until they fire. */
+    setDeliveryDelay: center.setDeliveryDelay,
+    /** The notifications `ids` stay listed but do not fire until they are scheduled again. */
+    loseAlarms: center.loseAlarms,
+    /** Sends `event` whatever is displayed, as for a duplicate action, and awaits the handler. */
+    emitEvent,
+    /** Sends an Android broadcast and awaits the handler. iOS and a force-stopped app get none. */
+    emitSystemEvent,
+
     /** Taps the displayed notification `id` or one of its buttons, and awaits the handler. */
     performAction: async (id: string, type: NotificationAction | 'press') => {
-      const notification = displayed.get(id);
+      const notification = center.listDisplayed().find(displayed => displayed.id === id);
       if (!notification) {
         throw new Error(`No displayed notification has the id "${id}"`);
       }
-      dismissNotification(id);
-      await events.emitEvent({ ...notification, type });
+      center.dismissNotification(id);
+      if (type === 'press' || platform === 'ios') {
+        appLifecycle.setForeground(true);
+      }
+      await emitEvent({ type, id, payload: notification.payload });
     },
-    /** Swipes the displayed notification `id` away. The app receives no event. */
-    dismiss: dismissNotification,
+
+    /** Changes system settings. Android reports a block, and restores alarms once they are exact. */
     setStatus: (statusChanges: Partial<NotifierStatus>) => {
-      status = { ...status, ...statusChanges };
-      changes.emit();
+      const previousStatus = center.getStatus();
+      center.setStatus(statusChanges);
+      const hasChanged = (key: keyof NotifierStatus) =>
+        center.getStatus()[key] !== previousStatus[key];
+      if (hasChanged('isPermissionGranted') || hasChanged('isChannelBlocked')) {
+        void emitSystemEvent('blockStateChange');
+      }
+      const wereExactAlarmsGranted =
+        hasChanged('areExactAlarmsAllowed') && statusChanges.areExactAlarmsAllowed;
+      if (wereExactAlarmsGranted && !isForceStopped) {
+        center.restoreAlarms();
+      }
     },
-    /** Makes pending and future alarms fire `delayMs` late. They stay listed until they fire. */
-    setDeliveryDelay: queue.setDeliveryDelay,
-    /** The notifications `ids` stay listed but do not fire until they are scheduled again. */
-    loseAlarms: (ids = queue.listNotifications().map(({ id }) => id)) =>
-      ids.forEach(queue.clearAlarm),
-    subscribe: changes.subscribe,
-    getSnapshot: (): NotifierSnapshot => ({
-      status,
-      scheduled: queue.listNotifications(),
-      displayed: listDisplayed(),
-    }),
-    restoreSnapshot: (snapshot: NotifierSnapshot) => {
-      cancelAll();
-      status = snapshot.status;
-      snapshot.scheduled.forEach(queue.addNotification);
-      snapshot.displayed.forEach(notification => displayed.set(notification.id, notification));
-      changes.emit();
+
+    /** Android deletes the alarms and the displayed notifications. iOS keeps both. */
+    forceStop: () => {
+      endProcess();
+      if (platform === 'android') {
+        isForceStopped = true;
+        center.loseAlarms();
+        center.dismissAll();
+      }
+    },
+
+    /** Turns the phone off, calls `onPowerOff`, which can move the clock, and boots and unlocks. */
+    reboot: async (onPowerOff?: () => unknown) => {
+      endProcess();
+      center.loseAlarms();
+      center.dismissAll();
+      await onPowerOff?.();
+      if (!isForceStopped) {
+        center.restoreAlarms();
+      }
+      await emitSystemEvent('boot');
     },
   };
 };

@@ -11,6 +11,7 @@ import { createFakeDeviceLocale } from './fakeDeviceLocale';
 import { createFakeFileSystem } from './fakeFileSystem';
 import { createFakeFlagStorage } from './fakeFlagStorage';
 import { createFakeLabelLookup } from './fakeLabelLookup';
+import { createFakeLogger } from './fakeLogger';
 import { createFakeNotifier, type FakePlatform } from './fakeNotifier';
 import { createFakePermissions } from './fakePermissions';
 import { createSqlJsDatabase, type StatementHook } from './sqlJsDatabase';
@@ -44,10 +45,11 @@ export const createFakeServices = async ({
   }
 
   const clock = createFakeClock(now);
-  const notifier = createFakeNotifier({ clock, platform });
+  const appLifecycle = createFakeAppLifecycle();
+  const notifier = createFakeNotifier({ appLifecycle, clock, platform });
   return {
     appearance: createFakeAppearance(),
-    appLifecycle: createFakeAppLifecycle(),
+    appLifecycle,
     clock,
     database,
     deviceLocale: createFakeDeviceLocale(),
@@ -56,6 +58,7 @@ export const createFakeServices = async ({
     ),
     flagStorage: createFakeFlagStorage(),
     labelLookup: createFakeLabelLookup(),
+    logger: createFakeLogger(),
     notifier,
     permissions: createFakePermissions(notifier),
     sqlJsHandle,

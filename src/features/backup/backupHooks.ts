@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { COMMAND_META } from '../../shared/services/commandMutation';
 import { DEFERRED_QUERY_META } from '../../shared/services/deferredQuery';
 import type { Services } from '../../shared/services/services';
 import { useServices } from '../../shared/services/ServicesContext';
@@ -24,6 +25,7 @@ export const useBackupExport = () => {
   const [percent, setPercent] = useState(0);
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: () => shareBackup(services, setPercent),
+    meta: COMMAND_META,
     onMutate: () => setPercent(0),
   });
   return { exportBackup: mutate, isPending, percent, error, reset };
@@ -64,6 +66,7 @@ export const useReplaceDataCommand = <Input = void>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (input: Input) => command(services, input),
+    meta: COMMAND_META,
     onSuccess: () => {
       queryClient.removeQueries({ type: 'inactive' });
       queryClient.getMutationCache().clear();

@@ -1,10 +1,6 @@
 import { isEqual, without } from 'es-toolkit';
 
-import type {
-  DisplayedNotification,
-  Notifier,
-  ScheduledNotification,
-} from '../../shared/services/notifier';
+import type { LocalNotification, Notifier } from '../../shared/services/notifier';
 import {
   isReminder,
   QUEUE_EXHAUSTED_ID,
@@ -18,8 +14,8 @@ import type { DueNotification, NotificationPlan } from './planReminders';
 const UNPLANNED_IDS = [SAVE_FAILURE_ID, TEST_REMINDER_ID];
 
 export type NotifierState = {
-  scheduled: ScheduledNotification[];
-  displayed: DisplayedNotification[];
+  scheduled: LocalNotification[];
+  displayed: LocalNotification[];
 };
 
 const findById = <Item extends { id: string }>(items: Item[], id: string): Item | undefined =>
@@ -59,7 +55,7 @@ const applyDueNotification = async (
   const isAlarmLate = findById(state.scheduled, id) !== undefined;
   if (displayed) {
     if (!isEqual(displayed.payload, payload)) {
-      await notifier.updateDisplayed(id, payload);
+      await notifier.displaySilently(id, displayed.at, payload);
     }
   } else if (displayPolicy === 'always' || (displayPolicy === 'ifAlarmIsLate' && isAlarmLate)) {
     await notifier.display(id, payload);
@@ -85,7 +81,7 @@ const endQueueBeforeChanges = async (
     state,
     recreatesAlarms,
   }: {
-    changedNotifications: ScheduledNotification[];
+    changedNotifications: LocalNotification[];
     state: NotifierState;
     recreatesAlarms: boolean;
   },

@@ -1,4 +1,4 @@
-import type { DisplayedNotification, NotificationEvent } from '../../shared/services/notifier';
+import type { LocalNotification, NotificationEvent } from '../../shared/services/notifier';
 import type { Services } from '../../shared/services/services';
 import { getDueAt, isScheduled } from '../doses/dose';
 import { selectNamedDoses } from '../doses/doseQueries';
@@ -15,7 +15,7 @@ import { enqueueReviews, type ReminderStore } from './reminderStore';
  */
 const recordDelivery = async (
   { database }: Services,
-  { id, payload }: DisplayedNotification,
+  { id, payload }: Omit<LocalNotification, 'at'>,
 ): Promise<void> => {
   const remindedDoseIds = (await listDoses(database, payload.doseIds))
     .filter(dose => isScheduled(dose) && getReminderId(getDueAt(dose)) === id)
@@ -48,7 +48,7 @@ export const handleNotificationEvent = async (
   { id, type, payload }: NotificationEvent,
 ): Promise<void> => {
   await recordDelivery(services, { id, payload });
-  if (type === 'deliver') {
+  if (type === 'deliver' || type === 'display') {
     return;
   }
   if (type === 'press') {

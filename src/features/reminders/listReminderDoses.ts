@@ -1,7 +1,7 @@
 import { groupBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { Database } from '../../shared/database/schema';
-import type { DisplayedNotification, ScheduledNotification } from '../../shared/services/notifier';
+import type { LocalNotification } from '../../shared/services/notifier';
 import { addCalendarDays, getStartOfDate } from '../../shared/time/calendarDate';
 import {
   getDueAt,
@@ -22,7 +22,7 @@ import {
   type ReminderDose,
 } from './planReminders';
 
-export const listDoseIds = (notifications: DisplayedNotification[]): string[] =>
+export const listDoseIds = (notifications: LocalNotification[]): string[] =>
   uniq(notifications.flatMap(({ payload }) => payload.doseIds));
 
 const selectActiveDoses = (database: Database) =>
@@ -34,7 +34,7 @@ const selectActiveDoses = (database: Database) =>
  */
 const listUnremindedDoses = async (
   database: Database,
-  scheduled: ScheduledNotification[],
+  scheduled: LocalNotification[],
   now: number,
 ): Promise<ReminderDose[]> => {
   const scheduledDoseIds = new Set(listDoseIds(scheduled.filter(isReminder)));

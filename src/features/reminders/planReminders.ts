@@ -2,7 +2,7 @@ import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { groupBy, partition, sortBy } from 'es-toolkit';
 
-import type { ScheduledNotification } from '../../shared/services/notifier';
+import type { LocalNotification } from '../../shared/services/notifier';
 import { getDueAt, type NamedScheduledDose } from '../doses/dose';
 import { compareDoses } from '../doses/doseQueries';
 import { getReminderId, getRepeatId, QUEUE_EXHAUSTED_ID } from './notificationIds';
@@ -27,7 +27,7 @@ export const MISSED_REMINDER_LIFETIME_MS = hoursToMilliseconds(12);
 const MAX_MISSED_REMINDER_COUNT = 8;
 
 /** A notification whose time has come. While it is displayed, its content is kept up to date. */
-export type DueNotification = Omit<ScheduledNotification, 'at'> & {
+export type DueNotification = Omit<LocalNotification, 'at'> & {
   /** Says whether to display the notification when it is not displayed. */
   displayPolicy: 'always' | 'ifAlarmIsLate' | 'never';
 };
@@ -35,7 +35,7 @@ export type DueNotification = Omit<ScheduledNotification, 'at'> & {
 export type NotificationPlan = {
   due: DueNotification[];
   /** Nearest first. */
-  upcoming: ScheduledNotification[];
+  upcoming: LocalNotification[];
 };
 
 export type ReminderSettings = TextSettings & { repeatsReminders: boolean };

@@ -1,11 +1,17 @@
 import { Platform } from 'react-native';
-import { AndroidCategory, AndroidStyle, AndroidVisibility } from 'react-native-notify-kit';
+import {
+  AndroidCategory,
+  AndroidGroupAlertBehavior,
+  AndroidStyle,
+  AndroidVisibility,
+} from 'react-native-notify-kit';
 
 import { lightPalette } from '../../shared/theme/palette';
 import { buildNotification } from './buildNotification';
 
 const PAYLOAD = { category: 'doseGroup', title: '<b>A & B', body: 'A\nB', doseIds: ['a', 'b'] };
 const RECORD = { id: 'reminder', payload: PAYLOAD };
+const ALARM_RECORD = { id: 'alarm', payload: { ...PAYLOAD, isAlarm: true } };
 
 describe('buildNotification on Android', () => {
   beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
@@ -23,7 +29,7 @@ describe('buildNotification on Android', () => {
         color: lightPalette.primary,
         visibility: AndroidVisibility.PUBLIC,
         showTimestamp: true,
-        onlyAlertOnce: false,
+        timeoutAfter: 12 * 3_600_000,
         pressAction: { id: 'default', launchActivity: 'default' },
         actions: [
           { title: 'Take all', pressAction: { id: 'take' } },
@@ -35,8 +41,20 @@ describe('buildNotification on Android', () => {
     });
   });
 
-  it('does not alert again when silent', () => {
-    expect(buildNotification(RECORD, 'silent').android.onlyAlertOnce).toBe(true);
+  it('loops the sound of an alarm on the alarm channel', () => {
+    expect(buildNotification(ALARM_RECORD, 'audible').android).toMatchObject({
+      channelId: 'alarms',
+      category: AndroidCategory.ALARM,
+      loopSound: true,
+    });
+  });
+
+  it('alerts neither for an update nor for a new notification when silent', () => {
+    expect(buildNotification(ALARM_RECORD, 'silent').android).toMatchObject({
+      onlyAlertOnce: true,
+      groupId: 'silent',
+      groupAlertBehavior: AndroidGroupAlertBehavior.SUMMARY,
+    });
   });
 });
 
@@ -51,6 +69,10 @@ describe('buildNotification on iOS', () => {
       body: 'A\nB',
       ios: { categoryId: 'doseGroup', sound: 'default', interruptionLevel: 'timeSensitive' },
     });
+  });
+
+  it('plays the bundled sound for an alarm', () => {
+    expect(buildNotification(ALARM_RECORD, 'audible').ios.sound).toBe('alarm.wav');
   });
 
   it('has no sound and no banner when silent', () => {

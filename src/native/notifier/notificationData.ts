@@ -1,9 +1,14 @@
 import type { Notification } from 'react-native-notify-kit';
 
-import type { DisplayedNotification } from '../../shared/services/notifier';
+import type { LocalNotification } from '../../shared/services/notifier';
 
-/** What a system notification carries for the app. Only a scheduled one has `at`. */
-export type NotificationRecord = DisplayedNotification & { at?: number };
+/** What a system notification carries for the app. */
+export type NotificationRecord = Omit<LocalNotification, 'at'> & {
+  /** The instant of the trigger. Only a scheduled notification has it. */
+  at?: number;
+  /** The instant of a notification that the app displayed itself. Version 1 did not store it. */
+  displayedAt?: number;
+};
 
 /** Uses one JSON string, because `data` accepts no arrays. */
 export const encodeNotificationData = (record: NotificationRecord): Notification['data'] => ({

@@ -1,5 +1,10 @@
 export type SystemSettingsPage =
-  'app' | 'notifications' | 'reminderChannel' | 'exactAlarms' | 'batteryOptimization';
+  | 'app'
+  | 'notifications'
+  | 'reminderChannel'
+  | 'alarmChannel'
+  | 'exactAlarms'
+  | 'batteryOptimization';
 
 export type Permissions = {
   /** Shows the system prompt when the system allows it. Resolves to true when granted. */

@@ -6,6 +6,7 @@ import type { DeviceLocale } from './deviceLocale';
 import type { FileSystem } from './fileSystem';
 import type { FlagStorage } from './flagStorage';
 import type { LabelLookup } from './labelLookup';
+import type { Logger } from './logger';
 import type { NativeComponents } from './nativeComponents';
 import type { Notifier } from './notifier';
 import type { Permissions } from './permissions';
@@ -21,6 +22,7 @@ export type Services = {
   fileSystem: FileSystem;
   flagStorage: FlagStorage;
   labelLookup: LabelLookup;
+  logger: Logger;
   notifier: Notifier;
   permissions: Permissions;
 };

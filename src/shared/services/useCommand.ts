@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../ui/feedback/useShowToast';
+import { COMMAND_META } from './commandMutation';
 import type { Services } from './services';
 import { useServices } from './ServicesContext';
 
@@ -18,6 +19,7 @@ export const useCommand = <Input = void, Result = void>(
   const showToast = useShowToast();
   return useMutation({
     mutationFn: (input: Input) => command(services, input),
+    meta: COMMAND_META,
     onSuccess,
     onError: () => showToast({ message: t('saveFailed'), tone: 'error' }),
   });

@@ -1,8 +1,10 @@
 import { delay, noop } from 'es-toolkit';
+import { AppRegistry } from 'react-native';
 import notifee, { EventType } from 'react-native-notify-kit';
 
+import { createFakeLogger } from '../../../test/fakes/fakeLogger';
+import { createEventSource } from './createEventSource';
 import { encodeNotificationData } from './notificationData';
-import { registerEventHandler } from './registerEventHandler';
 
 const PAYLOAD = { category: 'singleDose', title: 'Title', body: 'Body', doseIds: ['a'] };
 
@@ -18,10 +20,17 @@ const setUpHandler = (initialNotification = null) => {
     .spyOn(notifee, 'getInitialNotification')
     .mockResolvedValue(null)
     .mockResolvedValueOnce(initialNotification);
+  jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation(noop);
   const handler = jest.fn().mockResolvedValue();
-  registerEventHandler(handler);
+  const systemEventHandler = jest.fn().mockResolvedValue();
+  const logger = createFakeLogger();
+  const { onAction, onSystemEvent } = createEventSource(logger);
+  onAction(handler);
+  onSystemEvent(systemEventHandler);
   return {
     handler,
+    systemEventHandler,
+    logger,
     emitBackgroundEvent: notifee.onBackgroundEvent.mock.lastCall[0],
     emitForegroundEvent: notifee.onForegroundEvent.mock.lastCall[0],
   };
@@ -56,20 +65,45 @@ describe.each(['emitBackgroundEvent', 'emitForegroundEvent'])('%s', emitMethod =
     expect(handler).not.toHaveBeenCalled();
   });
 
-  it('logs a rejection of the handler', async () => {
+  it('reports a notification that the app displayed itself as display', async () => {
     const { handler, [emitMethod]: emitEvent } = setUpHandler();
-    const logError = jest.spyOn(console, 'error').mockImplementation(noop);
+    const data = encodeNotificationData({ id: 'id', displayedAt: 1, payload: PAYLOAD });
+
+    await emitEvent({ type: EventType.DELIVERED, detail: { notification: { data } } });
+
+    expect(handler.mock.calls).toMatchObject([[{ type: 'display' }]]);
+  });
+
+  it.each(['APP_BLOCKED', 'CHANNEL_BLOCKED'])('reports %s as a system event', async typeName => {
+    const { systemEventHandler, [emitMethod]: emitEvent } = setUpHandler();
+
+    await emitEvent({ type: EventType[typeName], detail: { blocked: false } });
+
+    expect(systemEventHandler.mock.calls).toEqual([['blockStateChange']]);
+  });
+
+  it('logs a rejection of the handler', async () => {
+    const { handler, logger, [emitMethod]: emitEvent } = setUpHandler();
     const error = new Error('disk full');
     handler.mockRejectedValue(error);
 
     await emitEvent(TAKE_EVENT);
     await delay(0);
 
-    expect(logError).toHaveBeenCalledWith(expect.any(String), error);
+    expect(logger.entries).toMatchObject([{ cause: error }]);
   });
 });
 
-describe('registerEventHandler', () => {
+describe('createEventSource', () => {
+  it('passes the headless task of an Android broadcast to the system event handler', async () => {
+    const { systemEventHandler } = setUpHandler();
+    const [, getTask] = AppRegistry.registerHeadlessTask.mock.lastCall;
+
+    await getTask()({ event: 'boot', taskId: 1 });
+
+    expect(systemEventHandler.mock.calls).toEqual([['boot']]);
+  });
+
   it('keeps a background task alive until the handler has finished', async () => {
     const { handler, emitBackgroundEvent } = setUpHandler();
     const recordCompletion = jest.fn();
