@@ -9,7 +9,12 @@ const findDeviceLanguage = (languageCodes: string[]): Language | undefined =>
 export const resolveLocale = (
   { languageCodes, ...regionalSettings }: DeviceLocaleSettings,
   languageOverride: Language | null,
-): Locale => ({
-  ...regionalSettings,
-  language: languageOverride ?? findDeviceLanguage(languageCodes) ?? DEFAULT_LOCALE.language,
-});
+): Locale => {
+  // The app writes Latin digits, and its number fields reject the Arabic decimal separator.
+  const hasLatinSeparators = ['.', ','].includes(regionalSettings.decimalSeparator);
+  const { decimalSeparator, groupingSeparator } = hasLatinSeparators
+    ? regionalSettings
+    : DEFAULT_LOCALE;
+  const language = languageOverride ?? findDeviceLanguage(languageCodes) ?? DEFAULT_LOCALE.language;
+  return { ...regionalSettings, decimalSeparator, groupingSeparator, language };
+};
