@@ -15,6 +15,7 @@ const DEFAULT_SETTINGS = {
   isCameraGranted: true,
   hasTorch: true,
   isFingerPresent: true,
+  isPulseUneven: false,
   bpm: 72,
   noiseLevel: 0.1,
   /** Seconds of camera samples per second of real time. */

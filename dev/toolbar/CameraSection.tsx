@@ -16,6 +16,11 @@ export const CameraSection = () => {
           value={settings.hasTorch}
           onChange={hasTorch => updateSettings({ hasTorch })}
         />
+        <Checkbox
+          label="Uneven pulse"
+          value={settings.isPulseUneven}
+          onChange={isPulseUneven => updateSettings({ isPulseUneven })}
+        />
         <Slider
           label="Pulse rate"
           min={40}

@@ -5,12 +5,12 @@ import { pressControl, renderApp, runAndRender, typeText } from '../../test/supp
 import { failStatements } from '../../test/support/statementHooks';
 import { updateProfile } from '../features/profile/profile';
 
-const renderResult = async (bpm = 72) => {
+const renderResult = async (conditions = {}) => {
   const app = await renderApp();
   await pressControl('Measure your pulse');
   await pressControl('After exercise', 'radio');
   await pressControl('Start');
-  await createFrameEmitter()(FULL_MEASUREMENT_SECONDS, { bpm });
+  await createFrameEmitter()(FULL_MEASUREMENT_SECONDS, conditions);
   const listReadings = () =>
     app.database
       .selectFrom('reading')
@@ -111,14 +111,34 @@ it('shows the disclaimer', async () => {
   expect(screen.getByText(/not a medical device/)).toBeOnTheScreen();
 });
 
-it('explains a missing RMSSD', async () => {
-  await renderResult(41);
+it.each([
+  ['a slow pulse', { bpm: 41 }, /too few steady beats/],
+  ['a weak signal', { bpm: 90, noiseLevel: 0.3 }, /signal was too weak/],
+  ['an uneven pulse', { isPulseUneven: true }, /from an uneven pulse/],
+])('replaces the stress label with the reason for %s', async (_, conditions, expectedText) => {
+  await renderResult(conditions);
 
-  expect(screen.getByText(/too few clear beats/)).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(screen.queryByText(/^\w+ stress$/)).not.toBeOnTheScreen();
+});
+
+it('warns that the rate of an uneven pulse may be wrong', async () => {
+  await renderResult({ isPulseUneven: true });
+
+  expect(screen.getByText(/may be wrong.*measure again.*tell your doctor/)).toBeOnTheScreen();
+});
+
+it('marks a saved uneven reading in the Journal', async () => {
+  await renderResult({ isPulseUneven: true });
+
+  await pressControl('Save');
+
+  await pressControl('Journal', 'tab');
+  expect(screen.getByText('Uneven pulse: the rate may be wrong')).toBeOnTheScreen();
 });
 
 it('shows the zone of the same reading after the birth year is added in Settings', async () => {
-  await renderResult(130);
+  await renderResult({ bpm: 130 });
 
   await pressControl('Add your age');
   await pressControl(/^Birth year/);

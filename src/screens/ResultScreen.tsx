@@ -19,6 +19,7 @@ import { useUnsavedChangesGuard } from '../shared/ui/overlays/useUnsavedChangesG
 import { AppText } from '../shared/ui/primitives/AppText';
 import { ReadingNoteFields } from '../widgets/noteEditor/ReadingNoteFields';
 import { ResultHeader } from '../widgets/result/ResultHeader';
+import { UnevenPulseBanner } from '../widgets/result/UnevenPulseBanner';
 import { VariabilityCard } from '../widgets/result/VariabilityCard';
 import { ZoneCard } from '../widgets/result/ZoneCard';
 
@@ -66,7 +67,12 @@ export const ResultScreen = ({ navigation, route }: StackScreenProps<'Result'>) 
         </WrappingRow>
       }
     >
-      <VariabilityCard rmssdMs={measurement.rmssdMs} />
+      {measurement.variabilityIssue === 'unevenPulse' && (
+        <Gutter>
+          <UnevenPulseBanner />
+        </Gutter>
+      )}
+      <VariabilityCard measurement={measurement} />
       <ZoneCard measurement={measurement} />
       <Card>
         <ReadingNoteFields form={noteForm} />

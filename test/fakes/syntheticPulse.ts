@@ -5,6 +5,8 @@ export type PulseConditions = {
   /** From 0 (no sensor noise) to 1 (noise that hides the pulse). */
   noiseLevel: number;
   isFingerPresent: boolean;
+  /** Varies each interval at random by about 16 %. */
+  isPulseUneven: boolean;
 };
 
 type PulseGeneratorOptions = {
@@ -16,6 +18,7 @@ type PulseGeneratorOptions = {
 const BREATH_PERIOD_MS = 4300;
 /** Relative beat-to-beat variation at 60 bpm. It falls as the rate rises. */
 const RESTING_VARIABILITY = 0.025;
+const UNEVEN_VARIABILITY = 0.16;
 const MAX_NOISE_TO_PULSE_RATIO = 3;
 
 /** Returns a seeded source of standard normal values (Mulberry32 and Box-Muller). */
@@ -43,14 +46,21 @@ export const createPulseGenerator = ({ seed, dicroticRatio = 0.3 }: PulseGenerat
   const generateNoise = createGaussianSource(~seed);
   const beats: { startMs: number; durationMs: number }[] = [];
 
+  const generateBeatDurationMs = (startMs: number, { bpm, isPulseUneven }: PulseConditions) => {
+    if (isPulseUneven) {
+      return (60_000 / bpm) * Math.exp(UNEVEN_VARIABILITY * generateVariation());
+    }
+    const breath = Math.sin((2 * Math.PI * startMs) / BREATH_PERIOD_MS);
+    const variability = RESTING_VARIABILITY * Math.min(1, (60 / bpm) ** 1.5);
+    return (60_000 / bpm) * (1 + variability * (breath + generateVariation()));
+  };
+
   // A new rate applies from the next beat, which keeps the waveform continuous.
-  const appendBeatsUntil = (timestampMs: number, bpm: number) => {
+  const appendBeatsUntil = (timestampMs: number, conditions: PulseConditions) => {
     const lastBeat = beats.at(-1);
     let startMs = lastBeat ? lastBeat.startMs + lastBeat.durationMs : timestampMs;
     while (startMs <= timestampMs) {
-      const breath = Math.sin((2 * Math.PI * startMs) / BREATH_PERIOD_MS);
-      const variability = RESTING_VARIABILITY * Math.min(1, (60 / bpm) ** 1.5);
-      const durationMs = (60_000 / bpm) * (1 + variability * (breath + generateVariation()));
+      const durationMs = generateBeatDurationMs(startMs, conditions);
       beats.push({ startMs, durationMs });
       startMs += durationMs;
     }
@@ -64,11 +74,9 @@ export const createPulseGenerator = ({ seed, dicroticRatio = 0.3 }: PulseGenerat
       return volume + computeWave(elapsedMs, riseMs) + dicroticRatio * dicroticWave;
     }, 0);
 
-  const generateSample = (
-    timestampMs: number,
-    { bpm, noiseLevel, isFingerPresent }: PulseConditions,
-  ): FrameSample => {
-    appendBeatsUntil(timestampMs, bpm);
+  const generateSample = (timestampMs: number, conditions: PulseConditions): FrameSample => {
+    const { noiseLevel, isFingerPresent } = conditions;
+    appendBeatsUntil(timestampMs, conditions);
     const noiseAmplitude = MAX_NOISE_TO_PULSE_RATIO * noiseLevel ** 2;
     const baselineWander = 0.3 * Math.sin((2 * Math.PI * timestampMs) / BREATH_PERIOD_MS);
     const absorption = isFingerPresent ? computeBloodVolume(timestampMs) + baselineWander : 0;
@@ -102,6 +110,7 @@ export const generatePulseWindow = ({
   bpm = 72,
   noiseLevel = 0.1,
   isFingerPresent = true,
+  isPulseUneven = false,
   durationMs = 30_000,
   framesPerSecond = 30,
   hasDroppedFrames = false,
@@ -110,13 +119,14 @@ export const generatePulseWindow = ({
 }: PulseWindowOptions) => {
   const generator = createPulseGenerator(generatorOptions);
   const generateGaussian = createGaussianSource(generatorOptions.seed + 0x10000);
+  const conditions = { bpm, noiseLevel, isFingerPresent, isPulseUneven };
   const samples: FrameSample[] = [];
   for (let index = 0; index <= (durationMs * framesPerSecond) / 1000; index++) {
     if (hasDroppedFrames && generateGaussian() > NORMAL_95TH_PERCENTILE) {
       continue;
     }
     const timestampMs = (index * 1000) / framesPerSecond;
-    const sample = generator.generateSample(timestampMs, { bpm, noiseLevel, isFingerPresent });
+    const sample = generator.generateSample(timestampMs, conditions);
     samples.push({ ...sample, timestampMs: timestampMs + jitterMs * generateGaussian() });
   }
   return { samples, beatIntervalsMs: generator.getBeatIntervalsMs() };

@@ -27,6 +27,7 @@ export const buildReadingInput = ({
     bpm: 72,
     rmssdMs: 42,
     sdnnMs: 50,
+    variabilityIssue: null,
     beatIntervalsMs: [820, 845],
     quality: 0.9,
     ...overrides,

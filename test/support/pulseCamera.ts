@@ -4,7 +4,12 @@ import { createPulseGenerator, type PulseConditions } from '../fakes/syntheticPu
 import { pressControl, runAndRender } from './renderApp';
 
 const FRAME_INTERVAL_MS = 1000 / 30;
-const DEFAULT_CONDITIONS: PulseConditions = { bpm: 72, noiseLevel: 0.1, isFingerPresent: true };
+const DEFAULT_CONDITIONS: PulseConditions = {
+  bpm: 72,
+  noiseLevel: 0.1,
+  isFingerPresent: true,
+  isPulseUneven: false,
+};
 
 /** The settling time and the countdown, with a margin. */
 export const FULL_MEASUREMENT_SECONDS = 32;

@@ -15,6 +15,9 @@ const getRateError = options => {
   return Math.abs(estimateHeartRate(samples).bpm - 60_000 / median(beatIntervalsMs));
 };
 
+const getVariabilityIssue = options =>
+  estimateHeartRate(generatePulseWindow(options).samples)?.variabilityIssue;
+
 describe.each(RATES)('a pulse of %i bpm', bpm => {
   it.each([24, 30, 60])('is read within 2 bpm at %i fps with dropped frames', framesPerSecond => {
     const seed = bpm + framesPerSecond;
@@ -34,6 +37,11 @@ describe.each(RATES)('a pulse of %i bpm', bpm => {
     expect(rates.filter(rate => Math.abs(rate - bpm) > 6)).toEqual([]);
   });
 
+  it('is not classified as uneven as noise increases', () => {
+    const issues = range(10).map(seed => getVariabilityIssue({ seed, bpm, noiseLevel: seed / 20 }));
+    expect(issues).not.toContain('unevenPulse');
+  });
+
   it('is read within 2 bpm from jittered timestamps', () => {
     expect(getRateError({ seed: bpm, bpm, jitterMs: 5 })).toBeLessThan(2);
   });
@@ -46,6 +54,16 @@ describe('variability', () => {
     const estimate = estimateHeartRate(samples);
     expect(Math.abs(estimate.rmssdMs - expected.rmssdMs)).toBeLessThan(4);
     expect(Math.abs(estimate.sdnnMs - expected.sdnnMs)).toBeLessThan(4);
+  });
+
+  it.each(RATES)('is withheld as a weak signal at %i bpm and noise level 0.3', bpm => {
+    const issues = range(5).map(seed => getVariabilityIssue({ seed, bpm, noiseLevel: 0.3 }));
+    expect(new Set(issues)).toEqual(new Set(['weakSignal']));
+  });
+
+  it.each([72, 90, 110])('is withheld for an uneven pulse of %i bpm', bpm => {
+    const issues = range(5).map(seed => getVariabilityIssue({ seed, bpm, isPulseUneven: true }));
+    expect(new Set(issues)).toEqual(new Set(['unevenPulse']));
   });
 
   it('is null with fewer than 20 intervals', () => {

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ReadingContext } from '../database/enums';
+import type { ReadingContext, VariabilityIssue } from '../database/enums';
 
 /** A finished measurement that is not saved yet. */
 export type Measurement = {
@@ -10,6 +10,7 @@ export type Measurement = {
   bpm: number;
   rmssdMs: number | null;
   sdnnMs: number | null;
+  variabilityIssue: VariabilityIssue | null;
   beatIntervalsMs: number[];
   quality: number;
 };

@@ -3,6 +3,10 @@ import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useTranslation } from 'react-i18next';
 
+import {
+  MAX_MEASURABLE_BPM,
+  MIN_MEASURABLE_BPM,
+} from '../../features/heartRate/signal/selectIntervals';
 import { useServices } from '../../shared/services/ServicesContext';
 import { useAnnouncement } from '../../shared/ui/accessibility/useAnnouncement';
 import { EmptyState } from '../../shared/ui/feedback/EmptyState';
@@ -27,7 +31,10 @@ export const MeasureFailureState = ({ failure, onRetry }: MeasureFailureStatePro
     <EmptyState
       icon={FAILURE_ICONS[failure]}
       title={title}
-      text={t(`failures.${failure}.text`)}
+      text={t(`failures.${failure}.text`, {
+        minBpm: MIN_MEASURABLE_BPM,
+        maxBpm: MAX_MEASURABLE_BPM,
+      })}
       action={{
         label: t(`failures.${failure}.action`),
         onPress: failure === 'permissionDenied' ? handleOpenSettings : onRetry,

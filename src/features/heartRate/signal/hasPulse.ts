@@ -1,6 +1,5 @@
-import { meanBy } from 'es-toolkit';
-
 import type { Beat } from './alignBeats';
+import { computeIrregularity } from './computeIrregularity';
 import { computeIntervals } from './selectIntervals';
 import { computeDifferences, computeMedian } from './statistics';
 
@@ -8,22 +7,19 @@ import { computeDifferences, computeMedian } from './statistics';
 const MIN_MEDIAN_SIMILARITY = 0.9;
 /** The peaks of filtered noise have an irregularity of about 0.21. */
 const MAX_IRREGULARITY = 0.125;
-/** Limits what one missed beat adds to the irregularity. */
-const MAX_RELATIVE_CHANGE = 0.3;
 /** Fewer intervals than this can be regular by chance. */
 const MIN_CHANGE_COUNT = 18;
 
 export const computeMedianSimilarity = (segments: Beat[][]): number =>
   computeMedian(segments.flat().map(beat => beat.similarity));
 
+export const hasRepeatedShape = (segments: Beat[][]): boolean =>
+  computeMedianSimilarity(segments) >= MIN_MEDIAN_SIMILARITY;
+
 const hasRegularRhythm = (segments: Beat[][]): boolean => {
-  const intervalRuns = segments.map(computeIntervals);
-  const medianMs = computeMedian(intervalRuns.flat());
-  const changesMs = intervalRuns.flatMap(computeDifferences);
-  const irregularity = meanBy(changesMs, changeMs =>
-    Math.min(MAX_RELATIVE_CHANGE, Math.abs(changeMs) / medianMs),
-  );
-  return changesMs.length >= MIN_CHANGE_COUNT && irregularity <= MAX_IRREGULARITY;
+  const intervalRunsMs = segments.map(computeIntervals);
+  const changeCount = intervalRunsMs.flatMap(computeDifferences).length;
+  return changeCount >= MIN_CHANGE_COUNT && computeIrregularity(intervalRunsMs) <= MAX_IRREGULARITY;
 };
 
 /**
@@ -31,4 +27,4 @@ const hasRegularRhythm = (segments: Beat[][]): boolean => {
  * and a weak pulse keeps its rhythm even when its shape is distorted. Noise does neither.
  */
 export const hasPulse = (segments: Beat[][]): boolean =>
-  computeMedianSimilarity(segments) >= MIN_MEDIAN_SIMILARITY || hasRegularRhythm(segments);
+  hasRepeatedShape(segments) || hasRegularRhythm(segments);

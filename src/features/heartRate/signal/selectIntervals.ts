@@ -8,8 +8,10 @@ export type IntervalLimits = {
   minSimilarity: number;
 };
 
-const MIN_INTERVAL_MS = 300;
-const MAX_INTERVAL_MS = 1500;
+export const MIN_MEASURABLE_BPM = 40;
+export const MAX_MEASURABLE_BPM = 200;
+const MIN_INTERVAL_MS = 60_000 / MAX_MEASURABLE_BPM;
+const MAX_INTERVAL_MS = 60_000 / MIN_MEASURABLE_BPM;
 
 export const computeIntervals = (beats: Beat[]): number[] =>
   computeDifferences(beats.map(beat => beat.timeMs));

@@ -1,0 +1,47 @@
+import type { VariabilityIssue } from '../../../shared/database/enums';
+import { isUnevenRhythm } from '../../../shared/pulse/unevenRhythm';
+import type { Beat } from './alignBeats';
+import { computeIrregularity } from './computeIrregularity';
+import { computeVariability, NO_VARIABILITY, type Variability } from './computeVariability';
+import { computeMedianSimilarity, hasRepeatedShape } from './hasPulse';
+import { computeIntervals, selectIntervals, type IntervalLimits } from './selectIntervals';
+
+export type VariabilityAssessment = Variability & {
+  /** Null with a value, and also without one when a clear pulse has too few steady beats. */
+  variabilityIssue: VariabilityIssue | null;
+};
+
+/** Strict, because one mistimed beat barely moves a median but dominates a sum of squares. */
+const VARIABILITY_LIMITS: IntervalLimits = { maxDeviation: 0.25, minSimilarity: 0.85 };
+const MIN_MEDIAN_SIMILARITY = 0.92;
+/** Sampling and the beats' own variation keep the similarity of a noise-free signal under 1. */
+const NOISE_FREE_SIMILARITY = 0.975;
+/** Fitted to synthetic pulses of 60 to 90 bpm. */
+const TIMING_NOISE_SCALE_MS = 105;
+/** Above this, a slow uneven pulse or frequent early beats cannot be told from deep breathing. */
+const MAX_IRREGULARITY = 0.11;
+
+/** Returns true when timing errors explain over half of the square of `rmssdMs`. */
+const isDominatedByNoise = (rmssdMs: number, similarity: number): boolean => {
+  const noiseMeanSquare = TIMING_NOISE_SCALE_MS ** 2 * (NOISE_FREE_SIMILARITY - similarity);
+  return noiseMeanSquare > rmssdMs ** 2 / 2;
+};
+
+const isWeakSignal = (similarity: number, { rmssdMs }: Variability): boolean =>
+  similarity < MIN_MEDIAN_SIMILARITY ||
+  (rmssdMs !== null && isDominatedByNoise(rmssdMs, similarity));
+
+/** Returns RMSSD and SDNN, or withholds them where a stress label would mislead. */
+export const assessVariability = (segments: Beat[][]): VariabilityAssessment => {
+  const intervalRunsMs = segments.map(computeIntervals);
+  // Noise also scatters the intervals, so only beats with a repeated shape count as uneven.
+  if (hasRepeatedShape(segments) && isUnevenRhythm(intervalRunsMs)) {
+    return { ...NO_VARIABILITY, variabilityIssue: 'unevenPulse' };
+  }
+  const variability = computeVariability(selectIntervals(segments, VARIABILITY_LIMITS));
+  if (isWeakSignal(computeMedianSimilarity(segments), variability)) {
+    return { ...NO_VARIABILITY, variabilityIssue: 'weakSignal' };
+  }
+  const isSteady = computeIrregularity(intervalRunsMs) <= MAX_IRREGULARITY;
+  return { ...(isSteady ? variability : NO_VARIABILITY), variabilityIssue: null };
+};
