@@ -8,15 +8,21 @@ import {
 } from '../support/pulseCamera';
 import { renderApp, runAndRender } from '../support/renderApp';
 
-it('acceptance 9: pauses while the lens is uncovered, then shows BPM, RMSSD and a zone', async () => {
-  const app = await renderApp();
-  await runAndRender(() => app.runCommand(updateProfile, { birthYear: 1980 }));
+it('acceptance 9: pauses the countdown with guidance while the lens is uncovered', async () => {
+  await renderApp();
   const emitFrames = await startMeasurement();
 
   await emitFrames(10, { isFingerPresent: false });
 
   expect(screen.getByText('Cover the lens and flash')).toBeOnTheScreen();
   expect(getRemainingSeconds()).toBe(30);
+});
+
+it('acceptance 9: shows BPM, RMSSD and a zone once the lens is covered for 30 s', async () => {
+  const app = await renderApp();
+  await runAndRender(() => app.runCommand(updateProfile, { birthYear: 1980 }));
+  const emitFrames = await startMeasurement();
+  await emitFrames(10, { isFingerPresent: false });
 
   await emitFrames(FULL_MEASUREMENT_SECONDS, { bpm: 96 });
 
