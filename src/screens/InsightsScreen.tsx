@@ -41,11 +41,20 @@ export const InsightsScreen = () => {
         />
       </Gutter>
       <QueryContent query={insightsQuery} skeleton={SKELETON}>
-        {({ doseCounts, streak, bpmTrend, hrvTrend, restingAverage, biologicalAgeInputs }) => (
+        {({
+          doseCounts,
+          streak,
+          bpmTrend,
+          hrvTrend,
+          unevenReadingCount,
+          restingAverage,
+          biologicalAgeInputs,
+        }) => (
           <>
             <AdherenceCard doseCounts={doseCounts} streak={streak} />
             <TrendCard
               trend={bpmTrend}
+              unevenReadingCount={unevenReadingCount}
               emptyAction={
                 <Button
                   variant="tonal"
@@ -56,7 +65,7 @@ export const InsightsScreen = () => {
               }
             />
             <RestingAverageCard restingAverage={restingAverage} />
-            <TrendCard trend={hrvTrend} />
+            <TrendCard trend={hrvTrend} unevenReadingCount={unevenReadingCount} />
             <BiologicalAgeCard
               inputs={biologicalAgeInputs}
               missingReadingCount={restingAverage.missingReadingCount}

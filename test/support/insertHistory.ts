@@ -21,7 +21,7 @@ export const insertReadings = (database: Database, readings: Partial<ReadingRow>
       beatIntervalsMs: '[]',
       quality: 0.9,
       context: 'resting',
-      zone: null,
+      variabilityIssue: null,
       noteId: null,
       ...overrides,
     })),

@@ -1,7 +1,6 @@
 import { buildReadingInput } from '../../../test/support/journalData';
 import { startTestApp } from '../../../test/support/startTestApp';
 import { deleteNote } from '../notes/noteCommands';
-import { updateProfile } from '../profile/profile';
 import { editReading, saveReading } from './readingCommands';
 
 let app: Awaited<ReturnType<typeof startTestApp>>;
@@ -13,19 +12,11 @@ beforeEach(async () => {
   app = await startTestApp();
 });
 
-it.each([
-  { birthYear: 1980, zone: 3 },
-  { birthYear: null, zone: null },
-])(
-  'stores the rounded rate and zone $zone for birth year $birthYear',
-  async ({ birthYear, zone }) => {
-    await updateProfile(app, { birthYear });
+it('stores the rounded rate', async () => {
+  await saveReading(app, buildReadingInput({ bpm: 129.6 }));
 
-    await saveReading(app, buildReadingInput({ bpm: 129.6 }));
-
-    expect(await listReadings()).toMatchObject([{ bpm: 130, zone, noteId: null }]);
-  },
-);
+  expect(await listReadings()).toMatchObject([{ bpm: 130 }]);
+});
 
 it('stores one reading and one note when the same input is saved twice', async () => {
   const input = buildReadingInput({ noteText: 'Coffee' });

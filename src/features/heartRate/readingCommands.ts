@@ -8,8 +8,6 @@ import { toCalendarDate } from '../../shared/time/calendarDate';
 import { getUtcOffsetMinutes } from '../../shared/time/utcOffset';
 import { upsertNote } from '../notes/noteCommands';
 import type { NoteContent } from '../notes/noteSchemas';
-import { getAge, getProfile } from '../profile/profile';
-import { getZone } from './zones';
 
 type SaveReadingInput = { readingId: string; measurement: Measurement; note: NoteContent };
 
@@ -48,7 +46,6 @@ export const saveReading = (
   { readingId, measurement, note }: SaveReadingInput,
 ): Promise<void> =>
   database.transaction().execute(async transaction => {
-    const age = getAge(await getProfile(transaction), measurement.takenAt);
     await transaction
       .insertInto('reading')
       .values({
@@ -58,7 +55,6 @@ export const saveReading = (
         utcOffsetMinutes: getUtcOffsetMinutes(measurement.takenAt),
         bpm: Math.round(measurement.bpm),
         beatIntervalsMs: JSON.stringify(measurement.beatIntervalsMs.map(Math.round)),
-        zone: age === null ? null : getZone(measurement.bpm, age),
       })
       .onConflict(conflict => conflict.column('id').doNothing())
       .execute();

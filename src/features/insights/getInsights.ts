@@ -6,7 +6,7 @@ import { ADHERENCE_DAY_COUNT, type BiologicalAgeInputs } from './biologicalAge';
 import { getTrailingRange } from './periods';
 import { getRestingAverage } from './restingAverage';
 import { getStreak } from './streak';
-import { getTrend } from './trend';
+import { findUnevenStatistics, getTrend } from './trend';
 
 /** Returns every figure of the Insights screen for the last `dayCount` days. */
 export const getInsights = async ({ clock, database }: DataServices, dayCount: number) => {
@@ -26,6 +26,7 @@ export const getInsights = async ({ clock, database }: DataServices, dayCount: n
     streak: await getStreak(database),
     bpmTrend: await getTrend(database, 'bpm', range),
     hrvTrend: await getTrend(database, 'rmssdMs', range),
+    unevenReadingCount: (await findUnevenStatistics(database, range))?.readingCount ?? 0,
     restingAverage,
     biologicalAgeInputs,
   };

@@ -16,3 +16,16 @@ it('averages only the latest seven resting readings', async () => {
 
   expect(await getRestingAverage(database)).toMatchObject({ bpm: 60, readingCount: 7 });
 });
+
+it.each([
+  ['unevenPulse', 70],
+  ['weakSignal', 80],
+])(
+  'averages a reading with issue %s and three of 70 bpm to %i',
+  async (variabilityIssue, expected) => {
+    const { database } = await startTestApp();
+    await insertReadings(database, [{}, {}, {}, { bpm: 110, variabilityIssue }]);
+
+    expect((await getRestingAverage(database)).bpm).toBe(expected);
+  },
+);

@@ -12,12 +12,13 @@ export type RestingAverage = {
   missingReadingCount: number;
 };
 
-/** Averages the latest resting readings, whatever their dates. */
+/** Averages the latest resting readings with an even pulse, whatever their dates. */
 export const getRestingAverage = async (database: Database): Promise<RestingAverage> => {
   const readings = await database
     .selectFrom('reading')
     .select('bpm')
     .where('context', '=', 'resting')
+    .where('variabilityIssue', 'is not', 'unevenPulse')
     .orderBy('takenAt', 'desc')
     .limit(MAX_READING_COUNT)
     .execute();

@@ -47,6 +47,12 @@ describe('getTrend', () => {
     expect(summaries).toMatchObject([{ readingCount: 1, average: 42 }]);
   });
 
+  it.each(['bpm', 'rmssdMs'])('omits an uneven pulse from the %s trend', async metric => {
+    const { summaries } = await createTrend([{}, { variabilityIssue: 'unevenPulse' }], { metric });
+
+    expect(summaries).toMatchObject([{ readingCount: 1 }]);
+  });
+
   it('finds the latest reading that has a value for the metric', async () => {
     const { latestReading } = await createTrend(
       [

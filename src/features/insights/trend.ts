@@ -10,14 +10,10 @@ const MAX_BUCKET_COUNT = 92;
 
 export type TrendMetric = 'bpm' | 'rmssdMs';
 
-/** The statistics of readings with one context. Values are rounded to whole numbers. */
-export type TrendSummary = {
-  context: ReadingContext;
-  readingCount: number;
-  average: number;
-  min: number;
-  max: number;
-};
+/** Values are rounded to whole numbers. */
+export type ReadingStatistics = { readingCount: number; average: number; min: number; max: number };
+
+export type TrendSummary = ReadingStatistics & { context: ReadingContext };
 
 type TrendPoint = TrendSummary & {
   /** The mean number of days from the first date of the range to the readings. */
@@ -37,7 +33,28 @@ export type Trend = {
   latestReading?: { context: ReadingContext; takenAt: number; value: number };
 };
 
-/** Aggregates the readings in `range` that have a value for `metric`. */
+const selectReadings = (database: Database, { firstDate, lastDate }: DateRange) =>
+  database.selectFrom('reading').where('date', '>=', firstDate).where('date', '<=', lastDate);
+
+const buildStatisticsColumns = (metric: TrendMetric) => [
+  sql<number>`count(*)`.as('readingCount'),
+  sql<number>`round(avg(${sql.ref(metric)}))`.as('average'),
+  sql<number>`round(min(${sql.ref(metric)}))`.as('min'),
+  sql<number>`round(max(${sql.ref(metric)}))`.as('max'),
+];
+
+/** Aggregates the rates of the readings that `getTrend` omits as uneven. Undefined without any. */
+export const findUnevenStatistics = (
+  database: Database,
+  range: DateRange,
+): Promise<ReadingStatistics | undefined> =>
+  selectReadings(database, range)
+    .where('variabilityIssue', '=', 'unevenPulse')
+    .select(buildStatisticsColumns('bpm'))
+    .groupBy('variabilityIssue')
+    .executeTakeFirst();
+
+/** Aggregates the readings in `range` that have an even pulse and a value for `metric`. */
 export const getTrend = async (
   database: Database,
   metric: TrendMetric,
@@ -46,10 +63,8 @@ export const getTrend = async (
   const { firstDate, lastDate } = range;
   const bucketDayCount = Math.ceil((countDaysBetween(firstDate, lastDate) + 1) / MAX_BUCKET_COUNT);
   const dayOffset = sql<number>`(julianday(date) - julianday(${firstDate}))`;
-  const readingQuery = database
-    .selectFrom('reading')
-    .where('date', '>=', firstDate)
-    .where('date', '<=', lastDate)
+  const readingQuery = selectReadings(database, range)
+    .where('variabilityIssue', 'is not', 'unevenPulse')
     .where(metric, 'is not', null);
   const latestReading = await readingQuery
     .select(['context', 'takenAt', sql<number>`round(${sql.ref(metric)})`.as('value')])
@@ -58,13 +73,7 @@ export const getTrend = async (
     .limit(1)
     .executeTakeFirst();
   const summaryQuery = readingQuery
-    .select([
-      'context',
-      sql<number>`count(*)`.as('readingCount'),
-      sql<number>`round(avg(${sql.ref(metric)}))`.as('average'),
-      sql<number>`round(min(${sql.ref(metric)}))`.as('min'),
-      sql<number>`round(max(${sql.ref(metric)}))`.as('max'),
-    ])
+    .select(['context', ...buildStatisticsColumns(metric)])
     .groupBy('context');
   const points = await summaryQuery
     .select(sql<number>`avg(${dayOffset})`.as('dayOffset'))
@@ -78,5 +87,5 @@ export const getTrend = async (
 };
 
 /** Formats the lowest and highest value as "62–74", or as "62" when they are equal. */
-export const formatExtent = ({ min, max }: TrendSummary): string =>
+export const formatExtent = ({ min, max }: ReadingStatistics): string =>
   min === max ? String(min) : i18n.t('insights:extent', { min, max });

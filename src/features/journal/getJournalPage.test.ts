@@ -7,6 +7,7 @@ import { recordPlanSteps } from '../../../test/support/statementHooks';
 import { saveReading } from '../heartRate/readingCommands';
 import { saveMedication } from '../medications/medicationCommands';
 import { saveNote } from '../notes/noteCommands';
+import { updateProfile } from '../profile/profile';
 import { getJournalPage } from './getJournalPage';
 import type { JournalFilter } from './journalEntry';
 
@@ -60,6 +61,18 @@ it('lists the note of a reading as its own entry only under the notes filter', a
   expect(await listAllEntries('notes')).toMatchObject([
     { note: { text: 'Coffee', readingBpm: 72 } },
   ]);
+});
+
+it.each([
+  [1950, 5],
+  [null, null],
+])('derives the zone from a birth year corrected to %s', async (birthYear, expectedZone) => {
+  await updateProfile(app, { birthYear: 1980 });
+  await saveReading(app, buildReadingInput({ bpm: 130 }));
+
+  await updateProfile(app, { birthYear });
+
+  expect(await listAllEntries('readings')).toMatchObject([{ reading: { zone: expectedZone } }]);
 });
 
 it('returns each entry once when equal timestamps span several pages', async () => {

@@ -2,6 +2,7 @@ import type { NoteType } from '../../shared/database/enums';
 import type { NoteRow, ReadingRow } from '../../shared/database/schema';
 import type { CalendarDate } from '../../shared/time/calendarDate';
 import type { NamedDose } from '../doses/dose';
+import type { HeartRateZone } from '../heartRate/zones';
 
 export const JOURNAL_FILTERS = ['all', 'doses', 'readings', 'notes'] as const;
 export type JournalFilter = (typeof JOURNAL_FILTERS)[number];
@@ -11,8 +12,13 @@ export type JournalCursor = { date: CalendarDate; timelineAt: number; id: string
 
 export type JournalReading = Pick<
   ReadingRow,
-  'id' | 'takenAt' | 'bpm' | 'rmssdMs' | 'context' | 'zone'
-> & { noteType: NoteType | null; noteText: string | null };
+  'id' | 'takenAt' | 'bpm' | 'rmssdMs' | 'variabilityIssue' | 'context'
+> & {
+  /** From the current birth year. Null without one, and below Zone 1. */
+  zone: HeartRateZone | null;
+  noteType: NoteType | null;
+  noteText: string | null;
+};
 
 export type JournalNote = NoteRow & {
   medicationName: string | null;

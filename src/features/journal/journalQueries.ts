@@ -3,6 +3,8 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../shared/database/schema';
 import { getTimelineAt } from '../doses/dose';
 import { selectNamedDoses } from '../doses/doseQueries';
+import { getZone } from '../heartRate/zones';
+import { getAge } from '../profile/profile';
 import type { JournalCursor, JournalEntry } from './journalEntry';
 
 /** The first `limit` entries that are older than `cursor`. A null `cursor` starts at the newest. */
@@ -58,16 +60,28 @@ export const listReadingEntries: ListEntries = async (database, range) => {
   const query = database
     .selectFrom('reading')
     .leftJoin('note', 'note.id', 'reading.noteId')
-    .select(['reading.id', 'reading.date', 'takenAt', 'bpm', 'rmssdMs', 'context', 'zone'])
-    .select(['note.type as noteType', 'note.text as noteText']);
+    .select([
+      'reading.id',
+      'reading.date',
+      'takenAt',
+      'bpm',
+      'rmssdMs',
+      'variabilityIssue',
+      'context',
+    ])
+    .select(['note.type as noteType', 'note.text as noteText'])
+    .select(builder => builder.selectFrom('profile').select('birthYear').as('birthYear'));
   const readings = await executeKeysetQuery(query, 'reading', sql.ref('takenAt'), range);
-  return readings.map(reading => ({
-    kind: 'reading',
-    id: reading.id,
-    date: reading.date,
-    timelineAt: reading.takenAt,
-    reading,
-  }));
+  return readings.map(({ birthYear, ...reading }) => {
+    const age = getAge({ birthYear }, reading.takenAt);
+    return {
+      kind: 'reading',
+      id: reading.id,
+      date: reading.date,
+      timelineAt: reading.takenAt,
+      reading: { ...reading, zone: age === null ? null : getZone(reading.bpm, age) },
+    };
+  });
 };
 
 export const listNoteEntries: ListEntries = async (database, range) => {

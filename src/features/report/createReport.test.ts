@@ -55,6 +55,22 @@ it('prints nothing from a section that is not included', async () => {
   expect(text).not.toMatch(/Metformin|adherence/);
 });
 
+describe('a reading with an uneven pulse', () => {
+  const UNEVEN_READING = { bpm: 110, rmssdMs: null, variabilityIssue: 'unevenPulse' };
+
+  it('is omitted from the resting average', async () => {
+    await insertReadings(app.database, [{ bpm: 70 }, UNEVEN_READING]);
+
+    expect((await createAndReadReport()).text).toContain('Average resting BPM 70');
+  });
+
+  it('has its own row, also as the only reading', async () => {
+    await insertReadings(app.database, [UNEVEN_READING]);
+
+    expect((await createAndReadReport()).text).toContain('Uneven pulse 1 110 110 –');
+  });
+});
+
 it.each([
   ['Greek', '5 μg', '5 μg'],
   ['Polish', 'Żółć', 'Żółć'],

@@ -11,20 +11,28 @@ import { TrendLegendRow } from './TrendLegendRow';
 
 type TrendCardProps = {
   trend: Trend;
+  /** The readings in the range that `trend` omits for an uneven pulse. */
+  unevenReadingCount: number;
   /** Shown when `trend` has no readings. */
   emptyAction?: ReactNode;
 };
 
-export const TrendCard = ({ trend, emptyAction }: TrendCardProps) => {
+export const TrendCard = ({ trend, unevenReadingCount, emptyAction }: TrendCardProps) => {
   const { t } = useTranslation(['insights', 'measure']);
   const today = useToday();
   const { latestReading } = trend;
   const title = t(`metrics.${trend.metric}.title`);
   const unit = t(`metrics.${trend.metric}.unit`);
+  const unevenText =
+    unevenReadingCount > 0 ? t('trend.uneven', { count: unevenReadingCount }) : null;
 
   if (!latestReading) {
     return (
-      <InsightCard title={title} value={null} summary={t(`metrics.${trend.metric}.empty`)}>
+      <InsightCard
+        title={title}
+        value={null}
+        summary={unevenText ?? t(`metrics.${trend.metric}.empty`)}
+      >
         {emptyAction}
       </InsightCard>
     );
@@ -48,6 +56,11 @@ export const TrendCard = ({ trend, emptyAction }: TrendCardProps) => {
       {hasAveragedPoints && (
         <AppText variant="caption" color="onSurfaceVariant">
           {t('trend.explanation', { count: trend.bucketDayCount })}
+        </AppText>
+      )}
+      {unevenText !== null && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {unevenText}
         </AppText>
       )}
     </InsightCard>

@@ -15,9 +15,10 @@ type JournalReadingRowProps = {
 
 export const JournalReadingRow = ({ reading, onPress }: JournalReadingRowProps) => {
   const { t } = useTranslation(['journal', 'measure']);
-  const { context, noteText, rmssdMs, takenAt } = reading;
+  const { context, noteText, rmssdMs, takenAt, variabilityIssue } = reading;
   const detailLines = compact([
     rmssdMs !== null && t('reading.variability', { rmssd: Math.round(rmssdMs) }),
+    variabilityIssue !== null && t(`reading.issues.${variabilityIssue}`),
     noteText !== null && t('reading.note', { text: formatExcerpt(noteText) }),
   ]);
 

@@ -18,7 +18,7 @@ type ReadingFactsProps = {
 export const ReadingFacts = ({ reading }: ReadingFactsProps) => {
   const { t } = useTranslation(['journal', 'measure']);
   const today = useToday();
-  const { rmssdMs, takenAt } = reading;
+  const { rmssdMs, takenAt, variabilityIssue } = reading;
 
   return (
     <View style={styles.row}>
@@ -33,9 +33,15 @@ export const ReadingFacts = ({ reading }: ReadingFactsProps) => {
             ])}
           </AppText>
         )}
+        {variabilityIssue !== null && <AppText>{t(`reading.issues.${variabilityIssue}`)}</AppText>}
         <AppText color="onSurfaceVariant">
           {t('reading.measuredAt', { dateTime: formatRelativeDateTime(takenAt, today) })}
         </AppText>
+        {variabilityIssue === 'unevenPulse' && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {t('reading.excluded')}
+          </AppText>
+        )}
       </View>
     </View>
   );

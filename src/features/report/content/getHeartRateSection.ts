@@ -1,11 +1,25 @@
+import { compact } from 'es-toolkit';
+
 import type { ReadingContext } from '../../../shared/database/enums';
 import { i18n } from '../../../shared/i18n/i18n';
-import { formatExtent, getTrend, type Trend } from '../../insights/trend';
+import {
+  findUnevenStatistics,
+  formatExtent,
+  getTrend,
+  type ReadingStatistics,
+  type Trend,
+} from '../../insights/trend';
 import type { SectionContent, SectionInput } from './reportContent';
 
 const formatAverage = ({ summaries }: Trend, context: ReadingContext): string =>
   summaries.find(summary => summary.context === context)?.average.toString() ??
   i18n.t('insights:noValue');
+
+const formatStatistics = (statistics: ReadingStatistics): string[] => [
+  String(statistics.readingCount),
+  String(statistics.average),
+  formatExtent(statistics),
+];
 
 export const getHeartRateSection = async ({
   database,
@@ -13,13 +27,16 @@ export const getHeartRateSection = async ({
 }: SectionInput): Promise<SectionContent> => {
   const bpmTrend = await getTrend(database, 'bpm', range);
   const hrvTrend = await getTrend(database, 'rmssdMs', range);
+  const unevenStatistics = await findUnevenStatistics(database, range);
   const hasReadings = bpmTrend.summaries.length > 0;
   const explanation = i18n.t('insights:trend.explanation', { count: bpmTrend.bucketDayCount });
+  const sentences = compact([
+    hasReadings && i18n.t('report:pdf.heartRate.description', { explanation }),
+    unevenStatistics && i18n.t('report:pdf.heartRate.unevenExplanation'),
+  ]);
   return {
     title: i18n.t('insights:metrics.bpm.title'),
-    description: hasReadings
-      ? i18n.t('report:pdf.heartRate.description', { explanation })
-      : i18n.t('report:pdf.heartRate.empty'),
+    description: sentences.join(' ') || i18n.t('report:pdf.heartRate.empty'),
     keyFigure: {
       label: i18n.t('report:pdf.heartRate.figure'),
       value: formatAverage(bpmTrend, 'resting'),
@@ -33,16 +50,23 @@ export const getHeartRateSection = async ({
         { title: i18n.t('report:pdf.heartRate.extent'), width: 17, isNumeric: true },
         { title: i18n.t('report:pdf.heartRate.variability'), width: 26, isNumeric: true },
       ],
-      rows: bpmTrend.summaries.map(summary => ({
-        marker: summary.context,
-        cells: [
-          i18n.t(`measure:contexts.${summary.context}`),
-          String(summary.readingCount),
-          String(summary.average),
-          formatExtent(summary),
-          formatAverage(hrvTrend, summary.context),
-        ],
-      })),
+      rows: compact([
+        ...bpmTrend.summaries.map(summary => ({
+          marker: summary.context,
+          cells: [
+            i18n.t(`measure:contexts.${summary.context}`),
+            ...formatStatistics(summary),
+            formatAverage(hrvTrend, summary.context),
+          ],
+        })),
+        unevenStatistics && {
+          cells: [
+            i18n.t('report:pdf.heartRate.uneven'),
+            ...formatStatistics(unevenStatistics),
+            i18n.t('insights:noValue'),
+          ],
+        },
+      ]),
     },
   };
 };
