@@ -36,7 +36,9 @@ export const AppStartup = ({ runtime }: AppStartupProps) => {
   }, [services, syncAppState]);
 
   useEffect(() => {
-    deleteExpiredFiles(services).catch(console.error);
+    deleteExpiredFiles(services).catch((error: unknown) =>
+      services.logger.logError('Deleting expired cached files failed', error),
+    );
   }, [services]);
 
   // A refetch clears the query's error, and the error screen must stay mounted during a retry.
