@@ -7,6 +7,7 @@ import {
 } from '../../../test/fakes/syntheticPulse';
 import { estimateHeartRate } from './estimateHeartRate';
 import { computeVariability } from './signal/computeVariability';
+import { getStressLevel } from './stressLevel';
 
 const RATES = [42, 50, 60, 72, 90, 110, 130, 150, 170, 185, 195];
 
@@ -59,6 +60,14 @@ describe('variability', () => {
   it.each(RATES)('is withheld as a weak signal at %i bpm and noise level 0.3', bpm => {
     const issues = range(5).map(seed => getVariabilityIssue({ seed, bpm, noiseLevel: 0.3 }));
     expect(new Set(issues)).toEqual(new Set(['weakSignal']));
+  });
+
+  it.each([0.15, 0.2])('keeps the stress label or has none at noise level %d', noiseLevel => {
+    const rmssdValuesMs = range(10).flatMap(seed => {
+      const { samples } = generatePulseWindow({ seed, bpm: 90, noiseLevel });
+      return estimateHeartRate(samples).rmssdMs ?? [];
+    });
+    expect(rmssdValuesMs.filter(rmssdMs => getStressLevel(rmssdMs) !== 'high')).toEqual([]);
   });
 
   it.each([72, 90, 110])('is withheld for an uneven pulse of %i bpm', bpm => {

@@ -1,5 +1,6 @@
 import type { VariabilityIssue } from '../../../shared/database/enums';
 import { isUnevenRhythm } from '../../../shared/pulse/unevenRhythm';
+import { getStressLevel } from '../stressLevel';
 import type { Beat } from './alignBeats';
 import { computeIrregularity } from './computeIrregularity';
 import { computeVariability, NO_VARIABILITY, type Variability } from './computeVariability';
@@ -15,21 +16,22 @@ export type VariabilityAssessment = Variability & {
 const VARIABILITY_LIMITS: IntervalLimits = { maxDeviation: 0.25, minSimilarity: 0.85 };
 const MIN_MEDIAN_SIMILARITY = 0.92;
 /** Sampling and the beats' own variation keep the similarity of a noise-free signal under 1. */
-const NOISE_FREE_SIMILARITY = 0.975;
+const NOISE_FREE_SIMILARITY = 0.985;
 /** Fitted to synthetic pulses of 60 to 90 bpm. */
 const TIMING_NOISE_SCALE_MS = 105;
 /** Above this, a slow uneven pulse or frequent early beats cannot be told from deep breathing. */
 const MAX_IRREGULARITY = 0.11;
 
-/** Returns true when timing errors explain over half of the square of `rmssdMs`. */
-const isDominatedByNoise = (rmssdMs: number, similarity: number): boolean => {
+/** Timing noise adds to RMSSD in quadrature, so it inflates the low values of high stress most. */
+const isHighStressMaskedByNoise = (rmssdMs: number, similarity: number): boolean => {
   const noiseMeanSquare = TIMING_NOISE_SCALE_MS ** 2 * (NOISE_FREE_SIMILARITY - similarity);
-  return noiseMeanSquare > rmssdMs ** 2 / 2;
+  const denoisedRmssdMs = Math.sqrt(Math.max(0, rmssdMs ** 2 - noiseMeanSquare));
+  return getStressLevel(denoisedRmssdMs) === 'high' && getStressLevel(rmssdMs) !== 'high';
 };
 
 const isWeakSignal = (similarity: number, { rmssdMs }: Variability): boolean =>
   similarity < MIN_MEDIAN_SIMILARITY ||
-  (rmssdMs !== null && isDominatedByNoise(rmssdMs, similarity));
+  (rmssdMs !== null && isHighStressMaskedByNoise(rmssdMs, similarity));
 
 /** Returns RMSSD and SDNN, or withholds them where a stress label would mislead. */
 export const assessVariability = (segments: Beat[][]): VariabilityAssessment => {
