@@ -12,7 +12,7 @@ export type JournalCursor = { date: CalendarDate; timelineAt: number; id: string
 
 export type JournalReading = Pick<
   ReadingRow,
-  'id' | 'takenAt' | 'bpm' | 'rmssdMs' | 'variabilityIssue' | 'context'
+  'id' | 'takenAt' | 'utcOffsetMinutes' | 'bpm' | 'rmssdMs' | 'variabilityIssue' | 'context'
 > & {
   /** From the current birth year. Null without one, and below Zone 1. */
   zone: HeartRateZone | null;

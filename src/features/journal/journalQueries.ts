@@ -60,15 +60,8 @@ export const listReadingEntries: ListEntries = async (database, range) => {
   const query = database
     .selectFrom('reading')
     .leftJoin('note', 'note.id', 'reading.noteId')
-    .select([
-      'reading.id',
-      'reading.date',
-      'takenAt',
-      'bpm',
-      'rmssdMs',
-      'variabilityIssue',
-      'context',
-    ])
+    .select(['reading.id', 'reading.date', 'takenAt', 'reading.utcOffsetMinutes'])
+    .select(['bpm', 'rmssdMs', 'variabilityIssue', 'context'])
     .select(['note.type as noteType', 'note.text as noteText'])
     .select(builder => builder.selectFrom('profile').select('birthYear').as('birthYear'));
   const readings = await executeKeysetQuery(query, 'reading', sql.ref('takenAt'), range);

@@ -15,7 +15,7 @@ type JournalReadingRowProps = {
 
 export const JournalReadingRow = ({ reading, onPress }: JournalReadingRowProps) => {
   const { t } = useTranslation(['journal', 'measure']);
-  const { context, noteText, rmssdMs, takenAt, variabilityIssue } = reading;
+  const { context, noteText, rmssdMs, takenAt, utcOffsetMinutes, variabilityIssue } = reading;
   const detailLines = compact([
     rmssdMs !== null && t('reading.variability', { rmssd: Math.round(rmssdMs) }),
     variabilityIssue !== null && t(`reading.issues.${variabilityIssue}`),
@@ -24,7 +24,7 @@ export const JournalReadingRow = ({ reading, onPress }: JournalReadingRowProps) 
 
   return (
     <TimelineRow
-      time={formatTime(takenAt)}
+      time={formatTime(takenAt, utcOffsetMinutes)}
       stateLabel={joinDetails([t('reading.label'), t(`measure:contexts.${context}`)])}
       tone="tertiary"
       title={formatReadingTitle(reading)}

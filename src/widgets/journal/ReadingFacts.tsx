@@ -18,7 +18,7 @@ type ReadingFactsProps = {
 export const ReadingFacts = ({ reading }: ReadingFactsProps) => {
   const { t } = useTranslation(['journal', 'measure']);
   const today = useToday();
-  const { rmssdMs, takenAt, variabilityIssue } = reading;
+  const { rmssdMs, takenAt, utcOffsetMinutes, variabilityIssue } = reading;
 
   return (
     <View style={styles.row}>
@@ -35,7 +35,9 @@ export const ReadingFacts = ({ reading }: ReadingFactsProps) => {
         )}
         {variabilityIssue !== null && <AppText>{t(`reading.issues.${variabilityIssue}`)}</AppText>}
         <AppText color="onSurfaceVariant">
-          {t('reading.measuredAt', { dateTime: formatRelativeDateTime(takenAt, today) })}
+          {t('reading.measuredAt', {
+            dateTime: formatRelativeDateTime(takenAt, today, utcOffsetMinutes),
+          })}
         </AppText>
         {variabilityIssue === 'unevenPulse' && (
           <AppText variant="caption" color="onSurfaceVariant">
