@@ -1,11 +1,19 @@
 import { TextInput } from 'react-native';
 
+import { applyFontScale } from './applyFontScale';
+import { getSettings } from './previewSettings';
+
 // react-native-web derives the window size from the root element and the visual viewport. The
 // app's window is the phone frame, which is the body.
 const width = { get: () => document.body.clientWidth };
 const height = { get: () => document.body.clientHeight };
 Object.defineProperties(document.documentElement, { clientWidth: width, clientHeight: height });
 Object.defineProperties(window.visualViewport, { width, height });
+
+const { fontScale } = getSettings();
+if (fontScale !== 1) {
+  applyFontScale(fontScale);
+}
 
 // BottomSheetTextInput calls currentlyFocusedInput, which react-native-web has under its old name.
 Object.assign(TextInput.State, {

@@ -20,6 +20,8 @@ const services = createPreviewServices();
 const runtime = startAppRuntime(services);
 
 const handleLoadSampleData = async () => {
+  // The toolbar is ready before the launch has migrated the database.
+  await runtime.syncDatabase();
   await loadSampleData(services);
   await runtime.syncAppState();
 };

@@ -11,6 +11,8 @@ const STORAGE_KEY = 'previewSettings';
 const DEFAULT_SETTINGS = {
   clockOffsetMs: 0,
   uses24HourClock: browserLocaleSettings.uses24HourClock,
+  /** The system's text size, which applies from the next launch. */
+  fontScale: 1,
   lookupMode: 'normal' as LookupMode,
   isCameraGranted: true,
   hasTorch: true,

@@ -70,6 +70,14 @@ export const DeviceSection = ({ services, onOpen }: DeviceSectionProps) => {
           onChange={uses24HourClock => changeSettings({ uses24HourClock })}
         />
         <Checkbox
+          label="200 % text"
+          value={settings.fontScale !== 1}
+          onChange={isLarge => {
+            updateSettings({ fontScale: isLarge ? 2 : 1 });
+            location.reload();
+          }}
+        />
+        <Checkbox
           label="App in foreground"
           value={isForeground}
           onChange={appLifecycle.setForeground}
