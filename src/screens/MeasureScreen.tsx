@@ -7,7 +7,6 @@ import type { StackScreenProps } from '../shared/navigation/routes';
 import { useServices } from '../shared/services/ServicesContext';
 import { useIsForeground } from '../shared/services/useIsForeground';
 import { Button } from '../shared/ui/controls/Button';
-import { DoubleTapGuard } from '../shared/ui/controls/DoubleTapGuard';
 import { Card } from '../shared/ui/layout/Card';
 import { Screen } from '../shared/ui/layout/Screen';
 import { ContextChips } from '../widgets/measure/ContextChips';
@@ -50,22 +49,18 @@ export const MeasureScreen = ({ navigation }: StackScreenProps<'Measure'>) => {
       );
     case 'measuring':
       return (
-        <>
-          <Screen
-            key={step}
-            {...appBarProps}
-            background="gradient"
-            footer={
-              <Button variant="onGradient" label={t('common:cancel')} onPress={navigation.goBack} />
-            }
-          >
-            {isForeground && (
-              <LiveMeasurement onComplete={handleComplete} onCameraError={reportCameraError} />
-            )}
-          </Screen>
-          {/* Cancel has the position that Start had. */}
-          <DoubleTapGuard />
-        </>
+        <Screen
+          key={step}
+          {...appBarProps}
+          background="gradient"
+          footer={
+            <Button variant="onGradient" label={t('common:cancel')} onPress={navigation.goBack} />
+          }
+        >
+          {isForeground && (
+            <LiveMeasurement onComplete={handleComplete} onCameraError={reportCameraError} />
+          )}
+        </Screen>
       );
     default:
       return (

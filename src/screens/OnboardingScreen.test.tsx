@@ -77,17 +77,17 @@ describe('notifications', () => {
   it('saves the choice to show names', async () => {
     const app = await openNotificationsStep();
 
-    await pressControl('Show medication names', 'switch');
+    await pressControl(/Names shown/, 'radio');
 
     expect((await getProfile(app.database)).showsNamesInNotifications).toBe(1);
   });
 
-  it('turns the switch on when the sample with names is pressed', async () => {
+  it('checks only the pressed sample', async () => {
     await openNotificationsStep();
 
     await pressControl(/Names shown/, 'radio');
 
-    expect(screen.getByRole('switch', { name: 'Show medication names' })).toBeChecked();
+    expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Names shown/);
   });
 
   it('finishes without a system prompt on Not now', async () => {

@@ -1,11 +1,9 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '../features/profile/profile';
 import { useOnboardingFlow } from '../features/profile/useOnboardingFlow';
 import { useProfile } from '../features/profile/useProfile';
 import { Button } from '../shared/ui/controls/Button';
-import { DoubleTapGuard } from '../shared/ui/controls/DoubleTapGuard';
 import { QueryContent } from '../shared/ui/feedback/QueryContent';
 import { Screen } from '../shared/ui/layout/Screen';
 import { BirthYearStep } from '../widgets/onboarding/BirthYearStep';
@@ -24,26 +22,24 @@ const OnboardingSteps = ({ profile }: OnboardingStepsProps) => {
     profile.birthYear,
   );
 
-  // The key resets the scroll offset and the guard for each step.
+  // The key resets the scroll offset for each step.
   return (
-    <Fragment key={step}>
-      <Screen
-        header={<OnboardingHero step={step} onBack={goBack} />}
-        footer={
-          <>
-            <Button label={t(`${step}.action`)} isLoading={isSubmitting} onPress={submitStep} />
-            {skipStep && <Button variant="text" label={t('notNow')} onPress={skipStep} />}
-          </>
-        }
-      >
-        <StepCard step={step}>
-          {step === 'disclaimer' && <Disclaimer />}
-          {step === 'birthYear' && <BirthYearStep form={birthYearForm} />}
-          {step === 'notifications' && <NotificationsStep profile={profile} />}
-        </StepCard>
-      </Screen>
-      <DoubleTapGuard />
-    </Fragment>
+    <Screen
+      key={step}
+      header={<OnboardingHero step={step} onBack={goBack} />}
+      footer={
+        <>
+          <Button label={t(`${step}.action`)} isLoading={isSubmitting} onPress={submitStep} />
+          {skipStep && <Button variant="text" label={t('notNow')} onPress={skipStep} />}
+        </>
+      }
+    >
+      <StepCard step={step}>
+        {step === 'disclaimer' && <Disclaimer />}
+        {step === 'birthYear' && <BirthYearStep form={birthYearForm} />}
+        {step === 'notifications' && <NotificationsStep profile={profile} />}
+      </StepCard>
+    </Screen>
   );
 };
 

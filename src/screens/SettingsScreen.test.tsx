@@ -15,13 +15,11 @@ const openSettings = async ({ status = {}, ...options } = {}) => {
 const queryButton = (name: RegExp) => screen.queryByRole('button', { name });
 
 describe('reminders', () => {
-  it('saves the snooze length', async () => {
+  it('saves the snooze length on one press of an option', async () => {
     const app = await openSettings();
 
     await pressControl('Snooze length, 10 minutes');
-    await pressControl('Remind me again after, 10 minutes');
-    await fireEvent(screen.getByLabelText('Remind me again after'), 'valueChange', '30');
-    await pressControl('Save');
+    await pressControl('30 minutes', 'radio');
 
     expect(queryButton(/Snooze length, 30 minutes/)).toBeOnTheScreen();
     expect((await getProfile(app.database)).snoozeMinutes).toBe(30);
@@ -144,6 +142,7 @@ describe('theme', () => {
     await pressControl('Theme, System');
     await pressControl('Dark', 'radio');
 
+    await pressControl('Theme, Dark');
     await pressControl('System', 'radio');
 
     expect(app.appearance.getTheme()).toBe('system');

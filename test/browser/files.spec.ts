@@ -10,6 +10,7 @@ import {
   downloadFile,
   getButton,
   openTab,
+  pickBackup,
   restoreBackup,
 } from './support/appActions';
 import { test } from './support/fixtures';
@@ -42,4 +43,14 @@ test('a downloaded backup restores the data after Delete all data', async ({ pag
   await restoreBackup(page, await backup.path());
   await clickButton(page, 'Back');
   await expect(getButton(page, 'Take Metformin, 8:00 AM')).toBeVisible();
+});
+
+test('the restore dialog closes without an error', async ({ page }) => {
+  await clickButton(page, 'Settings');
+  const backup = await downloadFile(page, /^Back up/);
+  await pickBackup(page, await backup.path());
+
+  await clickButton(page, 'Cancel');
+
+  await expect(page.getByText('Restore this backup?')).toHaveCount(0);
 });

@@ -20,6 +20,20 @@ export const MEDICATION_FORMS = [
 ] as const;
 export type MedicationForm = (typeof MEDICATION_FORMS)[number];
 
+export const MEDICATION_COLORS = [
+  'white',
+  'yellow',
+  'orange',
+  'red',
+  'magenta',
+  'indigo',
+  'blue',
+  'teal',
+  'green',
+  'brown',
+] as const;
+export type MedicationColor = (typeof MEDICATION_COLORS)[number];
+
 export const DOSE_UNITS = [
   'tablet',
   'capsule',

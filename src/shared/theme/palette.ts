@@ -1,20 +1,9 @@
-export const AVATAR_COLORS = [
-  'red',
-  'orange',
-  'yellow',
-  'green',
-  'teal',
-  'blue',
-  'indigo',
-  'magenta',
-] as const;
-export type AvatarColor = (typeof AVATAR_COLORS)[number];
-
 export const lightPalette = {
   surface: '#F7F6FB',
   surfaceContainerLow: '#FFFFFF',
   surfaceContainerHigh: '#F1F0F9',
   surfaceContainerHighest: '#E8E7F2',
+  selectedSegment: '#FFFFFF',
   onSurface: '#1D1A49',
   onSurfaceVariant: '#5C5A80',
   outline: '#7F7DA1',
@@ -58,6 +47,9 @@ export const lightPalette = {
     blue: { tint: '#238EEB', foreground: '#0C569C' },
     indigo: { tint: '#4638FF', foreground: '#3F33C4' },
     magenta: { tint: '#D848CE', foreground: '#901588' },
+    brown: { tint: '#8A4B14', foreground: '#5C3210' },
+    white: { tint: '#FFFFFF', foreground: '#1D1A49' },
+    neutral: { tint: '#7F7DA1', foreground: '#4B4970' },
   },
   scrim: 'rgba(29, 26, 73, 0.45)',
   gradientOverlay: 'rgba(29, 26, 73, 0.25)',
@@ -69,6 +61,7 @@ export const darkPalette = {
   surfaceContainerLow: '#1D1B30',
   surfaceContainerHigh: '#282640',
   surfaceContainerHighest: '#33314D',
+  selectedSegment: '#4C4A70',
   onSurface: '#ECEAF8',
   onSurfaceVariant: '#B9B7D4',
   outline: '#8D8BAD',
@@ -104,14 +97,17 @@ export const darkPalette = {
   zones: ['#9CCAFF', '#62DBC2', '#A8D86A', '#FFB877', '#FFB4AB'],
   onZone: '#12111F',
   avatars: {
-    red: { tint: '#F52121', foreground: '#FFB4AB' },
+    red: { tint: '#FF5252', foreground: '#FFB4AB' },
     orange: { tint: '#FF8000', foreground: '#FFB877' },
     yellow: { tint: '#FFCC00', foreground: '#FFDF7A' },
     green: { tint: '#74B700', foreground: '#A8D86A' },
     teal: { tint: '#00BE9E', foreground: '#62DBC2' },
     blue: { tint: '#238EEB', foreground: '#9CCAFF' },
-    indigo: { tint: '#4638FF', foreground: '#C3C0FF' },
-    magenta: { tint: '#D848CE', foreground: '#F7A8EF' },
+    indigo: { tint: '#9484FF', foreground: '#CFC6FF' },
+    magenta: { tint: '#E45FDA', foreground: '#F7A8EF' },
+    brown: { tint: '#B07D52', foreground: '#D9B99B' },
+    white: { tint: '#FFFFFF', foreground: '#FFFFFF' },
+    neutral: { tint: '#8D8BAD', foreground: '#B9B7D4' },
   },
   scrim: 'rgba(0, 0, 0, 0.65)',
   gradientOverlay: 'rgba(18, 17, 31, 0.35)',
@@ -119,6 +115,8 @@ export const darkPalette = {
 } as const;
 
 export type Palette = typeof lightPalette | typeof darkPalette;
+
+export type AvatarColor = keyof Palette['avatars'];
 
 /** The palette keys that hold a single colour. */
 export type ColorName = Exclude<keyof Palette, 'avatars' | 'gradient' | 'zones'>;

@@ -6,6 +6,7 @@ import { PaperProvider } from 'react-native-paper';
 import { i18n } from '../i18n/i18n';
 import { darkTheme, lightTheme } from '../theme/themes';
 import { ToastProvider } from './feedback/ToastProvider';
+import { DoubleTapGuard } from './primitives/DoubleTapGuard';
 
 type UiProviderProps = {
   isDark: boolean;
@@ -16,7 +17,9 @@ export const UiProvider = ({ isDark, children }: UiProviderProps) => (
   <I18nextProvider i18n={i18n}>
     <KeyboardProvider>
       <PaperProvider theme={isDark ? darkTheme : lightTheme}>
-        <ToastProvider>{children}</ToastProvider>
+        <DoubleTapGuard>
+          <ToastProvider>{children}</ToastProvider>
+        </DoubleTapGuard>
       </PaperProvider>
     </KeyboardProvider>
   </I18nextProvider>

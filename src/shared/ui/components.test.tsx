@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform, Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -14,6 +14,8 @@ import { QueryContent } from './feedback/QueryContent';
 import { useShowToast } from './feedback/useShowToast';
 import { FormTextField } from './fields/FormTextField';
 import { PickerField } from './fields/PickerField';
+import { SearchField } from './fields/SearchField';
+import { CollapsibleCard } from './layout/CollapsibleCard';
 import { Screen } from './layout/Screen';
 import { Dialog } from './overlays/Dialog';
 import { Sheet } from './overlays/Sheet';
@@ -86,6 +88,48 @@ describe('toast', () => {
     await pressButton('Undo');
     expect(onUndo).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('Dose taken')).toBeNull();
+  });
+});
+
+describe('a toast that precedes a dialog', () => {
+  const ToastAndDialog = ({ tone }) => {
+    const showToast = useShowToast();
+    const [isOpen, setIsOpen] = useState(false);
+    return (
+      <>
+        <Button label="Show" onPress={() => showToast({ message: 'Toast', tone })} />
+        <Button label="Open" onPress={() => setIsOpen(true)} />
+        <Dialog isOpen={isOpen} onClose={jest.fn()} title="Dialog" />
+      </>
+    );
+  };
+
+  it.each([
+    ['error', 'Toast'],
+    ['success', 'Dialog'],
+  ])('with the tone %s leaves the %s on top', async (tone, expectedText) => {
+    await renderWithProviders(<ToastAndDialog tone={tone} />);
+
+    await pressButton('Show');
+    await pressButton('Open');
+
+    expect(screen.getAllByText(/Toast|Dialog/).at(-1)).toHaveTextContent(expectedText);
+  });
+});
+
+describe('CollapsibleCard', () => {
+  it.each([
+    [false, 'Summary'],
+    [true, 'Content'],
+  ])('with isExpanded %s shows only the %s', async (isExpanded, expectedText) => {
+    await renderWithProviders(
+      <CollapsibleCard title="Stock" summary="Summary" isExpanded={isExpanded} onToggle={jest.fn()}>
+        <Text>Content</Text>
+      </CollapsibleCard>,
+    );
+
+    expect(screen.getByText(/Summary|Content/)).toHaveTextContent(expectedText);
+    expect(screen.getByRole('button', { expanded: isExpanded })).toBeOnTheScreen();
   });
 });
 
@@ -207,6 +251,19 @@ describe('fields', () => {
     await fireEvent.changeText(screen.getByLabelText('Amount'), '30');
     await pressButton('Save');
     expect(onSubmit).toHaveBeenCalledWith({ amount: '30' });
+  });
+
+  it('offers to clear a SearchField only while it has text', async () => {
+    const Search = () => {
+      const [text, setText] = useState('war');
+      return <SearchField label="Search" value={text} onChangeText={setText} />;
+    };
+    await renderWithProviders(<Search />);
+
+    await pressButton('Clear search');
+
+    expect(screen.getByLabelText('Search')).toHaveDisplayValue('');
+    expect(screen.queryByRole('button', { name: 'Clear search' })).toBeNull();
   });
 
   it('reports a numeric PickerField option as a number', async () => {

@@ -18,7 +18,7 @@ export const DoseFacts = ({ dose }: DoseFactsProps) => {
   const today = useToday();
   return (
     <View style={styles.row}>
-      <MedicationAvatar form={dose.form} colorSeed={dose.medicationId} />
+      <MedicationAvatar form={dose.form} color={null} />
       <View style={styles.texts}>
         <AppText variant="name">{formatAmount(dose.amount, dose.unit)}</AppText>
         {dose.strength !== null && (

@@ -36,7 +36,7 @@ export const DoseRow = ({ dose, stateLabel, note, onPress, footer }: DoseRowProp
       titleSuffix={dose.strength}
       detail={formatAmount(dose.amount, dose.unit)}
       note={note}
-      avatar={<MedicationAvatar form={dose.form} colorSeed={dose.medicationId} />}
+      avatar={<MedicationAvatar form={dose.form} color={null} />}
       onPress={onPress}
       footer={footer}
     />

@@ -21,7 +21,6 @@ import { useCommand } from '../../shared/services/useCommand';
 import { spacing } from '../../shared/theme/tokens';
 import { useToday } from '../../shared/time/useNow';
 import { Button } from '../../shared/ui/controls/Button';
-import { DoubleTapGuard } from '../../shared/ui/controls/DoubleTapGuard';
 import { useShowToast } from '../../shared/ui/feedback/useShowToast';
 import { Card } from '../../shared/ui/layout/Card';
 import { Screen } from '../../shared/ui/layout/Screen';
@@ -137,7 +136,6 @@ export const MedicationEditor = ({ medication }: MedicationEditorProps) => {
           </View>
         </ScrollRequestContext>
       </Screen>
-      <DoubleTapGuard />
       <UnsavedChangesDialog guard={guard} />
     </FormProvider>
   );

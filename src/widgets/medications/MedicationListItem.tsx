@@ -36,7 +36,7 @@ export const MedicationListItem = memo(
           style={styles.item}
         >
           <View style={styles.row}>
-            {!isLargeText && <MedicationAvatar form={form} colorSeed={id} />}
+            {!isLargeText && <MedicationAvatar form={form} color={null} />}
             <View style={styles.texts}>
               <RowTitle title={name} suffix={strength} />
               {describeDosage(medication, today).map((line, index) => (

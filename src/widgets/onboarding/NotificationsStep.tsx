@@ -1,9 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { updateProfile, type Profile } from '../../features/profile/profile';
 import { useCommand } from '../../shared/services/useCommand';
 import { spacing } from '../../shared/theme/tokens';
-import { ShowNamesSwitch } from '../settings/ShowNamesSwitch';
+import { AppText } from '../../shared/ui/primitives/AppText';
 import { SampleNotification } from './SampleNotification';
 
 type NotificationsStepProps = {
@@ -11,13 +12,12 @@ type NotificationsStepProps = {
 };
 
 export const NotificationsStep = ({ profile }: NotificationsStepProps) => {
+  const { t } = useTranslation('onboarding');
   const updateCommand = useCommand(updateProfile);
   const showsNames = profile.showsNamesInNotifications === 1;
   return (
-    <View style={styles.step}>
-      <View style={styles.switchRow}>
-        <ShowNamesSwitch profile={profile} />
-      </View>
+    <View role="radiogroup" aria-label={t('notifications.question')} style={styles.step}>
+      <AppText variant="name">{t('notifications.question')}</AppText>
       <SampleNotification
         showsNames={false}
         isSelected={!showsNames}
@@ -34,6 +34,4 @@ export const NotificationsStep = ({ profile }: NotificationsStepProps) => {
 
 const styles = StyleSheet.create({
   step: { gap: spacing.md },
-  // Cancels the row's own padding, so that its text aligns with the card's.
-  switchRow: { marginHorizontal: -spacing.xl, marginVertical: -spacing.sm },
 });

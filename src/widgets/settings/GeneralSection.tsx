@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { Profile } from '../../features/profile/profile';
 import { Card } from '../../shared/ui/layout/Card';
 import { Divider } from '../../shared/ui/lists/Divider';
+import { SheetRow } from '../../shared/ui/lists/SheetRow';
 import { BirthYearEditor } from './BirthYearEditor';
 import { Disclaimer } from './Disclaimer';
-import { SheetRow } from './SheetRow';
 import { ThemeRow } from './ThemeRow';
 
 type GeneralSectionProps = {

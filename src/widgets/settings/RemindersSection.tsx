@@ -3,14 +3,13 @@ import Eye from 'lucide-react-native/icons/eye';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 
-import { updateProfile, type Profile } from '../../features/profile/profile';
+import { SNOOZE_MINUTE_OPTIONS, updateProfile, type Profile } from '../../features/profile/profile';
+import { toSqlBoolean } from '../../shared/database/schema';
 import { useCommand } from '../../shared/services/useCommand';
 import { Card } from '../../shared/ui/layout/Card';
+import { ChoiceRow } from '../../shared/ui/lists/ChoiceRow';
 import { Divider } from '../../shared/ui/lists/Divider';
 import { SwitchRow } from '../../shared/ui/lists/SwitchRow';
-import { SheetRow } from './SheetRow';
-import { ShowNamesSwitch } from './ShowNamesSwitch';
-import { SnoozeEditor } from './SnoozeEditor';
 
 type RemindersSectionProps = {
   profile: Profile;
@@ -21,13 +20,16 @@ export const RemindersSection = ({ profile }: RemindersSectionProps) => {
   const updateCommand = useCommand(updateProfile);
   return (
     <Card variant="list" title={t('reminders.title')}>
-      <SheetRow
+      <ChoiceRow<number>
         icon={AlarmClock}
         label={t('reminders.snooze')}
-        value={t('reminders.snoozeMinutes', { count: profile.snoozeMinutes })}
-      >
-        {closeSheet => <SnoozeEditor initialMinutes={profile.snoozeMinutes} onSaved={closeSheet} />}
-      </SheetRow>
+        options={SNOOZE_MINUTE_OPTIONS.map(count => ({
+          value: count,
+          label: t('reminders.snoozeMinutes', { count }),
+        }))}
+        value={profile.snoozeMinutes}
+        onChange={snoozeMinutes => updateCommand.mutate({ snoozeMinutes })}
+      />
       <Divider />
       <SwitchRow
         icon={Repeat}
@@ -37,7 +39,13 @@ export const RemindersSection = ({ profile }: RemindersSectionProps) => {
         onChange={isOn => updateCommand.mutate({ repeatMinutes: isOn ? 30 : null })}
       />
       <Divider />
-      <ShowNamesSwitch icon={Eye} profile={profile} />
+      <SwitchRow
+        icon={Eye}
+        label={t('reminders.showNames')}
+        description={t('reminders.showNamesText')}
+        value={profile.showsNamesInNotifications === 1}
+        onChange={isOn => updateCommand.mutate({ showsNamesInNotifications: toSqlBoolean(isOn) })}
+      />
     </Card>
   );
 };

@@ -7,7 +7,7 @@ import { useReminderSettingsLink } from '../../features/reminders/useReminderSet
 import type { SystemSettingsPage } from '../../shared/services/permissions';
 import { sizes } from '../../shared/theme/tokens';
 import { Divider } from '../../shared/ui/lists/Divider';
-import { SettingRowLayout } from '../../shared/ui/lists/SettingRowLayout';
+import { ListRow } from '../../shared/ui/lists/ListRow';
 import { Icon } from '../../shared/ui/primitives/Icon';
 
 type SystemSettingRowProps = {
@@ -17,15 +17,14 @@ type SystemSettingRowProps = {
 
 /** Shows the state of a system setting that reminders depend on, and links to its page. */
 export const SystemSettingRow = ({ page, hasProblem }: SystemSettingRowProps) => {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation('settings');
   const openSettingsPage = useReminderSettingsLink();
   const label = t(`status.${page}.label`);
   const value = t(`status.${page}.${hasProblem ? 'problem' : 'ok'}`);
 
   return (
     <>
-      <SettingRowLayout
-        aria-label={t('common:labelWithValue', { label, value })}
+      <ListRow
         accessibilityHint={t('status.linkHint')}
         label={label}
         detail={value}

@@ -51,7 +51,7 @@ export const AsNeededRow = ({ summary, note, onTakeNow, onLogOther }: AsNeededRo
           ))}
           <RowNote text={note} />
         </View>
-        <MedicationAvatar form={summary.form} colorSeed={summary.medicationId} />
+        <MedicationAvatar form={summary.form} color={null} />
       </AppPressable>
       <Button
         variant="tonal"

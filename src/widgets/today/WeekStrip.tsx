@@ -66,11 +66,13 @@ export const WeekStrip = memo(({ selectedDate, onSelect }: WeekStripProps) => {
         )}
         <IconButton
           icon={ChevronLeft}
+          isRepeatable
           accessibilityLabel={t('week.previous')}
           onPress={() => onSelect(addCalendarDays(selectedDate, -daysInWeek))}
         />
         <IconButton
           icon={ChevronRight}
+          isRepeatable
           accessibilityLabel={t('week.next')}
           onPress={() => onSelect(addCalendarDays(selectedDate, daysInWeek))}
         />

@@ -45,12 +45,16 @@ export const downloadFile = async (page: Page, buttonName: string | RegExp): Pro
   return download;
 };
 
-/** Restores the backup file at `path`, starting on Today and ending in Settings. */
-export const restoreBackup = async (page: Page, path: string): Promise<void> => {
-  await clickButton(page, 'Settings');
+export const pickBackup = async (page: Page, path: string): Promise<void> => {
   const fileChooser = page.waitForEvent('filechooser');
   await clickButton(page, /^Restore/);
   await (await fileChooser).setFiles(path);
+};
+
+/** Restores the backup file at `path`, starting on Today and ending in Settings. */
+export const restoreBackup = async (page: Page, path: string): Promise<void> => {
+  await clickButton(page, 'Settings');
+  await pickBackup(page, path);
   await clickButton(page, 'Replace my data');
   await dismissToast(page, 'Your backup was restored.');
 };

@@ -1,28 +1,17 @@
-import { sumBy } from 'es-toolkit';
-
-import type { MedicationForm } from '../../database/enums';
-import { AVATAR_COLORS, type AvatarColor } from '../../theme/palette';
-import { AvatarShape, type AvatarSize } from './AvatarShape';
+import type { MedicationColor, MedicationForm } from '../../database/enums';
+import { AvatarShape, type AvatarSize } from './Avatar';
 import { MedicationFormIcon } from './MedicationFormIcon';
-
-// Red is reserved for overdose warnings, missed doses and errors.
-const MEDICATION_COLORS = AVATAR_COLORS.filter(color => color !== 'red');
-
-const selectColor = (colorSeed: string): AvatarColor => {
-  const checksum = sumBy([...colorSeed], character => character.charCodeAt(0));
-  return MEDICATION_COLORS[checksum % MEDICATION_COLORS.length] ?? 'blue';
-};
 
 type MedicationAvatarProps = {
   form: MedicationForm;
-  /** The medication's id, so that its colour is the same on every screen. */
-  colorSeed: string;
+  /** Null until the user chooses one, because an automatic colour can be mistaken for the pill's. */
+  color: MedicationColor | null;
   size?: AvatarSize;
 };
 
-export const MedicationAvatar = ({ form, colorSeed, size }: MedicationAvatarProps) => (
+export const MedicationAvatar = ({ form, color, size }: MedicationAvatarProps) => (
   <AvatarShape
-    color={selectColor(colorSeed)}
+    color={color ?? 'neutral'}
     size={size}
     renderIcon={iconProps => <MedicationFormIcon form={form} {...iconProps} />}
   />

@@ -1,10 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet } from 'react-native';
+import { FAB } from 'react-native-paper';
 
 import { radii, spacing } from '../../theme/tokens';
-import { AppPressable } from '../primitives/AppPressable';
+import { useAppTheme } from '../../theme/useAppTheme';
+import { useGuardedPress } from '../primitives/DoubleTapGuard';
 import { Icon } from '../primitives/Icon';
-import { PrimaryFill } from './PrimaryFill';
 
 const BUTTON_SIZE = 56;
 
@@ -17,23 +18,21 @@ type AddButtonProps = {
 };
 
 /** Floats over the bottom right corner of its parent. */
-export const AddButton = ({ accessibilityLabel, onPress }: AddButtonProps) => (
-  <AppPressable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
-    <PrimaryFill />
-    <Icon icon={Plus} color="onPrimary" size={BUTTON_SIZE / 2} />
-  </AppPressable>
-);
+export const AddButton = ({ accessibilityLabel, onPress }: AddButtonProps) => {
+  const { colors } = useAppTheme();
+  return (
+    <FAB
+      icon={({ size }) => <Icon icon={Plus} color="onPrimary" size={size} />}
+      animated={false}
+      color={colors.onPrimary}
+      customSize={BUTTON_SIZE}
+      accessibilityLabel={accessibilityLabel}
+      onPress={useGuardedPress(onPress)}
+      style={[styles.button, { backgroundColor: colors.primary }]}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
-  button: {
-    position: 'absolute',
-    right: spacing.lg,
-    bottom: spacing.lg,
-    width: BUTTON_SIZE,
-    height: BUTTON_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    overflow: 'hidden',
-  },
+  button: { position: 'absolute', right: spacing.lg, bottom: spacing.lg, borderRadius: radii.full },
 });

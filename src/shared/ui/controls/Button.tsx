@@ -1,5 +1,6 @@
 import { StyleSheet, type ViewProps } from 'react-native';
 
+import { useServices } from '../../services/ServicesContext';
 import type { ColorName } from '../../theme/palette';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
@@ -8,18 +9,20 @@ import { AppText } from '../primitives/AppText';
 import { Icon } from '../primitives/Icon';
 import type { IconComponent } from '../primitives/types';
 import { DelayedSpinner } from './DelayedSpinner';
-import { PrimaryFill } from './PrimaryFill';
 
 type ButtonVariant = 'primary' | 'tonal' | 'neutral' | 'destructive' | 'text' | 'onGradient';
 
 const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
-  primary: { foreground: 'onPrimary' },
+  primary: { foreground: 'onPrimary', background: 'primary' },
   tonal: { foreground: 'primary', background: 'primaryContainer' },
   neutral: { foreground: 'onSurface', background: 'surfaceContainerHighest' },
   destructive: { foreground: 'error', background: 'errorContainer' },
   text: { foreground: 'primary' },
   onGradient: { foreground: 'onGradient', background: 'gradientOverlay' },
 };
+
+const LEFT = { x: 0, y: 0 };
+const RIGHT = { x: 1, y: 0 };
 
 type ButtonProps = {
   label: string;
@@ -35,6 +38,7 @@ type ButtonProps = {
   style?: ViewProps['style'];
 };
 
+/** Not Paper's Button, whose label is fixed to one line and is truncated at large text sizes. */
 export const Button = ({
   label,
   onPress,
@@ -46,7 +50,10 @@ export const Button = ({
   accessibilityLabel = label,
   style,
 }: ButtonProps) => {
-  const { colors } = useAppTheme();
+  const { LinearGradient } = useServices().components;
+  const { colors, dark: isDark } = useAppTheme();
+  // The dark theme's gradient is too dim on a card.
+  const hasGradient = variant === 'primary' && !isDark;
   const { foreground, background } = VARIANT_COLORS[variant];
   const leadingIcon = icon && <Icon icon={icon} color={foreground} size={sizes.smallIcon} />;
 
@@ -69,7 +76,14 @@ export const Button = ({
         style,
       ]}
     >
-      {variant === 'primary' && <PrimaryFill />}
+      {hasGradient && (
+        <LinearGradient
+          colors={colors.gradient.slice(0, 2)}
+          start={LEFT}
+          end={RIGHT}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {isLoading ? <DelayedSpinner color={foreground} placeholder={leadingIcon} /> : leadingIcon}
       <AppText variant="name" color={foreground} isCentered style={styles.label}>
         {label}

@@ -27,6 +27,10 @@ type ChipProps = {
   accessibilityLabel?: string;
 };
 
+/**
+ * Not Paper's Chip, which truncates its label to one line at large text sizes, cannot report a
+ * checked state to screen readers, and has an 18-high remove button.
+ */
 export const Chip = ({
   label,
   onPress,
@@ -49,7 +53,7 @@ export const Chip = ({
         role={role}
         aria-label={accessibilityLabel}
         aria-checked={role === 'button' ? undefined : isSelected}
-        onPress={() => onPress()}
+        onPress={onPress}
         style={[styles.content, onRemove && styles.removableContent]}
       >
         {leadingIcon && <Icon icon={leadingIcon} color={foreground} size={sizes.smallIcon} />}

@@ -1,8 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import type { ColorName } from '../../theme/palette';
+import { sizes } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 
 const SPINNER_DELAY_MS = 1000;
@@ -24,7 +25,7 @@ export const DelayedSpinner = ({ color, placeholder }: DelayedSpinnerProps) => {
   }, []);
 
   return isVisible ? (
-    <ActivityIndicator aria-label={t('loading')} color={colors[color]} />
+    <ActivityIndicator aria-label={t('loading')} color={colors[color]} size={sizes.smallIcon} />
   ) : (
     placeholder
   );

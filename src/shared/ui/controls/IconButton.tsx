@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 
 import type { ColorName } from '../../theme/palette';
 import { radii, sizes } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
-import { AppPressable } from '../primitives/AppPressable';
+import { useGuardedPress } from '../primitives/DoubleTapGuard';
 import { Icon } from '../primitives/Icon';
 import type { IconComponent } from '../primitives/types';
 
@@ -13,6 +14,8 @@ type IconButtonProps = {
   onPress: () => void;
   color?: ColorName;
   backgroundColor?: ColorName;
+  /** Accepts both taps of a double tap, as the arrow of a pager must. */
+  isRepeatable?: boolean;
 };
 
 export const IconButton = ({
@@ -21,16 +24,19 @@ export const IconButton = ({
   onPress,
   color,
   backgroundColor,
+  isRepeatable,
 }: IconButtonProps) => {
   const { colors } = useAppTheme();
+  const handleGuardedPress = useGuardedPress(onPress);
   return (
-    <AppPressable
-      aria-label={accessibilityLabel}
-      onPress={() => onPress()}
-      style={[styles.button, backgroundColor && { backgroundColor: colors[backgroundColor] }]}
-    >
-      <Icon icon={icon} color={color} />
-    </AppPressable>
+    <PaperIconButton
+      icon={() => <Icon icon={icon} color={color} />}
+      iconColor={color && colors[color]}
+      containerColor={backgroundColor && colors[backgroundColor]}
+      accessibilityLabel={accessibilityLabel}
+      onPress={isRepeatable ? () => onPress() : handleGuardedPress}
+      style={styles.button}
+    />
   );
 };
 
@@ -38,8 +44,7 @@ const styles = StyleSheet.create({
   button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
+    margin: 0,
     borderRadius: radii.full,
   },
 });

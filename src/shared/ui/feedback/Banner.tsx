@@ -1,9 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
-import { fadeIn } from '../../theme/motion';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { tones, type Tone } from '../../theme/tones';
 import { useAppTheme } from '../../theme/useAppTheme';
@@ -45,8 +43,7 @@ export const Banner = ({
   useAnnouncement(isError ? (title ?? text) : undefined);
 
   return (
-    <Animated.View
-      entering={fadeIn}
+    <View
       role={isError ? 'alert' : undefined}
       style={[styles.banner, { backgroundColor: colors[container] }]}
     >
@@ -63,7 +60,7 @@ export const Banner = ({
         {action && (
           <AppPressable
             aria-label={action.accessibilityLabel}
-            onPress={() => action.onPress()}
+            onPress={action.onPress}
             style={[styles.action, { backgroundColor: colors.surfaceContainerLow }]}
           >
             <AppText variant="name" color={foreground} isCentered>
@@ -82,7 +79,7 @@ export const Banner = ({
           />
         </View>
       )}
-    </Animated.View>
+    </View>
   );
 };
 

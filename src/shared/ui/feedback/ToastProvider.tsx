@@ -12,8 +12,8 @@ type ToastProviderProps = {
 };
 
 /**
- * Toasts share one `OverlayHost` with sheets and dialogs, so the newest is on top: a failed save
- * shows above its dialog, and an earlier success never covers a warning.
+ * An error stays above every sheet and dialog. Any other toast is stacked with them in the order of
+ * opening, so that an earlier success never covers a warning.
  */
 export const ToastProvider = ({ children }: ToastProviderProps) => {
   // Each toast has its own key, so that a repeated message is announced again.
@@ -31,16 +31,18 @@ export const ToastProvider = ({ children }: ToastProviderProps) => {
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
+  const isError = toast?.options.tone === 'error';
+  const toastElement = toast && (
+    <Toast key={toast.key} {...toast.options} onClose={() => setToast(null)} />
+  );
+
   return (
     <ShowToastContext value={showToast}>
       <OverlayHost>
         {children}
-        {toast && (
-          <Portal key={toast.key}>
-            <Toast {...toast.options} onClose={() => setToast(null)} />
-          </Portal>
-        )}
+        {toast && !isError && <Portal key={toast.key}>{toastElement}</Portal>}
       </OverlayHost>
+      {isError && toastElement}
     </ShowToastContext>
   );
 };

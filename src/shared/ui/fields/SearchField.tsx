@@ -1,12 +1,15 @@
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInputInstance } from 'react-native';
+import { Searchbar } from 'react-native-paper';
 
-import { spacing } from '../../theme/tokens';
+import { sizes } from '../../theme/tokens';
+import { useAppTheme } from '../../theme/useAppTheme';
 import { IconButton } from '../controls/IconButton';
 import { Icon } from '../primitives/Icon';
-import { FramedTextInput } from './FramedTextInput';
 
 type SearchFieldProps = {
   /** The placeholder and the accessible name. */
@@ -17,34 +20,43 @@ type SearchFieldProps = {
 
 export const SearchField = ({ label, value, onChangeText }: SearchFieldProps) => {
   const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const inputRef = useRef<TextInputInstance>(null);
+  const sheetKeyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
+  // Paper's own clear button is under 48 wide, and screen readers find it while it is invisible.
+  const clearButton = value !== '' && (
+    <IconButton icon={X} accessibilityLabel={t('clearSearch')} onPress={() => onChangeText('')} />
+  );
   return (
-    <FramedTextInput
+    <Searchbar
+      ref={inputRef}
       role="searchbox"
       aria-label={label}
       placeholder={label}
+      placeholderTextColor={colors.onSurfaceVariant}
       value={value}
       onChangeText={onChangeText}
+      // A sheet moves above the keyboard only for an input that reports its focus.
+      onFocus={({ nativeEvent: { target } }) =>
+        sheetKeyboardState?.set(state => ({ ...state, target }))
+      }
       autoCapitalize="none"
       autoCorrect={false}
-      enterKeyHint="search"
-      leading={
-        <View style={styles.icon}>
-          <Icon icon={Search} />
-        </View>
-      }
-      trailing={
-        value !== '' && (
-          <IconButton
-            icon={X}
-            accessibilityLabel={t('clearSearch')}
-            onPress={() => onChangeText('')}
-          />
-        )
-      }
+      icon={() => <Icon icon={Search} />}
+      searchAccessibilityLabel={t('startSearch')}
+      onIconPress={() => inputRef.current?.focus()}
+      clearIcon={() => null}
+      right={() => clearButton}
+      inputStyle={[styles.input, { color: colors.onSurface }]}
+      style={[
+        styles.bar,
+        { backgroundColor: colors.surfaceContainerHigh, borderColor: colors.outline },
+      ]}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  icon: { marginLeft: spacing.lg, marginRight: -spacing.sm },
+  bar: { borderWidth: 1 },
+  input: { minHeight: sizes.touchTarget },
 });

@@ -1,46 +1,81 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { use, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
+import { typography } from '../../theme/typography';
+import { useAppTheme } from '../../theme/useAppTheme';
+import { SheetContext } from '../overlays/SheetContext';
 import { AppText } from '../primitives/AppText';
 import { Field, type FieldTexts } from './Field';
-import { FramedTextInput, type InputProps } from './FramedTextInput';
+import { InputFrame } from './InputFrame';
 
-export type TextFieldProps = FieldTexts & InputProps & { suffix?: string; counter?: string };
+const MULTILINE_MIN_HEIGHT = 120;
+
+// A sheet moves above the keyboard only for its own input, which wraps TextInput.
+const SheetTextInput = BottomSheetTextInput as unknown as typeof TextInput;
+
+export type TextFieldProps = FieldTexts &
+  Omit<TextInputProps, 'style'> & {
+    suffix?: string;
+    counter?: string;
+    ref?: Ref<TextInputInstance>;
+  };
 
 /** `counter` defaults to the character count in a `multiline` field with a `maxLength`. */
-export const TextField = ({
-  label,
-  hint,
-  error,
-  suffix,
-  counter,
-  ...inputProps
-}: TextFieldProps) => {
+export const TextField = ({ label, hint, error, suffix, counter, ...props }: TextFieldProps) => {
   const { t } = useTranslation();
-  const { multiline, maxLength, value = '' } = inputProps;
+  const { colors, dark: isDark } = useAppTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const Input = use(SheetContext) ? SheetTextInput : TextInput;
+  const { multiline, maxLength, value = '', onFocus, onBlur } = props;
   const defaultCounter =
     multiline && maxLength ? t('characterCount', { length: value.length, maxLength }) : undefined;
 
   return (
     <Field label={label} hint={hint} error={error} counter={counter ?? defaultCounter}>
-      <FramedTextInput
-        aria-label={label}
-        accessibilityHint={error ?? hint}
-        hasError={Boolean(error)}
-        trailing={
-          Boolean(suffix) && (
-            <AppText color="onSurfaceVariant" style={styles.suffix}>
-              {suffix}
-            </AppText>
-          )
-        }
-        {...inputProps}
-      />
+      <InputFrame isFocused={isFocused} hasError={Boolean(error)}>
+        <Input
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          placeholderTextColor={colors.onSurfaceVariant}
+          cursorColor={colors.primary}
+          {...props}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, multiline && styles.multiline, { color: colors.onSurface }]}
+        />
+        {Boolean(suffix) && (
+          <AppText color="onSurfaceVariant" style={styles.suffix}>
+            {suffix}
+          </AppText>
+        )}
+      </InputFrame>
     </Field>
   );
 };
 
 const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    // InputFrame draws the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: MULTILINE_MIN_HEIGHT, verticalAlign: 'top' },
   suffix: { maxWidth: '50%', paddingRight: spacing.lg },
 });

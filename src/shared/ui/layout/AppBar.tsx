@@ -1,9 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Appbar } from 'react-native-paper';
 
 import type { ColorName } from '../../theme/palette';
 import { sizes, spacing } from '../../theme/tokens';
+import { useIsLargeText } from '../accessibility/useIsLargeText';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../primitives/AppText';
 
@@ -11,12 +14,20 @@ type AppBarProps = {
   title: string;
   color: ColorName;
   onBack?: () => void;
+  action?: ReactNode;
 };
 
-export const AppBar = ({ title, color, onBack }: AppBarProps) => {
+export const AppBar = ({ title, color, onBack, action }: AppBarProps) => {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  // Paper truncates a string title to one line.
+  const wrappingTitle = (
+    <AppText role="heading" variant={onBack || isLargeText ? 'title' : 'headline'} color={color}>
+      {title}
+    </AppText>
+  );
   return (
-    <View style={styles.bar}>
+    <Appbar style={styles.bar}>
       {onBack && (
         <IconButton
           icon={ChevronLeft}
@@ -25,25 +36,16 @@ export const AppBar = ({ title, color, onBack }: AppBarProps) => {
           onPress={onBack}
         />
       )}
-      <AppText
-        role="heading"
-        variant={onBack ? 'title' : 'headline'}
-        color={color}
-        style={[styles.title, !onBack && styles.rootTitle]}
-      >
-        {title}
-      </AppText>
-    </View>
+      <Appbar.Content title={wrappingTitle} />
+      {action}
+    </Appbar>
   );
 };
 
 const styles = StyleSheet.create({
   bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: sizes.touchTarget + 2 * spacing.xs,
-    padding: spacing.xs,
+    height: undefined,
+    minHeight: sizes.touchTarget + spacing.sm,
+    backgroundColor: 'transparent',
   },
-  title: { flex: 1 },
-  rootTitle: { paddingHorizontal: spacing.md },
 });

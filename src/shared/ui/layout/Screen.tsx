@@ -19,9 +19,10 @@ import { StatusBarBackground } from './StatusBarBackground';
 const FOCUSED_FIELD_MARGIN = sizes.touchTarget;
 
 type ScreenProps = {
-  /** Shows the app bar, with `onBack` before the title. */
+  /** Shows the app bar, with `onBack` before the title and `action` after it. */
   title?: string;
   onBack?: () => void;
+  action?: ReactNode;
   /** A gradient header in place of the app bar. It handles the top inset and scrolls away. */
   header?: ReactNode;
   background?: 'page' | 'gradient';
@@ -36,6 +37,7 @@ type ScreenProps = {
 export const Screen = ({
   title,
   onBack,
+  action,
   header,
   background = 'page',
   isScrollable = true,
@@ -66,7 +68,12 @@ export const Screen = ({
       />
       {isGradient && <GradientBackground />}
       {title !== undefined && (
-        <AppBar title={title} color={isGradient ? 'onGradient' : 'onSurface'} onBack={onBack} />
+        <AppBar
+          title={title}
+          color={isGradient ? 'onGradient' : 'onSurface'}
+          onBack={onBack}
+          action={action}
+        />
       )}
       {isScrollable ? (
         <KeyboardAwareScrollView

@@ -64,7 +64,7 @@ export const TimelineRow = ({
       <AppPressable
         aria-label={compact([title, time, stateLabel, spokenDetail]).join(', ')}
         accessibilityHint={note}
-        onPress={() => onPress()}
+        onPress={onPress}
         style={styles.row}
       >
         {hasTimeColumn && (

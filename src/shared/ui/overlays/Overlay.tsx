@@ -6,7 +6,7 @@ import Animated from 'react-native-reanimated';
 
 import { fadeIn, fadeOut } from '../../theme/motion';
 import { useAppTheme } from '../../theme/useAppTheme';
-import { DoubleTapGuard } from '../controls/DoubleTapGuard';
+import { useGuardedPress } from '../primitives/DoubleTapGuard';
 import { getCoveredViewProps, OverlayStackContext } from './OverlayHost';
 import { useAndroidBack } from './useAndroidBack';
 
@@ -20,6 +20,9 @@ type OverlayProps = {
  * The modal layer of a sheet or a dialog. `children` render in a portal, which has two effects:
  * of the screen's contexts only navigation reaches them, and props arrive one render late. Keep
  * the state of a text input in a component inside the overlay, or its caret jumps.
+ *
+ * `children` must have no `entering` animation: in a browser, Reanimated takes its end for the end
+ * of the overlay's `exiting` one and removes the overlay twice.
  */
 export const Overlay = ({ onClose, children }: OverlayProps) => {
   const { colors } = useAppTheme();
@@ -50,11 +53,10 @@ export const Overlay = ({ onClose, children }: OverlayProps) => {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={() => onClose()}
+          onPress={useGuardedPress(onClose)}
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         />
         <NavigationContext value={navigation}>{children}</NavigationContext>
-        <DoubleTapGuard />
       </Animated.View>
     </Portal>
   );

@@ -3,8 +3,6 @@ import { createContext, useCallback, useMemo, useState, type ReactNode } from 'r
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-import { DoubleTapGuard } from '../controls/DoubleTapGuard';
-
 type OverlayStack = {
   /** The ids of the open overlays that have another one above them. */
   coveredIds: string[];
@@ -32,14 +30,10 @@ type OverlayHostProps = {
 /** Renders sheets and dialogs above `children`, in the order in which they were opened. */
 export const OverlayHost = ({ children }: OverlayHostProps) => {
   const [openIds, setOpenIds] = useState<string[]>([]);
-  const [closeCount, setCloseCount] = useState(0);
 
   const pushOverlay = useCallback((id: string) => {
     setOpenIds(ids => [...ids, id]);
-    return () => {
-      setOpenIds(ids => ids.filter(openId => openId !== id));
-      setCloseCount(count => count + 1);
-    };
+    return () => setOpenIds(ids => ids.filter(openId => openId !== id));
   }, []);
   const stack = useMemo(
     () => ({ coveredIds: openIds.slice(0, -1), pushOverlay }),
@@ -52,7 +46,6 @@ export const OverlayHost = ({ children }: OverlayHostProps) => {
         <View {...getCoveredViewProps(openIds.length > 0)} style={styles.content}>
           {children}
         </View>
-        {closeCount > 0 && <DoubleTapGuard key={closeCount} />}
       </Portal.Host>
     </OverlayStackContext>
   );

@@ -21,15 +21,19 @@ const SheetBackground = ({ style }: BottomSheetBackgroundProps) => {
   );
 };
 
+/** `list` has no horizontal padding and no gap, for rows that bring their own. */
+export type SheetVariant = 'padded' | 'list';
+
 type SheetProps = {
   isOpen: boolean;
   onClose: () => void;
   title: string;
+  variant?: SheetVariant;
   /** Mounted only while the sheet is open. `Overlay` describes the limits of its portal. */
   children: ReactNode;
 };
 
-export const Sheet = ({ isOpen, onClose, title, children }: SheetProps) => {
+export const Sheet = ({ isOpen, onClose, title, variant = 'padded', children }: SheetProps) => {
   const insets = useSafeAreaInsets();
   // A new key reopens a sheet that was dragged down while its owner keeps `isOpen` true.
   const [dragCloseCount, setDragCloseCount] = useState(0);
@@ -63,7 +67,12 @@ export const Sheet = ({ isOpen, onClose, title, children }: SheetProps) => {
             onClose={handleDragClose}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+              <View
+                style={[
+                  variant === 'padded' && styles.padded,
+                  { paddingBottom: insets.bottom + spacing.lg },
+                ]}
+              >
                 {children}
               </View>
             </BottomSheetScrollView>
@@ -77,5 +86,5 @@ export const Sheet = ({ isOpen, onClose, title, children }: SheetProps) => {
 const styles = StyleSheet.create({
   container: { flex: 1, pointerEvents: 'box-none' },
   background: { borderTopLeftRadius: radii.surface, borderTopRightRadius: radii.surface },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  padded: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

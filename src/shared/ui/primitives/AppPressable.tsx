@@ -1,15 +1,18 @@
 import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
 
 import { opacities } from '../../theme/tokens';
+import { useGuardedPress } from './DoubleTapGuard';
 
-type AppPressableProps = Omit<PressableProps, 'style'> & Pick<ViewProps, 'style'>;
+type AppPressableProps = Omit<PressableProps, 'style' | 'onPress'> &
+  Pick<ViewProps, 'style'> & { onPress: () => void };
 
 /** A pressable that dims while it is pressed or disabled. Its role defaults to `button`. */
-export const AppPressable = ({ style, disabled, ...pressableProps }: AppPressableProps) => (
+export const AppPressable = ({ style, disabled, onPress, ...props }: AppPressableProps) => (
   <Pressable
     role="button"
-    {...pressableProps}
+    {...props}
     disabled={disabled}
+    onPress={useGuardedPress(onPress)}
     style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
   />
 );

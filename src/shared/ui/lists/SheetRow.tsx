@@ -1,24 +1,25 @@
 import { useState, type ReactNode } from 'react';
 
-import { SettingRow } from '../../shared/ui/lists/SettingRow';
-import { Sheet } from '../../shared/ui/overlays/Sheet';
-import type { IconComponent } from '../../shared/ui/primitives/types';
+import { Sheet, type SheetVariant } from '../overlays/Sheet';
+import type { IconComponent } from '../primitives/types';
+import { SettingRow } from './SettingRow';
 
 type SheetRowProps = {
-  icon: IconComponent;
+  icon?: IconComponent;
   label: string;
-  value: string;
+  value?: string;
+  sheetVariant?: SheetVariant;
   children: (closeSheet: () => void) => ReactNode;
 };
 
 /** A setting row that opens `children` in a sheet titled `label`. */
-export const SheetRow = ({ icon, label, value, children }: SheetRowProps) => {
+export const SheetRow = ({ icon, label, value, sheetVariant, children }: SheetRowProps) => {
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
   return (
     <>
       <SettingRow icon={icon} label={label} value={value} onPress={() => setIsOpen(true)} />
-      <Sheet isOpen={isOpen} title={label} onClose={closeSheet}>
+      <Sheet isOpen={isOpen} title={label} variant={sheetVariant} onClose={closeSheet}>
         {children(closeSheet)}
       </Sheet>
     </>
