@@ -18,6 +18,32 @@ describe('formatLabelName', () => {
     expect(formatLabelName(title)).toBe(expectedName);
   });
 
+  it.each([
+    ['ESCITALOPRAM (ESCITSLOPRAM) TABLET [A]', 'Escitalopram'],
+    ['ESCITALOPRAM OXALATE (ESCITSLOPRAM) TABLET [A]', 'Escitalopram Oxalate'],
+    ['METFORMIN (METFROMIN HYDROCHLORIDE) TABLET [A]', 'Metformin'],
+    ['GRISEOFULVIN (GRISOFULVIN) SUSPENSION [A]', 'Griseofulvin'],
+    ['AMOXIL (AMOXICILLIN) CAPSULE [A]', 'Amoxil (amoxicillin)'],
+  ])('leaves out only a misspelled repetition of the name in %j', (title, expectedName) => {
+    expect(formatLabelName(title)).toBe(expectedName);
+  });
+
+  it.each([
+    ['PAROXETINE TABLET, FILM COATED, EXTENDED RELEASE [A]', 'Paroxetine, extended release'],
+    [
+      'PRILOSEC (OMEPRAZOLE) CAPSULE, DELAYED RELEASE [A]',
+      'Prilosec (omeprazole), delayed release',
+    ],
+    [
+      'AZITHROMYCIN GRANULE, FOR SUSPENSION, EXTENDED RELEASE [A]',
+      'Azithromycin, extended release',
+    ],
+    ['NIACIN EXTENDED-RELEASE TABLET, EXTENDED RELEASE [A]', 'Niacin Extended-Release'],
+    ['METFORMIN TABLET, FILM COATED METFORMIN TABLET, EXTENDED RELEASE [A]', 'Metformin'],
+  ])('names the release form of the first product in %j', (title, expectedName) => {
+    expect(formatLabelName(title)).toBe(expectedName);
+  });
+
   it('leaves out ingredients that do not fit', () => {
     expect(formatLabelName(`PRENATAL (${'VITAMIN A, '.repeat(9)}IRON) TABLET [A]`)).toBe(
       'Prenatal',
