@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
 import { createEmitter } from '../test/fakes/createEmitter';
+import type { FakePlatform } from '../test/fakes/fakeNotifier';
 import { browserLocaleSettings } from './services/browserLocale';
 import { readStoredValue, writeStoredValue } from './services/browserStorage';
 
@@ -9,6 +10,7 @@ export type LookupMode = 'normal' | 'delay' | 'fail' | 'refuse';
 const STORAGE_KEY = 'previewSettings';
 
 const DEFAULT_SETTINGS = {
+  platform: 'android' as FakePlatform,
   clockOffsetMs: 0,
   uses24HourClock: browserLocaleSettings.uses24HourClock,
   /** The system's text size, which applies from the next launch. */

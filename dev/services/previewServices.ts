@@ -30,12 +30,15 @@ const NOTIFIER_STORAGE_KEY = 'notifier';
 const NATIVE_CALL_DURATION_MS = 10;
 
 const createPreviewNotifier = (clock: Clock, appLifecycle: FakeAppLifecycle) => {
-  const notifier = createFakeNotifier({ appLifecycle, clock, platform: 'android' });
-  const snapshot = readStoredValue<NotifierSnapshot>(NOTIFIER_STORAGE_KEY);
-  if (snapshot) {
+  const { platform } = getSettings();
+  const notifier = createFakeNotifier({ appLifecycle, clock, platform });
+  const snapshot = readStoredValue<NotifierSnapshot & { platform: string }>(NOTIFIER_STORAGE_KEY);
+  if (snapshot?.platform === platform) {
     notifier.restoreSnapshot(snapshot);
   }
-  notifier.subscribe(() => writeStoredValue(NOTIFIER_STORAGE_KEY, notifier.getSnapshot()));
+  notifier.subscribe(() =>
+    writeStoredValue(NOTIFIER_STORAGE_KEY, { ...notifier.getSnapshot(), platform }),
+  );
   return {
     ...notifier,
     // Each sync starts with this call. As on a phone, it returns in a later task.

@@ -6,6 +6,7 @@ import type { PreviewServices } from '../services/previewServices';
 import { ActionButton, Section, Timestamp } from './controls';
 import { advanceClockTo, changeSystemSetting } from './deviceActions';
 import { useNotifierSnapshot } from './useNotifierSnapshot';
+import { useTimeZone } from './useTimeZone';
 
 const CLOCK_STEPS = [
   { label: '+10 min', durationMs: milliseconds({ minutes: 10 }) },
@@ -18,12 +19,14 @@ type ClockSectionProps = { services: PreviewServices };
 export const ClockSection = ({ services }: ClockSectionProps) => {
   const { clock, notifier } = services;
   const now = useNow();
+  const timeZone = useTimeZone(services);
   const [nextNotification] = useNotifierSnapshot(notifier).scheduled;
   const [dateTimeText, setDateTimeText] = useState('');
 
   const handleSubmit = (event: SyntheticEvent) => {
     event.preventDefault();
     changeSystemSetting(services, () => clock.setNow(parseISO(dateTimeText).getTime()));
+    void notifier.emitSystemEvent('clockChange');
   };
 
   return (
@@ -56,6 +59,7 @@ export const ClockSection = ({ services }: ClockSectionProps) => {
         />
         <button>Set clock</button>
       </form>
+      <p>Time zone: {timeZone}. Change it in DevTools, under More tools, Sensors, Location.</p>
     </Section>
   );
 };

@@ -2,6 +2,7 @@ import { useEffect, useRef, useSyncExternalStore } from 'react';
 import { flushSync } from 'react-dom';
 
 import type { NotifierStatus } from '../../src/shared/services/notifier';
+import type { FakePlatform } from '../../test/fakes/fakeNotifier';
 import { updateSettings, useSettings, type PreviewSettings } from '../previewSettings';
 import type { PreviewServices } from '../services/previewServices';
 import { Checkbox, Section } from './controls';
@@ -12,6 +13,12 @@ type DeviceSectionProps = {
   services: PreviewServices;
   /** Called when the app opens the system's settings, which this section stands in for. */
   onOpen: () => void;
+};
+
+/** The notifier is created for one platform, so the page loads again. */
+const changePlatform = (platform: FakePlatform) => {
+  updateSettings({ platform });
+  location.reload();
 };
 
 export const DeviceSection = ({ services, onOpen }: DeviceSectionProps) => {
@@ -38,6 +45,16 @@ export const DeviceSection = ({ services, onOpen }: DeviceSectionProps) => {
 
   return (
     <Section title="Device">
+      <label>
+        Platform
+        <select
+          value={settings.platform}
+          onChange={event => changePlatform(event.target.value as FakePlatform)}
+        >
+          <option value="android">Android</option>
+          <option value="ios">iOS</option>
+        </select>
+      </label>
       <div ref={listRef} tabIndex={-1} className="system-settings">
         <Checkbox
           label="Notification permission"
@@ -45,20 +62,34 @@ export const DeviceSection = ({ services, onOpen }: DeviceSectionProps) => {
           onChange={isPermissionGranted => changeStatus({ isPermissionGranted })}
         />
         <Checkbox
-          label="Reminder channel"
-          value={!status.isChannelBlocked}
-          onChange={isEnabled => changeStatus({ isChannelBlocked: !isEnabled })}
+          label="Reminder sound"
+          value={!status.isMuted}
+          onChange={hasSound => changeStatus({ isMuted: !hasSound })}
         />
-        <Checkbox
-          label="Exact alarms"
-          value={status.areExactAlarmsAllowed === true}
-          onChange={areExactAlarmsAllowed => changeStatus({ areExactAlarmsAllowed })}
-        />
-        <Checkbox
-          label="Battery optimization"
-          value={status.isBatteryOptimized === true}
-          onChange={isBatteryOptimized => changeStatus({ isBatteryOptimized })}
-        />
+        {settings.platform === 'android' && (
+          <>
+            <Checkbox
+              label="Alarm channel"
+              value={!status.isAlarmMuted}
+              onChange={isEnabled => changeStatus({ isAlarmMuted: !isEnabled })}
+            />
+            <Checkbox
+              label="Reminder channel"
+              value={!status.isChannelBlocked}
+              onChange={isEnabled => changeStatus({ isChannelBlocked: !isEnabled })}
+            />
+            <Checkbox
+              label="Exact alarms"
+              value={status.areExactAlarmsAllowed === true}
+              onChange={areExactAlarmsAllowed => changeStatus({ areExactAlarmsAllowed })}
+            />
+            <Checkbox
+              label="Battery optimization"
+              value={status.isBatteryOptimized === true}
+              onChange={isBatteryOptimized => changeStatus({ isBatteryOptimized })}
+            />
+          </>
+        )}
         <Checkbox
           label="Camera permission"
           value={settings.isCameraGranted}

@@ -1,6 +1,7 @@
 import { listNotificationButtons } from '../../src/shared/services/notificationButtons';
 import type { LocalNotification } from '../../src/shared/services/notifier';
 import type { PreviewServices } from '../services/previewServices';
+import { NotificationTags } from './NotificationTags';
 
 type NotificationCardProps = {
   services: PreviewServices;
@@ -9,19 +10,20 @@ type NotificationCardProps = {
 };
 
 export const NotificationCard = ({
-  services: { appLifecycle, notifier },
-  notification: { id, payload },
+  services: { notifier },
+  notification,
   onDismiss,
 }: NotificationCardProps) => {
-  const handlePress = () => {
-    appLifecycle.setForeground(true);
-    void notifier.performAction(id, 'press');
-  };
-
+  const { id, payload } = notification;
   return (
     <article className="notification" aria-label={payload.title}>
-      <button className="notification-content" onClick={handlePress}>
-        <small>Dosebeat</small>
+      <button
+        className="notification-content"
+        onClick={() => void notifier.performAction(id, 'press')}
+      >
+        <small>
+          Dosebeat <NotificationTags notification={notification} />
+        </small>
         <strong>{payload.title}</strong>
         <span>{payload.body}</span>
       </button>

@@ -1,6 +1,7 @@
 import type { PreviewServices } from '../services/previewServices';
 import { Section, Timestamp } from './controls';
 import { NotificationCard } from './NotificationCard';
+import { NotificationTags } from './NotificationTags';
 import { useNotifierSnapshot } from './useNotifierSnapshot';
 
 type NotificationSectionsProps = { services: PreviewServices };
@@ -28,7 +29,7 @@ export const NotificationSections = ({ services }: NotificationSectionsProps) =>
             {scheduled.map(({ id, at, payload }) => (
               <li key={id}>
                 <small>
-                  <Timestamp at={at} />
+                  <Timestamp at={at} /> <NotificationTags notification={{ id, at, payload }} />
                 </small>
                 <strong>{payload.title}</strong>
                 <span>{payload.body}</span>

@@ -28,6 +28,13 @@
   }
 }
 
+.notification-tag {
+  margin-inline-start: 4px;
+  padding: 0 6px;
+  border: 1px solid var(--outline);
+  border-radius: 8px;
+}
+
 .notification-dismiss {
   width: 36px;
   padding: 0;

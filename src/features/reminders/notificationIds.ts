@@ -13,3 +13,5 @@ export const getRepeatId = (scheduledAt: number): string => `repeat:${scheduledA
 export const getReviewId = (doseId: string): string => `review:${doseId}`;
 
 export const getRefillId = (medicationId: string): string => `refill:${medicationId}`;
+
+export const getNotificationKind = (id: string): string | undefined => id.split(':')[0];
