@@ -1,4 +1,5 @@
-// Builds the release JavaScript for both phones and checks that it holds no development code.
+// Builds the release JavaScript for both phones, checks that it holds no development code, and runs
+// it from a cold start.
 // Usage: node scripts/bundle.mjs [ENTRY_FILE]
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
@@ -6,6 +7,7 @@ import path from 'node:path';
 
 const PROJECT_DIRECTORY = path.dirname(import.meta.dirname);
 const REACT_NATIVE_CLI = path.join(PROJECT_DIRECTORY, 'node_modules/react-native/cli.js');
+const COLD_START_CHECK = path.join(PROJECT_DIRECTORY, 'test/release/checkColdStart.ts');
 const HERMES_COMPILER = path.join(
   PROJECT_DIRECTORY,
   'node_modules/hermes-compiler/hermesc',
@@ -52,6 +54,7 @@ const buildBundle = (platform, entryFile) => {
     );
   }
 
+  runCommand(process.execPath, ['--import=tsx', COLD_START_CHECK, platform, bundlePath]);
   runCommand(HERMES_COMPILER, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
   return `${platform}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB of Hermes bytecode`;
 };
