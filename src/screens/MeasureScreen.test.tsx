@@ -117,6 +117,12 @@ describe('during a measurement', () => {
     expect(getRemainingSeconds()).toBe(20);
   });
 
+  it('logs a camera error with its cause', async () => {
+    await failCamera();
+
+    expect(app.logger.entries).toMatchObject([{ cause: new Error('Camera is in use') }]);
+  });
+
   it('gives the measurable range instead of a result for a noisy signal', async () => {
     await emitNoise();
 

@@ -20,7 +20,7 @@ const PREVIEW_SIZE = 56;
 type LiveMeasurementProps = {
   /** `estimate` is null when the quality was too poor for a result. */
   onComplete: (estimate: HeartRateEstimate | null) => void;
-  onCameraError: () => void;
+  onCameraError: (cause: unknown) => void;
 };
 
 /** Runs the camera for one measurement. Each mount starts a new countdown. */

@@ -8,11 +8,17 @@ type MeasureStep = 'setup' | 'measuring' | MeasureFailure;
 
 /** Holds the step of the Measure screen, including the camera permission that gates it. */
 export const useMeasureStep = () => {
-  const { appLifecycle, permissions } = useServices();
+  const { appLifecycle, logger, permissions } = useServices();
   const [step, setStep] = useState<MeasureStep>('setup');
 
   // Stable, because the camera recreates its frame processor when a callback changes.
-  const reportCameraError = useCallback(() => setStep('cameraError'), []);
+  const reportCameraError = useCallback(
+    (cause: unknown) => {
+      logger.logError('Pulse camera failed', cause);
+      setStep('cameraError');
+    },
+    [logger],
+  );
 
   useEffect(() => {
     if (step !== 'permissionDenied') {

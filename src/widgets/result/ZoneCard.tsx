@@ -27,7 +27,12 @@ const AgePrompt = () => {
   );
 };
 
-const ZoneSummary = ({ bpm, age }: { bpm: number; age: number }) => {
+type ZoneSummaryProps = {
+  bpm: number;
+  age: number;
+};
+
+const ZoneSummary = ({ bpm, age }: ZoneSummaryProps) => {
   const { t } = useTranslation('measure');
   const zone = getZone(bpm, age);
   return (
