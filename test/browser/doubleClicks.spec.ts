@@ -89,10 +89,11 @@ test('a double click on Add another schedule has the result of one click', async
     await getButton(page, 'Save').click({ trial: true });
     const editorText = await page.locator('#root').innerText();
     await page.reload();
-    return editorText;
+    return editorText.slice(editorText.indexOf('Schedule 1'));
   };
   await completeOnboarding(page);
   const expectedText = await readEditorAfter(button => button.click());
 
+  expect(expectedText).toContain('Schedule 2');
   expect(await readEditorAfter(doubleClick)).toBe(expectedText);
 });
