@@ -14,7 +14,7 @@ import { loadSampleData, speedUpCamera } from './support/toolbarActions';
 const SMALL_PHONE = { width: 320, height: 640 };
 
 /** The delay lets the second click land on whatever the first one has rendered. */
-const doubleClick = (button: Locator) => button.dblclick({ delay: 100 });
+const doubleClick = (button: Locator) => button.dblclick({ delay: 40 });
 
 const getSelectedTab = (page: Page) => page.getByRole('tab', { selected: true });
 

@@ -6,7 +6,7 @@ import { loadSampleData } from './support/toolbarActions';
 
 test('the doses keep their positions after a visit to the editor', async ({ page }) => {
   await loadSampleData(page);
-  const secondTakeButton = getButton(page, /^Take .*, 8:00 AM/).nth(1);
+  const secondTakeButton = getButton(page, 'Take Metformin, 8:00 AM');
   await secondTakeButton.hover();
   const expectedBox = await secondTakeButton.boundingBox();
 
