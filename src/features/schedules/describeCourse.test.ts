@@ -4,7 +4,11 @@ import {
   DEFAULT_DATE,
   parseLocalTime,
 } from '../../../test/support/builders';
+import { applyLocale } from '../../shared/locale/applyLocale';
+import { DEFAULT_LOCALE } from '../../shared/locale/locale';
 import { describeCourse, describeCourseEnd } from './describeCourse';
+
+beforeEach(() => applyLocale({ ...DEFAULT_LOCALE, uses24HourClock: true }));
 
 it.each([
   [{}, 'Every day at 08:00'],
@@ -12,12 +16,12 @@ it.each([
   [{ endDate: '2027-03-05' }, 'Every day at 08:00, through Fri, Mar 5'],
   [{ totalDoseCount: 3 }, 'Every day at 08:00, for 3 doses'],
 ])('describes a schedule with %j', (overrides, expected) => {
-  expect(describeCourse(buildSchedule(overrides), DEFAULT_DATE, true)).toBe(expected);
+  expect(describeCourse(buildSchedule(overrides), DEFAULT_DATE)).toBe(expected);
 });
 
 it('states the last dose of a counted interval', () => {
   const schedule = buildIntervalSchedule(8, '2027-03-01 22:00', { totalDoseCount: 21 });
-  expect(describeCourseEnd(schedule, parseLocalTime('06:00'), true)).toEqual([
+  expect(describeCourseEnd(schedule, parseLocalTime('06:00'))).toEqual([
     'The last dose is Mon, Mar 8 at 14:00.',
   ]);
 });
@@ -31,12 +35,12 @@ it.each([
   ['2027-03-04 14:00', 'The last dose was yesterday at 08:00.'],
 ])('states the elapsed part of a counted course at %s', (now, expected) => {
   const schedule = buildSchedule({ totalDoseCount: 3 });
-  expect(describeCourseEnd(schedule, parseLocalTime(now), true)).toContain(expected);
+  expect(describeCourseEnd(schedule, parseLocalTime(now))).toContain(expected);
 });
 
 it('reports a date range that contains no dose', () => {
   const schedule = buildSchedule({ type: 'weekdays', weekdays: [7], endDate: '2027-03-03' });
-  expect(describeCourseEnd(schedule, parseLocalTime('06:00'), true)).toEqual([
+  expect(describeCourseEnd(schedule, parseLocalTime('06:00'))).toEqual([
     'No dose falls between the first and the last day.',
   ]);
 });

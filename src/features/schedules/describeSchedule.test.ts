@@ -1,3 +1,4 @@
+import { applyTestLocale } from '../../../test/support/applyTestLocale';
 import { buildIntervalSchedule, buildSchedule } from '../../../test/support/builders';
 import { describeSchedule } from './describeSchedule';
 
@@ -12,9 +13,11 @@ it.each([
   ['Every 3 days at 8:00 AM', buildIntervalSchedule(72, '2027-03-01 08:00')],
   ['As needed', buildSchedule({ type: 'prn' })],
 ])('describes a schedule as "%s"', (expected, schedule) => {
-  expect(describeSchedule(schedule, false)).toBe(expected);
+  expect(describeSchedule(schedule)).toBe(expected);
 });
 
-it('follows the 24-hour setting', () => {
-  expect(describeSchedule(buildSchedule({ times: ['20:30'] }), true)).toBe('Every day at 20:30');
+it('follows the 24-hour setting', async () => {
+  await applyTestLocale('en-GB');
+
+  expect(describeSchedule(buildSchedule({ times: ['20:30'] }))).toBe('Every day at 20:30');
 });

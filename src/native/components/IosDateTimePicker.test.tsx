@@ -34,13 +34,14 @@ const getSpinnerProps = () => RNDateTimePicker.mock.lastCall[0];
 const pressButton = name => fireEvent.press(screen.getByRole('button', { name }));
 
 describe('IosDateTimePicker', () => {
-  it("shows a spinner in the app's theme", async () => {
+  it("shows a spinner in the app's theme and locale", async () => {
     await renderPickerInDialog();
 
     expect(getSpinnerProps()).toMatchObject({
       ...OPTIONS,
       display: 'spinner',
       themeVariant: 'dark',
+      locale: 'en_US',
     });
   });
 

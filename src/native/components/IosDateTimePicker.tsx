@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getLocale } from '../../shared/locale/locale';
 import type { DateTimePickerProps } from '../../shared/services/nativeComponents';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
 import { Button } from '../../shared/ui/controls/Button';
@@ -21,6 +22,9 @@ export const IosDateTimePicker = ({
 }: DateTimePickerProps) => {
   const { t } = useTranslation();
   const theme = useAppTheme();
+  const { language, region } = getLocale();
+  // An explicit locale would override the device's 12/24-hour setting in the time spinner.
+  const locale = mode === 'date' ? `${language.split('-')[0]}_${region}` : undefined;
   // The spinner moves a value that is out of range to the nearest limit without reporting it.
   const [selectedValue, setSelectedValue] = useState(() => {
     const lowerBoundedValue = max([value, minimumDate ?? value]);
@@ -43,6 +47,7 @@ export const IosDateTimePicker = ({
         <RNDateTimePicker
           mode={mode}
           display="spinner"
+          locale={locale}
           value={selectedValue}
           minimumDate={minimumDate}
           maximumDate={maximumDate}

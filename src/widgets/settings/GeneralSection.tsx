@@ -8,6 +8,7 @@ import { Divider } from '../../shared/ui/lists/Divider';
 import { SheetRow } from '../../shared/ui/lists/SheetRow';
 import { BirthYearEditor } from './BirthYearEditor';
 import { Disclaimer } from './Disclaimer';
+import { LanguageRow } from './LanguageRow';
 import { ThemeRow } from './ThemeRow';
 
 type GeneralSectionProps = {
@@ -25,6 +26,8 @@ export const GeneralSection = ({ profile }: GeneralSectionProps) => {
       >
         {closeSheet => <BirthYearEditor initialYear={profile.birthYear} onSaved={closeSheet} />}
       </SheetRow>
+      <Divider />
+      <LanguageRow language={profile.language} />
       <Divider />
       <ThemeRow />
       <Divider />
