@@ -14,6 +14,7 @@ const FEATURES = [
   'insights',
   'journal',
   'reminders',
+  'prescriptions',
   'doses',
   'medications',
   'schedules',

@@ -1,8 +1,8 @@
 import { parseISO } from 'date-fns/parseISO';
 import { v4 as generateUuid } from 'uuid';
 
-import type { MedicationInput } from '../../src/features/medications/medicationCommands';
-import type { Schedule } from '../../src/features/schedules/schedule';
+import type { MedicationInput } from '../../src/features/prescriptions/saveMedication';
+import { scheduleSchema, type Schedule } from '../../src/features/schedules/schedule';
 
 /** A Monday. */
 export const DEFAULT_DATE = '2027-03-01';
@@ -13,18 +13,18 @@ export const parseLocalTime = (text: string): number =>
 
 /** Builds a schedule. The default is daily at 08:00 from `DEFAULT_DATE`. */
 export const buildSchedule = (overrides: Partial<Schedule> = {}): Schedule =>
-  ({
+  scheduleSchema.parse({
     id: generateUuid(),
     type: 'daily',
-    times: overrides.type === 'prn' ? [] : ['08:00'],
+    times: ['08:00'],
     startDate: DEFAULT_DATE,
-    endDate: null,
-    totalDoseCount: null,
-    amount: null,
     ...overrides,
-  }) as Schedule;
+  });
 
-/** Builds an interval whose first dose is at the local time `firstDose`, as "2027-03-01 08:00". */
+/**
+ * Builds an interval whose first dose is at the local time `firstDose`, as "2027-03-01 08:00". A
+ * multiple of 24 hours counts days.
+ */
 export const buildIntervalSchedule = (
   intervalHours: number,
   firstDose: string,
@@ -32,11 +32,10 @@ export const buildIntervalSchedule = (
 ): Schedule =>
   buildSchedule({
     ...overrides,
-    type: 'interval',
-    intervalHours,
-    intervalStartAt: parseLocalTime(firstDose),
     startDate: firstDose.slice(0, 10),
-    times: [firstDose.slice(11)],
+    ...(intervalHours % 24 === 0
+      ? { type: 'dayInterval', intervalDays: intervalHours / 24, time: firstDose.slice(11) }
+      : { type: 'hourInterval', intervalHours, firstDoseAt: parseLocalTime(firstDose) }),
   });
 
 /** Builds the input of `saveMedication`. The default is one tablet daily at 08:00. */
@@ -44,7 +43,10 @@ export const buildMedication = (overrides: Partial<MedicationInput> = {}): Medic
   id: generateUuid(),
   name: 'Metformin',
   form: 'tablet',
+  color: null,
   strength: null,
+  purpose: null,
+  instructions: null,
   doseAmount: 1,
   doseUnit: 'tablet',
   labelSetId: null,
@@ -53,7 +55,10 @@ export const buildMedication = (overrides: Partial<MedicationInput> = {}): Medic
   stockCount: null,
   initialStockCount: null,
   refillThreshold: null,
-  notes: null,
+  ringsAsAlarm: 0,
+  alwaysKeepsHomeTime: 0,
   schedules: [buildSchedule()],
+  effectiveDate: null,
+  isCorrection: false,
   ...overrides,
 });

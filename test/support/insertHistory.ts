@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { v4 as generateUuid } from 'uuid';
 
 import { insertRows } from '../../src/shared/database/insertRows';
@@ -46,30 +47,49 @@ export const insertNotes = (database: Database, notes: Partial<NoteRow>[]) =>
   );
 
 /** Inserts doses of `medication`. The default is one tablet taken on time at 05:00 on `DEFAULT_DATE`. */
-export const insertDoses = (
+export const insertDoses = async (
   database: Database,
   medication: { id: string },
   doses: Partial<DoseEventRow>[],
-) =>
-  insertRows(
+) => {
+  const regimen = await database
+    .selectFrom('regimen')
+    .select('id')
+    .where('medicationId', '=', medication.id)
+    .orderBy('id', 'desc')
+    .executeTakeFirstOrThrow();
+  // No schedule asks for these doses, so the sync would remove the recent missed ones.
+  const missTimes = doses
+    .filter(dose => dose.state === 'missed')
+    .map(({ date = DEFAULT_DATE, scheduledAt }) => scheduledAt ?? parseLocalTime(`${date} 05:00`));
+  if (missTimes.length > 0) {
+    const trackedFrom = missTimes.reduce((first, second) => Math.max(first, second)) + 1;
+    await database
+      .updateTable('regimen')
+      .set({ trackedFrom: sql`max(coalesce(trackedFrom, 0), ${trackedFrom})` })
+      .where('id', '=', regimen.id)
+      .execute();
+  }
+  await insertRows(
     database,
     'doseEvent',
     doses.map(({ date = DEFAULT_DATE, ...overrides }) => ({
       id: generateUuid(),
       medicationId: medication.id,
+      regimenId: regimen.id,
+      scheduleId: overrides.scheduledAt === null ? null : 'history',
       date,
+      utcOffsetMinutes: getUtcOffsetMinutes(parseLocalTime(`${date} 05:00`)),
       scheduledAt: parseLocalTime(`${date} 05:00`),
-      actedAt: parseLocalTime(`${date} 05:00`),
+      actedAt: overrides.state === 'missed' ? null : parseLocalTime(`${date} 05:00`),
       amount: 1,
       scheduledAmount: 1,
-      unit: 'tablet',
-      strength: null,
       state: 'taken',
-      snoozedUntil: null,
-      notificationId: null,
       overdoseFlag: 0,
       deductedStock: 0,
+      stockRevision: 0,
       isOptional: 0,
       ...overrides,
     })),
   );
+};

@@ -1,60 +1,134 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
-import type { DoseEventRow, MedicationRow } from '../../shared/database/schema';
-import {
-  addCalendarDays,
-  getStartOfDate,
-  toCalendarDate,
-  type CalendarDate,
-} from '../../shared/time/calendarDate';
+import type { DoseUnit } from '../../shared/database/enums';
+import type { DoseEventRow, MedicationRow, RegimenRow } from '../../shared/database/schema';
+import { getStartOfDate, toCalendarDate } from '../../shared/time/calendarDate';
+import { compareByName } from '../medications/medicationQueries';
 
-const STORED_DAY_COUNT = 7;
 export const EARLY_TAKE_WINDOW_MS = hoursToMilliseconds(2);
 export const MISSED_TIMEOUT_MS = hoursToMilliseconds(2);
 
 export const LOGGED_STATES = ['taken', 'skipped'] as const;
-export const UNLOGGED_STATES = ['pending', 'missed'] as const;
+/** The states that history shows and statistics count. */
+export const HISTORY_STATES = ['taken', 'skipped', 'missed'] as const;
 
 export type Dose = DoseEventRow;
 
-export type ScheduledDose = Dose & { scheduledAt: number };
+/** A dose with the name, strength and unit that applied to it, and its medication's appearance. */
+export type NamedDose = Dose &
+  Pick<RegimenRow, 'name' | 'strength'> &
+  Pick<MedicationRow, 'form' | 'color'> & { unit: DoseUnit };
 
-/** A dose with the current name and form of its medication. */
-export type NamedDose = Dose & Pick<MedicationRow, 'name' | 'form'>;
+export type DoseTiming = {
+  scheduledAt: number;
+  snoozedUntil: number | null;
+  /** The end of the minimum gap, when `scheduledAt` lies inside it. */
+  gapEndsAt: number | null;
+  /** False when waiting for `gapEndsAt` would pass halfway to the next dose. */
+  isReminded: boolean;
+  /** The latest of `scheduledAt`, `snoozedUntil` and, when the dose waits for it, `gapEndsAt`. */
+  dueAt: number;
+  /** The medication's next dose time. Null for its last dose. */
+  nextDoseAt: number | null;
+  /** The time since the preceding dose time, as if the regimen had always applied. */
+  usualGapMs: number;
+};
 
-export type NamedScheduledDose = NamedDose & ScheduledDose;
+/** A scheduled dose with all that the projection knows about it. */
+export type ProjectedDose = NamedDose &
+  DoseTiming &
+  Pick<MedicationRow, 'instructions' | 'ringsAsAlarm'> & {
+    /** True for the first pending doses of a medication. */
+    isNext: boolean;
+    /** The intake of the last scheduled dose, when `dueAt` is too close to it. */
+    recentIntakeAt: number | null;
+  };
 
-type DoseTimes = Pick<ScheduledDose, 'scheduledAt' | 'snoozedUntil'>;
+const UNLOGGED_COLUMNS = { actedAt: null, overdoseFlag: 0, deductedStock: 0 } as const;
 
-export const isScheduled = (dose: Dose): dose is ScheduledDose => dose.scheduledAt !== null;
+/** Returns the fields that every dose of `regimen` has before it is logged. */
+export const createUnloggedFields = (
+  medication: MedicationRow,
+  regimen: Pick<RegimenRow, 'id' | 'name' | 'strength' | 'doseUnit'>,
+) => ({
+  ...UNLOGGED_COLUMNS,
+  stockRevision: 0,
+  medicationId: medication.id,
+  form: medication.form,
+  color: medication.color,
+  regimenId: regimen.id,
+  name: regimen.name,
+  strength: regimen.strength,
+  unit: regimen.doseUnit,
+});
+
+export const toUnloggedDose = (
+  dose: ProjectedDose,
+  state: 'pending' | 'missed',
+): ProjectedDose => ({
+  ...dose,
+  ...UNLOGGED_COLUMNS,
+  state,
+  amount: dose.scheduledAmount ?? dose.amount,
+});
 
 /** Returns true when the user has taken or skipped `dose`. */
-export const isLogged = (dose: Dose): boolean => dose.state === 'taken' || dose.state === 'skipped';
+export const isLogged = ({ state }: Pick<Dose, 'state'>): boolean =>
+  state === 'taken' || state === 'skipped';
 
-export const getDueAt = ({ scheduledAt, snoozedUntil }: DoseTimes): number =>
-  Math.max(scheduledAt, snoozedUntil ?? scheduledAt);
+/** Returns true for a pending dose that becomes missed when it is left alone. */
+export const isRequired = (dose: Dose): boolean => dose.state === 'pending' && !dose.isOptional;
 
-export const getMissedAt = (dose: DoseTimes): number => getDueAt(dose) + MISSED_TIMEOUT_MS;
+export const getMissedAt = ({ dueAt }: Pick<DoseTiming, 'dueAt'>): number =>
+  dueAt + MISSED_TIMEOUT_MS;
 
-export const getEarliestTakeAt = (dose: DoseTimes): number =>
-  dose.scheduledAt - EARLY_TAKE_WINDOW_MS;
+/** Returns the intake time that the answer "on time" records. */
+export const getOnTimeAt = ({ scheduledAt, gapEndsAt, dueAt }: DoseTiming): number =>
+  gapEndsAt === dueAt ? dueAt : scheduledAt;
 
-export const canTake = (dose: ScheduledDose, now: number): boolean =>
+export const getEarliestTakeAt = ({ scheduledAt }: Pick<DoseTiming, 'scheduledAt'>): number =>
+  scheduledAt - EARLY_TAKE_WINDOW_MS;
+
+/** Returns the earliest intake time that can be recorded for `dose`. */
+export const getEarliestIntakeAt = (dose: DoseTiming): number =>
+  Math.min(dose.scheduledAt - dose.usualGapMs, getEarliestTakeAt(dose));
+
+/** Returns true when less than half of `usualGapMs` lies between `previousAt` and `instant`. */
+export const isTooClose = (previousAt: number, instant: number, usualGapMs: number): boolean =>
+  instant - previousAt < usualGapMs / 2;
+
+export const canTake = (dose: ProjectedDose, now: number): boolean =>
   getEarliestTakeAt(dose) <= now;
 
-export const canSkip = (dose: ScheduledDose, now: number): boolean =>
+export const canTakeEarly = (dose: ProjectedDose, now: number): boolean =>
+  dose.isNext && !canTake(dose, now) && getEarliestIntakeAt(dose) <= now;
+
+export const canSkip = (dose: ProjectedDose, now: number): boolean =>
   dose.date <= toCalendarDate(now) || canTake(dose, now);
 
-export const canSnooze = (dose: ScheduledDose, now: number): boolean =>
-  dose.state === 'pending' && dose.scheduledAt <= now;
+/** Returns true when `dose` is due or missed, and `snoozedUntil` precedes the next dose. */
+export const canSnooze = (dose: ProjectedDose, now: number, snoozedUntil: number): boolean =>
+  (isRequired(dose) || dose.state === 'missed') &&
+  dose.scheduledAt <= now &&
+  now < snoozedUntil &&
+  snoozedUntil < (dose.nextDoseAt ?? Infinity);
 
-/** Returns the last date whose doses are stored at `now`. Later doses are generated on demand. */
-export const getLastStoredDate = (now: number): CalendarDate =>
-  addCalendarDays(toCalendarDate(now), STORED_DAY_COUNT);
+/** Returns true when Take on `dose` must ask for the intake time. */
+export const needsIntakeTime = (dose: ProjectedDose, now: number): boolean =>
+  getMissedAt(dose) <= now;
 
-export const getStartOfUnstoredDates = (now: number): number =>
-  getStartOfDate(addCalendarDays(getLastStoredDate(now), 1));
+/** Returns true when `dose` is missed and the next dose of its medication can already be taken. */
+export const isSuperseded = (dose: ProjectedDose, now: number): boolean =>
+  dose.state === 'missed' &&
+  dose.nextDoseAt !== null &&
+  getEarliestTakeAt({ scheduledAt: dose.nextDoseAt }) <= now;
 
 /** Returns the instant at which lists show `dose`: its scheduled time, or else its intake time. */
 export const getTimelineAt = (dose: Dose): number =>
   dose.scheduledAt ?? dose.actedAt ?? getStartOfDate(dose.date);
+
+/** Orders doses by time, then by name. The id makes the order the same on every read. */
+export const compareDoses = (first: NamedDose, second: NamedDose): number =>
+  getTimelineAt(first) - getTimelineAt(second) ||
+  compareByName(first, second) ||
+  (first.id < second.id ? -1 : 1);

@@ -1,32 +1,53 @@
-import { isEqual } from 'es-toolkit';
+import { chunk, pick } from 'es-toolkit';
 
 import { insertRows } from '../../shared/database/insertRows';
 import type { Database } from '../../shared/database/schema';
 import type { Dose } from './dose';
 
-export const findDose = (database: Database, doseId: string): Promise<Dose | undefined> =>
-  database.selectFrom('doseEvent').selectAll().where('id', '=', doseId).executeTakeFirst();
+/** Keeps one statement under SQLite's limit of 32,766 parameters. */
+const IDS_PER_DELETE = 10_000;
 
-/** Returns those of `doseIds` that exist. */
-export const listDoses = (database: Database, doseIds: string[]): Promise<Dose[]> =>
-  database.selectFrom('doseEvent').selectAll().where('id', 'in', doseIds).execute();
+export const DOSE_COLUMNS = [
+  'id',
+  'medicationId',
+  'regimenId',
+  'scheduleId',
+  'date',
+  'utcOffsetMinutes',
+  'scheduledAt',
+  'actedAt',
+  'amount',
+  'scheduledAmount',
+  'state',
+  'overdoseFlag',
+  'deductedStock',
+  'stockRevision',
+  'isOptional',
+] as const;
 
-/** Inserts each of `doses` whose id is not stored yet. */
+/** Selects stored doses as `NamedDose`. */
+export const selectNamedDoses = (database: Database) =>
+  database
+    .selectFrom('doseEvent')
+    .innerJoin('regimen', 'regimen.id', 'doseEvent.regimenId')
+    .innerJoin('medication', 'medication.id', 'doseEvent.medicationId')
+    .selectAll('doseEvent')
+    .select(['regimen.name', 'regimen.strength', 'regimen.doseUnit as unit'])
+    .select(['medication.form', 'medication.color']);
+
+const toDoseRow = (dose: Dose): Dose => pick(dose, DOSE_COLUMNS);
+
+/** Stores `doses`, replacing the rows with their ids. */
+export const writeDoses = (database: Database, doses: Dose[]): Promise<void> =>
+  insertRows(database, 'doseEvent', doses.map(toDoseRow), { onDuplicate: 'replace' });
+
+/** Stores each of `doses` whose id is not stored yet, so it cannot overwrite an answer. */
 export const insertNewDoses = (database: Database, doses: Dose[]): Promise<void> =>
-  insertRows(database, 'doseEvent', doses, { ignoresDuplicates: true });
+  insertRows(database, 'doseEvent', doses.map(toDoseRow), { onDuplicate: 'ignore' });
 
-const listDifferentDoses = (doses: Dose[], otherDoses: Dose[]): Dose[] => {
-  const otherDoseById = new Map(otherDoses.map(dose => [dose.id, dose]));
-  return doses.filter(dose => !isEqual(dose, otherDoseById.get(dose.id)));
-};
-
-/** Replaces the stored `oldDoses` with `newDoses`. A dose that is in both is not rewritten. */
-export const replaceDoses = async (
-  transaction: Database,
-  oldDoses: Dose[],
-  newDoses: Dose[],
-): Promise<void> => {
-  const oldDoseIds = listDifferentDoses(oldDoses, newDoses).map(dose => dose.id);
-  await transaction.deleteFrom('doseEvent').where('id', 'in', oldDoseIds).execute();
-  await insertNewDoses(transaction, listDifferentDoses(newDoses, oldDoses));
+export const deleteDoses = async (database: Database, doses: { id: string }[]): Promise<void> => {
+  for (const batch of chunk(doses, IDS_PER_DELETE)) {
+    const ids = batch.map(dose => dose.id);
+    await database.deleteFrom('doseEvent').where('id', 'in', ids).execute();
+  }
 };

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { MAX_AMOUNT } from '../../shared/database/schema';
 import { i18n } from '../../shared/i18n/i18n';
 import { formatNumberInput } from '../../shared/locale/formatNumber';
-import { MAX_AMOUNT, roundAmount } from './amounts';
+import { roundAmount } from './amounts';
 
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const FRACTION_PATTERN = /^(?:(\d+) +)?(\d+) *\/ *(\d+)$/;

@@ -4,13 +4,13 @@ import type { DoseUnit } from '../../shared/database/enums';
 import { i18n } from '../../shared/i18n/i18n';
 import { formatNumber, getPluralCount } from '../../shared/locale/formatNumber';
 
-export const MAX_AMOUNT = 1_000_000;
-
-const STORED_DECIMAL_COUNT = 6;
+/** Six decimals and thirds are exact at this resolution. */
+const STEPS_PER_UNIT = 3_000_000;
 const DISPLAYED_DECIMAL_COUNT = 4;
 
 /** Removes floating-point error from a sum or difference of amounts. */
-export const roundAmount = (amount: number): number => round(amount, STORED_DECIMAL_COUNT);
+export const roundAmount = (amount: number): number =>
+  Math.round(amount * STEPS_PER_UNIT) / STEPS_PER_UNIT;
 
 export const sumAmounts = (doses: { amount: number }[]): number =>
   roundAmount(sumBy(doses, dose => dose.amount));

@@ -1,65 +1,30 @@
-import type { MedicationStatus } from '../../shared/database/enums';
+import type { Database, MedicationRow } from '../../shared/database/schema';
 import type { DataServices } from '../../shared/services/services';
-import { toScheduleRow } from '../schedules/scheduleRows';
-import type { Medication } from './medication';
-import { setStockCount } from './stock';
+import { roundAmount } from './amounts';
+import { getMedicationRow } from './medicationQueries';
 
-export type MedicationInput = Omit<
-  Medication,
-  'status' | 'createdAt' | 'wasRefillNotified' | 'dosesGeneratedThrough' | 'dosesInvalidatedAt'
-> & {
-  /** The `stockCount` that the editor showed when it opened; null for a new medication. */
-  initialStockCount: number | null;
+export const updateMedicationRow = async (
+  database: Database,
+  medicationId: string,
+  changes: Partial<MedicationRow>,
+): Promise<void> => {
+  await database.updateTable('medication').set(changes).where('id', '=', medicationId).execute();
 };
 
-/**
- * Creates or updates the medication `input.id`. The stored stock changes only when `stockCount`
- * differs from `initialStockCount`, so a dose taken while the editor was open stays deducted.
- */
-export const saveMedication = (
-  { clock, database }: DataServices,
-  input: MedicationInput,
+/** Adds `amount` to the stock, which also resets the refill alert. */
+export const refillStock = (
+  { database }: DataServices,
+  { medicationId, amount }: { medicationId: string; amount: number },
 ): Promise<void> =>
   database.transaction().execute(async transaction => {
-    const { schedules, stockCount, initialStockCount, ...details } = input;
-    const now = clock.getNow();
-    const editedColumns = { ...details, dosesInvalidatedAt: now };
-
-    await transaction
-      .insertInto('medication')
-      .values({
-        ...editedColumns,
-        stockCount,
-        wasRefillNotified: 0,
-        status: 'active',
-        createdAt: now,
-      })
-      .onConflict(conflict => conflict.column('id').doUpdateSet(editedColumns))
-      .execute();
-    if (stockCount !== initialStockCount) {
-      await setStockCount(transaction, input.id, stockCount);
-    }
-    await transaction.deleteFrom('schedule').where('medicationId', '=', input.id).execute();
-    await transaction
-      .insertInto('schedule')
-      .values(schedules.map((schedule, position) => toScheduleRow(schedule, input.id, position)))
-      .execute();
+    const { stockCount } = await getMedicationRow(transaction, medicationId);
+    await updateMedicationRow(transaction, medicationId, {
+      stockCount: roundAmount((stockCount ?? 0) + amount),
+      wasRefillNotified: 0,
+    });
   });
 
-/** Archives or restores a medication. Its history stays in both cases. */
-export const setMedicationStatus = async (
-  { clock, database }: DataServices,
-  { medicationId, status }: { medicationId: string; status: MedicationStatus },
-): Promise<void> => {
-  await database
-    .updateTable('medication')
-    .set({ status, dosesInvalidatedAt: clock.getNow() })
-    .where('id', '=', medicationId)
-    .where('status', '!=', status)
-    .execute();
-};
-
-/** Deletes a medication with its schedules and doses. Linked notes stay, without the link. */
+/** Deletes a medication with its regimens and doses. Linked notes stay, without the link. */
 export const deleteMedication = async (
   { database }: DataServices,
   medicationId: string,

@@ -1,45 +1,65 @@
-import { groupBy } from 'es-toolkit';
+import { sql, type RawBuilder } from 'kysely';
 
-import type { MedicationStatus } from '../../shared/database/enums';
-import type { Database, MedicationRow } from '../../shared/database/schema';
-import { toSchedule } from '../schedules/scheduleRows';
-import { isStockLow, type Medication } from './medication';
+import type { Database, MedicationRow, PauseRow, RegimenRow } from '../../shared/database/schema';
+import { selectJsonArray } from '../../shared/database/selectJsonArray';
+import type { DataServices } from '../../shared/services/services';
+import { toCalendarDate } from '../../shared/time/calendarDate';
+import { toMedication, type Medication } from './medication';
+import { PAUSE_COLUMNS } from './pause';
+import { REGIMEN_COLUMNS, toRegimen } from './regimen';
 
 const nameCollator = new Intl.Collator(undefined, { sensitivity: 'base', numeric: true });
 
 export const compareByName = (first: { name: string }, second: { name: string }): number =>
   nameCollator.compare(first.name, second.name);
 
-export const attachSchedules = async (
-  database: Database,
-  rows: MedicationRow[],
+/** Selects the regimen of the outer query's `medication` at `instant`, and all later ones. */
+export const selectRegimensFrom = (instant: number | RawBuilder<unknown>) => sql`
+  select * from regimen
+  where medicationId = medication.id and effectiveFrom >= coalesce(
+    (select max(effectiveFrom) from regimen
+     where medicationId = medication.id and effectiveFrom <= ${instant}),
+    ${instant})
+  order by effectiveFrom, id`;
+
+const loadMedications = async (
+  { clock, database }: DataServices,
+  medicationId?: string,
 ): Promise<Medication[]> => {
-  if (rows.length === 0) {
-    return [];
-  }
-  const medicationIds = rows.map(row => row.id);
-  const scheduleRows = await database
-    .selectFrom('schedule')
+  const now = clock.getNow();
+  const openPauses = sql`
+    select * from pause
+    where medicationId = medication.id and resumedAt is null
+      and (lastDate is null or lastDate >= ${toCalendarDate(now)})
+    order by firstDate`;
+  const query = database
+    .selectFrom('medication')
     .selectAll()
-    .where('medicationId', 'in', medicationIds)
-    .orderBy('position')
-    .execute();
-  const scheduleRowsByMedicationId = groupBy(scheduleRows, row => row.medicationId);
-  return rows.map(row => ({
-    ...row,
-    schedules: (scheduleRowsByMedicationId[row.id] ?? []).map(toSchedule),
-  }));
+    .select([
+      selectJsonArray<RegimenRow>(REGIMEN_COLUMNS, selectRegimensFrom(now)).as('regimens'),
+      selectJsonArray<PauseRow>(PAUSE_COLUMNS, openPauses).as('pauses'),
+    ]);
+  const rows = await (medicationId ? query.where('id', '=', medicationId) : query).execute();
+  return rows.map(({ regimens, pauses, ...row }) =>
+    toMedication(
+      row,
+      {
+        regimens: (JSON.parse(regimens) as RegimenRow[]).map(toRegimen),
+        pauses: JSON.parse(pauses) as PauseRow[],
+      },
+      now,
+    ),
+  );
 };
 
-/** Returns the medications with `status`, or all of them, sorted by name. */
-export const listMedications = async (
-  database: Database,
-  status?: MedicationStatus,
-): Promise<Medication[]> => {
-  const query = database.selectFrom('medication').selectAll();
-  const rows = await (status ? query.where('status', '=', status) : query).execute();
-  return attachSchedules(database, rows.sort(compareByName));
-};
+/** Returns all medications, active and archived, sorted by name. */
+export const listMedications = async (services: DataServices): Promise<Medication[]> =>
+  (await loadMedications(services)).sort(compareByName);
+
+export const findMedication = async (
+  services: DataServices,
+  medicationId: string,
+): Promise<Medication | undefined> => (await loadMedications(services, medicationId))[0];
 
 export const getMedicationRow = (
   database: Database,
@@ -50,39 +70,3 @@ export const getMedicationRow = (
     .selectAll()
     .where('id', '=', medicationId)
     .executeTakeFirstOrThrow();
-
-export const findMedication = async (
-  database: Database,
-  medicationId: string,
-): Promise<Medication | undefined> => {
-  const rows = await database
-    .selectFrom('medication')
-    .selectAll()
-    .where('id', '=', medicationId)
-    .execute();
-  const [medication] = await attachSchedules(database, rows);
-  return medication;
-};
-
-export const listLowStockMedications = async (database: Database): Promise<MedicationRow[]> => {
-  const rows = await database
-    .selectFrom('medication')
-    .selectAll()
-    .where('status', '=', 'active')
-    .where('refillThreshold', 'is not', null)
-    .execute();
-  return rows.filter(isStockLow).sort(compareByName);
-};
-
-/** Omits the medications that have no notes. */
-export const getNotesByMedicationId = async (
-  database: Database,
-): Promise<Record<string, string>> => {
-  const rows = await database
-    .selectFrom('medication')
-    .select(['id', 'notes'])
-    .where('notes', 'is not', null)
-    .$narrowType<{ notes: string }>()
-    .execute();
-  return Object.fromEntries(rows.map(({ id, notes }) => [id, notes]));
-};

@@ -1,140 +1,104 @@
-import { addDays } from 'date-fns/addDays';
-import { daysInWeek } from 'date-fns/constants';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { getISODay } from 'date-fns/getISODay';
-import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
-import { range as listIntegers } from 'es-toolkit';
+import { millisecondsInDay } from 'date-fns/constants';
 
-import {
-  addCalendarDays,
-  getStartOfDate,
-  toCalendarDate,
-  type CalendarDate,
-  type InstantRange,
-} from '../../shared/time/calendarDate';
-import { setClockTime } from '../../shared/time/clockTime';
-import { HOURS_PER_DAY, isWholeDayInterval, type Schedule } from './schedule';
+import { fromWallTime, toWallTime, type WallTime } from '../../shared/time/wallTime';
+import { createDayPattern, getModulus, toTimeOfDay } from './dayPattern';
+import { getPeriodMs, type IntervalSchedule, type Schedule, type ScheduleOf } from './schedule';
 
 export type Occurrence = {
-  /** Identifies the dose in every time zone. */
-  key: string;
-  date: CalendarDate;
   scheduledAt: number;
+  wallTime: WallTime;
+  /** Null for the regimen's `doseAmount`. */
+  amount: number | null;
 };
-
-/** Dose days repeat every `periodDays`, at the ascending `dayOffsets` from the start date. */
-type DayPattern = {
-  periodDays: number;
-  dayOffsets: number[];
-};
-
-type IntervalSchedule = Extract<Schedule, { type: 'interval' }>;
 
 export const compareByScheduledAt = (
   first: { scheduledAt: number },
   second: { scheduledAt: number },
 ): number => first.scheduledAt - second.scheduledAt;
 
-/** Yields the doses of an interval that counts elapsed hours, from the instant `start`. */
-function* iterateElapsedHours(schedule: IntervalSchedule, start: number): Iterable<Occurrence> {
-  const intervalMs = hoursToMilliseconds(schedule.intervalHours);
-  const firstIndex = Math.max(0, Math.ceil((start - schedule.intervalStartAt) / intervalMs));
-  for (let index = firstIndex; index < (schedule.totalDoseCount ?? Infinity); index++) {
-    const scheduledAt = schedule.intervalStartAt + index * intervalMs;
-    yield { key: `${schedule.id}/${scheduledAt}`, date: toCalendarDate(scheduledAt), scheduledAt };
+/** Returns the text that tells `occurrence` from the others of `schedule`. */
+export const getOccurrenceKey = (schedule: Schedule, occurrence: Occurrence): string =>
+  schedule.type === 'hourInterval'
+    ? String(occurrence.scheduledAt)
+    : new Date(occurrence.wallTime).toISOString().slice(0, 16);
+
+/**
+ * Returns the occurrence `intervalCount` intervals after the instant `doseAt`. An interval in days
+ * counts from the occurrence of its time of day that is nearest to `doseAt`.
+ */
+export const addIntervals = (
+  schedule: IntervalSchedule,
+  doseAt: number,
+  intervalCount: number,
+  utcOffsetMinutes: number | null,
+): Occurrence => {
+  const { amount } = schedule;
+  const durationMs = intervalCount * getPeriodMs(schedule);
+  if (schedule.type === 'hourInterval') {
+    const scheduledAt = doseAt + durationMs;
+    return { scheduledAt, wallTime: toWallTime(scheduledAt, utcOffsetMinutes), amount };
+  }
+  const timeOfDay = toTimeOfDay(schedule.time);
+  const epochDay = Math.round(
+    (toWallTime(doseAt, utcOffsetMinutes) - timeOfDay) / millisecondsInDay,
+  );
+  const wallTime = epochDay * millisecondsInDay + timeOfDay + durationMs;
+  return { scheduledAt: fromWallTime(wallTime, utcOffsetMinutes), wallTime, amount };
+};
+
+function* generateElapsedTimes(
+  schedule: ScheduleOf<'hourInterval'>,
+  start: number,
+  utcOffsetMinutes: number | null,
+): Iterable<Occurrence> {
+  const { firstDoseAt, anchorAt } = schedule;
+  const endWallTime = (createDayPattern(schedule).lastDay + 1) * millisecondsInDay;
+  const earliestAt = Math.max(start, firstDoseAt);
+  const delayMs = getModulus((anchorAt ?? firstDoseAt) - earliestAt, getPeriodMs(schedule));
+
+  let occurrence = addIntervals(schedule, earliestAt + delayMs, 0, utcOffsetMinutes);
+  while (occurrence.wallTime < endWallTime) {
+    yield occurrence;
+    occurrence = addIntervals(schedule, occurrence.scheduledAt, 1, utcOffsetMinutes);
   }
 }
 
-/** Yields the doses at wall-clock times on the days of `pattern`, from the instant `start`. */
-function* iterateClockTimes(
+function* generateClockTimes(
   schedule: Schedule,
-  { periodDays, dayOffsets }: DayPattern,
   start: number,
+  utcOffsetMinutes: number | null,
 ): Iterable<Occurrence> {
-  if (schedule.times.length === 0 || dayOffsets.length === 0) {
-    throw new RangeError(
-      `Schedule ${schedule.id} of type ${schedule.type} has no times or no days`,
-    );
-  }
-  const firstDay = getStartOfDate(schedule.startDate);
-  const elapsedDayCount = Math.max(0, differenceInCalendarDays(start, firstDay));
-  const firstPeriodIndex = Math.floor(elapsedDayCount / periodDays);
-  const elapsedDoseCount = firstPeriodIndex * dayOffsets.length * schedule.times.length;
-  let remainingDoseCount = (schedule.totalDoseCount ?? Infinity) - elapsedDoseCount;
+  const { firstDay, lastDay, getDoseDay } = createDayPattern(schedule);
+  const startDay = Math.floor(toWallTime(start, utcOffsetMinutes) / millisecondsInDay);
 
-  for (let periodIndex = firstPeriodIndex; remainingDoseCount > 0; periodIndex++) {
-    for (const dayOffset of dayOffsets) {
-      const day = addDays(firstDay, periodIndex * periodDays + dayOffset);
-      const date = toCalendarDate(day);
-      const times = schedule.times.slice(0, remainingDoseCount);
-      remainingDoseCount -= times.length;
-      yield* (
-        times
-          .map(time => ({
-            key: `${schedule.id}/${date}T${time}`,
-            date,
-            scheduledAt: setClockTime(day, time),
-          }))
-          .filter(({ scheduledAt }) => scheduledAt >= start)
-          // A time that a clock change skips can move behind a later one.
-          .sort(compareByScheduledAt)
-      );
+  for (let day = Math.max(firstDay, startDay); day <= lastDay; day++) {
+    const doseDay = getDoseDay(day);
+    for (const timeOfDay of doseDay?.timesOfDay ?? []) {
+      const wallTime = day * millisecondsInDay + timeOfDay;
+      const scheduledAt = fromWallTime(wallTime, utcOffsetMinutes);
+      if (scheduledAt >= start) {
+        yield { scheduledAt, wallTime, amount: doseDay?.amount ?? null };
+      }
     }
   }
 }
 
-const getWeekdayPattern = (startDate: CalendarDate, weekdays: number[]): DayPattern => {
-  const firstDay = getStartOfDate(startDate);
-  return {
-    periodDays: daysInWeek,
-    dayOffsets: listIntegers(daysInWeek).filter(offset =>
-      weekdays.includes(getISODay(addDays(firstDay, offset))),
-    ),
-  };
-};
-
-const iterateOccurrences = (schedule: Schedule, start: number): Iterable<Occurrence> => {
-  const iterateDays = (pattern: DayPattern) => iterateClockTimes(schedule, pattern, start);
-  switch (schedule.type) {
-    case 'daily':
-      return iterateDays({ periodDays: 1, dayOffsets: [0] });
-    case 'weekdays':
-      return iterateDays(getWeekdayPattern(schedule.startDate, schedule.weekdays));
-    case 'cycle':
-      return iterateDays({
-        periodDays: schedule.cycleOnDays + schedule.cycleOffDays,
-        dayOffsets: listIntegers(schedule.cycleOnDays),
-      });
-    case 'interval':
-      return isWholeDayInterval(schedule.intervalHours)
-        ? iterateDays({ periodDays: schedule.intervalHours / HOURS_PER_DAY, dayOffsets: [0] })
-        : iterateElapsedHours(schedule, start);
-    case 'prn':
-      return [];
-  }
-};
-
-/** Returns the first `maxCount` doses of `schedule` in `range`. Every dose time comes from here. */
+/**
+ * Yields the dose times of `schedule` from the instant `start` until its end date, which may be
+ * never. A null `utcOffsetMinutes` is the device's time zone. It knows no outcomes, so it applies
+ * neither `totalDoseCount` nor `countsFromLastDose`.
+ */
 export const generateOccurrences = (
   schedule: Schedule,
-  range: InstantRange,
-  maxCount = Infinity,
-): Occurrence[] => {
-  const scheduleEnd =
-    schedule.endDate === null ? Infinity : getStartOfDate(addCalendarDays(schedule.endDate, 1));
-  const end = Math.min(range.end, scheduleEnd);
-  const occurrences: Occurrence[] = [];
-  for (const occurrence of iterateOccurrences(schedule, range.start)) {
-    if (occurrence.scheduledAt >= end || occurrences.length >= maxCount) {
-      break;
-    }
-    occurrences.push(occurrence);
+  start: number,
+  utcOffsetMinutes: number | null = null,
+): Iterable<Occurrence> => {
+  switch (schedule.type) {
+    case 'prn':
+      return [];
+    case 'hourInterval':
+      return generateElapsedTimes(schedule, start, utcOffsetMinutes);
+    default:
+      return generateClockTimes(schedule, start, utcOffsetMinutes);
   }
-  return occurrences;
 };
-
-/** Returns the first dose of any of `schedules` at or after the instant `start`. */
-export const findNextOccurrence = (schedules: Schedule[], start: number): Occurrence | undefined =>
-  schedules
-    .flatMap(schedule => generateOccurrences(schedule, { start, end: Infinity }, 1))
-    .sort(compareByScheduledAt)[0];

@@ -61,10 +61,11 @@ export type DoseUnit = (typeof DOSE_UNITS)[number];
 export const MEDICATION_STATUSES = ['active', 'archived'] as const;
 export type MedicationStatus = (typeof MEDICATION_STATUSES)[number];
 
-export const SCHEDULE_TYPES = ['daily', 'weekdays', 'interval', 'cycle', 'prn'] as const;
-export type ScheduleType = (typeof SCHEDULE_TYPES)[number];
+export const PAUSE_KINDS = ['pause', 'archive'] as const;
+export type PauseKind = (typeof PAUSE_KINDS)[number];
 
-export const DOSE_STATES = ['pending', 'taken', 'skipped', 'missed'] as const;
+/** An `unknown` dose fell between a backup and its restore. It counts only toward a course. */
+export const DOSE_STATES = ['pending', 'taken', 'skipped', 'missed', 'unknown'] as const;
 export type DoseState = (typeof DOSE_STATES)[number];
 
 export const READING_CONTEXTS = ['resting', 'exercise', 'other'] as const;

@@ -1,15 +1,15 @@
-import type { Kysely } from 'kysely';
+import type { Generated, Kysely } from 'kysely';
 
 import type { CalendarDate } from '../time/calendarDate';
 import type {
   DoseState,
   DoseUnit,
   Language,
+  MedicationColor,
   MedicationForm,
-  MedicationStatus,
   NoteType,
+  PauseKind,
   ReadingContext,
-  ScheduleType,
   ThemePreference,
   VariabilityIssue,
 } from './enums';
@@ -42,58 +42,93 @@ export type ProfileRow = {
 };
 
 export const MAX_NAME_LENGTH = 80;
+export const MAX_AMOUNT = 1_000_000;
 
+/** What history does not keep of a medication. The rest is in its regimens. */
 export type MedicationRow = {
   id: string;
-  name: string;
   form: MedicationForm;
+  color: MedicationColor | null;
+  /** What the medication is for. */
+  purpose: string | null;
+  instructions: string | null;
+  labelSetId: string | null;
+  /** In the unit of the current regimen. Null when stock is not tracked. */
+  stockCount: number | null;
+  /** Increases each time that the user counts the stock. */
+  stockRevision: number;
+  /** Null until the user counts the stock of an existing medication. */
+  stockCountedAt: number | null;
+  refillThreshold: number | null;
+  wasRefillNotified: SqlBoolean;
+  ringsAsAlarm: SqlBoolean;
+  alwaysKeepsHomeTime: SqlBoolean;
+  /** The zone whose time the doses keep. Null while they follow the device's zone. */
+  homeTimeZone: string | null;
+  /** Set together with `homeTimeZone`. */
+  homeUtcOffsetMinutes: number | null;
+  /** The user has asked to be notified at this instant that the limits allow a dose. */
+  limitReminderAt: number | null;
+  createdAt: number;
+};
+
+/** One version of a prescription. Once it has taken effect, only a correction changes it. */
+export type RegimenRow = {
+  id: number;
+  medicationId: string;
+  savedAt: number;
+  /** Equals `savedAt`, or is the start of a later day that the user chose. */
+  effectiveFrom: number;
+  utcOffsetMinutes: number;
+  /**
+   * Set for a regimen of database version 1, whose earlier schedules are not known. Before this
+   * instant, only the stored doses count.
+   */
+  trackedFrom: number | null;
+  name: string;
   strength: string | null;
   doseAmount: number;
   doseUnit: DoseUnit;
-  labelSetId: string | null;
   minGapHours: number | null;
   /** An amount in `doseUnit`. */
   maxPerDay: number | null;
-  /** Null when stock is not tracked. */
-  stockCount: number | null;
-  refillThreshold: number | null;
-  wasRefillNotified: SqlBoolean;
-  notes: string | null;
-  status: MedicationStatus;
-  createdAt: number;
-  /** The last date for which `doseEvent` rows were generated. */
-  dosesGeneratedThrough: CalendarDate | null;
-  /** The instant of a change that the pending `doseEvent` rows do not reflect yet. */
-  dosesInvalidatedAt: number | null;
+  /** A JSON array of `Schedule`. */
+  schedules: string;
 };
 
-export type ScheduleRow = {
+/** A period without doses. */
+export type PauseRow = {
   id: string;
   medicationId: string;
-  position: number;
-  type: ScheduleType;
-  /** A JSON array of `HH:mm` strings in ascending order. */
-  times: string;
-  /** A JSON array of ISO weekdays in ascending order. Monday is 1. */
-  weekdays: string;
-  intervalHours: number | null;
-  /** The first dose of an interval that counts elapsed hours. */
-  intervalStartAt: number | null;
-  cycleOnDays: number | null;
-  cycleOffDays: number | null;
-  startDate: CalendarDate;
-  endDate: CalendarDate | null;
-  totalDoseCount: number | null;
-  /** Overrides the medication's `doseAmount`. */
-  amount: number | null;
+  kind: PauseKind;
+  savedAt: number;
+  firstDate: CalendarDate;
+  /** Inclusive. Null until resumed. */
+  lastDate: CalendarDate | null;
+  resumedAt: number | null;
 };
 
+/** The clock times of a medication moved to another UTC offset. */
+export type ZoneChangeRow = {
+  id: number;
+  medicationId: string;
+  changedAt: number;
+  previousTimeZone: string;
+  previousUtcOffsetMinutes: number;
+};
+
+/** The outcome of a dose. Rows in the state `pending` are only a cache of `projectDoses`. */
 export type DoseEventRow = {
-  /** The occurrence key of a scheduled dose, so that it cannot exist twice; otherwise a UUID. */
+  /** From `getDoseId` for a scheduled dose, so that it cannot exist twice; otherwise a UUID. */
   id: string;
   medicationId: string;
+  /** The regimen that gives the dose its name, strength and unit. */
+  regimenId: number;
+  /** Null for an as-needed or extra dose. */
+  scheduleId: string | null;
   /** The local date of `scheduledAt`, or of `actedAt` for an unscheduled dose. */
   date: CalendarDate;
+  utcOffsetMinutes: number;
   /** Null for an as-needed or extra dose. */
   scheduledAt: number | null;
   /** The intake time of a taken dose, or the instant at which a dose was skipped. */
@@ -101,26 +136,35 @@ export type DoseEventRow = {
   amount: number;
   /** The amount that the schedule asked for. `amount` differs from it after an edit of the intake. */
   scheduledAmount: number | null;
-  unit: DoseUnit;
-  strength: string | null;
   state: DoseState;
-  snoozedUntil: number | null;
-  /** The last reminder for this dose that the notifier accepted. */
-  notificationId: string | null;
   overdoseFlag: SqlBoolean;
   /** The amount that taking this dose subtracted from stock. */
   deductedStock: number;
+  /** The medication's `stockRevision` when the dose was taken. */
+  stockRevision: number;
   /** Set when `scheduledAt` had passed as the time was added. Such a dose never becomes missed. */
   isOptional: SqlBoolean;
 };
 
-/** A dose that an edit added or removed on `date`. A later edit on that date can make it a move. */
-export type UnpairedEditRow = {
+/** The last snooze of a dose. It stays after the dose is logged, so that Undo restores it. */
+export type SnoozeRow = {
   doseId: string;
   medicationId: string;
-  kind: 'added' | 'removed';
-  date: CalendarDate;
-  scheduledAt: number;
+  savedAt: number;
+  snoozedUntil: number;
+};
+
+/** What the sync changed when the clock went back, kept in case that the new time is wrong. */
+export type ClockRollbackRow = {
+  id: number;
+  /** The last sync before the rollback. */
+  fromAt: number;
+  /** The first sync after the rollback. */
+  toAt: number;
+  /** A JSON array of `ShiftedInstant`. */
+  shiftedInstants: string;
+  /** A JSON array of `DoseEventRow`. */
+  missedDoses: string;
 };
 
 export type ReadingRow = {
@@ -170,18 +214,27 @@ export type StreakDayRow = {
 };
 
 /** The table always has exactly one row. */
-type SyncStateRow = {
-  /** The time zone of the last sync. */
+export type SyncStateRow = {
+  syncedAt: number;
+  /** The time zone of the last sync. Null before the first one. */
   timeZone: string | null;
+  utcOffsetMinutes: number;
   hasTimeZoneNotice: SqlBoolean;
+  /** The `createdAt` of a restored backup, until the doses since then are stored as unknown. */
+  restoredBackupAt: number | null;
 };
+
+type WithGeneratedId<Row> = Omit<Row, 'id'> & { id: Generated<number> };
 
 export type DatabaseSchema = {
   profile: ProfileRow;
   medication: MedicationRow;
-  schedule: ScheduleRow;
+  regimen: WithGeneratedId<RegimenRow>;
+  pause: PauseRow;
+  zoneChange: WithGeneratedId<ZoneChangeRow>;
   doseEvent: DoseEventRow;
-  unpairedEdit: UnpairedEditRow;
+  snooze: SnoozeRow;
+  clockRollback: WithGeneratedId<ClockRollbackRow>;
   reading: ReadingRow;
   note: NoteRow;
   streakState: StreakStateRow;

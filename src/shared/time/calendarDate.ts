@@ -1,11 +1,15 @@
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
+import { millisecondsInDay } from 'date-fns/constants';
+import { range as listIntegers } from 'es-toolkit';
+
+import { fromWallTime, toWallTime } from './wallTime';
 
 /** A local calendar date as `yyyy-MM-dd`. Such strings sort in chronological order. */
 export type CalendarDate = string;
+
+/** The first date that a user can enter. */
+export const MIN_DATE: CalendarDate = '2000-01-01';
+/** The last date that a user can enter. */
+export const MAX_DATE: CalendarDate = '2099-12-31';
 
 /** Both bounds are inclusive. */
 export type DateRange = {
@@ -13,25 +17,33 @@ export type DateRange = {
   lastDate: CalendarDate;
 };
 
-export const toCalendarDate = (instant: number | Date): CalendarDate =>
-  formatISO(instant, { representation: 'date' });
+/** Returns the number of days from 1970-01-01 to `date`. */
+export const toEpochDay = (date: CalendarDate): number => Date.parse(date) / millisecondsInDay;
 
-/** Returns the first instant of `date` in the local time zone. */
-export const getStartOfDate = (date: CalendarDate): number => parseISO(date).getTime();
+export const fromEpochDay = (epochDay: number): CalendarDate =>
+  new Date(epochDay * millisecondsInDay).toISOString().slice(0, 10);
+
+/** Returns the date of `instant` at `utcOffsetMinutes`, or in the device's time zone for null. */
+export const getDateAtOffset = (instant: number, utcOffsetMinutes: number | null): CalendarDate =>
+  fromEpochDay(Math.floor(toWallTime(instant, utcOffsetMinutes) / millisecondsInDay));
+
+export const toCalendarDate = (instant: number | Date): CalendarDate =>
+  getDateAtOffset(Number(instant), null);
+
+/** Returns the first instant of `date` in the device's time zone. */
+export const getStartOfDate = (date: CalendarDate): number => fromWallTime(Date.parse(date), null);
 
 export const addCalendarDays = (date: CalendarDate, dayCount: number): CalendarDate =>
-  toCalendarDate(addDays(getStartOfDate(date), dayCount));
+  fromEpochDay(toEpochDay(date) + dayCount);
 
 /** Returns the number of days from `fromDate` to `toDate`, negative when `toDate` is earlier. */
 export const countDaysBetween = (fromDate: CalendarDate, toDate: CalendarDate): number =>
-  differenceInCalendarDays(getStartOfDate(toDate), getStartOfDate(fromDate));
+  toEpochDay(toDate) - toEpochDay(fromDate);
 
 export const listDates = ({ firstDate, lastDate }: DateRange): CalendarDate[] =>
-  eachDayOfInterval({ start: getStartOfDate(firstDate), end: getStartOfDate(lastDate) }).map(
-    toCalendarDate,
-  );
+  listIntegers(toEpochDay(firstDate), toEpochDay(lastDate) + 1).map(fromEpochDay);
 
-/** A half-open range of instants in epoch milliseconds. `end` may be `Infinity`. */
+/** A half-open range of instants in epoch milliseconds. */
 export type InstantRange = {
   start: number;
   end: number;

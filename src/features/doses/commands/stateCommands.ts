@@ -1,95 +1,135 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { startOfSecond } from 'date-fns/startOfSecond';
+import { keyBy, uniq } from 'es-toolkit';
 
 import type { DataServices } from '../../../shared/services/services';
+import { updateMedicationRow } from '../../medications/medicationCommands';
+import { coversDose } from '../../medications/pause';
 import { getProfile } from '../../profile/profile';
-import { isLogged, isScheduled, type Dose } from '../dose';
-import { findDose, listDoses } from '../doseRows';
-import { changeDose, getChangedDose, type DoseChange } from './changeDose';
+import {
+  canSnooze,
+  getMissedAt,
+  isLogged,
+  isRequired,
+  toUnloggedDose,
+  type ProjectedDose,
+} from '../dose';
+import { findDoseDetails, listDoseDetails } from '../doseQueries';
+import { loadDoseFacts } from '../projection/loadDoseFacts';
+import { getChangedDose, type DoseChange } from './changeDoses';
+import { correctDoses } from './correctDoses';
 
-type DoseUpdate = {
-  appliesTo: (dose: Dose) => boolean;
-  /** Returns the changed dose, or undefined to delete it. */
-  updateDose: (dose: Dose, now: number) => Dose | undefined;
-};
-
+/** Applies `updateDose` to each scheduled dose of `doseIds`. It returns false to leave one alone. */
 const updateDoses = (
   { clock, database }: DataServices,
   doseIds: string[],
-  { appliesTo, updateDose }: DoseUpdate,
+  updateDose: (dose: ProjectedDose, now: number) => ProjectedDose | false,
 ): Promise<DoseChange[]> =>
   database.transaction().execute(async transaction => {
     const now = clock.getNow();
-    const doses = await listDoses(transaction, doseIds);
-    const changes = doses
-      .filter(appliesTo)
-      .map(dose => ({ before: dose, after: updateDose(dose, now) }));
-    for (const change of changes) {
-      await changeDose(transaction, change, now);
-    }
-    return changes;
+    const allDetails = await listDoseDetails(transaction, doseIds, now);
+    const changes = allDetails.flatMap(({ dose }) => {
+      const after = dose.scheduledAt !== null && updateDose(dose, now);
+      return after ? [{ before: dose, after }] : [];
+    });
+    const medications = allDetails.map(details => details.medication);
+    return correctDoses(transaction, changes, { medications, now });
   });
 
-const toPendingDose = (dose: Dose): Dose => ({
-  ...dose,
-  state: 'pending',
-  actedAt: null,
-  amount: dose.scheduledAmount ?? dose.amount,
-  overdoseFlag: 0,
-});
-
-const toSkippedDose = (dose: Dose, now: number): Dose => ({
-  ...toPendingDose(dose),
+const toSkippedDose = (dose: ProjectedDose, now: number): ProjectedDose => ({
+  ...toUnloggedDose(dose, 'pending'),
   state: 'skipped',
   actedAt: now,
 });
 
 /** Skips each of `doseIds` that is not logged yet. */
 export const skipDoses = (services: DataServices, doseIds: string[]): Promise<DoseChange[]> =>
-  updateDoses(services, doseIds, { appliesTo: dose => !isLogged(dose), updateDose: toSkippedDose });
+  updateDoses(services, doseIds, (dose, now) => !isLogged(dose) && toSkippedDose(dose, now));
 
 /** Corrects a scheduled dose to skipped, also when it is logged as taken. */
 export const correctDoseToSkipped = (
   services: DataServices,
   doseId: string,
 ): Promise<DoseChange[]> =>
-  updateDoses(services, [doseId], {
-    appliesTo: dose => isScheduled(dose) && dose.state !== 'skipped',
-    updateDose: toSkippedDose,
-  });
+  updateDoses(
+    services,
+    [doseId],
+    (dose, now) => dose.state !== 'skipped' && toSkippedDose(dose, now),
+  );
 
-/** Postpones each of `doseIds` that is not logged yet by the profile's snooze length. */
+/**
+ * Postpones each of `doseIds` that `canSnooze` allows until `snoozedUntil`, which defaults to the
+ * end of the profile's snooze length.
+ */
 export const snoozeDoses = async (
   services: DataServices,
-  doseIds: string[],
+  { doseIds, snoozedUntil }: { doseIds: string[]; snoozedUntil?: number },
 ): Promise<DoseChange[]> => {
   const { snoozeMinutes } = await getProfile(services.database);
-  return updateDoses(services, doseIds, {
-    appliesTo: dose => !isLogged(dose),
-    updateDose: (dose, now) => ({
-      ...dose,
-      state: 'pending',
-      isOptional: 0,
-      // iOS delivers on whole seconds.
-      snoozedUntil: startOfSecond(addMinutes(now, snoozeMinutes)).getTime(),
-    }),
+  return updateDoses(services, doseIds, (dose, now) => {
+    // iOS delivers on whole seconds.
+    const end = startOfSecond(snoozedUntil ?? addMinutes(now, snoozeMinutes)).getTime();
+    // The Snooze button of a reminder works for as long as its dose is due.
+    const isDefaultSnooze =
+      snoozedUntil === undefined && isRequired(dose) && dose.scheduledAt <= now;
+    return (
+      (isDefaultSnooze || canSnooze(dose, now, end)) && {
+        ...dose,
+        state: 'pending',
+        snoozedUntil: end,
+      }
+    );
   });
 };
 
 export const cancelSnooze = (services: DataServices, doseId: string): Promise<DoseChange[]> =>
-  updateDoses(services, [doseId], {
-    appliesTo: dose => dose.state === 'pending' && dose.snoozedUntil !== null,
-    updateDose: dose => ({ ...dose, snoozedUntil: null }),
-  });
+  updateDoses(
+    services,
+    [doseId],
+    dose =>
+      dose.state === 'pending' && dose.snoozedUntil !== null && { ...dose, snoozedUntil: null },
+  );
+
+/** Asks for a notification at `remindAt` that the limits allow a dose again. Null cancels it. */
+export const setLimitReminder = (
+  { database }: DataServices,
+  { medicationId, remindAt }: { medicationId: string; remindAt: number | null },
+): Promise<void> => updateMedicationRow(database, medicationId, { limitReminderAt: remindAt });
 
 /**
- * Deletes the entry of a logged dose. An unscheduled dose is removed. A scheduled one becomes
- * pending, and the next sync marks it missed when its time has passed.
+ * Deletes the entry of a logged dose. An unscheduled dose is removed, and a scheduled one becomes
+ * pending or missed.
  */
-export const deleteDoseEntry = (services: DataServices, doseId: string): Promise<DoseChange[]> =>
-  updateDoses(services, [doseId], {
-    appliesTo: isLogged,
-    updateDose: dose => (isScheduled(dose) ? toPendingDose(dose) : undefined),
+export const deleteDoseEntry = (
+  { clock, database }: DataServices,
+  doseId: string,
+): Promise<DoseChange[]> =>
+  database.transaction().execute(async transaction => {
+    const now = clock.getNow();
+    const details = await findDoseDetails(transaction, doseId, now);
+    if (!details || !isLogged(details.dose)) {
+      return [];
+    }
+    const { dose, medication } = details;
+    const context = { medications: [medication], now };
+    if (dose.scheduledAt === null) {
+      return correctDoses(transaction, [{ before: dose }], context);
+    }
+
+    const pauses = await transaction
+      .selectFrom('pause')
+      .selectAll()
+      .where('medicationId', '=', medication.id)
+      .execute();
+    const missedAt = getMissedAt(dose);
+    const isPaused = pauses.some(pause => coversDose(pause, { date: dose.date, missedAt }));
+    // The sync removes a pending row that the projection does not list.
+    const state = missedAt <= now && !dose.isOptional && !isPaused ? 'missed' : 'pending';
+    return correctDoses(
+      transaction,
+      [{ before: dose, after: toUnloggedDose(dose, state) }],
+      context,
+    );
   });
 
 /** Reverts `changes`, except for doses that have been logged or cleared again since. */
@@ -98,14 +138,26 @@ export const undoDoseChanges = (
   changes: DoseChange[],
 ): Promise<void> =>
   database.transaction().execute(async transaction => {
-    for (const change of changes) {
-      const currentDose = await findDose(transaction, getChangedDose(change).id);
-      if ((currentDose?.actedAt ?? null) === (change.after?.actedAt ?? null)) {
-        await changeDose(
-          transaction,
-          { before: currentDose, after: change.before },
-          clock.getNow(),
-        );
-      }
-    }
+    const now = clock.getNow();
+    const doses = changes.map(getChangedDose);
+    const allDetails = await listDoseDetails(
+      transaction,
+      doses.map(({ id }) => id),
+      now,
+    );
+    const detailsByDoseId = keyBy(allDetails, ({ dose }) => dose.id);
+    const reversals = changes.flatMap((change): DoseChange[] => {
+      const currentDose = detailsByDoseId[getChangedDose(change).id]?.dose;
+      const isUnchanged = (currentDose?.actedAt ?? null) === (change.after?.actedAt ?? null);
+      return isUnchanged && (currentDose || change.before)
+        ? [{ before: currentDose, after: change.before }]
+        : [];
+    });
+    const allFacts = await loadDoseFacts(
+      transaction,
+      now,
+      uniq(doses.map(dose => dose.medicationId)),
+    );
+    const medications = allFacts.map(facts => facts.medication);
+    await correctDoses(transaction, reversals, { medications, now });
   });

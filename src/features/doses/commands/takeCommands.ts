@@ -1,16 +1,100 @@
 import { v4 as generateUuid } from 'uuid';
 
-import type { Database, MedicationRow } from '../../../shared/database/schema';
+import type { Database } from '../../../shared/database/schema';
 import type { DataServices } from '../../../shared/services/services';
 import { toCalendarDate } from '../../../shared/time/calendarDate';
-import { getMedicationRow } from '../../medications/medicationQueries';
-import { isLogged, type Dose } from '../dose';
-import { findDose, listDoses } from '../doseRows';
-import type { DoseChange } from './changeDose';
-import { recordIntake, type IntakeOptions, type IntakeResult } from './recordIntake';
+import { getUtcOffsetMinutes } from '../../../shared/time/utcOffset';
+import { roundAmount } from '../../medications/amounts';
+import type { Medication } from '../../medications/medication';
+import {
+  canTake,
+  createUnloggedFields,
+  getEarliestIntakeAt,
+  getOnTimeAt,
+  getTimelineAt,
+  isLogged,
+  isSuperseded,
+  toUnloggedDose,
+} from '../dose';
+import {
+  findDoseDetails,
+  listDoseDetails,
+  type DoseDetails,
+  type UnscheduledDose,
+} from '../doseQueries';
+import { listNearbyIntakes } from '../limits/intake';
+import { findIntakeTimeError } from '../limits/intakeTime';
+import { getDoseFacts } from '../projection/loadDoseFacts';
+import { changeDoses, type DoseChange } from './changeDoses';
+import { correctDoses } from './correctDoses';
+import { reviewIntake, type IntakeOptions, type IntakeQuestion } from './reviewIntake';
 
-/** An unscheduled dose this close to an identical one is a repeated tap. */
+/** "Take now" this soon after an identical intake is a repeated tap. */
 const REPEATED_TAP_WINDOW_MS = 1500;
+
+export type IntakeResult =
+  /** The first change is that of the intake. */
+  { status: 'recorded'; changes: DoseChange[] } | IntakeQuestion | { status: 'unchanged' };
+
+const getUsualGapMs = ({ dose }: DoseDetails): number =>
+  dose.scheduledAt === null ? 0 : dose.usualGapMs;
+
+/** Returns the question that an intake raises, or the dose as taken. It writes nothing. */
+export const loadIntakeReview = async (
+  database: Database,
+  details: DoseDetails,
+  { now, intakeAt = now, ...options }: IntakeOptions & { now: number },
+) => {
+  const nearbyIntakes = await listNearbyIntakes(database, [details.medication], {
+    instants: [intakeAt],
+    usualGapMs: getUsualGapMs(details),
+    now,
+  });
+  return reviewIntake(details, { nearbyIntakes, now }, { ...options, intakeAt });
+};
+
+/** Stores `details.dose` as taken, together with `otherChanges`, unless that raises a question. */
+const recordIntake = async (
+  transaction: Database,
+  details: DoseDetails,
+  options: IntakeOptions & { now: number },
+  otherChanges: DoseChange[] = [],
+): Promise<IntakeResult> => {
+  const { dose, medication } = details;
+  const { now, intakeAt } = options;
+  const timing = dose.scheduledAt === null ? undefined : dose;
+  const isNewTime = intakeAt !== undefined && intakeAt !== dose.actedAt;
+  const error = isNewTime && findIntakeTimeError(intakeAt, now, timing);
+  if (error) {
+    throw new RangeError(`intakeAt ${intakeAt} is invalid at ${now}: ${error}`);
+  }
+
+  const review = await loadIntakeReview(transaction, details, options);
+  if (review.status !== 'accepted') {
+    return review;
+  }
+  const isNewDose = dose.scheduledAt === null && dose.state === 'pending';
+  const change = { before: isNewDose ? undefined : dose, after: review.takenDose };
+  const changes = await correctDoses(transaction, [change, ...otherChanges], {
+    medications: [medication],
+    now,
+  });
+  return { status: 'recorded', changes };
+};
+
+/** Returns an as-needed or extra dose of `medication` that is not taken yet. */
+export const createUnscheduledDose = (medication: Medication, now: number): UnscheduledDose => ({
+  ...createUnloggedFields(medication, { ...medication, id: medication.regimenId }),
+  id: generateUuid(),
+  scheduleId: null,
+  date: toCalendarDate(now),
+  utcOffsetMinutes: getUtcOffsetMinutes(now),
+  scheduledAt: null,
+  amount: medication.doseAmount,
+  scheduledAmount: null,
+  state: 'pending',
+  isOptional: 0,
+});
 
 /** Records a scheduled dose as taken, unless it is taken already. */
 export const takeDose = (
@@ -18,9 +102,10 @@ export const takeDose = (
   { doseId, ...options }: IntakeOptions & { doseId: string },
 ): Promise<IntakeResult> =>
   database.transaction().execute(async transaction => {
-    const dose = await findDose(transaction, doseId);
-    return dose && dose.state !== 'taken'
-      ? recordIntake(transaction, { dose, storedDose: dose, now: clock.getNow() }, options)
+    const now = clock.getNow();
+    const details = await findDoseDetails(transaction, doseId, now);
+    return details && details.dose.state !== 'taken'
+      ? recordIntake(transaction, details, { ...options, now })
       : { status: 'unchanged' };
   });
 
@@ -30,77 +115,24 @@ export const editIntake = (
   { doseId, ...options }: IntakeOptions & { doseId: string },
 ): Promise<IntakeResult> =>
   database.transaction().execute(async transaction => {
-    const dose = await findDose(transaction, doseId);
-    if (dose?.state !== 'taken' || dose.actedAt === null) {
+    const now = clock.getNow();
+    const details = await findDoseDetails(transaction, doseId, now);
+    if (details?.dose.state !== 'taken') {
       return { status: 'unchanged' };
     }
-    return recordIntake(
-      transaction,
-      { dose, storedDose: dose, now: clock.getNow() },
-      { intakeAt: dose.actedAt, ...options },
-    );
-  });
+    const { dose, medication } = details;
+    const { intakeAt = dose.actedAt ?? now, amount = dose.amount } = options;
+    const intakeOptions = { ...options, intakeAt, amount, now };
 
-type GroupTakeResult = {
-  changes: DoseChange[];
-  /** The doses that were not recorded, because they need an overdose warning first. */
-  warnedDoseIds: string[];
-};
-
-/** Records each of `doseIds` that is not logged yet as taken at the current time. */
-export const takeDoses = (
-  { clock, database }: DataServices,
-  doseIds: string[],
-): Promise<GroupTakeResult> =>
-  database.transaction().execute(async transaction => {
-    const now = clock.getNow();
-    const doses = await listDoses(transaction, doseIds);
-    const groupResult: GroupTakeResult = { changes: [], warnedDoseIds: [] };
-    for (const dose of doses.filter(listedDose => !isLogged(listedDose))) {
-      const result = await recordIntake(transaction, { dose, storedDose: dose, now });
-      if (result.status === 'recorded') {
-        groupResult.changes.push(result.change);
-      } else {
-        groupResult.warnedDoseIds.push(dose.id);
-      }
+    // Only a wrong clock logs a dose that is still far ahead. The intake was that of another
+    // dose, so it becomes an extra one and the scheduled dose is asked for again.
+    if (dose.scheduledAt !== null && getEarliestIntakeAt(dose) > now) {
+      const extraDose = createUnscheduledDose(medication, now);
+      const reopening = { before: dose, after: toUnloggedDose(dose, 'pending') };
+      return recordIntake(transaction, { dose: extraDose, medication }, intakeOptions, [reopening]);
     }
-    return groupResult;
+    return recordIntake(transaction, details, intakeOptions);
   });
-
-const createUnscheduledDose = (medication: MedicationRow, now: number): Dose => ({
-  id: generateUuid(),
-  medicationId: medication.id,
-  date: toCalendarDate(now),
-  scheduledAt: null,
-  actedAt: now,
-  amount: medication.doseAmount,
-  scheduledAmount: null,
-  unit: medication.doseUnit,
-  strength: medication.strength,
-  state: 'taken',
-  snoozedUntil: null,
-  notificationId: null,
-  overdoseFlag: 0,
-  deductedStock: 0,
-  isOptional: 0,
-});
-
-const isRepeatedTap = async (
-  transaction: Database,
-  { medicationId, amount, intakeAt }: { medicationId: string; amount: number; intakeAt: number },
-): Promise<boolean> => {
-  const recentDose = await transaction
-    .selectFrom('doseEvent')
-    .select('id')
-    .where('medicationId', '=', medicationId)
-    .where('state', '=', 'taken')
-    .where('actedAt', '>', intakeAt - REPEATED_TAP_WINDOW_MS)
-    .where('actedAt', '<=', intakeAt)
-    .where('amount', '=', amount)
-    .where('scheduledAt', 'is', null)
-    .executeTakeFirst();
-  return recentDose !== undefined;
-};
 
 /** Records an as-needed or extra dose. */
 export const takeUnscheduledDose = (
@@ -109,9 +141,61 @@ export const takeUnscheduledDose = (
 ): Promise<IntakeResult> =>
   database.transaction().execute(async transaction => {
     const now = clock.getNow();
-    const dose = createUnscheduledDose(await getMedicationRow(transaction, medicationId), now);
-    const { amount = dose.amount, intakeAt = now } = options;
-    return (await isRepeatedTap(transaction, { medicationId, amount, intakeAt }))
+    const { medication, intakes } = await getDoseFacts(transaction, now, medicationId);
+    const dose = createUnscheduledDose(medication, now);
+    const isRepeatedTap =
+      options.intakeAt === undefined &&
+      intakes.some(
+        ({ scheduledAt, actedAt, amount }) =>
+          scheduledAt === null &&
+          actedAt > now - REPEATED_TAP_WINDOW_MS &&
+          roundAmount(amount) === roundAmount(options.amount ?? dose.amount),
+      );
+    return isRepeatedTap
       ? { status: 'unchanged' }
-      : recordIntake(transaction, { dose, now }, options);
+      : recordIntake(transaction, { dose, medication }, { ...options, now });
+  });
+
+export type GroupTakeResult = {
+  changes: DoseChange[];
+  /** The doses that were not recorded, because the user must first answer a question. */
+  unloggedDoseIds: string[];
+};
+
+/**
+ * Records each of `doseIds` that is not logged yet as taken, at the current time or, with
+ * `isOnTime`, at the time at which it was due.
+ */
+export const takeDoses = (
+  { clock, database }: DataServices,
+  { doseIds, isOnTime = false }: { doseIds: string[]; isOnTime?: boolean },
+): Promise<GroupTakeResult> =>
+  database.transaction().execute(async transaction => {
+    const now = clock.getNow();
+    const allDetails = await listDoseDetails(transaction, doseIds, now);
+    const medications = allDetails.map(details => details.medication);
+    const nearbyIntakes = await listNearbyIntakes(transaction, medications, {
+      instants: [now, ...allDetails.map(({ dose }) => getTimelineAt(dose))],
+      usualGapMs: Math.max(0, ...allDetails.map(getUsualGapMs)),
+      now,
+    });
+
+    const result: GroupTakeResult = { changes: [], unloggedDoseIds: [] };
+    for (const details of allDetails) {
+      const { dose } = details;
+      if (dose.scheduledAt === null || isLogged(dose)) {
+        continue;
+      }
+      const intakeAt = isOnTime ? Math.min(now, getOnTimeAt(dose)) : now;
+      const review = reviewIntake(details, { nearbyIntakes, now }, { intakeAt });
+      const isTimeCertain = canTake(dose, now) && (isOnTime || !isSuperseded(dose, now));
+      if (review.status === 'accepted' && isTimeCertain) {
+        result.changes.push({ before: dose, after: review.takenDose });
+        nearbyIntakes.push(review.takenDose);
+      } else {
+        result.unloggedDoseIds.push(dose.id);
+      }
+    }
+    await changeDoses(transaction, result.changes, { medications, now });
+    return result;
   });

@@ -1,67 +1,94 @@
+import { differenceBy } from 'es-toolkit';
+
 import type { Database } from '../../../shared/database/schema';
 import type { DataServices } from '../../../shared/services/services';
-import { addCalendarDays, toCalendarDate, toInstantRange } from '../../../shared/time/calendarDate';
-import { attachSchedules } from '../../medications/medicationQueries';
-import { getLastStoredDate, MISSED_TIMEOUT_MS } from '../dose';
-import { DUE_AT_SQL } from '../doseQueries';
-import { insertNewDoses } from '../doseRows';
-import { generateDoses } from '../generateDoses';
-import { followClockSetBack } from './followClockSetBack';
-import { followTimeZone } from './followTimeZone';
-import { regenerateActiveDoses, regenerateInvalidatedDoses } from './regenerateDoses';
+import { addCalendarDays, getStartOfDate, toCalendarDate } from '../../../shared/time/calendarDate';
+import { getUtcOffsetMinutes } from '../../../shared/time/utcOffset';
+import type { Dose } from '../dose';
+import { deleteDoses, insertNewDoses } from '../doseRows';
+import type { DoseFacts } from '../projection/doseFacts';
+import { loadDoseFacts } from '../projection/loadDoseFacts';
+import { projectTimeline, type ProjectionRange } from '../projection/projectDoses';
+import { handleClockChange } from './handleClockChange';
+import { handleZoneChange } from './handleZoneChange';
 
-/** Stores the doses of every date since the last sync, however long ago that was. */
-const extendStoredDoses = async (transaction: Database, now: number): Promise<void> => {
-  const lastDate = getLastStoredDate(now);
-  const rows = await transaction
-    .selectFrom('medication')
-    .selectAll()
-    .where('status', '=', 'active')
-    .where('dosesGeneratedThrough', '<', lastDate)
+const STORED_DAY_COUNT = 7;
+
+const COMPARED_COLUMNS = [
+  'id',
+  'state',
+  'regimenId',
+  'date',
+  'scheduledAt',
+  'amount',
+  'isOptional',
+] as const;
+
+/** Returns the range of the stored pending doses: a week, and the first dose after it. */
+export const getStoredRange = (now: number): ProjectionRange => ({
+  end: getStartOfDate(addCalendarDays(toCalendarDate(now), STORED_DAY_COUNT + 1)),
+  extraCount: 1,
+});
+
+const getComparisonKey = (dose: Pick<Dose, (typeof COMPARED_COLUMNS)[number]>): string =>
+  COMPARED_COLUMNS.map(column => dose[column]).join();
+
+/** Returns the stored misses that are recent enough for a change to replace them. */
+const listRevisableMisses = ({ outcomeById, settledBefore, regimens }: DoseFacts): Dose[] =>
+  [...outcomeById.values()].filter(({ state, scheduledAt, regimenId }) => {
+    const trackedFrom = regimens.find(({ id }) => id === regimenId)?.trackedFrom ?? -Infinity;
+    return state === 'missed' && scheduledAt >= Math.max(settledBefore, trackedFrom);
+  });
+
+/** Stores the pending doses, and the elapsed ones in `elapsedState`. */
+const storeProjection = async (
+  transaction: Database,
+  now: number,
+  elapsedState: 'missed' | 'unknown',
+): Promise<void> => {
+  const pendingRows = await transaction
+    .selectFrom('doseEvent')
+    .select(COMPARED_COLUMNS)
+    .where('state', '=', 'pending')
     .execute();
-  for (const medication of await attachSchedules(transaction, rows)) {
-    const firstDate = addCalendarDays(medication.dosesGeneratedThrough ?? lastDate, 1);
-    await insertNewDoses(
-      transaction,
-      generateDoses(medication, toInstantRange({ firstDate, lastDate })),
-    );
-    await transaction
-      .updateTable('medication')
-      .set({ dosesGeneratedThrough: lastDate })
-      .where('id', '=', medication.id)
-      .execute();
+
+  const expectedDoses: Dose[] = [];
+  const replacedMisses: Dose[] = [];
+  for (const facts of await loadDoseFacts(transaction, now)) {
+    const timeline = projectTimeline(facts, now, getStoredRange(now));
+    replacedMisses.push(...differenceBy(listRevisableMisses(facts), timeline, dose => dose.id));
+    for (const dose of timeline.filter(({ id }) => !facts.outcomeById.has(id))) {
+      expectedDoses.push(dose.state === 'missed' ? { ...dose, state: elapsedState } : dose);
+    }
   }
+
+  const obsoleteRows = differenceBy(pendingRows, expectedDoses, getComparisonKey);
+  await deleteDoses(transaction, [...obsoleteRows, ...replacedMisses]);
+  await insertNewDoses(transaction, differenceBy(expectedDoses, pendingRows, getComparisonKey));
 };
 
-const expirePendingDoses = async (transaction: Database, now: number): Promise<void> => {
-  await transaction
-    .deleteFrom('doseEvent')
-    .where('state', '=', 'pending')
-    .where('scheduledAt', '<', now)
-    .where('isOptional', '=', 1)
-    .where('date', '<', toCalendarDate(now))
-    .execute();
-  await transaction
-    .updateTable('doseEvent')
-    .set({ state: 'missed' })
-    .where('state', '=', 'pending')
-    .where('isOptional', '=', 0)
-    .where('scheduledAt', '<=', now - MISSED_TIMEOUT_MS)
-    .where(DUE_AT_SQL, '<=', now - MISSED_TIMEOUT_MS)
-    .execute();
-};
-
-/** Derives the pending and missed doses from the schedules and the clock. It is idempotent. */
+/** Records changes of the clock and the time zone, then the missed and the pending doses. */
 export const syncDoseEvents = ({ clock, database }: DataServices): Promise<void> =>
   database.transaction().execute(async transaction => {
     const now = clock.getNow();
-    const wasClockSetBack = await followClockSetBack(transaction, now);
-    const hasZoneChanged = await followTimeZone(transaction, clock.getTimeZone(), now);
-    await regenerateInvalidatedDoses(transaction, now);
-    await extendStoredDoses(transaction, now);
-    if (wasClockSetBack || hasZoneChanged) {
-      // A date that was over at the last edit, and so was left as it was, can be current again.
-      await regenerateActiveDoses(transaction, now);
+    const zone = { timeZone: clock.getTimeZone(), utcOffsetMinutes: getUtcOffsetMinutes(now) };
+    const { hasRollback, ...lastSync } = await transaction
+      .selectFrom('syncState')
+      .selectAll()
+      .select(({ exists, selectFrom }) =>
+        exists(selectFrom('clockRollback').select('id')).as('hasRollback'),
+      )
+      .executeTakeFirstOrThrow();
+
+    if (hasRollback || now < lastSync.syncedAt) {
+      await handleClockChange(transaction, lastSync.syncedAt, now);
     }
-    await expirePendingDoses(transaction, now);
+    await handleZoneChange(transaction, { lastSync, zone, now });
+
+    const followsRestore = now >= (lastSync.restoredBackupAt ?? Infinity);
+    await storeProjection(transaction, now, followsRestore ? 'unknown' : 'missed');
+    await transaction
+      .updateTable('syncState')
+      .set({ ...zone, syncedAt: now, ...(followsRestore && { restoredBackupAt: null }) })
+      .execute();
   });

@@ -126,7 +126,7 @@ const buildStreakTrigger = (name: string, event: string, dateExpression: string)
     where staleFromDate is null or staleFromDate > ${dateExpression};
   end`;
 
-const TRIGGERS = [
+export const TRIGGERS = [
   buildStreakTrigger('doseEventInserted', 'insert on doseEvent', 'new.date'),
   buildStreakTrigger(
     'doseEventUpdated',

@@ -1,0 +1,52 @@
+import { buildSchedule } from '../../../../test/support/builders';
+import { formatLocalTime } from '../../../../test/support/startTestApp';
+import { startWithSchedules } from '../../../../test/support/startWithSchedules';
+import { countDosesByDate } from './dayCounts';
+import { getDayOverview } from './dayOverview';
+
+const WEEKLY = { type: 'weekdays', weekdays: [1] };
+
+it.each([
+  [
+    'yesterday’s pending dose',
+    { times: ['23:00'] },
+    '2027-03-02 00:30',
+    ['2027-03-01 23:00', '2027-03-02 23:00'],
+  ],
+  [
+    'tomorrow’s dose that can be taken',
+    { times: ['00:30'], startDate: '2027-03-02' },
+    '2027-03-01 23:00',
+    ['2027-03-02 00:30'],
+  ],
+  ['a missed dose before halfway to the next', WEEKLY, '2027-03-04 19:00', ['2027-03-01 08:00']],
+  ['no missed dose from halfway to the next', WEEKLY, '2027-03-04 20:00', []],
+])('lists %s today', async (_, schedule, time, expectedTimes) => {
+  const app = await startWithSchedules([buildSchedule(schedule)]);
+  await app.advanceClock(time);
+  const { doses } = await getDayOverview(app.services, time.slice(0, 10));
+  expect(doses.map(dose => formatLocalTime(dose.scheduledAt))).toEqual(expectedTimes);
+});
+
+it.each([
+  ['2027-03-02', 'missed'],
+  ['2027-09-02', 'pending'],
+])('lists the dose of the distant day %s as %s', async (date, state) => {
+  const app = await startWithSchedules([buildSchedule()]);
+  await app.advanceClock('2027-03-20 12:00');
+  expect((await getDayOverview(app.services, date)).doses).toMatchObject([{ date, state }]);
+});
+
+it('counts the misses of yesterday until the end of today', async () => {
+  const app = await startWithSchedules([buildSchedule({ times: ['00:10', '12:00', '20:00'] })]);
+  await app.advanceClock('2027-03-09 23:59');
+  expect((await getDayOverview(app.services, '2027-03-09')).missedYesterdayCount).toBe(3);
+});
+
+it('counts the doses of a date by state', async () => {
+  const app = await startWithSchedules([buildSchedule({ times: ['08:00', '12:00', '20:00'] })]);
+  await app.takeDosesOnTime('12:00');
+  expect(
+    await countDosesByDate(app.services, { firstDate: '2027-03-01', lastDate: '2027-03-01' }),
+  ).toEqual({ '2027-03-01': { taken: 1, skipped: 0, missed: 1, pending: 1 } });
+});

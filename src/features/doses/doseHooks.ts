@@ -1,0 +1,46 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { useServices } from '../../shared/services/ServicesContext';
+import type { CalendarDate, DateRange } from '../../shared/time/calendarDate';
+import { countDosesByDate } from './day/dayCounts';
+import { getDayOverview } from './day/dayOverview';
+import { findDoseDetails } from './doseQueries';
+import { getDoseReview } from './doseReview';
+
+export const useDayOverview = (date: CalendarDate) => {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['dayOverview', date],
+    queryFn: () => getDayOverview(services, date),
+    placeholderData: keepPreviousData,
+  });
+};
+
+export const useDayCounts = (range: DateRange, medicationId?: string) => {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['dayCounts', range, medicationId],
+    queryFn: () => countDosesByDate(services, range, medicationId),
+  });
+};
+
+/** Returns the current state of a dose. Null for one that is gone, or more than a week ahead. */
+export const useDoseDetails = (doseId: string) => {
+  const { clock, database } = useServices();
+  return useQuery({
+    queryKey: ['doseDetails', doseId],
+    queryFn: async () => (await findDoseDetails(database, doseId, clock.getNow())) ?? null,
+    gcTime: 0,
+  });
+};
+
+/** The review is computed once, so an open dialog does not change while the user answers it. */
+export const useDoseReview = (doseId: string) => {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['doseReview', doseId],
+    queryFn: () => getDoseReview(services, doseId),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+};

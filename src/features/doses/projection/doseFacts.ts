@@ -1,0 +1,32 @@
+import type { PauseRow, ZoneChangeRow } from '../../../shared/database/schema';
+import type { Medication } from '../../medications/medication';
+import type { Regimen } from '../../medications/regimen';
+import type { Dose } from '../dose';
+import type { Intake } from '../limits/intake';
+
+/** A scheduled dose that was taken, skipped or missed, or whose outcome is unknown. */
+export type Outcome = Dose & { scheduledAt: number };
+
+export type RegimenFacts = Regimen & {
+  /** For each counted schedule, its outcomes other than the misses from `settledBefore` on. */
+  outcomeCountByScheduleId: Record<string, number>;
+};
+
+/** All that the pending doses of one medication follow from. It holds only the recent past. */
+export type DoseFacts = {
+  medication: Medication;
+  /** The projection replays the changes from this instant on. */
+  replayStart: number;
+  /** Before this instant, the stored outcomes are the history and the projection adds nothing. */
+  settledBefore: number;
+  /** The regimen at `replayStart` and all later ones, in the order in which they apply. */
+  regimens: RegimenFacts[];
+  /** The last change before `replayStart` and all later ones, in order. */
+  zoneChanges: ZoneChangeRow[];
+  pauses: PauseRow[];
+  /** In time order, from `replayStart` on. */
+  outcomeById: Map<string, Outcome>;
+  snoozedUntilByDoseId: Map<string, number>;
+  /** In time order. It includes the last intake, however old, and none that is dated after now. */
+  intakes: Intake[];
+};

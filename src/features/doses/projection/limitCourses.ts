@@ -1,0 +1,28 @@
+import { isAnswered, type DoseSlot } from './doseSlot';
+
+/** Removes the doses that lie beyond the count of their course. `slots` is in time order. */
+export const limitCourses = (slots: DoseSlot[], settledBefore: number): DoseSlot[] => {
+  const unansweredDatesByScheduleId = new Map<string, string[]>();
+
+  return slots.filter(slot => {
+    if (isAnswered(slot) || slot.scheduledAt < settledBefore) {
+      return true;
+    }
+    const { id, startDate, totalDoseCount, addedDoseCount } = slot.schedule;
+    const unansweredDates = unansweredDatesByScheduleId.get(id) ?? [];
+    unansweredDatesByScheduleId.set(id, unansweredDates);
+    // A later start date restarts the course.
+    while ((unansweredDates[0] ?? startDate) < startDate) {
+      unansweredDates.shift();
+    }
+
+    const usedCount =
+      (slot.segment.regimen.outcomeCountByScheduleId[id] ?? 0) + unansweredDates.length;
+    const isInCourse =
+      slot.outcome !== undefined || usedCount < (totalDoseCount ?? Infinity) + addedDoseCount;
+    if (isInCourse && !slot.isOptional) {
+      unansweredDates.push(slot.date);
+    }
+    return isInCourse;
+  });
+};
