@@ -20,7 +20,7 @@ import { MEDICATION_STATUSES } from '../../shared/database/enums';
 import { deleteDoseEntry, skipDoses, snoozeDoses } from '../doses/commands/stateCommands';
 import { editIntake, takeDose, takeUnscheduledDose } from '../doses/commands/takeCommands';
 import { EARLY_TAKE_WINDOW_MS } from '../doses/dose';
-import { MAX_AMOUNT } from '../medications/amounts';
+import { MAX_AMOUNT } from '../../shared/database/schema';
 import { setMedicationStatus } from '../medications/medicationCommands';
 import { refillStock } from '../medications/stock';
 import { upsertNote } from '../notes/noteCommands';

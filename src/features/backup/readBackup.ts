@@ -7,7 +7,6 @@ import {
 } from '../../shared/progress/createProgressReporter';
 import type { PickedFile } from '../../shared/services/fileSystem';
 import { BACKUP_FORMAT, BACKUP_VERSION, BackupError } from './backupFormat';
-import { checkBackupAge } from './checkBackupAge';
 import { checkDoseConsistency } from './checkDoseConsistency';
 import { checkRecordConsistency } from './checkRecordConsistency';
 import { doseGroupSchema } from './doseGroups';
@@ -91,6 +90,5 @@ export const readBackup = async (
   const content = await parseBackupFile(file, Object.keys(envelopeSchema.shape));
   checkHeader(content);
   const backup = await validateContent(content, onProgress);
-  checkBackupAge(backup, now);
   return backup;
 };

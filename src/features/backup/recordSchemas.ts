@@ -17,7 +17,7 @@ import type {
   UnpairedEditRow,
 } from '../../shared/database/schema';
 import { HEART_RATE_ZONES } from '../heartRate/zones';
-import { MAX_AMOUNT } from '../medications/amounts';
+import { MAX_AMOUNT } from '../../shared/database/schema';
 import { moodSchema } from '../notes/noteSchemas';
 import { SNOOZE_MINUTE_OPTIONS } from '../profile/profile';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './backupFormat';

@@ -10,7 +10,6 @@ import {
   type ProgressListener,
 } from '../../shared/progress/createProgressReporter';
 import type { DataServices, Services } from '../../shared/services/services';
-import { isStockLow } from '../medications/medication';
 import { SNOOZE_MINUTE_OPTIONS } from '../profile/profile';
 import { countDoses, decodeDoseGroup } from './doseGroups';
 import type { Backup } from './recordSchemas';
@@ -27,8 +26,7 @@ const buildMedicationRows = (backup: Backup): MedicationRow[] =>
       dosesGeneratedThrough: null,
       dosesInvalidatedAt: backup.createdAt,
     };
-    // Low stock crossed its threshold before the backup, and each crossing is notified once.
-    return { ...row, wasRefillNotified: toSqlBoolean(isStockLow(row)) };
+    return row;
   });
 
 const insertRecords = async (

@@ -1,7 +1,7 @@
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
-import { MAX_AMOUNT } from '../medications/amounts';
+import { MAX_AMOUNT } from '../../shared/database/schema';
 
 // The bounds are wider than those of the forms, so that no backup the app wrote is rejected.
 const MIN_DATE = '1900-01-01';
