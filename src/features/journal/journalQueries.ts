@@ -1,9 +1,10 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 
 import type { Database } from '../../shared/database/schema';
-import { getTimelineAt } from '../doses/dose';
-import { selectNamedDoses } from '../doses/doseQueries';
+import { getTimelineAt, HISTORY_STATES } from '../doses/dose';
+import { selectNamedDoses } from '../doses/doseRows';
 import { getZone } from '../heartRate/zones';
+import { selectNamedNotes } from '../notes/noteQueries';
 import { getAge } from '../profile/profile';
 import type { JournalCursor, JournalEntry } from './journalEntry';
 
@@ -40,7 +41,7 @@ const executeKeysetQuery = <Schema, Tables extends keyof Schema, Row>(
 };
 
 export const listDoseEntries: ListEntries = async (database, range) => {
-  const query = selectNamedDoses(database).where('state', '!=', 'pending');
+  const query = selectNamedDoses(database).where('state', 'in', HISTORY_STATES);
   const doses = await executeKeysetQuery(
     query,
     'doseEvent',
@@ -78,12 +79,9 @@ export const listReadingEntries: ListEntries = async (database, range) => {
 };
 
 export const listNoteEntries: ListEntries = async (database, range) => {
-  const query = database
-    .selectFrom('note')
-    .leftJoin('medication', 'medication.id', 'note.medicationId')
+  const query = selectNamedNotes(database)
     .leftJoin('reading', 'reading.noteId', 'note.id')
-    .selectAll('note')
-    .select(['medication.name as medicationName', 'reading.bpm as readingBpm']);
+    .select('reading.bpm as readingBpm');
   const notes = await executeKeysetQuery(query, 'note', sql.ref('note.createdAt'), range);
   return notes.map(note => ({
     kind: 'note',

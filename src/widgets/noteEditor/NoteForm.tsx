@@ -6,7 +6,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
-import { useMedications } from '../../features/medications/useMedications';
+import { useMedications } from '../../features/medications/medicationHooks';
 import { deleteNote, saveNote } from '../../features/notes/noteCommands';
 import { EMPTY_NOTE_CONTENT, noteSchema, type NoteValues } from '../../features/notes/noteSchemas';
 import type { NoteRow } from '../../shared/database/schema';
