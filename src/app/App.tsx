@@ -3,7 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ReminderStoreContext } from '../features/reminders/useReminderStore';
+import { ReminderStoreContext } from '../features/reminders/reminderHooks';
 import { RenderErrorScreen } from '../screens/RenderErrorScreen';
 import { ServicesContext } from '../shared/services/ServicesContext';
 import type { AppRuntime } from './appRuntime';

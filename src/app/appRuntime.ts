@@ -1,11 +1,14 @@
 import { MutationCache, notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
+import { attemptAsync } from 'es-toolkit';
 
-import { handleNotificationEvent } from '../features/reminders/handleNotificationEvent';
-import { SAVE_FAILURE_ID } from '../features/reminders/notificationIds';
-import { buildMessagePayload } from '../features/reminders/notificationPayloads';
+import {
+  displaySaveFailure,
+  handleNotificationAction,
+} from '../features/reminders/handleNotificationAction';
+import { handleNotificationPress } from '../features/reminders/handleNotificationPress';
 import { createReminderStore, type ReminderStore } from '../features/reminders/reminderStore';
 import { isCommand } from '../shared/services/commandMutation';
-import type { NotificationEvent } from '../shared/services/notifier';
+import type { NotificationAction } from '../shared/services/notifier';
 import type { Services } from '../shared/services/services';
 import { createSynchronizer, type Synchronizer } from './createSynchronizer';
 
@@ -40,31 +43,32 @@ export const startAppRuntime = (services: Services): AppRuntime => {
   });
   const synchronizer = createSynchronizer(services, queryClient, reminderStore);
 
-  /** Resolves to false when the event could not be applied to the database. */
-  const tryHandleEvent = async (event: NotificationEvent): Promise<boolean> => {
-    try {
+  const handleAction = async (action: NotificationAction, doseIds: string[]) => {
+    const [error] = await attemptAsync(async () => {
       await synchronizer.syncDatabase();
-      await handleNotificationEvent(services, reminderStore, event);
-      return true;
-    } catch (error) {
-      services.logger.logError(`The notification event ${event.type} failed`, error);
-      return false;
+      await handleNotificationAction(services, reminderStore, { action, doseIds });
+    });
+    if (error) {
+      services.logger.logError(`The notification action ${action} failed`, error);
+    }
+    await synchronizer.syncAppState();
+    const isSnoozeUnscheduled = action === 'snooze' && reminderStore.getState().hasSyncFailed;
+    if (error || isSnoozeUnscheduled) {
+      await displaySaveFailure(services, doseIds);
     }
   };
 
-  services.notifier.onSystemEvent(() => synchronizer.syncAppState());
-
   services.notifier.onAction(async event => {
-    if (event.type === 'display') {
-      return;
-    }
-    const wasHandled = await tryHandleEvent(event);
-    await synchronizer.syncAppState();
-
-    const isAction = event.type !== 'deliver' && event.type !== 'press';
-    const isSnoozeUnscheduled = event.type === 'snooze' && reminderStore.getState().hasSyncFailed;
-    if ((isAction && !wasHandled) || isSnoozeUnscheduled) {
-      await services.notifier.display(SAVE_FAILURE_ID, buildMessagePayload('saveFailure'));
+    switch (event.type) {
+      case 'display':
+        return;
+      case 'deliver':
+        return synchronizer.syncAppState();
+      case 'press':
+        handleNotificationPress(reminderStore, event, services.clock.getNow());
+        return synchronizer.syncAppState();
+      default:
+        return handleAction(event.type, event.payload.doseIds);
     }
   });
 

@@ -47,6 +47,7 @@ describe('nativePermissions', () => {
     ['app', openSettings, ['application']],
     ['notifications', openSettings, ['notifications']],
     ['reminderChannel', notifee.openNotificationSettings, ['reminders']],
+    ['alarmChannel', notifee.openNotificationSettings, ['alarms']],
     ['exactAlarms', notifee.openAlarmPermissionSettings, []],
     ['batteryOptimization', notifee.openBatteryOptimizationSettings, []],
   ])('opens the %s settings page', async (page, openPage, expectedArguments) => {

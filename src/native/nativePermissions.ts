@@ -16,6 +16,8 @@ const SETTINGS_PAGE_OPENERS: Record<SystemSettingsPage, () => Promise<void>> = {
   app: () => openSettings('application'),
   notifications: () => openSettings('notifications'),
   reminderChannel: () => notifee.openNotificationSettings(REMINDER_CHANNEL_ID),
+  reminderSound: () =>
+    SETTINGS_PAGE_OPENERS[Platform.OS === 'android' ? 'reminderChannel' : 'notifications'](),
   alarmChannel: () => notifee.openNotificationSettings(ALARM_CHANNEL_ID),
   exactAlarms: () => notifee.openAlarmPermissionSettings(),
   batteryOptimization: () => notifee.openBatteryOptimizationSettings(),

@@ -32,6 +32,7 @@ const getInitialStatus = (platform: FakePlatform): NotifierStatus => ({
   isChannelBlocked: false,
   isMuted: false,
   isAlarmMuted: false,
+  canLoseAlarms: platform === 'android',
   areExactAlarmsAllowed: platform === 'android' ? true : null,
   isBatteryOptimized: platform === 'android' ? false : null,
 });

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import type { Clock } from '../../src/shared/services/clock';
 import type {
   NotificationAction,
@@ -121,8 +123,8 @@ export const createFakeNotifier = ({ appLifecycle, clock, platform }: FakeNotifi
     dismiss: center.dismissNotification,
     /** Makes pending and future alarms fire `delayMs` late. They stay listed until they fire. */
     setDeliveryDelay: center.setDeliveryDelay,
-    /** The notifications `ids` stay listed but do not fire until they are scheduled again. */
-    loseAlarms: center.loseAlarms,
+    /** On Android, `ids` stay listed but do not fire until they are scheduled again. */
+    loseAlarms: platform === 'android' ? center.loseAlarms : noop,
     /** Sends `event` whatever is displayed, as for a duplicate action, and awaits the handler. */
     emitEvent,
     /** Sends an Android broadcast and awaits the handler. iOS and a force-stopped app get none. */

@@ -14,7 +14,7 @@ type Bundle = ReturnType<typeof loadBundle>;
 const NOTIFICATION_EVENT = 'app.notifee.notification-event';
 const ACTION_PRESS = 2;
 const TASK_ID = 1;
-const FULL_QUEUE_LENGTH = 63;
+const FULL_QUEUE_LENGTH = 64;
 
 const [platform, bundlePath] = process.argv.slice(2) as [FakePlatform, string];
 

@@ -82,8 +82,16 @@ export const isRequired = (dose: Dose): boolean => dose.state === 'pending' && !
 export const getMissedAt = ({ dueAt }: Pick<DoseTiming, 'dueAt'>): number =>
   dueAt + MISSED_TIMEOUT_MS;
 
+/** Returns the instant halfway to the next dose, until which a missed dose stays listed. */
+export const getHalfwayAt = ({ scheduledAt, nextDoseAt, usualGapMs }: DoseTiming): number =>
+  (scheduledAt + (nextDoseAt ?? scheduledAt + usualGapMs)) / 2;
+
 /** Returns the intake time that the answer "on time" records. */
-export const getOnTimeAt = ({ scheduledAt, gapEndsAt, dueAt }: DoseTiming): number =>
+export const getOnTimeAt = ({
+  scheduledAt,
+  gapEndsAt,
+  dueAt,
+}: Pick<DoseTiming, 'scheduledAt' | 'gapEndsAt' | 'dueAt'>): number =>
   gapEndsAt === dueAt ? dueAt : scheduledAt;
 
 export const getEarliestTakeAt = ({ scheduledAt }: Pick<DoseTiming, 'scheduledAt'>): number =>

@@ -4,6 +4,7 @@ import type { Database, ProfileRow } from '../../shared/database/schema';
 import type { DataServices } from '../../shared/services/services';
 
 export const SNOOZE_MINUTE_OPTIONS = [5, 10, 15, 30] as const;
+export const REPEAT_MINUTE_OPTIONS = [5, 10, 15, 30] as const;
 
 export type Profile = ProfileRow;
 

@@ -1,142 +1,95 @@
-import { isEqual, without } from 'es-toolkit';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { isEqual, sortBy, takeWhile } from 'es-toolkit';
 
 import type { LocalNotification, Notifier } from '../../shared/services/notifier';
-import {
-  isReminder,
-  QUEUE_EXHAUSTED_ID,
-  SAVE_FAILURE_ID,
-  TEST_REMINDER_ID,
-} from './notificationIds';
-import { buildMessagePayload } from './notificationPayloads';
-import type { DueNotification, NotificationPlan } from './planReminders';
+import type { Services } from '../../shared/services/services';
+import { findById, type NotifierState } from './notifierState';
 
-/** These notifications are not derived from the database, so no plan lists them. */
-const UNPLANNED_IDS = [SAVE_FAILURE_ID, TEST_REMINDER_ID];
+/** A notification that must be displayed. With `shouldSound` it is displayed anew. */
+export type DueNotification = LocalNotification & { shouldSound: boolean };
 
-export type NotifierState = {
-  scheduled: LocalNotification[];
-  displayed: LocalNotification[];
+export type NotificationPlan = {
+  due: DueNotification[];
+  /** Nearest first. */
+  upcoming: LocalNotification[];
+  /** Also renews the alarms that are listed as unchanged. */
+  shouldRecreateAlarms?: boolean;
 };
 
-const findById = <Item extends { id: string }>(items: Item[], id: string): Item | undefined =>
-  items.find(item => item.id === id);
+type NotifierCall = (notifier: Notifier) => Promise<unknown>;
 
-const listObsoleteIds = (
-  { due, upcoming }: NotificationPlan,
-  { scheduled, displayed }: NotifierState,
-): string[] =>
-  [
-    ...scheduled.filter(({ id }) => !findById(upcoming, id) && !findById(due, id)),
-    ...displayed.filter(({ id }) => !findById(due, id)),
-  ]
-    .map(({ id }) => id)
-    .filter(id => !UNPLANNED_IDS.includes(id));
+/** The clock has moved on since the plan was made, because the task was frozen or the clock set. */
+export class OutdatedPlanError extends Error {}
 
-/** Cancels the notifications that differ from `plan`, and creates none. */
-export const cancelOutdatedNotifications = async (
-  notifier: Notifier,
-  plan: NotificationPlan,
-  state: NotifierState,
-): Promise<void> => {
-  const planned = [...plan.due, ...plan.upcoming];
-  for (const { id, payload } of [...state.scheduled, ...state.displayed]) {
-    if (!isEqual(findById(planned, id)?.payload, payload)) {
-      await notifier.cancel(id);
+const MAX_PLAN_AGE_MS = millisecondsInMinute;
+
+const toCancelCall =
+  ({ id }: LocalNotification): NotifierCall =>
+  notifier =>
+    notifier.cancel(id);
+
+const listDisplayCalls = (due: DueNotification[], displayed: LocalNotification[]) =>
+  due.flatMap(({ id, at, payload, shouldSound }): NotifierCall[] => {
+    if (shouldSound) {
+      return [notifier => notifier.display(id, payload)];
     }
-  }
-};
-
-const applyDueNotification = async (
-  notifier: Notifier,
-  { id, payload, displayPolicy }: DueNotification,
-  state: NotifierState,
-): Promise<void> => {
-  const displayed = findById(state.displayed, id);
-  const isAlarmLate = findById(state.scheduled, id) !== undefined;
-  if (displayed) {
-    if (!isEqual(displayed.payload, payload)) {
-      await notifier.displaySilently(id, displayed.at, payload);
-    }
-  } else if (displayPolicy === 'always' || (displayPolicy === 'ifAlarmIsLate' && isAlarmLate)) {
-    await notifier.display(id, payload);
-  } else if (isAlarmLate) {
-    await notifier.cancel(id);
-  }
-};
-
-/** Schedules the queue-exhausted notification for `at`, or cancels it when `at` is `Infinity`. */
-const moveQueueEnd = (notifier: Notifier, at: number): Promise<unknown> =>
-  at === Infinity
-    ? notifier.cancel(QUEUE_EXHAUSTED_ID)
-    : notifier.schedule(QUEUE_EXHAUSTED_ID, at, buildMessagePayload('queueExhausted'));
+    return isEqual(findById(displayed, id)?.payload, payload)
+      ? []
+      : [notifier => notifier.displaySilently(id, at, payload)];
+  });
 
 /**
- * Moves the queue-exhausted notification to the first changed reminder, and returns its time. A
- * failure or a crash during the changes then leaves no dose without a reminder or that notification.
+ * Orders the changes by time, so that an interrupted sync leaves the near part of the queue right
+ * and the far part as it was. A cancellation precedes each addition, so the queue never overflows.
  */
-const endQueueBeforeChanges = async (
-  notifier: Notifier,
-  {
-    changedNotifications,
-    state,
-    recreatesAlarms,
-  }: {
-    changedNotifications: LocalNotification[];
-    state: NotifierState;
-    recreatesAlarms: boolean;
-  },
-): Promise<number> => {
-  let queueEndAt = findById(state.scheduled, QUEUE_EXHAUSTED_ID)?.at ?? Infinity;
-  if (findById(state.displayed, QUEUE_EXHAUSTED_ID)) {
-    await notifier.cancel(QUEUE_EXHAUSTED_ID);
-    queueEndAt = Infinity;
-  }
-  const firstChange = changedNotifications.find(
-    notification => isReminder(notification) || notification.id === QUEUE_EXHAUSTED_ID,
-  );
-  if (firstChange && (recreatesAlarms || firstChange.at < queueEndAt)) {
-    await moveQueueEnd(notifier, firstChange.at);
-    return firstChange.at;
-  }
-  return queueEndAt;
+const listQueueCalls = (changed: LocalNotification[], obsolete: LocalNotification[]) => {
+  const remaining = sortBy(obsolete, ['at']);
+  const calls = changed.flatMap(({ id, at, payload }): NotifierCall[] => {
+    const earlierCount = takeWhile(remaining, notification => notification.at <= at).length;
+    const cancelled = remaining.splice(0, Math.max(1, earlierCount));
+    return [...cancelled.map(toCancelCall), notifier => notifier.schedule(id, at, payload)];
+  });
+  return [...calls, ...remaining.map(toCancelCall)];
 };
 
-/** Makes the calls that turn `state` into `plan`. `recreatesAlarms` also renews unchanged alarms. */
-export const applyNotificationPlan = async (
-  notifier: Notifier,
-  {
-    plan,
-    state,
-    recreatesAlarms,
-  }: { plan: NotificationPlan; state: NotifierState; recreatesAlarms: boolean },
-): Promise<void> => {
-  const obsoleteIds = listObsoleteIds(plan, state);
-  const changedNotifications = plan.upcoming.filter(
+const listCalls = (
+  { due, upcoming, shouldRecreateAlarms }: NotificationPlan,
+  { scheduled, displayed }: NotifierState,
+): NotifierCall[] => {
+  const obsoleteDisplayed = displayed.filter(({ id }) => !findById(due, id));
+  // Removing a displayed notification also removes a scheduled one with its id.
+  const remainingScheduled = scheduled.filter(({ id }) => !findById(obsoleteDisplayed, id));
+  const changed = upcoming.filter(
     notification =>
-      recreatesAlarms ||
-      obsoleteIds.includes(notification.id) ||
-      !isEqual(findById(state.scheduled, notification.id), notification),
+      shouldRecreateAlarms || !isEqual(findById(remainingScheduled, notification.id), notification),
   );
+  const obsolete = remainingScheduled.filter(({ id }) => !findById([...due, ...upcoming], id));
+  return [
+    ...listDisplayCalls(due, displayed),
+    ...obsoleteDisplayed.map(toCancelCall),
+    ...listQueueCalls(changed, obsolete),
+  ];
+};
 
-  const queueEndAt = await endQueueBeforeChanges(notifier, {
-    changedNotifications,
-    state,
-    recreatesAlarms,
-  });
-  for (const notification of plan.due) {
-    await applyDueNotification(notifier, notification, state);
-  }
-  for (const id of without(obsoleteIds, QUEUE_EXHAUSTED_ID)) {
-    await notifier.cancel(id);
-  }
-  for (const { id, at, payload } of changedNotifications) {
-    if (id !== QUEUE_EXHAUSTED_ID) {
-      await notifier.schedule(id, at, payload);
+/** The permission can return while the app is closed, so the alarms that are still right stay. */
+const listCallsWithoutPermission = ({ upcoming }: NotificationPlan, state: NotifierState) =>
+  [...state.scheduled, ...state.displayed]
+    .filter(notification => !isEqual(findById(upcoming, notification.id), notification))
+    .map(toCancelCall);
+
+/** Makes the fewest calls that turn `state` into `plan`, which was made at `now`. */
+export const applyNotificationPlan = async (
+  { clock, notifier }: Pick<Services, 'clock' | 'notifier'>,
+  plan: NotificationPlan,
+  { state, now }: { state: NotifierState; now: number },
+): Promise<void> => {
+  const calls = state.status.isPermissionGranted
+    ? listCalls(plan, state)
+    : listCallsWithoutPermission(plan, state);
+  for (const call of calls) {
+    if (Math.abs(clock.getNow() - now) > MAX_PLAN_AGE_MS) {
+      throw new OutdatedPlanError(`The plan of ${now} is outdated at ${clock.getNow()}`);
     }
-  }
-
-  const plannedEndAt = findById(plan.upcoming, QUEUE_EXHAUSTED_ID)?.at ?? Infinity;
-  if (plannedEndAt !== queueEndAt) {
-    await moveQueueEnd(notifier, plannedEndAt);
+    await call(notifier);
   }
 };

@@ -1,17 +1,29 @@
-export const QUEUE_EXHAUSTED_ID = 'queueExhausted';
-export const SAVE_FAILURE_ID = 'saveFailure';
-export const TEST_REMINDER_ID = 'testReminder';
+/** The kinds that ask for a dose: when it is due, until it is missed, and on the day after. */
+export const REMINDER_KINDS = ['reminder', 'repeat', 'missed'] as const;
 
-export const getReminderId = (dueAt: number): string => `reminder:${dueAt}`;
+export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
-/** Returns true for the first reminder of a dose or a snooze, and false for its repeat. */
-export const isReminder = ({ id, at }: { id: string; at: number }): boolean =>
-  id === getReminderId(at);
+export type NotificationKind =
+  | ReminderKind
+  | 'limit'
+  | 'queueExhausted'
+  | 'refill'
+  | 'review'
+  | 'intakeTime'
+  | 'saveFailure'
+  | 'testReminder';
 
-export const getRepeatId = (scheduledAt: number): string => `repeat:${scheduledAt}`;
+/** The first of `keys` names the subject: a due instant, a dose or a medication. */
+export const createNotificationId = (
+  kind: NotificationKind,
+  ...keys: (string | number)[]
+): string => [kind, ...keys].join(':');
 
-export const getReviewId = (doseId: string): string => `review:${doseId}`;
+export const getNotificationKind = (id: string): NotificationKind =>
+  id.split(':')[0] as NotificationKind;
 
-export const getRefillId = (medicationId: string): string => `refill:${medicationId}`;
+/** Returns the part of `id` after its kind. */
+export const getNotificationKey = (id: string): string => id.slice(id.indexOf(':') + 1);
 
-export const getNotificationKind = (id: string): string | undefined => id.split(':')[0];
+export const isReminderKind = (kind: NotificationKind): kind is ReminderKind =>
+  REMINDER_KINDS.some(reminderKind => reminderKind === kind);

@@ -1,12 +1,25 @@
 import { union, without } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { NotificationAction } from '../../shared/services/notifier';
+import type { DoseChange } from '../doses/commands/changeDoses';
+
+export type NotificationSubject =
+  /** `intakeTime` offers to correct the time at which the doses were logged as taken. */
+  | { kind: 'doses' | 'intakeTime'; doseIds: string[] }
+  | { kind: 'refill' | 'limit'; medicationId: string }
+  | { kind: 'today' };
+
+export type NotificationResult = { action: NotificationAction; changes: DoseChange[] };
+
 export type ReminderState = {
   /** Doses that Take all or a notification left unlogged until the user answers a question. */
   doseIdsToReview: string[];
   hasSyncFailed: boolean;
-  /** Increases each time that a notification is used to open the app. */
-  notificationPressCount: number;
+  /** The last tap on a notification's body. */
+  lastPress: { subject: NotificationSubject; at: number } | null;
+  /** The last tap on a notification's button that changed a dose. */
+  lastResult: (NotificationResult & { at: number }) | null;
 };
 
 /** Passes state from the notification handler and the sync, which run outside React, to screens. */
@@ -16,7 +29,8 @@ export const createReminderStore = (): ReminderStore =>
   createStore<ReminderState>(() => ({
     doseIdsToReview: [],
     hasSyncFailed: false,
-    notificationPressCount: 0,
+    lastPress: null,
+    lastResult: null,
   }));
 
 export const enqueueReviews = (store: ReminderStore, doseIds: string[]): void =>
@@ -24,11 +38,3 @@ export const enqueueReviews = (store: ReminderStore, doseIds: string[]): void =>
 
 export const dequeueReview = (store: ReminderStore, doseId: string): void =>
   store.setState(({ doseIdsToReview }) => ({ doseIdsToReview: without(doseIdsToReview, doseId) }));
-
-/** Calls `listener` each time that a notification is tapped. Returns the unsubscribe function. */
-export const subscribeToPresses = (store: ReminderStore, listener: () => void): (() => void) =>
-  store.subscribe((state, previousState) => {
-    if (state.notificationPressCount > previousState.notificationPressCount) {
-      listener();
-    }
-  });

@@ -208,8 +208,8 @@ describe('the notifier', () => {
   });
 
   it.each([
-    ['android', { areExactAlarmsAllowed: false, isBatteryOptimized: true }],
-    ['ios', { areExactAlarmsAllowed: null, isBatteryOptimized: null }],
+    ['android', { canLoseAlarms: true, areExactAlarmsAllowed: false, isBatteryOptimized: true }],
+    ['ios', { canLoseAlarms: false, areExactAlarmsAllowed: null, isBatteryOptimized: null }],
   ])('reports the status of a new installation on %s', async (platform, expectedStatus) => {
     const { notifier } = setUpNotifier(platform);
 

@@ -30,6 +30,7 @@ const getAndroidStatus = async (settings: NotificationSettings): Promise<Notifie
     isChannelBlocked: reminderChannel?.blocked ?? false,
     isMuted: isChannelMuted(reminderChannel),
     isAlarmMuted: isChannelMuted(await notifee.getChannel(ALARM_CHANNEL_ID)),
+    canLoseAlarms: true,
     areExactAlarmsAllowed: settings.android.alarm !== AndroidNotificationSetting.DISABLED,
     isBatteryOptimized: await notifee.isBatteryOptimizationEnabled(),
   };
@@ -45,6 +46,7 @@ const getIosStatus = (settings: NotificationSettings): NotifierStatus => {
     isChannelBlocked: false,
     isMuted: isDisabled(sound) || (isDisabled(alert) && isDisabled(lockScreen)),
     isAlarmMuted: false,
+    canLoseAlarms: false,
     areExactAlarmsAllowed: null,
     isBatteryOptimized: null,
   };

@@ -154,6 +154,12 @@ export type SnoozeRow = {
   snoozedUntil: number;
 };
 
+/** The reminder of a pending dose was scheduled or displayed for `dueAt`. Backups omit it. */
+export type ReminderDeliveryRow = {
+  doseId: string;
+  dueAt: number;
+};
+
 /** What the sync changed when the clock went back, kept in case that the new time is wrong. */
 export type ClockRollbackRow = {
   id: number;
@@ -234,6 +240,7 @@ export type DatabaseSchema = {
   zoneChange: WithGeneratedId<ZoneChangeRow>;
   doseEvent: DoseEventRow;
   snooze: SnoozeRow;
+  reminderDelivery: ReminderDeliveryRow;
   clockRollback: WithGeneratedId<ClockRollbackRow>;
   reading: ReadingRow;
   note: NoteRow;

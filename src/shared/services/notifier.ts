@@ -46,6 +46,8 @@ export type NotifierStatus = {
   isMuted: boolean;
   /** True when Android's alarm channel is blocked or has no sound. */
   isAlarmMuted: boolean;
+  /** True on Android, where `listScheduled` also lists alarms that the system has deleted. */
+  canLoseAlarms: boolean;
   /** Null on iOS, which has no such setting. */
   areExactAlarmsAllowed: boolean | null;
   /** Null on iOS, which has no such setting. */

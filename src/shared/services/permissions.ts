@@ -2,6 +2,7 @@ export type SystemSettingsPage =
   | 'app'
   | 'notifications'
   | 'reminderChannel'
+  | 'reminderSound'
   | 'alarmChannel'
   | 'exactAlarms'
   | 'batteryOptimization';

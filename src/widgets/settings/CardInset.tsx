@@ -7,11 +7,16 @@ type CardInsetProps = {
   children: ReactNode;
 };
 
-/** Pads a banner or a button between the rows of a list card. */
+/** Pads a banner or buttons between the rows of a list card. */
 export const CardInset = ({ children }: CardInsetProps) => (
   <View style={styles.inset}>{children}</View>
 );
 
 const styles = StyleSheet.create({
-  inset: { paddingHorizontal: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  inset: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
 });

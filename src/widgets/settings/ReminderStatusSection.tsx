@@ -1,14 +1,16 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
 
+import { canDisplay } from '../../features/reminders/notifierState';
+import { useReminderStatus } from '../../features/reminders/reminderHooks';
 import {
   sendTestReminder,
   TEST_REMINDER_DELAY_SECONDS,
   type ReminderStatus,
 } from '../../features/reminders/reminderStatus';
-import { useReminderStatus } from '../../features/reminders/useReminderStatus';
 import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import { useCommand } from '../../shared/services/useCommand';
 import { useToday } from '../../shared/time/useNow';
@@ -28,7 +30,7 @@ const StatusBanner = ({ status }: StatusProps) => {
   const { t } = useTranslation('settings', { keyPrefix: 'status' });
   const today = useToday();
 
-  if (!status.isPermissionGranted || status.isChannelBlocked) {
+  if (!canDisplay(status)) {
     return <Banner tone="warning" icon={BellOff} title={t('blocked')} text={t('blockedText')} />;
   }
   if (status.scheduledUntil === null) {
@@ -46,13 +48,14 @@ const StatusBanner = ({ status }: StatusProps) => {
   );
 };
 
-const TestReminderButton = ({ status }: StatusProps) => {
+const TestReminderButton = ({ status, isAlarm }: StatusProps & { isAlarm: boolean }) => {
   const { t } = useTranslation('settings', { keyPrefix: 'status' });
   const showToast = useShowToast();
   // Android accepts a notification for a blocked channel and never displays it.
+  const isBlocked = isAlarm ? status.isAlarmMuted : status.isChannelBlocked;
   const testCommand = useCommand(sendTestReminder, result =>
     showToast(
-      result === 'denied' || status.isChannelBlocked
+      result === 'denied' || isBlocked
         ? { message: t('testBlocked'), tone: 'warning' }
         : { message: t('testSent', { seconds: TEST_REMINDER_DELAY_SECONDS }) },
     ),
@@ -61,10 +64,10 @@ const TestReminderButton = ({ status }: StatusProps) => {
   return (
     <Button
       variant="tonal"
-      icon={BellRing}
-      label={t('sendTest')}
+      icon={isAlarm ? AlarmClock : BellRing}
+      label={t(isAlarm ? 'sendTestAlarm' : 'sendTest')}
       isLoading={testCommand.isPending}
-      onPress={testCommand.mutate}
+      onPress={() => testCommand.mutate({ isAlarm })}
     />
   );
 };
@@ -82,6 +85,10 @@ export const ReminderStatusSection = () => {
             </CardInset>
             <SystemSettingRow page="notifications" hasProblem={!status.isPermissionGranted} />
             {status.isChannelBlocked && <SystemSettingRow page="reminderChannel" hasProblem />}
+            {canDisplay(status) && (
+              <SystemSettingRow page="reminderSound" hasProblem={status.isMuted} />
+            )}
+            {status.isAlarmMuted && <SystemSettingRow page="alarmChannel" hasProblem />}
             {status.areExactAlarmsAllowed !== null && (
               <SystemSettingRow page="exactAlarms" hasProblem={!status.areExactAlarmsAllowed} />
             )}
@@ -89,7 +96,8 @@ export const ReminderStatusSection = () => {
               <SystemSettingRow page="batteryOptimization" hasProblem={status.isBatteryOptimized} />
             )}
             <CardInset>
-              <TestReminderButton status={status} />
+              <TestReminderButton status={status} isAlarm={false} />
+              <TestReminderButton status={status} isAlarm />
             </CardInset>
           </>
         )}

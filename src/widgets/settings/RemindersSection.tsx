@@ -3,7 +3,12 @@ import Eye from 'lucide-react-native/icons/eye';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 
-import { SNOOZE_MINUTE_OPTIONS, updateProfile, type Profile } from '../../features/profile/profile';
+import {
+  REPEAT_MINUTE_OPTIONS,
+  SNOOZE_MINUTE_OPTIONS,
+  updateProfile,
+  type Profile,
+} from '../../features/profile/profile';
 import { toSqlBoolean } from '../../shared/database/schema';
 import { useCommand } from '../../shared/services/useCommand';
 import { Card } from '../../shared/ui/layout/Card';
@@ -31,12 +36,19 @@ export const RemindersSection = ({ profile }: RemindersSectionProps) => {
         onChange={snoozeMinutes => updateCommand.mutate({ snoozeMinutes })}
       />
       <Divider />
-      <SwitchRow
+      <ChoiceRow<number | null>
         icon={Repeat}
         label={t('reminders.repeat')}
         description={t('reminders.repeatText')}
-        value={profile.repeatMinutes !== null}
-        onChange={isOn => updateCommand.mutate({ repeatMinutes: isOn ? 30 : null })}
+        options={[
+          ...REPEAT_MINUTE_OPTIONS.map(count => ({
+            value: count,
+            label: t('reminders.repeatMinutes', { count }),
+          })),
+          { value: null, label: t('reminders.repeatNever') },
+        ]}
+        value={profile.repeatMinutes}
+        onChange={repeatMinutes => updateCommand.mutate({ repeatMinutes })}
       />
       <Divider />
       <SwitchRow

@@ -3,7 +3,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { useReminderSettingsLink } from '../../features/reminders/useReminderSettingsLink';
+import { useReminderSettingsLink } from '../../features/reminders/reminderHooks';
 import type { SystemSettingsPage } from '../../shared/services/permissions';
 import { sizes } from '../../shared/theme/tokens';
 import { Divider } from '../../shared/ui/lists/Divider';

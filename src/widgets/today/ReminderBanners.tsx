@@ -2,29 +2,20 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useReminderSettingsLink } from '../../features/reminders/useReminderSettingsLink';
-import { useReminderStatus } from '../../features/reminders/useReminderStatus';
-import { useReminderStore } from '../../features/reminders/useReminderStore';
-import type { NotifierStatus } from '../../shared/services/notifier';
+import {
+  useReminderSettingsLink,
+  useReminderStatus,
+  useReminderStore,
+} from '../../features/reminders/reminderHooks';
+import { findReminderProblem } from '../../features/reminders/reminderStatus';
 import { Banner } from '../../shared/ui/feedback/Banner';
-
-/** Returns the system page that fixes the most serious problem in `status`, or null for none. */
-const findSettingsPage = (status: NotifierStatus) => {
-  if (!status.isPermissionGranted) {
-    return 'notifications';
-  }
-  if (status.isChannelBlocked) {
-    return 'reminderChannel';
-  }
-  return status.areExactAlarmsAllowed === false ? 'exactAlarms' : null;
-};
 
 export const ReminderBanners = () => {
   const { t } = useTranslation('today');
   const openSettingsPage = useReminderSettingsLink();
   const { data: status } = useReminderStatus();
   const hasSyncFailed = useStore(useReminderStore(), state => state.hasSyncFailed);
-  const settingsPage = status && findSettingsPage(status);
+  const problem = status && findReminderProblem(status);
 
   return (
     <>
@@ -35,15 +26,15 @@ export const ReminderBanners = () => {
           text={t('banners.syncFailedText')}
         />
       )}
-      {settingsPage && (
+      {problem && (
         <Banner
           tone="warning"
           icon={BellOff}
-          title={t(`banners.${settingsPage}.title`)}
-          text={t(`banners.${settingsPage}.text`)}
+          title={t(`banners.${problem}.title`)}
+          text={t(`banners.${problem}.text`)}
           action={{
             label: t('banners.openSettings'),
-            onPress: () => openSettingsPage(settingsPage),
+            onPress: () => openSettingsPage(problem),
           }}
         />
       )}

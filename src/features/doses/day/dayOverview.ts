@@ -13,6 +13,7 @@ import {
   canTake,
   compareDoses,
   EARLY_TAKE_WINDOW_MS,
+  getHalfwayAt,
   getMissedAt,
   HISTORY_STATES,
   isRequired,
@@ -55,8 +56,7 @@ export type DayOverview = {
 const listOtherDateDoses = (timeline: ProjectedDose[], now: number): ProjectedDose[] => {
   const startOfToday = getStartOfDate(toCalendarDate(now));
   return timeline.filter(dose => {
-    const nextDoseAt = dose.nextDoseAt ?? dose.scheduledAt + dose.usualGapMs;
-    const halfwayAt = (dose.scheduledAt + nextDoseAt) / 2;
+    const halfwayAt = getHalfwayAt(dose);
     if (dose.actedAt !== null) {
       const wasListedToday = Math.max(halfwayAt, getMissedAt(dose)) > dose.actedAt;
       return wasListedToday && dose.actedAt >= startOfToday && dose.actedAt <= now;

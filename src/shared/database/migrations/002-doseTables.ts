@@ -77,6 +77,10 @@ export const DOSE_TABLES = [
     savedAt integer not null,
     snoozedUntil integer not null
   ) strict`,
+  `create table reminderDelivery (
+    doseId text primary key,
+    dueAt integer not null
+  ) strict, without rowid`,
   `create table clockRollback (
     id integer primary key,
     fromAt integer not null,
