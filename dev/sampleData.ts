@@ -3,10 +3,9 @@ import { range } from 'es-toolkit';
 
 import { skipDoses } from '../src/features/doses/commands/stateCommands';
 import { takeDose, takeUnscheduledDose } from '../src/features/doses/commands/takeCommands';
-import { isScheduled } from '../src/features/doses/dose';
 import { syncDoseEvents } from '../src/features/doses/sync/syncDoseEvents';
-import { deleteMedication, saveMedication } from '../src/features/medications/medicationCommands';
-import { setStockCount } from '../src/features/medications/stock';
+import { deleteMedication } from '../src/features/medications/medicationCommands';
+import { saveMedication } from '../src/features/prescriptions/saveMedication';
 import { completeOnboarding } from '../src/features/profile/onboarding';
 import { updateProfile } from '../src/features/profile/profile';
 import type { NoteRow, ReadingRow } from '../src/shared/database/schema';
@@ -85,8 +84,9 @@ const logElapsedDoses = async (
     .where('medicationId', 'in', medicationIds)
     .where('state', '=', 'missed')
     .orderBy('scheduledAt')
+    .$narrowType<{ scheduledAt: number }>()
     .execute();
-  for (const [index, dose] of doses.filter(isScheduled).entries()) {
+  for (const [index, dose] of doses.entries()) {
     if (dose.date >= streakStartDate || index % 13 !== 0) {
       await takeDose(services, {
         doseId: dose.id,
@@ -127,7 +127,7 @@ export const loadSampleData = async (services: Services): Promise<void> => {
     await takeUnscheduledDose(services, { medicationId: AS_NEEDED_MEDICATION_ID, intakeAt });
   }
   for (const { id, stockCount } of medications) {
-    await setStockCount(database, id, stockCount);
+    await database.updateTable('medication').set({ stockCount }).where('id', '=', id).execute();
   }
   await database.replaceInto('reading').values(buildReadings(today)).execute();
   await database.replaceInto('note').values(buildNotes(today)).execute();

@@ -1,4 +1,4 @@
-import type { MedicationInput } from '../src/features/medications/medicationCommands';
+import type { MedicationInput } from '../src/features/prescriptions/saveMedication';
 import type { CalendarDate } from '../src/shared/time/calendarDate';
 import { buildMedication, buildSchedule } from '../test/support/builders';
 
@@ -12,7 +12,7 @@ export const buildSampleMedications = (startDate: CalendarDate): MedicationInput
     strength: '500 mg',
     stockCount: 46,
     refillThreshold: 10,
-    notes: 'Take with food.',
+    instructions: 'Take with food.',
     schedules: [buildSchedule({ startDate, times: ['08:00', '20:00'] })],
   }),
   buildMedication({

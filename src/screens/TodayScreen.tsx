@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { NamedDose } from '../features/doses/dose';
-import { useDayOverview } from '../features/doses/useDoseQueries';
-import { useMedicationNotes } from '../features/medications/useMedicationNotes';
+import { useDayOverview } from '../features/doses/doseHooks';
 import { useAppNavigation } from '../shared/navigation/useAppNavigation';
 import { spacing } from '../shared/theme/tokens';
 import { useToday } from '../shared/time/useNow';
@@ -26,7 +25,6 @@ import { NextDoseCard } from '../widgets/today/NextDoseCard';
 import { RefillBanners } from '../widgets/today/RefillBanners';
 import { TodayBanners } from '../widgets/today/TodayBanners';
 import { TodayHeader } from '../widgets/today/TodayHeader';
-import { useLowStockGroups } from '../widgets/today/useLowStockGroups';
 import { useNotificationPress } from '../widgets/today/useNotificationPress';
 import { useScrollToNextDose } from '../widgets/today/useScrollToNextDose';
 import { useSelectedDate } from '../widgets/today/useSelectedDate';
@@ -44,11 +42,9 @@ export const TodayScreen = () => {
   const overviewQuery = useDayOverview(selectedDate);
   // After a failed refresh the cached overview could show a taken dose as due.
   const overview = overviewQuery.isError ? undefined : overviewQuery.data;
-  const { data: notes } = useMedicationNotes();
-  const { initiallyLow, newlyLow } = useLowStockGroups();
   const items = useMemo(
-    () => (overview ? buildDayItems(overview, notes ?? {}, today) : []),
-    [overview, notes, today],
+    () => (overview ? buildDayItems(overview, {}, today) : []),
+    [overview, today],
   );
   const { listRef, handleListLoad, scrollToNextDose } = useScrollToNextDose(
     items,
@@ -87,7 +83,7 @@ export const TodayScreen = () => {
                 <NextDoseCard nextDoses={overview.nextDoses} onShowDose={scrollToNextDose} />
               )}
             </TodayHeader>
-            <TodayBanners lowStockMedications={initiallyLow} />
+            <TodayBanners overview={overview} />
             {overview?.hasMedications && (
               <WeekStrip selectedDate={selectedDate} onSelect={selectDate} />
             )}
@@ -95,7 +91,7 @@ export const TodayScreen = () => {
         }
         ListFooterComponent={
           <Gutter>
-            <RefillBanners medications={newlyLow} />
+            <RefillBanners medications={overview?.lowStockMedications ?? []} />
           </Gutter>
         }
         ListFooterComponentStyle={styles.footer}
@@ -119,7 +115,7 @@ export const TodayScreen = () => {
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
       />
       {isScrolled && <StatusBarBackground />}
-      {openDose && <DoseSheet dose={openDose} onClose={() => setOpenDose(null)} />}
+      {openDose && <DoseSheet doseId={openDose.id} onClose={() => setOpenDose(null)} />}
       <IntakeDialogs flow={intakeFlow} />
     </View>
   );

@@ -1,7 +1,7 @@
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useDoseReview } from '../../features/doses/useDoseQueries';
+import { useDoseReview } from '../../features/doses/doseHooks';
 import { dequeueReview } from '../../features/reminders/reminderStore';
 import { useReminderStore } from '../../features/reminders/useReminderStore';
 import { useIsForeground } from '../../shared/services/useIsForeground';
@@ -27,7 +27,7 @@ const DoseReview = ({ doseId }: DoseReviewProps) => {
   const store = useReminderStore();
   const { data: review, isError } = useDoseReview(doseId);
   const handleFinish = useCallback(() => dequeueReview(store, doseId), [doseId, store]);
-  const hasNothingToAsk = isError || review?.kind === 'resolved';
+  const hasNothingToAsk = isError || review?.status === 'resolved';
 
   useEffect(() => {
     if (hasNothingToAsk) {
@@ -35,18 +35,21 @@ const DoseReview = ({ doseId }: DoseReviewProps) => {
     }
   }, [handleFinish, hasNothingToAsk]);
 
-  switch (review?.kind) {
+  switch (review?.status) {
     case 'timeQuestion':
-      return <ReviewDialogs initialStep={review} onFinish={handleFinish} />;
+      return (
+        <ReviewDialogs initialStep={{ ...review, kind: 'timeQuestion' }} onFinish={handleFinish} />
+      );
     case 'warning':
       return (
         <ReviewDialogs
-          initialStep={{ ...review, request: createDoseRequest(review.dose) }}
+          initialStep={{ ...review, kind: 'warning', request: createDoseRequest(review.dose) }}
           onFinish={handleFinish}
         />
       );
+    case 'tooClose':
     case 'confirmation':
-      return <DoseSheet dose={review.dose} onClose={handleFinish} />;
+      return <DoseSheet doseId={doseId} onClose={handleFinish} />;
     default:
       return null;
   }

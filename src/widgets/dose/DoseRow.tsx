@@ -10,7 +10,7 @@ import { TimelineRow } from '../../shared/ui/lists/TimelineRow';
 import { DOSE_STATUS_STYLES, getDoseStatus } from './doseStatus';
 
 type DoseRowProps = {
-  dose: NamedDose;
+  dose: NamedDose & { snoozedUntil?: number | null };
   /** Replaces the name of the dose's status. */
   stateLabel?: string;
   note?: string;

@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { isLogged, isScheduled, type NamedDose } from '../../features/doses/dose';
-import { useDoseDetails } from '../../features/doses/useDoseQueries';
+import { isLogged } from '../../features/doses/dose';
+import { useDoseDetails } from '../../features/doses/doseHooks';
 import { useNow } from '../../shared/time/useNow';
 import { Button } from '../../shared/ui/controls/Button';
 import { Sheet } from '../../shared/ui/overlays/Sheet';
@@ -18,14 +18,14 @@ import { useDoseStateActions } from './useDoseStateActions';
 import { useIntakeFlow } from './useIntakeFlow';
 
 type DoseSheetProps = {
-  dose: NamedDose;
+  doseId: string;
   onClose: () => void;
 };
 
 /** Shows a dose and corrects it. It is open while mounted and closes after each action. */
-export const DoseSheet = ({ dose: listedDose, onClose }: DoseSheetProps) => {
+export const DoseSheet = ({ doseId, onClose }: DoseSheetProps) => {
   const { t } = useTranslation('doses');
-  const { data: details } = useDoseDetails(listedDose);
+  const { data: details } = useDoseDetails(doseId);
   const now = useNow();
   const intakeFlow = useIntakeFlow(onClose);
   const { skipDose, cancelSnooze, deleteEntry } = useDoseStateActions();
@@ -46,7 +46,7 @@ export const DoseSheet = ({ dose: listedDose, onClose }: DoseSheetProps) => {
   };
 
   const handleStateChange = (choice: DoseStateChoice) => {
-    if (choice === 'taken') {
+    if (choice === 'taken' && dose.scheduledAt !== null) {
       intakeFlow.takeDose(dose);
     } else if (choice === 'skipped') {
       skipDose(dose);
@@ -60,8 +60,8 @@ export const DoseSheet = ({ dose: listedDose, onClose }: DoseSheetProps) => {
     <>
       <Sheet isOpen={intakeFlow.step === null} title={dose.name} onClose={onClose}>
         <DoseFacts dose={dose} />
-        {medication.notes !== null && <AppText>{medication.notes}</AppText>}
-        {isScheduled(dose) && <DoseStateChips dose={dose} onChange={handleStateChange} />}
+        {medication.instructions !== null && <AppText>{medication.instructions}</AppText>}
+        {dose.scheduledAt !== null && <DoseStateChips dose={dose} onChange={handleStateChange} />}
         {dose.state === 'taken' && (
           <Button
             variant="tonal"

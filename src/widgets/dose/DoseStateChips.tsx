@@ -6,7 +6,7 @@ import {
   getEarliestTakeAt,
   getMissedAt,
   isLogged,
-  type ScheduledDose,
+  type ProjectedDose,
 } from '../../features/doses/dose';
 import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import { useNow, useToday } from '../../shared/time/useNow';
@@ -16,7 +16,7 @@ import { AppText } from '../../shared/ui/primitives/AppText';
 export type DoseStateChoice = 'taken' | 'skipped' | 'unlogged';
 
 type DoseStateChipsProps = {
-  dose: ScheduledDose;
+  dose: ProjectedDose;
   onChange: (choice: DoseStateChoice) => void;
 };
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import type { NamedScheduledDose } from '../../features/doses/dose';
+import type { ProjectedDose } from '../../features/doses/dose';
 import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import { useToday } from '../../shared/time/useNow';
 import { Button } from '../../shared/ui/controls/Button';
 import { Dialog } from '../../shared/ui/overlays/Dialog';
 
 type IntakeTimeDialogProps = {
-  dose: NamedScheduledDose;
+  dose: ProjectedDose;
   onSelectOnTime: () => void;
   onSelectNow: () => void;
   onSelectOther: () => void;

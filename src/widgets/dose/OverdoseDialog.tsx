@@ -1,7 +1,7 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { useTranslation } from 'react-i18next';
 
-import type { OverdoseWarning } from '../../features/doses/checkOverdose';
+import type { OverdoseWarning } from '../../features/doses/limits/checkOverdose';
 import { formatAmount } from '../../features/medications/amounts';
 import type { DoseUnit } from '../../shared/database/enums';
 import { formatDuration, formatRelativeDateTime } from '../../shared/locale/formatDateTime';

@@ -8,7 +8,7 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { getDueAt, isScheduled, type Dose } from '../../features/doses/dose';
+import type { Dose } from '../../features/doses/dose';
 import type { Tone } from '../../shared/theme/tones';
 import type { IconComponent } from '../../shared/ui/primitives/types';
 
@@ -26,15 +26,15 @@ export const DOSE_STATUS_STYLES = {
 type DoseStatus = keyof typeof DOSE_STATUS_STYLES;
 
 /** Returns the status that a screen shows for `dose`. `now` is the start of the current minute. */
-export const getDoseStatus = (dose: Dose, now: number): DoseStatus => {
-  if (dose.state !== 'pending') {
+export const getDoseStatus = (dose: Dose & { dueAt?: number }, now: number): DoseStatus => {
+  if (dose.state !== 'pending' && dose.state !== 'unknown') {
     return dose.overdoseFlag ? 'flagged' : dose.state;
   }
-  if (dose.isOptional || !isScheduled(dose)) {
+  if (dose.isOptional || dose.scheduledAt === null) {
     return 'optional';
   }
   if (dose.scheduledAt > now) {
     return 'upcoming';
   }
-  return startOfMinute(getDueAt(dose)).getTime() > now ? 'snoozed' : 'due';
+  return startOfMinute(dose.dueAt ?? dose.scheduledAt).getTime() > now ? 'snoozed' : 'due';
 };

@@ -1,8 +1,9 @@
-import type { IntakeOptions, IntakeResult } from '../../features/doses/commands/recordIntake';
+import type { IntakeOptions } from '../../features/doses/commands/reviewIntake';
 import {
   editIntake,
   takeDose,
   takeUnscheduledDose,
+  type IntakeResult,
 } from '../../features/doses/commands/takeCommands';
 import type { NamedDose } from '../../features/doses/dose';
 import type { Medication } from '../../features/medications/medication';

@@ -26,7 +26,7 @@ export const useDoseStateActions = () => {
     (changes, { name }) => showUndoToast(changes, t('toasts.skipped', { name }), 'neutral'),
   );
   const snoozeCommand = useCommand(
-    (services, dose: NamedDose) => snoozeDoses(services, [dose.id]),
+    (services, dose: NamedDose) => snoozeDoses(services, { doseIds: [dose.id] }),
     (changes, { name }) => {
       const snoozedUntil = changes[0]?.after?.snoozedUntil;
       if (snoozedUntil) {

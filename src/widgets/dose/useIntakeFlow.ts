@@ -1,27 +1,19 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { OverdoseWarning } from '../../features/doses/checkOverdose';
-import {
-  getMissedAt,
-  isScheduled,
-  type NamedDose,
-  type NamedScheduledDose,
-} from '../../features/doses/dose';
+import type { OverdoseWarning } from '../../features/doses/limits/checkOverdose';
+import { needsIntakeTime, type ProjectedDose } from '../../features/doses/dose';
 import { useServices } from '../../shared/services/ServicesContext';
 import { useCommand } from '../../shared/services/useCommand';
 import { createDoseRequest, submitIntakeRequest, type IntakeRequest } from './intakeRequest';
 import { useUndoToast } from './useUndoToast';
 
 export type IntakeStep =
-  | { kind: 'timeQuestion'; dose: NamedScheduledDose }
+  | { kind: 'timeQuestion'; dose: ProjectedDose }
   | { kind: 'form'; request: IntakeRequest }
   | { kind: 'warning'; request: IntakeRequest; warning: OverdoseWarning };
 
 export type IntakeFlow = ReturnType<typeof useIntakeFlow>;
-
-const needsIntakeTime = (dose: NamedScheduledDose, now: number): boolean =>
-  dose.state === 'missed' || (dose.state === 'skipped' && getMissedAt(dose) <= now);
 
 /**
  * Holds the steps between a tap on Take and the recorded intake. `IntakeDialogs` renders them.
@@ -46,10 +38,10 @@ export const useIntakeFlow = (onFinish?: () => void, initialStep: IntakeStep | n
         return;
       }
       if (result.status === 'recorded') {
-        const isFlagged = result.change.after?.overdoseFlag === 1;
+        const isFlagged = result.changes[0]?.after?.overdoseFlag === 1;
         const outcome = request.kind === 'edit' ? 'edited' : 'taken';
         const message = t(`toasts.${isFlagged ? 'flagged' : outcome}`, { name: request.name });
-        showUndoToast([result.change], message, isFlagged ? 'error' : 'success');
+        showUndoToast(result.changes, message, isFlagged ? 'error' : 'success');
       }
       finishFlow();
     },
@@ -59,8 +51,8 @@ export const useIntakeFlow = (onFinish?: () => void, initialStep: IntakeStep | n
 
   /** Takes `dose` now, or first asks for the intake time when its time has long passed. */
   const takeDose = useCallback(
-    (dose: NamedDose) => {
-      if (isScheduled(dose) && needsIntakeTime(dose, clock.getNow())) {
+    (dose: ProjectedDose) => {
+      if (needsIntakeTime(dose, clock.getNow())) {
         setStep({ kind: 'timeQuestion', dose });
       } else {
         submitRequest(createDoseRequest(dose));

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { DoseChange } from '../../features/doses/commands/changeDose';
+import type { DoseChange } from '../../features/doses/commands/changeDoses';
 import { undoDoseChanges } from '../../features/doses/commands/stateCommands';
 import { useCommand } from '../../shared/services/useCommand';
 import type { Tone } from '../../shared/theme/tones';

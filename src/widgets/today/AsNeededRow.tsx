@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { AsNeededSummary } from '../../features/doses/asNeededSummary';
+import type { AsNeededSummary } from '../../features/doses/day/asNeededSummary';
 import { formatAmount } from '../../features/medications/amounts';
 import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import { spacing } from '../../shared/theme/tokens';
@@ -24,8 +24,9 @@ type AsNeededRowProps = {
 export const AsNeededRow = ({ summary, note, onTakeNow, onLogOther }: AsNeededRowProps) => {
   const { t } = useTranslation('today');
   const today = useToday();
-  const { name, doseAmount, doseUnit, strength, lastIntakeAt } = summary;
-  const amount = formatAmount(doseAmount, doseUnit);
+  const { medication, lastIntakeAt } = summary;
+  const { name, doseUnit, strength } = medication;
+  const amount = formatAmount(summary.amount, doseUnit);
   const historyLines = [
     lastIntakeAt === null
       ? t('asNeeded.neverTaken')
@@ -51,7 +52,7 @@ export const AsNeededRow = ({ summary, note, onTakeNow, onLogOther }: AsNeededRo
           ))}
           <RowNote text={note} />
         </View>
-        <MedicationAvatar form={summary.form} color={null} />
+        <MedicationAvatar form={medication.form} color={null} />
       </AppPressable>
       <Button
         variant="tonal"

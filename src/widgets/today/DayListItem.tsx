@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { canSkip, type NamedDose, type NamedScheduledDose } from '../../features/doses/dose';
+import { canSkip, type NamedDose, type ProjectedDose } from '../../features/doses/dose';
 import { spacing } from '../../shared/theme/tokens';
 import type { CalendarDate } from '../../shared/time/calendarDate';
 import { useNow, useToday } from '../../shared/time/useNow';
@@ -21,14 +21,14 @@ import { TakeAllRow } from './TakeAllRow';
 
 type DayActions = {
   onOpen: (dose: NamedDose) => void;
-  onTake: (dose: NamedDose) => void;
+  onTake: (dose: ProjectedDose) => void;
   onSkip: (dose: NamedDose) => void;
   onSnooze: (dose: NamedDose) => void;
   onTakeAsNeeded: (request: IntakeRequest) => void;
   onLogAsNeeded: (request: IntakeRequest) => void;
 };
 
-const DateHeader = ({ date, doses }: { date: CalendarDate; doses: NamedScheduledDose[] }) => {
+const DateHeader = ({ date, doses }: { date: CalendarDate; doses: ProjectedDose[] }) => {
   const { t } = useTranslation('today');
   const isFuture = date > useToday();
   const count = doses.length;
@@ -62,7 +62,10 @@ const CardRowContent = ({ row, ...actions }: CardRowContentProps) => {
     case 'takeAll':
       return <TakeAllRow scheduledAt={row.scheduledAt} doses={row.doses} />;
     case 'asNeeded': {
-      const request = createUnscheduledRequest(row.summary.medicationId, row.summary);
+      const request = createUnscheduledRequest(row.summary.medication.id, {
+        ...row.summary.medication,
+        doseAmount: row.summary.amount,
+      });
       return (
         <AsNeededRow
           summary={row.summary}

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
-  canSnooze,
   canTake,
   getEarliestTakeAt,
-  type NamedScheduledDose,
+  isRequired,
+  type ProjectedDose,
 } from '../../features/doses/dose';
 import { formatRelativeDateTime, formatTime } from '../../shared/locale/formatDateTime';
 import { toCalendarDate } from '../../shared/time/calendarDate';
@@ -15,7 +15,7 @@ import { Button } from '../../shared/ui/controls/Button';
 import { DoseCardNote } from './DoseCardNote';
 
 type DoseCardFooterProps = {
-  dose: NamedScheduledDose;
+  dose: ProjectedDose;
   onTake: () => void;
   onSkip: () => void;
   onSnooze: () => void;
@@ -61,7 +61,7 @@ export const DoseCardFooter = ({ dose, onTake, onSkip, onSnooze }: DoseCardFoote
       ) : (
         <DoseCardNote text={t('takeFrom', { time: formatTime(getEarliestTakeAt(dose)) })} />
       )}
-      {canSnooze(dose, now) && (
+      {isRequired(dose) && dose.scheduledAt <= now && (
         <Button {...getButtonProps('snooze')} variant="tonal" onPress={onSnooze} />
       )}
       <Button {...getButtonProps('skip')} variant="neutral" onPress={onSkip} />

@@ -5,7 +5,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getDueAt, type NamedScheduledDose } from '../../features/doses/dose';
+import type { ProjectedDose } from '../../features/doses/dose';
 import { formatDuration, formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import { radii, spacing } from '../../shared/theme/tokens';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
@@ -16,7 +16,7 @@ import { AppText } from '../../shared/ui/primitives/AppText';
 const MAX_COUNTDOWN_MS = hoursToMilliseconds(12);
 
 type NextDoseCardProps = {
-  nextDoses: NamedScheduledDose[];
+  nextDoses: ProjectedDose[];
   onShowDose?: () => void;
 };
 
@@ -50,7 +50,7 @@ export const NextDoseCard = ({ nextDoses, onShowDose }: NextDoseCardProps) => {
           {t('nextDose.label')}
         </AppText>
         <AppText variant="headline" color="onGradient" numberOfLines={1} adjustsFontSizeToFit>
-          {firstDose ? describeDueTime(getDueAt(firstDose)) : t('nextDose.none')}
+          {firstDose ? describeDueTime(firstDose.dueAt) : t('nextDose.none')}
         </AppText>
         <AppText color="onGradient" numberOfLines={1} ellipsizeMode="middle">
           {firstDose ? describeNames(firstDose.name) : t('nextDose.noneText')}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatAmount } from '../../features/medications/amounts';
-import type { MedicationRow } from '../../shared/database/schema';
+import type { Medication } from '../../features/medications/medication';
 import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
 import { Banner } from '../../shared/ui/feedback/Banner';
 import { RefillDialog } from '../medications/RefillDialog';
@@ -12,13 +12,13 @@ import { RefillDialog } from '../medications/RefillDialog';
 const MAX_BANNER_COUNT = 2;
 
 type RefillBannersProps = {
-  medications: MedicationRow[];
+  medications: Medication[];
 };
 
 export const RefillBanners = ({ medications }: RefillBannersProps) => {
   const { t } = useTranslation('today');
   const navigation = useAppNavigation();
-  const [refilledMedication, setRefilledMedication] = useState<MedicationRow | null>(null);
+  const [refilledMedication, setRefilledMedication] = useState<Medication | null>(null);
 
   if (medications.length > MAX_BANNER_COUNT) {
     return (

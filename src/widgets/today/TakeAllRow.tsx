@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { takeDoses } from '../../features/doses/commands/takeCommands';
-import { canTake, type NamedScheduledDose } from '../../features/doses/dose';
+import { canTake, type ProjectedDose } from '../../features/doses/dose';
 import { enqueueReviews } from '../../features/reminders/reminderStore';
 import { useReminderStore } from '../../features/reminders/useReminderStore';
 import { formatTime } from '../../shared/locale/formatDateTime';
@@ -16,7 +16,7 @@ import { useUndoToast } from '../dose/useUndoToast';
 
 type TakeAllRowProps = {
   scheduledAt: number;
-  doses: NamedScheduledDose[];
+  doses: ProjectedDose[];
 };
 
 /** Heads the doses that share a time. It keeps its height when nothing is left to take. */
@@ -25,9 +25,9 @@ export const TakeAllRow = ({ scheduledAt, doses }: TakeAllRowProps) => {
   const now = useNow();
   const reminderStore = useReminderStore();
   const showUndoToast = useUndoToast();
-  const takeAllCommand = useCommand(takeDoses, ({ changes, warnedDoseIds }) => {
+  const takeAllCommand = useCommand(takeDoses, ({ changes, unloggedDoseIds }) => {
     showUndoToast(changes, t('doses:toasts.takenGroup', { count: changes.length }), 'success');
-    enqueueReviews(reminderStore, warnedDoseIds);
+    enqueueReviews(reminderStore, unloggedDoseIds);
   });
   const time = formatTime(scheduledAt);
   const pendingDoseIds = doses
@@ -46,7 +46,7 @@ export const TakeAllRow = ({ scheduledAt, doses }: TakeAllRowProps) => {
           icon={CheckCheck}
           label={t('takeAll')}
           accessibilityLabel={t('takeAllLabel', { time })}
-          onPress={() => takeAllCommand.mutate(pendingDoseIds)}
+          onPress={() => takeAllCommand.mutate({ doseIds: pendingDoseIds })}
         />
       )}
     </View>

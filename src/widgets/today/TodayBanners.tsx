@@ -1,42 +1,38 @@
 import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
 
-import { dismissTimeZoneNotice } from '../../features/doses/doseAlerts';
-import { useDoseAlerts } from '../../features/doses/useDoseQueries';
-import type { MedicationRow } from '../../shared/database/schema';
+import type { DayOverview } from '../../features/doses/day/dayOverview';
+import { dismissTimeZoneNotice } from '../../features/doses/homeTime';
 import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import { useCommand } from '../../shared/services/useCommand';
 import { useToday } from '../../shared/time/useNow';
 import { Banner } from '../../shared/ui/feedback/Banner';
 import { Gutter } from '../../shared/ui/layout/Gutter';
-import { RefillBanners } from './RefillBanners';
 import { ReminderBanners } from './ReminderBanners';
 
 type TodayBannersProps = {
-  lowStockMedications: MedicationRow[];
+  overview?: DayOverview;
 };
 
-export const TodayBanners = ({ lowStockMedications }: TodayBannersProps) => {
+export const TodayBanners = ({ overview }: TodayBannersProps) => {
   const { t } = useTranslation('today');
   const today = useToday();
-  const { data: alerts } = useDoseAlerts();
   const dismissCommand = useCommand(dismissTimeZoneNotice);
 
   return (
     <Gutter>
-      {alerts?.flaggedDoses.map(dose => (
+      {overview?.flaggedIntakes.map(({ medication, intake }) => (
         <Banner
-          key={dose.medicationId}
+          key={medication.id}
           tone="error"
-          title={t('banners.overdoseTitle', { name: dose.name })}
+          title={t('banners.overdoseTitle', { name: medication.name })}
           text={t('banners.overdoseText', {
-            dateTime: formatRelativeDateTime(dose.actedAt, today),
+            dateTime: formatRelativeDateTime(intake.actedAt, today),
           })}
         />
       ))}
       <ReminderBanners />
-      <RefillBanners medications={lowStockMedications} />
-      {alerts?.hasTimeZoneNotice && (
+      {overview?.travelGaps && (
         <Banner
           tone="primary"
           icon={Globe}

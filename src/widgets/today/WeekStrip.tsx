@@ -5,7 +5,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDoseDates } from '../../features/doses/useDoseQueries';
+import { useDayCounts } from '../../features/doses/doseHooks';
 import { formatDate } from '../../shared/locale/formatDateTime';
 import { getStartOfWeek } from '../../shared/locale/region';
 import { useServices } from '../../shared/services/ServicesContext';
@@ -37,7 +37,7 @@ export const WeekStrip = memo(({ selectedDate, onSelect }: WeekStripProps) => {
   const selectedDay = new Date(getStartOfDate(selectedDate));
   const firstDate = getStartOfWeek(selectedDate);
   const week = { firstDate, lastDate: addCalendarDays(firstDate, daysInWeek - 1) };
-  const { data: doseDates = [] } = useDoseDates(week);
+  const { data: countsByDate } = useDayCounts(week);
   const month = formatDate(selectedDate, 'monthYear');
 
   const handlePickerConfirm = (day: Date) => {
@@ -84,7 +84,7 @@ export const WeekStrip = memo(({ selectedDate, onSelect }: WeekStripProps) => {
             date={date}
             isToday={date === today}
             isSelected={date === selectedDate}
-            hasDoses={doseDates.includes(date)}
+            hasDoses={Object.values(countsByDate?.[date] ?? {}).some(count => count > 0)}
             onPress={() => onSelect(date)}
           />
         ))}

@@ -1,19 +1,19 @@
 import { groupBy } from 'es-toolkit';
 
-import type { AsNeededSummary } from '../../features/doses/asNeededSummary';
-import type { DayOverview } from '../../features/doses/dayOverview';
-import type { NamedScheduledDose } from '../../features/doses/dose';
+import type { AsNeededSummary } from '../../features/doses/day/asNeededSummary';
+import type { DayOverview } from '../../features/doses/day/dayOverview';
+import type { ProjectedDose } from '../../features/doses/dose';
 import type { CalendarDate } from '../../shared/time/calendarDate';
 
 export type CardRow = { key: string; hasDivider?: boolean } & (
-  | { kind: 'dose'; dose: NamedScheduledDose; note?: string }
-  | { kind: 'takeAll'; scheduledAt: number; doses: NamedScheduledDose[] }
+  | { kind: 'dose'; dose: ProjectedDose; note?: string }
+  | { kind: 'takeAll'; scheduledAt: number; doses: ProjectedDose[] }
   | { kind: 'noDoses'; isToday: boolean }
   | { kind: 'asNeeded'; summary: AsNeededSummary; note?: string }
 );
 
 export type DayItem =
-  | { kind: 'dateHeader'; key: string; date: CalendarDate; countedDoses: NamedScheduledDose[] }
+  | { kind: 'dateHeader'; key: string; date: CalendarDate; countedDoses: ProjectedDose[] }
   | { kind: 'asNeededHeader'; key: string }
   | (CardRow & { isFirst: boolean; isLast: boolean });
 
@@ -23,7 +23,7 @@ type MedicationNotes = Record<string, string>;
 const toCardItems = (rows: CardRow[]): DayItem[] =>
   rows.map((row, index) => ({ ...row, isFirst: index === 0, isLast: index === rows.length - 1 }));
 
-const buildDoseRows = (doses: NamedScheduledDose[], notes: MedicationNotes): CardRow[] =>
+const buildDoseRows = (doses: ProjectedDose[], notes: MedicationNotes): CardRow[] =>
   Object.entries(groupBy(doses, dose => dose.scheduledAt)).flatMap(
     ([scheduledAt, sharedTimeDoses]): CardRow[] => {
       const isSingle = sharedTimeDoses.length === 1;
@@ -56,7 +56,7 @@ const buildAsNeededItems = (summaries: AsNeededSummary[], notes: MedicationNotes
       kind: 'asNeeded',
       key: summary.scheduleId,
       summary,
-      note: notes[summary.medicationId],
+      note: notes[summary.medication.id],
       hasDivider: true,
     })),
   ),

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { partition } from 'es-toolkit';
 import { useEffect } from 'react';
 
-import { useDoseAlerts } from '../../features/doses/useDoseQueries';
+import { useDoseAlerts } from '../../features/doses/doseHooks';
 import { listLowStockMedications } from '../../features/medications/medicationQueries';
 import { useServices } from '../../shared/services/ServicesContext';
 import { useIsForeground } from '../../shared/services/useIsForeground';
