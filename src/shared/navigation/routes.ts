@@ -15,6 +15,9 @@ export type Measurement = {
   quality: number;
 };
 
+/** `doseChange` shows only the amount, the schedules and the day from which they change. */
+export type MedicationEditorView = 'details' | 'history' | 'doseChange';
+
 export type TabRoutes = {
   Today: undefined;
   Medications: undefined;
@@ -25,8 +28,8 @@ export type TabRoutes = {
 export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** Without `medicationId` the editor creates a medication. */
-  MedicationEditor: { medicationId: string } | undefined;
+  /** Without `medicationId` the editor creates a medication. `view` defaults to `details`. */
+  MedicationEditor: { medicationId: string; view?: MedicationEditorView } | undefined;
   Measure: undefined;
   Result: { measurement: Measurement };
   /** Without `noteId` the editor creates a note. */

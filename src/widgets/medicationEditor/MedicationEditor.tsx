@@ -11,11 +11,8 @@ import {
 import { medicationSchema } from '../../features/medications/form/medicationSchema';
 import { toMedicationValues } from '../../features/medications/form/toFormValues';
 import type { Medication } from '../../features/medications/medication';
-import {
-  saveMedication,
-  type MedicationInput,
-} from '../../features/medications/medicationCommands';
-import { useMedications } from '../../features/medications/useMedications';
+import { saveMedication, type MedicationInput } from '../../features/prescriptions/saveMedication';
+import { useMedications } from '../../features/medications/medicationHooks';
 import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
 import { useCommand } from '../../shared/services/useCommand';
 import { spacing } from '../../shared/theme/tokens';
@@ -32,7 +29,6 @@ import { findFirstError } from './findFirstError';
 import { FormAndDoseCards } from './FormAndDoseCards';
 import { LimitsCard } from './LimitsCard';
 import { NameCard } from './name/NameCard';
-import { NextDoseLine } from './NextDoseLine';
 import { ScheduleList } from './schedule/ScheduleList';
 import { StockCard } from './StockCard';
 import { ScrollRequestContext, useFieldScroll } from './useFieldScroll';
@@ -99,10 +95,6 @@ export const MedicationEditor = ({ medication }: MedicationEditorProps) => {
         scrollRef={scrollRef}
         footer={
           <>
-            <NextDoseLine
-              medicationId={defaultValues.id}
-              isArchived={currentMedication?.status === 'archived'}
-            />
             <Button
               label={t('common:save')}
               isLoading={saveCommand.isPending}

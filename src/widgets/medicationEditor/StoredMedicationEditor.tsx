@@ -1,7 +1,7 @@
 import Pill from 'lucide-react-native/icons/pill';
 import { useTranslation } from 'react-i18next';
 
-import { useMedicationSnapshot } from '../../features/medications/useMedicationSnapshot';
+import { useMedicationSnapshot } from '../../features/medications/medicationHooks';
 import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
 import { EmptyState } from '../../shared/ui/feedback/EmptyState';
 import { QueryContent } from '../../shared/ui/feedback/QueryContent';

@@ -1,7 +1,7 @@
 import { useFormContext } from 'react-hook-form';
 
 import type { MedicationValues } from '../../features/medications/form/formValues';
-import type { MedicationInput } from '../../features/medications/medicationCommands';
+import type { MedicationInput } from '../../features/prescriptions/saveMedication';
 
 /** Returns the form of the enclosing `MedicationEditor`. */
 export const useEditorForm = () => useFormContext<MedicationValues, unknown, MedicationInput>();

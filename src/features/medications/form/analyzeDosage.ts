@@ -29,13 +29,23 @@ const hasClockChange = (date: CalendarDate): boolean => {
   return end - start !== millisecondsInDay;
 };
 
+const takeFirst = <Item>(items: Iterable<Item>): Item[] => {
+  const firstItems: Item[] = [];
+  for (const item of items) {
+    if (firstItems.push(item) === MAX_DOSES_PER_SCHEDULE) {
+      break;
+    }
+  }
+  return firstItems;
+};
+
 const listUpcomingDoses = (dosage: Dosage, today: CalendarDate) => {
   const range = toInstantRange({
     firstDate: today,
     lastDate: addCalendarDays(today, MAX_PERIOD_DAYS),
   });
   const doses = dosage.schedules.flatMap(schedule =>
-    generateOccurrences(schedule, range, MAX_DOSES_PER_SCHEDULE).map(occurrence => ({
+    takeFirst(generateOccurrences(schedule, range.start)).map(occurrence => ({
       ...occurrence,
       scheduleId: schedule.id,
       amount: getDoseAmount(dosage, schedule),

@@ -1,9 +1,11 @@
 import { v4 as generateUuid } from 'uuid';
 
-import type { DoseUnit, MedicationForm, ScheduleType } from '../../../shared/database/enums';
+import type { DoseUnit, MedicationForm } from '../../../shared/database/enums';
 import type { CalendarDate } from '../../../shared/time/calendarDate';
 import type { ClockTime } from '../../../shared/time/clockTime';
 
+export const SCHEDULE_TYPES = ['daily', 'weekdays', 'interval', 'cycle', 'prn'] as const;
+export type ScheduleType = (typeof SCHEDULE_TYPES)[number];
 export const INTERVAL_UNITS = ['hours', 'days'] as const;
 export const END_KINDS = ['never', 'date', 'count'] as const;
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];

@@ -6,8 +6,7 @@ import {
   countDaysBetween,
   type CalendarDate,
 } from '../../../shared/time/calendarDate';
-import type { Schedule } from '../../schedules/schedule';
-import { findLastDate } from '../../schedules/scheduleEnd';
+import { getEndDate, type Schedule } from '../../schedules/schedule';
 import {
   createScheduleValues,
   DEFAULT_TIME,
@@ -49,7 +48,7 @@ export const suggestNextSchedule = (
   today: CalendarDate,
 ): ScheduleValues => {
   const previous = scheduleSchema.optional().safeParse(schedules.at(-1)).data;
-  const lastDate = previous && findLastDate(previous);
+  const lastDate = previous && getEndDate(previous);
   if (previous && lastDate) {
     return repeatSchedule(previous, lastDate < today ? today : addCalendarDays(lastDate, 1));
   }

@@ -1,6 +1,6 @@
 import { range as listIntegers } from 'es-toolkit';
 
-import { HOURS_PER_DAY, isWholeDayInterval, type Schedule } from '../../schedules/schedule';
+import { type Schedule } from '../../schedules/schedule';
 import { formatAmountInput } from '../amountInput';
 import { roundAmount } from '../amounts';
 import type { Medication } from '../medication';
@@ -27,7 +27,7 @@ const formatOptionalAmount = (amount: number | null): string =>
   amount === null ? '' : formatExactAmount(amount);
 
 const toRecurrenceValues = (schedule: Schedule): Partial<ScheduleValues> => {
-  const { times } = schedule;
+  const times = 'times' in schedule ? schedule.times : [];
   switch (schedule.type) {
     case 'daily':
       return { times };
@@ -39,13 +39,13 @@ const toRecurrenceValues = (schedule: Schedule): Partial<ScheduleValues> => {
         cycleOnDays: String(schedule.cycleOnDays),
         cycleOffDays: String(schedule.cycleOffDays),
       };
-    case 'interval': {
-      const { intervalHours } = schedule;
-      return isWholeDayInterval(intervalHours)
-        ? { times, intervalUnit: 'days', intervalLength: String(intervalHours / HOURS_PER_DAY) }
-        : { times, intervalUnit: 'hours', intervalLength: String(intervalHours) };
-    }
-    case 'prn':
+    case 'dayInterval':
+      return {
+        times: [schedule.time],
+        intervalUnit: 'days',
+        intervalLength: String(schedule.intervalDays),
+      };
+    default:
       return {};
   }
 };
@@ -82,6 +82,6 @@ export const toMedicationValues = (medication: Medication): MedicationValues => 
     stockCount: formatOptionalAmount(stockCount),
     initialStockCount: stockCount,
     refillThreshold: formatOptionalAmount(medication.refillThreshold),
-    notes: medication.notes ?? '',
+    notes: medication.instructions ?? '',
   };
 };

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { findDuplicateByName } from '../../../features/medications/searchMedications';
-import { useMedications } from '../../../features/medications/useMedications';
+import { useMedications } from '../../../features/medications/medicationHooks';
 import { useProfile } from '../../../features/profile/useProfile';
 import type { LabelSuggestion } from '../../../shared/services/labelLookup';
 import { Banner } from '../../../shared/ui/feedback/Banner';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { ScheduleType } from '../../../shared/database/enums';
+import type { ScheduleType } from '../../../features/medications/form/formValues';
 import { useToday } from '../../../shared/time/useNow';
 import { Button } from '../../../shared/ui/controls/Button';
 import { useEditorForm } from '../useEditorForm';

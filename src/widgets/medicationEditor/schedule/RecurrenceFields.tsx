@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ScheduleType } from '../../../shared/database/enums';
+import type { ScheduleType } from '../../../features/medications/form/formValues';
 import { EditorTextField } from '../EditorTextField';
 import { FieldPair } from '../FieldPair';
 import { IntervalFields } from './IntervalFields';

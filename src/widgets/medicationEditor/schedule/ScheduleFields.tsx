@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { formatUnitName } from '../../../features/medications/amounts';
-import { SCHEDULE_TYPES } from '../../../shared/database/enums';
+import { SCHEDULE_TYPES } from '../../../features/medications/form/formValues';
 import { fadeIn } from '../../../shared/theme/motion';
 import { radii, spacing } from '../../../shared/theme/tokens';
 import { useAppTheme } from '../../../shared/theme/useAppTheme';
