@@ -1,5 +1,5 @@
 import type { ScheduleRow } from '../../shared/database/schema';
-import { getTimelineAt, isLogged, isScheduled, type Dose } from '../doses/dose';
+import { getTimelineAt, isLogged, type Dose } from '../doses/dose';
 import { MAX_SCHEDULES_PER_MEDICATION, MAX_TIMES_PER_SCHEDULE } from '../schedules/schedule';
 import { assertConsistent, isNearDate } from './assertions';
 import { countDoses, decodeDoseGroup } from './doseGroups';
@@ -25,7 +25,7 @@ const checkDoseFields = (dose: Dose): void => {
     'actedAt must be set for taken and skipped doses only',
   );
   assertConsistent(
-    dose.state === 'taken' || (isScheduled(dose) && !dose.overdoseFlag && dose.deductedStock === 0),
+    dose.state === 'taken' || (dose.scheduledAt !== null && !dose.overdoseFlag && dose.deductedStock === 0),
     'Only a taken dose may be unscheduled, or have overdoseFlag or deductedStock',
   );
   assertConsistent(
@@ -39,7 +39,7 @@ const checkOccurrenceKey = (dose: Dose, schedule: ScheduleRow): void => {
   const keySuffix = dose.id.slice(`${schedule.id}/`.length);
   const keyAt = keySuffix.includes('T') ? Date.parse(`${keySuffix}:00Z`) : Number(keySuffix);
   assertConsistent(
-    isScheduled(dose) &&
+    dose.scheduledAt !== null &&
       dose.medicationId === schedule.medicationId &&
       isNearDate(keyAt, dose.date),
     'doseEvent.id must match its medicationId and date',
@@ -70,7 +70,7 @@ export const checkDoseConsistency = async (
         'A medication exceeds MAX_PENDING_DOSES_PER_MEDICATION',
       );
       assertConsistent(
-        !isScheduled(dose) ||
+        dose.scheduledAt === null ||
           incrementDailyCount(date + medicationId) <= MAX_DAILY_DOSES_PER_MEDICATION,
         'A medication exceeds MAX_DAILY_DOSES_PER_MEDICATION',
       );
