@@ -42,7 +42,6 @@ const buildReadings = (today: CalendarDate): ReadingRow[] =>
       beatIntervalsMs: JSON.stringify(range(30).map(() => Math.round(60_000 / bpm))),
       quality: 0.9,
       context: isExercise ? 'exercise' : 'resting',
-      zone: isExercise ? 3 : null,
       noteId: null,
     };
   });

@@ -12,7 +12,7 @@ import type { StackRoutes } from '../shared/navigation/routes';
 import { getNavigationTheme } from '../shared/theme/navigationTheme';
 import { useAppTheme } from '../shared/theme/useAppTheme';
 import { DoseReviewQueue } from '../widgets/dose/DoseReviewQueue';
-import { useNotificationPress } from '../widgets/today/useNotificationPress';
+import { useNotificationPress } from '../features/reminders/reminderHooks';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();

@@ -25,7 +25,7 @@ import { NextDoseCard } from '../widgets/today/NextDoseCard';
 import { RefillBanners } from '../widgets/today/RefillBanners';
 import { TodayBanners } from '../widgets/today/TodayBanners';
 import { TodayHeader } from '../widgets/today/TodayHeader';
-import { useNotificationPress } from '../widgets/today/useNotificationPress';
+import { useNotificationPress } from '../features/reminders/reminderHooks';
 import { useScrollToNextDose } from '../widgets/today/useScrollToNextDose';
 import { useSelectedDate } from '../widgets/today/useSelectedDate';
 import { WeekStrip } from '../widgets/today/WeekStrip';
@@ -79,12 +79,12 @@ export const TodayScreen = () => {
         ListHeaderComponent={
           <View style={styles.header}>
             <TodayHeader>
-              {overview?.hasMedications && (
+              {overview && overview.medications.length > 0 && (
                 <NextDoseCard nextDoses={overview.nextDoses} onShowDose={scrollToNextDose} />
               )}
             </TodayHeader>
             <TodayBanners overview={overview} />
-            {overview?.hasMedications && (
+            {overview && overview.medications.length > 0 && (
               <WeekStrip selectedDate={selectedDate} onSelect={selectDate} />
             )}
           </View>

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useDoseReview } from '../../features/doses/doseHooks';
 import { dequeueReview } from '../../features/reminders/reminderStore';
-import { useReminderStore } from '../../features/reminders/useReminderStore';
+import { useReminderStore } from '../../features/reminders/reminderHooks';
 import { useIsForeground } from '../../shared/services/useIsForeground';
 import { DoseSheet } from './DoseSheet';
 import { IntakeDialogs } from './IntakeDialogs';

@@ -1,4 +1,3 @@
-import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { useTranslation } from 'react-i18next';
 
 import type { OverdoseWarning } from '../../features/doses/limits/checkOverdose';
@@ -55,7 +54,7 @@ export const OverdoseDialog = ({
           {t(gap.nearestIntakeAt > intakeAt ? 'overdose.gapBefore' : 'overdose.gapAfter', {
             name,
             gap: formatDuration(Math.abs(intakeAt - gap.nearestIntakeAt)),
-            minGap: formatDuration(hoursToMilliseconds(gap.minGapHours)),
+            minGap: formatDuration(gap.minGapMs),
             dateTime: formatRelativeDateTime(gap.nearestIntakeAt, today),
           })}
         </AppText>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { takeDoses } from '../../features/doses/commands/takeCommands';
 import { canTake, type ProjectedDose } from '../../features/doses/dose';
 import { enqueueReviews } from '../../features/reminders/reminderStore';
-import { useReminderStore } from '../../features/reminders/useReminderStore';
+import { useReminderStore } from '../../features/reminders/reminderHooks';
 import { formatTime } from '../../shared/locale/formatDateTime';
 import { useCommand } from '../../shared/services/useCommand';
 import { sizes, spacing } from '../../shared/theme/tokens';

@@ -68,7 +68,7 @@ export const buildDayItems = (
   notes: MedicationNotes,
   today: CalendarDate,
 ): DayItem[] => {
-  if (!overview.hasMedications) {
+  if (overview.medications.length === 0) {
     return [];
   }
   const dosesByDate = { [overview.date]: [], ...groupBy(overview.doses, dose => dose.date) };

@@ -1,9 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef } from 'react';
 
-import { useReminderStore } from '../../features/reminders/useReminderStore';
+import { useReminderStore } from '../../features/reminders/reminderHooks';
 import type { DayItem } from './buildDayItems';
-import { useNotificationPress } from './useNotificationPress';
+import { useNotificationPress } from '../../features/reminders/reminderHooks';
 
 /** The item is placed this far down the list's viewport, from 0 at the top to 1 at the bottom. */
 const VIEW_POSITION = 0.25;

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '../../shared/services/ServicesContext';
 import type { CalendarDate } from '../../shared/time/calendarDate';
 import { useToday } from '../../shared/time/useNow';
-import { useNotificationPress } from './useNotificationPress';
+import { useNotificationPress } from '../../features/reminders/reminderHooks';
 
 /**
  * Returns the date that the list shows. It goes back to today when the user leaves the app or
