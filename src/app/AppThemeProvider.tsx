@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { useThemePreference } from '../features/profile/useThemePreference';
+import { useThemePreference } from '../features/profile/profileHooks';
 import { useServices } from '../shared/services/ServicesContext';
 import { UiProvider } from '../shared/ui/UiProvider';
 

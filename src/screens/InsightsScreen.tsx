@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DEFAULT_PERIOD_DAY_COUNT, PERIOD_DAY_COUNTS } from '../features/insights/periods';
-import { useInsights } from '../features/insights/useInsights';
+import { useInsights } from '../features/insights/insightsHooks';
 import { useAppNavigation } from '../shared/navigation/useAppNavigation';
 import { Button } from '../shared/ui/controls/Button';
 import { SegmentedControl } from '../shared/ui/controls/SegmentedControl';

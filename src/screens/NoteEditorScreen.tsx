@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useNote } from '../features/notes/useNote';
+import { useNote } from '../features/notes/noteHooks';
 import type { StackScreenProps } from '../shared/navigation/routes';
 import { useAppNavigation } from '../shared/navigation/useAppNavigation';
 import { QueryContent } from '../shared/ui/feedback/QueryContent';

@@ -5,7 +5,7 @@ import { v4 as generateUuid } from 'uuid';
 
 import { saveReading } from '../features/heartRate/readingCommands';
 import { EMPTY_NOTE_CONTENT } from '../features/notes/noteSchemas';
-import { useReadingNoteForm } from '../features/notes/useReadingNoteForm';
+import { useReadingNoteForm } from '../features/notes/noteHooks';
 import type { StackScreenProps } from '../shared/navigation/routes';
 import { useCommand } from '../shared/services/useCommand';
 import { Button } from '../shared/ui/controls/Button';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useProfile } from '../features/profile/useProfile';
+import { useProfile } from '../features/profile/profileHooks';
 import { useAppNavigation } from '../shared/navigation/useAppNavigation';
 import { QueryContent } from '../shared/ui/feedback/QueryContent';
 import { Screen } from '../shared/ui/layout/Screen';

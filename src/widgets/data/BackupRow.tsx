@@ -2,7 +2,7 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useTranslation } from 'react-i18next';
 
 import { useBackupExport } from '../../features/backup/backupHooks';
-import { useProfile } from '../../features/profile/useProfile';
+import { useProfile } from '../../features/profile/profileHooks';
 import { toCalendarDate } from '../../shared/time/calendarDate';
 import { formatFullDate } from '../../shared/locale/formatDateTime';
 import { SettingRow } from '../../shared/ui/lists/SettingRow';

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { JournalEntry, JournalFilter } from '../../features/journal/journalEntry';
-import { useJournalPages } from '../../features/journal/useJournalPages';
+import { useJournalPages } from '../../features/journal/journalHooks';
 import { useIsForeground } from '../../shared/services/useIsForeground';
 import { ADD_BUTTON_INSET } from '../../shared/ui/controls/AddButton';
 import { QueryContent } from '../../shared/ui/feedback/QueryContent';

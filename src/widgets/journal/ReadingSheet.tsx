@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteReading, editReading } from '../../features/heartRate/readingCommands';
 import type { JournalReading } from '../../features/journal/journalEntry';
 import { EMPTY_NOTE_CONTENT } from '../../features/notes/noteSchemas';
-import { useReadingNoteForm } from '../../features/notes/useReadingNoteForm';
+import { useReadingNoteForm } from '../../features/notes/noteHooks';
 import { useCommand } from '../../shared/services/useCommand';
 import { Button } from '../../shared/ui/controls/Button';
 import { useShowToast } from '../../shared/ui/feedback/useShowToast';

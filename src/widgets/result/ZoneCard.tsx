@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getMaxHeartRate, getZone } from '../../features/heartRate/zones';
 import { getAge } from '../../features/profile/profile';
-import { useProfile } from '../../features/profile/useProfile';
+import { useProfile } from '../../features/profile/profileHooks';
 import type { Measurement } from '../../shared/navigation/routes';
 import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
 import { Button } from '../../shared/ui/controls/Button';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useStreak } from '../../features/insights/useStreak';
+import { useStreak } from '../../features/insights/insightsHooks';
 import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
 import { spacing } from '../../shared/theme/tokens';
 import { Button } from '../../shared/ui/controls/Button';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findDuplicateByName } from '../../../features/medications/searchMedications';
 import { useMedications } from '../../../features/medications/medicationHooks';
-import { useProfile } from '../../../features/profile/useProfile';
+import { useProfile } from '../../../features/profile/profileHooks';
 import type { LabelSuggestion } from '../../../shared/services/labelLookup';
 import { Banner } from '../../../shared/ui/feedback/Banner';
 import { Card } from '../../../shared/ui/layout/Card';
