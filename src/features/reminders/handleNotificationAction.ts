@@ -6,7 +6,7 @@ import { takeDoses } from '../doses/commands/takeCommands';
 import { isLogged, type NamedDose } from '../doses/dose';
 import { listDoseDetails } from '../doses/doseQueries';
 import { getProfile } from '../profile/profile';
-import { buildMessagePayload, buildReviewPayload } from './messagePayloads';
+import { buildIntakeTimePayload, buildMessagePayload, buildReviewPayload } from './messagePayloads';
 import { createNotificationId } from './notificationIds';
 import { enqueueReviews, type ReminderStore } from './reminderStore';
 
@@ -42,8 +42,8 @@ const offerTimeCorrection = async (
     .map(getChangedDose);
   const actedAt = lateIntakes[0]?.actedAt;
   if (actedAt) {
-    const payload = buildMessagePayload(
-      'intakeTime',
+    const payload = buildIntakeTimePayload(
+      actedAt,
       lateIntakes.map(({ id }) => id),
     );
     await notifier.displaySilently(createNotificationId('intakeTime', actedAt), actedAt, payload);

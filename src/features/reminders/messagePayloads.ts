@@ -1,13 +1,9 @@
 import { i18n } from '../../shared/i18n/i18n';
+import { formatTime } from '../../shared/locale/formatDateTime';
 import type { NotificationPayload } from '../../shared/services/notifier';
 
 type MessageKey =
-  | 'intakeTime'
-  | 'queueExhausted'
-  | 'queueStillExhausted'
-  | 'saveFailure'
-  | 'testAlarm'
-  | 'testReminder';
+  'queueExhausted' | 'queueStillExhausted' | 'saveFailure' | 'testAlarm' | 'testReminder';
 
 export const buildMessagePayload = (
   key: MessageKey,
@@ -42,4 +38,14 @@ export const buildReviewPayload = (
     : i18n.t('notifications:review.title'),
   body: i18n.t('notifications:review.body'),
   doseIds: [id],
+});
+
+export const buildIntakeTimePayload = (
+  actedAt: number,
+  doseIds: string[],
+): NotificationPayload => ({
+  category: 'message',
+  title: i18n.t('notifications:intakeTime.title', { time: formatTime(actedAt) }),
+  body: i18n.t('notifications:intakeTime.body'),
+  doseIds,
 });

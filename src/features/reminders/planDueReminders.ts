@@ -38,8 +38,11 @@ const findNotifications = (group: ReminderGroup, { now, state }: DueOptions) => 
       ({ at }) => at,
     );
   const displayed = findLatest(state.displayed);
+  const scheduled = isPendingGroup(group)
+    ? state.scheduled
+    : state.scheduled.filter(({ id }) => getNotificationKind(id) !== 'repeat');
   const overdue = findLatest(
-    state.scheduled.filter(({ at }) => at <= now && at > (displayed?.at ?? -Infinity)),
+    scheduled.filter(({ at }) => at <= now && at > (displayed?.at ?? -Infinity)),
   );
   return { displayed, overdue };
 };
@@ -73,8 +76,8 @@ const planPendingGroup = (group: ReminderGroup, options: DueOptions): DueNotific
 const planMissedGroup = (group: ReminderGroup, options: DueOptions): DueNotification[] => {
   const { now } = options;
   const { displayed, overdue } = findNotifications(group, options);
-  const shouldSound = overdue !== undefined && getNotificationKind(overdue.id) !== 'repeat';
-  const source = shouldSound ? overdue : displayed;
+  const shouldSound = overdue !== undefined;
+  const source = overdue ?? displayed;
   if (!source || isExpired(source, now)) {
     return [];
   }

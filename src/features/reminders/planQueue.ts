@@ -3,13 +3,14 @@ import { partition, sortBy } from 'es-toolkit';
 
 import {
   getFirstAlert,
+  isPendingGroup,
   listMissedAlerts,
   listRepeats,
   type Alert,
   type ReminderGroup,
 } from './reminderGroups';
 
-/** The repeats of the due reminders and of this many coming ones have priority. */
+/** The repeats of this many pending groups have priority, and always those of one coming group. */
 const REPEATED_GROUP_COUNT = 2;
 /** This many repeats are queued even when a week of reminders does not fit. */
 const GUARANTEED_REPEAT_COUNT = 6;
@@ -35,7 +36,12 @@ export const planQueue = (
   const listUpcomingRepeats = (repeatedGroups: ReminderGroup[]) =>
     listUpcoming(repeatedGroups.flatMap(group => listRepeats(group, repeatMinutes)));
 
-  const nearGroupCount = groups.filter(({ dueAt }) => dueAt <= now).length + REPEATED_GROUP_COUNT;
+  const pastGroups = groups.filter(({ dueAt }) => dueAt <= now);
+  const comingGroupCount = Math.max(
+    1,
+    REPEATED_GROUP_COUNT - pastGroups.filter(isPendingGroup).length,
+  );
+  const nearGroupCount = pastGroups.length + comingGroupCount;
   const reachableGroups = groups.slice(0, nearGroupCount + slotCount);
   const nearRepeats = listUpcomingRepeats(reachableGroups.slice(0, nearGroupCount));
   const [weekReminders, laterReminders] = partition(
