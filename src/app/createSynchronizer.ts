@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { Mutex } from 'async-mutex';
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
 import { isLogged } from '../features/doses/dose';
@@ -33,6 +34,7 @@ export const createSynchronizer = (
   const { appLifecycle, clock, database, logger, notifier } = services;
   const syncLocale = createLocaleSync(services);
   const { syncNotifications, handleBoot } = createNotificationSync(services);
+  const databaseMutex = new Mutex();
   let cancelSyncTimer: (() => void) | undefined;
 
   const scheduleSync = (at: number) => {
@@ -44,12 +46,13 @@ export const createSynchronizer = (
     });
   };
 
-  const syncDatabase = async () => {
-    clock.refreshTimeZone();
-    await migrateDatabase(database).finally(syncLocale);
-    await syncDoseEvents(services);
-    await syncStreak(services);
-  };
+  const syncDatabase = () =>
+    databaseMutex.runExclusive(async () => {
+      clock.refreshTimeZone();
+      await migrateDatabase(database).finally(syncLocale);
+      await syncDoseEvents(services);
+      await syncStreak(services);
+    });
 
   const syncAppState = async (onQueriesRefreshed?: () => void) => {
     const startedAt = clock.getNow();
