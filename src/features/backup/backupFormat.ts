@@ -1,30 +1,15 @@
-import type { DatabaseSchema } from '../../shared/database/schema';
+import { DATABASE_VERSION } from '../../shared/database/migrateDatabase';
 
 export const BACKUP_FORMAT = 'dosebeat-backup';
-export const BACKUP_VERSION = 1;
+/** A backup has the version of the database whose rows it holds. */
+export const BACKUP_VERSION = DATABASE_VERSION;
 export const MAX_BACKUP_MEGABYTES = 64;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1_000_000;
 
-/** The columns that a backup omits. A restore and the sync after it rebuild them. */
-export const DERIVED_COLUMNS = {
-  profile: ['id'],
-  syncState: ['hasTimeZoneNotice'],
-  medication: ['wasRefillNotified', 'dosesGeneratedThrough', 'dosesInvalidatedAt'],
-  doseEvent: ['notificationId'],
-  streakState: ['current', 'best', 'lastCompleteDate', 'staleFromDate'],
-  streakDay: ['date', 'streakLength'],
-} as const satisfies { [Table in keyof DatabaseSchema]?: (keyof DatabaseSchema[Table])[] };
+type RejectionReason =
+  'tooLarge' | 'truncated' | 'unknownFormat' | 'newerVersion' | 'invalidValue' | 'inconsistent';
 
-export type RejectionReason =
-  | 'tooLarge'
-  | 'truncated'
-  | 'unknownFormat'
-  | 'newerVersion'
-  | 'invalidValue'
-  | 'inconsistent'
-  | 'tooOld';
-
-/** A file cannot be restored. `reason` selects the message that the user sees. */
+/** A backup cannot be written or restored. `reason` selects the message that the user sees. */
 export class BackupError extends Error {
   readonly reason: RejectionReason;
 

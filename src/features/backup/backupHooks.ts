@@ -33,7 +33,7 @@ export const useBackupExport = () => {
 
 /** Lets the user pick a file and validates it. `percent` is null unless a file is being read. */
 export const useBackupPicker = () => {
-  const { clock, fileSystem } = useServices();
+  const { fileSystem } = useServices();
   const [percent, setPercent] = useState<number | null>(null);
   const { mutate, isPending, data, error, reset } = useMutation({
     mutationFn: async () => {
@@ -42,7 +42,7 @@ export const useBackupPicker = () => {
         return null;
       }
       setPercent(0);
-      return readBackup(file, clock.getNow(), setPercent);
+      return readBackup(file, setPercent);
     },
     onSettled: () => setPercent(null),
   });

@@ -1,90 +1,92 @@
-import { sumBy, zip } from 'es-toolkit';
+import { groupBy, sumBy, zip } from 'es-toolkit';
+import { sql } from 'kysely';
 import { z } from 'zod';
 
-import { DOSE_STATES, DOSE_UNITS } from '../../shared/database/enums';
-import type { Dose } from '../doses/dose';
-import {
-  dateSchema,
-  doseAmountSchema,
-  idSchema,
-  instantSchema,
-  labelSchema,
-  sqlBooleanSchema,
-  stockCountSchema,
-} from './valueSchemas';
+import type { SqlValue } from '../../shared/database/createDatabase';
+import type { DoseState } from '../../shared/database/enums';
+import type { Database } from '../../shared/database/schema';
+import { doseSchema } from './recordSchemas';
+import { dateSchema, idSchema, instantSchema } from './valueSchemas';
 
-/** One group fits in one insert statement. */
 export const MAX_DOSES_PER_GROUP = 1000;
-
-/** Checks the length first, so that an oversized column produces one issue instead of millions. */
-const createColumnSchema = <Value>(valueSchema: z.ZodType<Value>) =>
-  z.array(z.unknown()).min(1).max(MAX_DOSES_PER_GROUP).pipe(z.array(valueSchema));
 
 /**
  * Doses are nearly all of a backup. A group stores the values that its doses share once, and each
  * other column as an array with one element per dose.
  */
-export const doseGroupSchema = z.strictObject({
+export type DoseGroup = {
   /** The start of every dose id in the group, up to and including the last slash. */
-  idPrefix: z.literal('').or(idSchema.endsWith('/')),
-  shared: z.strictObject({
-    medicationId: idSchema,
-    amount: doseAmountSchema,
-    scheduledAmount: doseAmountSchema.nullable(),
-    unit: z.enum(DOSE_UNITS),
-    strength: labelSchema.nullable(),
-    state: z.enum(DOSE_STATES),
-    overdoseFlag: sqlBooleanSchema,
-    deductedStock: stockCountSchema,
-    isOptional: sqlBooleanSchema,
-  }),
-  columns: z
-    .strictObject({
-      id: createColumnSchema(idSchema.regex(/^[^/]+$/)),
-      date: createColumnSchema(dateSchema),
-      scheduledAt: createColumnSchema(instantSchema.nullable()),
-      actedAt: createColumnSchema(instantSchema.nullable()),
-      snoozedUntil: createColumnSchema(instantSchema.nullable()),
-    })
-    .refine(
+  idPrefix: string;
+  shared: { state: DoseState } & Record<string, SqlValue>;
+  columns: { id: string[] } & Record<string, SqlValue[]>;
+};
+
+/** Checks the length first, so that an oversized column produces one issue instead of millions. */
+const createColumnSchema = <Value>(valueSchema: z.ZodType<Value>) =>
+  z.array(z.unknown()).max(MAX_DOSES_PER_GROUP).pipe(z.array(valueSchema));
+
+export const doseColumnsSchema = z.object({
+  id: createColumnSchema(idSchema),
+  date: createColumnSchema(dateSchema),
+  scheduledAt: createColumnSchema(instantSchema.nullable()),
+  actedAt: createColumnSchema(instantSchema.nullable()),
+});
+
+export const sharedDoseSchema = doseSchema.omit({
+  id: true,
+  date: true,
+  scheduledAt: true,
+  actedAt: true,
+});
+
+export const createDoseGroupSchema = (
+  sharedSchema: z.ZodType<DoseGroup['shared']>,
+  columnsSchema: z.ZodType<DoseGroup['columns']>,
+): z.ZodType<DoseGroup> =>
+  z.object({
+    idPrefix: z.literal('').or(idSchema).default(''),
+    shared: sharedSchema,
+    columns: columnsSchema.refine(
       columns => Object.values(columns).every(column => column.length === columns.id.length),
       'All columns must have the same length',
     ),
-});
+  });
 
-export type DoseGroup = z.infer<typeof doseGroupSchema>;
+const getIdPrefix = (id: string): string => id.slice(0, id.lastIndexOf('/') + 1);
 
-/** Encodes at most `MAX_DOSES_PER_GROUP` doses, without their `notificationId`. */
-export const encodeDoseGroups = (doses: Dose[]): DoseGroup[] => {
-  const groupByKey = new Map<string, DoseGroup>();
-  for (const { id, date, scheduledAt, actedAt, snoozedUntil, notificationId, ...shared } of doses) {
-    const idPrefix = id.slice(0, id.lastIndexOf('/') + 1);
-    const key = JSON.stringify([idPrefix, shared]);
-    const group: DoseGroup = groupByKey.get(key) ?? {
-      idPrefix,
-      shared,
-      columns: { id: [], date: [], scheduledAt: [], actedAt: [], snoozedUntil: [] },
-    };
-    group.columns.id.push(id.slice(idPrefix.length));
-    group.columns.date.push(date);
-    group.columns.scheduledAt.push(scheduledAt);
-    group.columns.actedAt.push(actedAt);
-    group.columns.snoozedUntil.push(snoozedUntil);
-    groupByKey.set(key, group);
-  }
-  return [...groupByKey.values()];
+export const encodeDoseGroups = (doses: z.output<typeof doseSchema>[]): DoseGroup[] => {
+  const dosesByHeader = groupBy(doses, ({ id, date, scheduledAt, actedAt, ...shared }) =>
+    JSON.stringify({ idPrefix: getIdPrefix(id), shared }),
+  );
+  return Object.entries(dosesByHeader).map(([header, members]) => ({
+    ...(JSON.parse(header) as Omit<DoseGroup, 'columns'>),
+    columns: {
+      id: members.map(({ id }) => id.slice(getIdPrefix(id).length)),
+      date: members.map(({ date }) => date),
+      scheduledAt: members.map(({ scheduledAt }) => scheduledAt),
+      actedAt: members.map(({ actedAt }) => actedAt),
+    },
+  }));
 };
 
-export const decodeDoseGroup = ({ idPrefix, shared, columns }: DoseGroup): Dose[] =>
-  zip(columns.id, columns.date).map(([idSuffix, date], index) => ({
-    id: idPrefix + idSuffix,
-    date,
-    scheduledAt: columns.scheduledAt[index] ?? null,
-    actedAt: columns.actedAt[index] ?? null,
-    snoozedUntil: columns.snoozedUntil[index] ?? null,
-    notificationId: null,
-    ...shared,
-  }));
+/** Inserts a group with one statement. SQLite expands the columns from a single JSON parameter. */
+export const insertDoseGroup = async (
+  transaction: Database,
+  { idPrefix, shared, columns }: DoseGroup,
+): Promise<void> => {
+  const columnNames = Object.keys(columns);
+  const names = [...columnNames, ...Object.keys(shared)].map(name => sql.ref(name));
+  const columnValues = columnNames.map((name, index) =>
+    name === 'id'
+      ? sql`${idPrefix} || (value ->> ${sql.lit(index)})`
+      : sql`value ->> ${sql.lit(index)}`,
+  );
+  await sql`
+    insert into doseEvent (${sql.join(names)})
+    select ${sql.join([...columnValues, ...Object.values(shared)])}
+    from json_each(${JSON.stringify(zip(...Object.values(columns)))})
+  `.execute(transaction);
+};
 
 export const countDoses = (groups: DoseGroup[]): number =>
   sumBy(groups, group => group.columns.id.length);

@@ -1,43 +1,61 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import type { SqlValue } from '../../shared/database/createDatabase';
 import {
   createProgressReporter,
   type ProgressListener,
 } from '../../shared/progress/createProgressReporter';
 import type { PickedFile } from '../../shared/services/fileSystem';
 import { BACKUP_FORMAT, BACKUP_VERSION, BackupError } from './backupFormat';
-import { checkDoseConsistency } from './checkDoseConsistency';
-import { checkRecordConsistency } from './checkRecordConsistency';
-import { doseGroupSchema } from './doseGroups';
-import { parseBackupFile } from './parseBackupFile';
 import {
-  envelopeSchema,
-  medicationRecordSchema,
-  noteRecordSchema,
-  readingRecordSchema,
-  unpairedEditRecordSchema,
-  type Backup,
-} from './recordSchemas';
-import { scheduleRecordSchema } from './scheduleRecordSchema';
+  createDoseGroupSchema,
+  doseColumnsSchema,
+  sharedDoseSchema,
+  type DoseGroup,
+} from './doseGroups';
+import { parseBackupFile } from './parseBackupFile';
+import { profileSchema, RECORD_SCHEMAS, syncStateSchema } from './recordSchemas';
+import { instantSchema } from './valueSchemas';
+import { VERSION_1_SCHEMAS } from './version1Schemas';
 
-/** The part of a file that is the same in every version. */
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number() });
+export type BackupRecord = Record<string, SqlValue>;
 
-const checkHeader = (content: unknown): void => {
-  const { data: header } = headerSchema.safeParse(content);
-  if (!header) {
-    throw new BackupError('unknownFormat', `The file has no ${BACKUP_FORMAT} header`);
-  }
-  if (header.version > BACKUP_VERSION) {
-    throw new BackupError(
-      'newerVersion',
-      `version must be at most ${BACKUP_VERSION}, received ${header.version}`,
-    );
-  }
+/** The validated content of a file. Its records are rows of the database of the same `version`. */
+export type Backup = {
+  version: number;
+  createdAt: number;
+  profile: BackupRecord & Pick<z.output<typeof profileSchema>, 'disclaimerAcceptedAt' | 'theme'>;
+  syncState: BackupRecord;
+  recordsByTable: Record<string, BackupRecord[]>;
+  doseGroups: DoseGroup[];
 };
 
-const parseValue = <Value>(schema: z.ZodType<Value>, value: unknown): Value => {
+const CURRENT_SCHEMAS = {
+  profile: profileSchema,
+  syncState: syncStateSchema,
+  records: RECORD_SCHEMAS,
+  doseGroup: createDoseGroupSchema(sharedDoseSchema, doseColumnsSchema),
+};
+
+/** The part of a file that is the same in every version. */
+const headerSchema = z.looseObject({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+
+const parseHeader = (json: unknown) => {
+  const { data: content } = headerSchema.safeParse(json);
+  if (!content) {
+    throw new BackupError('unknownFormat', `The file has no ${BACKUP_FORMAT} header`);
+  }
+  if (content.version > BACKUP_VERSION) {
+    throw new BackupError(
+      'newerVersion',
+      `version must be at most ${BACKUP_VERSION}, received ${content.version}`,
+    );
+  }
+  return content;
+};
+
+const parseValue = <Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> => {
   const result = schema.safeParse(value);
   if (!result.success) {
     throw new BackupError('invalidValue', z.prettifyError(result.error));
@@ -45,50 +63,39 @@ const parseValue = <Value>(schema: z.ZodType<Value>, value: unknown): Value => {
   return result.data;
 };
 
-const validateContent = async (
-  content: unknown,
+/** Reads `file` and validates each of its records. A refusal is a `BackupError`. */
+export const readBackup = async (
+  file: PickedFile,
   onProgress?: ProgressListener,
 ): Promise<Backup> => {
-  const envelope = parseValue(envelopeSchema, content);
-  const { medication, schedule, unpairedEdit, note, reading, doseEvent } = envelope;
-  const recordCount = sumBy(
-    [medication, schedule, unpairedEdit, note, reading, doseEvent],
-    records => records.length,
-  );
-  // The consistency check is a second pass over the dose groups.
-  const reportProgress = createProgressReporter(recordCount + doseEvent.length, onProgress);
+  const content = parseHeader(await parseBackupFile(file));
+  const schemas = content.version === 1 ? VERSION_1_SCHEMAS : CURRENT_SCHEMAS;
 
-  const parseRecords = async <Value>(schema: z.ZodType<Value>, records: unknown[]) => {
+  const getList = (key: string) => parseValue(z.array(z.unknown()), content[key]);
+  const listKeys = [...Object.keys(schemas.records), 'doseEvent'];
+  const reportProgress = createProgressReporter(
+    sumBy(listKeys, key => getList(key).length),
+    onProgress,
+  );
+  const parseList = async <Value>(key: string, schema: z.ZodType<Value>) => {
     const values: Value[] = [];
-    for (const record of records) {
-      values.push(parseValue(schema, record));
+    for (const element of getList(key)) {
+      values.push(parseValue(schema, element));
       await reportProgress(1);
     }
     return values;
   };
 
-  const backup: Backup = {
-    ...envelope,
-    medication: await parseRecords(medicationRecordSchema, medication),
-    schedule: await parseRecords(scheduleRecordSchema, schedule),
-    unpairedEdit: await parseRecords(unpairedEditRecordSchema, unpairedEdit),
-    note: await parseRecords(noteRecordSchema, note),
-    reading: await parseRecords(readingRecordSchema, reading),
-    doseEvent: await parseRecords(doseGroupSchema, doseEvent),
+  const recordsByTable: Backup['recordsByTable'] = {};
+  for (const [table, schema] of Object.entries<z.ZodType<BackupRecord>>(schemas.records)) {
+    recordsByTable[table] = await parseList(table, schema);
+  }
+  return {
+    version: content.version,
+    createdAt: parseValue(instantSchema, content.createdAt),
+    profile: parseValue(schemas.profile, content.profile),
+    syncState: parseValue(schemas.syncState, content.syncState),
+    recordsByTable,
+    doseGroups: await parseList('doseEvent', schemas.doseGroup),
   };
-  checkRecordConsistency(backup);
-  await checkDoseConsistency(backup, () => reportProgress(1));
-  return backup;
-};
-
-/** Reads and validates `file` for a restore at `now`. A refusal is a `BackupError`. */
-export const readBackup = async (
-  file: PickedFile,
-  now: number,
-  onProgress?: ProgressListener,
-): Promise<Backup> => {
-  const content = await parseBackupFile(file, Object.keys(envelopeSchema.shape));
-  checkHeader(content);
-  const backup = await validateContent(content, onProgress);
-  return backup;
 };

@@ -1,84 +1,85 @@
-import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
-import { noop } from 'es-toolkit';
+import { sql } from 'kysely';
 
+import { dropIndexes } from '../../shared/database/dropIndexes';
+import { executeStatements } from '../../shared/database/executeStatements';
 import { insertRows } from '../../shared/database/insertRows';
-import { resetDatabase } from '../../shared/database/migrateDatabase';
+import { applyMigrations, resetDatabase } from '../../shared/database/migrateDatabase';
 import { runSchemaTransaction } from '../../shared/database/runSchemaTransaction';
-import { toSqlBoolean, type Database, type MedicationRow } from '../../shared/database/schema';
+import type { Database, DatabaseSchema } from '../../shared/database/schema';
 import {
   createProgressReporter,
   type ProgressListener,
 } from '../../shared/progress/createProgressReporter';
 import type { DataServices, Services } from '../../shared/services/services';
-import { SNOOZE_MINUTE_OPTIONS } from '../profile/profile';
-import { countDoses, decodeDoseGroup } from './doseGroups';
-import type { Backup } from './recordSchemas';
+import { BackupError } from './backupFormat';
+import { checkConsistency } from './checkConsistency';
+import { countDoses, insertDoseGroup } from './doseGroups';
+import type { Backup } from './readBackup';
 
-const MAX_SNOOZE_MS = minutesToMilliseconds(Math.max(...SNOOZE_MINUTE_OPTIONS));
+type RestoreInput = { backup: Backup; onProgress?: ProgressListener };
 
-const buildMedicationRows = (backup: Backup): MedicationRow[] =>
-  backup.medication.map(record => {
-    const row: MedicationRow = {
-      ...record,
-      wasRefillNotified: 0,
-      // The sync treats the medication as saved at `createdAt`. It derives the doses from then on
-      // from the schedules, whichever pending doses the file holds or lacks.
-      dosesGeneratedThrough: null,
-      dosesInvalidatedAt: backup.createdAt,
-    };
-    return row;
-  });
-
-const insertRecords = async (
-  transaction: Database,
-  backup: Backup,
-  onProgress?: ProgressListener,
-): Promise<void> => {
-  await insertRows(transaction, 'medication', buildMedicationRows(backup));
-  await insertRows(transaction, 'schedule', backup.schedule);
-  await insertRows(transaction, 'unpairedEdit', backup.unpairedEdit);
-  await insertRows(transaction, 'note', backup.note);
-  await insertRows(transaction, 'reading', backup.reading);
-
-  const reportProgress = createProgressReporter(countDoses(backup.doseEvent), onProgress);
-  for (const group of backup.doseEvent) {
-    const doses = decodeDoseGroup(group);
-    await insertRows(transaction, 'doseEvent', doses);
-    await reportProgress(doses.length);
+const insertRecords = async (transaction: Database, { backup, onProgress }: RestoreInput) => {
+  await transaction.updateTable('profile').set(backup.profile).execute();
+  await transaction.updateTable('syncState').set(backup.syncState).execute();
+  for (const [table, records] of Object.entries(backup.recordsByTable)) {
+    await insertRows(transaction, table as keyof DatabaseSchema, records);
+  }
+  const reportProgress = createProgressReporter(countDoses(backup.doseGroups), onProgress);
+  for (const group of backup.doseGroups) {
+    await insertDoseGroup(transaction, group);
+    await reportProgress(group.columns.id.length);
   }
 };
 
-/**
- * Clears each snooze that ends too long after `snapshotAt`, since it would suppress a reminder.
- * Validation accepts such a snooze, because setting the clock back produces one.
- */
-const clearOverlongSnoozes = async (transaction: Database, snapshotAt: number): Promise<void> => {
-  await transaction
-    .updateTable('doseEvent')
-    .set({ snoozedUntil: null })
-    .where('state', '=', 'pending')
-    .where('snoozedUntil', '>', snapshotAt + MAX_SNOOZE_MS)
-    .execute();
+/** Fills the tables of the backup's own version, and migrates them as an update of the app does. */
+const replaceTables = async (transaction: Database, input: RestoreInput) => {
+  const { version, createdAt } = input.backup;
+  await resetDatabase(transaction, version);
+  // Building an index once is faster than updating it for each dose.
+  const indexStatements = await dropIndexes(transaction, 'doseEvent');
+  await insertRecords(transaction, input);
+  if (version === 1) {
+    // Version 1 kept the time of its last sync here. Its migration builds new indexes.
+    await sql`
+      update medication set dosesInvalidatedAt = ${createdAt} where status = 'active'
+    `.execute(transaction);
+  } else {
+    await executeStatements(transaction, indexStatements);
+  }
+  await applyMigrations(transaction);
 };
 
-/** Replaces all data with `backup` in one transaction. The next sync rebuilds the derived data. */
+/** Sets the state that a backup does not hold. */
+const markRestored = async (transaction: Database, { createdAt, profile }: Backup, now: number) => {
+  await transaction
+    .updateTable('profile')
+    // Without an accepted disclaimer the app would return to onboarding.
+    .set({ lastBackupAt: createdAt, disclaimerAcceptedAt: profile.disclaimerAcceptedAt ?? now })
+    .execute();
+  await transaction.updateTable('syncState').set({ restoredBackupAt: createdAt }).execute();
+  await transaction.updateTable('streakState').set({ staleFromDate: '0000-01-01' }).execute();
+};
+
+/**
+ * Replaces all data with `backup` in one transaction, or changes nothing. Records that contradict
+ * each other cause a `BackupError`. The next sync rebuilds the derived data.
+ */
 export const restoreBackup = async (
-  { clock, database, flagStorage }: DataServices & Pick<Services, 'flagStorage'>,
-  { backup, onProgress }: { backup: Backup; onProgress?: ProgressListener },
+  { clock, database, flagStorage, logger }: DataServices & Pick<Services, 'flagStorage' | 'logger'>,
+  input: RestoreInput,
 ): Promise<void> => {
-  const now = clock.getNow();
-  // Without an accepted disclaimer the app would return to onboarding.
-  const disclaimerAcceptedAt = backup.profile.disclaimerAcceptedAt ?? now;
-  await runSchemaTransaction(database, async transaction => {
-    await resetDatabase(transaction);
-    await transaction
-      .updateTable('profile')
-      .set({ ...backup.profile, disclaimerAcceptedAt, lastBackupAt: backup.createdAt })
-      .execute();
-    await transaction.updateTable('syncState').set(backup.syncState).execute();
-    await insertRecords(transaction, backup, onProgress);
-    await clearOverlongSnoozes(transaction, Math.min(backup.createdAt, now));
-  });
+  try {
+    await runSchemaTransaction(database, async transaction => {
+      await replaceTables(transaction, input);
+      await checkConsistency(transaction);
+      await markRestored(transaction, input.backup, clock.getNow());
+    });
+  } catch (error) {
+    const isConstraintFailure = String(error).includes('constraint failed');
+    throw isConstraintFailure ? new BackupError('inconsistent', String(error)) : error;
+  }
   // A rejection after the commit would skip the sync that schedules the restored reminders.
-  await flagStorage.setFlag('theme', backup.profile.theme).catch(noop);
+  await flagStorage
+    .setFlag('theme', input.backup.profile.theme)
+    .catch((error: unknown) => logger.logError('Saving the restored theme failed', error));
 };

@@ -1,4 +1,5 @@
-import { omit } from 'es-toolkit';
+import { sql } from 'kysely';
+import type { z } from 'zod';
 
 import type { Database } from '../../shared/database/schema';
 import {
@@ -7,39 +8,37 @@ import {
 } from '../../shared/progress/createProgressReporter';
 import type { DataServices, Services } from '../../shared/services/services';
 import { toCalendarDate } from '../../shared/time/calendarDate';
-import { getProfile, updateProfile } from '../profile/profile';
-import { BACKUP_FORMAT, BACKUP_VERSION, checkBackupSize, DERIVED_COLUMNS } from './backupFormat';
+import { updateProfile } from '../profile/profile';
+import { BACKUP_FORMAT, BACKUP_VERSION, checkBackupSize } from './backupFormat';
 import { encodeDoseGroups, MAX_DOSES_PER_GROUP } from './doseGroups';
+import { profileSchema, RECORD_SCHEMAS, syncStateSchema } from './recordSchemas';
 
 // Hermes provides TextEncoder, but React Native's types omit it.
 declare const TextEncoder: new () => { encode: (text: string) => Uint8Array };
 
-/** Reads every table of the backup except `doseEvent`, the only one that needs paging. */
-const readSmallTables = async (transaction: Database) => {
-  const syncState = await transaction.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
-  const medications = await transaction.selectFrom('medication').selectAll().execute();
-  return {
-    profile: omit(await getProfile(transaction), DERIVED_COLUMNS.profile),
-    syncState: omit(syncState, DERIVED_COLUMNS.syncState),
-    medication: medications.map(row => omit(row, DERIVED_COLUMNS.medication)),
-    schedule: await transaction.selectFrom('schedule').selectAll().execute(),
-    unpairedEdit: await transaction.selectFrom('unpairedEdit').selectAll().execute(),
-    note: await transaction.selectFrom('note').selectAll().execute(),
-    reading: await transaction.selectFrom('reading').selectAll().execute(),
-  };
+const selectRecords = async (transaction: Database, table: string, schema: z.ZodObject) => {
+  const columns = Object.keys(schema.shape).map(column => sql.ref(column));
+  const { rows } = await sql`select ${sql.join(columns)} from ${sql.table(table)}`.execute(
+    transaction,
+  );
+  return rows;
 };
+
+const serializeProperty = (key: string, value: unknown): string =>
+  `"${key}":${JSON.stringify(value)},\n`;
 
 /** Yields the elements of the `doseEvent` array, one page of rows at a time. */
 async function* serializeDoses(transaction: Database, onProgress?: ProgressListener) {
-  const { doseCount } = await transaction
-    .selectFrom('doseEvent')
+  // Pending rows are a cache, which the sync after a restore fills again.
+  const outcomes = transaction.selectFrom('doseEvent').where('state', '!=', 'pending');
+  const { doseCount } = await outcomes
     .select(({ fn }) => fn.countAll<number>().as('doseCount'))
     .executeTakeFirstOrThrow();
   const reportProgress = createProgressReporter(doseCount, onProgress);
+
   let lastId = '';
   for (let offset = 0; offset < doseCount; offset += MAX_DOSES_PER_GROUP) {
-    const doses = await transaction
-      .selectFrom('doseEvent')
+    const doses = await outcomes
       .selectAll()
       .where('id', '>', lastId)
       .orderBy('id')
@@ -57,10 +56,14 @@ async function* serializeBackup({ clock, database }: DataServices, onProgress?: 
   const transaction = await database.startTransaction().execute();
   try {
     const header = { format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt: clock.getNow() };
-    const tables = await readSmallTables(transaction);
+    const [profile] = await selectRecords(transaction, 'profile', profileSchema);
+    const [syncState] = await selectRecords(transaction, 'syncState', syncStateSchema);
     yield '{\n';
-    for (const [key, value] of Object.entries({ ...header, ...tables })) {
-      yield `"${key}":${JSON.stringify(value)},\n`;
+    for (const [key, value] of Object.entries({ ...header, profile, syncState })) {
+      yield serializeProperty(key, value);
+    }
+    for (const [table, schema] of Object.entries(RECORD_SCHEMAS)) {
+      yield serializeProperty(table, await selectRecords(transaction, table, schema));
     }
     yield '"doseEvent":[';
     yield* serializeDoses(transaction, onProgress);

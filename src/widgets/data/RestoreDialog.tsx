@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { BackupError } from '../../features/backup/backupFormat';
 import { useReplaceDataCommand } from '../../features/backup/backupHooks';
-import type { Backup } from '../../features/backup/recordSchemas';
+import type { Backup } from '../../features/backup/readBackup';
 import { restoreBackup } from '../../features/backup/restoreBackup';
 import { summarizeBackup } from '../../features/backup/summarizeBackup';
 import { spacing } from '../../shared/theme/tokens';
@@ -15,6 +16,7 @@ import { useShowToast } from '../../shared/ui/feedback/useShowToast';
 import { Dialog } from '../../shared/ui/overlays/Dialog';
 import { StatisticRow } from '../insights/StatisticRow';
 import { ProgressDialog } from './ProgressDialog';
+import { RejectionDialog } from './RejectionDialog';
 
 const RECORD_KINDS = ['medications', 'doses', 'readings', 'notes'] as const;
 
@@ -40,6 +42,9 @@ export const RestoreDialog = ({ backup, onClose }: RestoreDialogProps) => {
 
   if (restoreCommand.isPending) {
     return <ProgressDialog title={t('restore.progress')} percent={percent} />;
+  }
+  if (restoreCommand.error instanceof BackupError) {
+    return <RejectionDialog error={restoreCommand.error} onClose={onClose} />;
   }
 
   const recordCounts = summarizeBackup(backup);
