@@ -99,4 +99,5 @@ export const DOSE_INDEXES = [
   'create index doseEventByMedication on doseEvent (medicationId, scheduledAt)',
   'create index doseEventByIntakeTime on doseEvent (medicationId, state, actedAt)',
   'create index doseEventByState on doseEvent (state, scheduledAt)',
+  'create index doseEventByRegimen on doseEvent (regimenId, date)',
 ];
