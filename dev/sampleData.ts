@@ -1,135 +1,103 @@
 import { minutesToMilliseconds } from 'date-fns';
-import { range } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 
 import { skipDoses } from '../src/features/doses/commands/stateCommands';
-import { takeDose, takeUnscheduledDose } from '../src/features/doses/commands/takeCommands';
+import { takeDoses, takeUnscheduledDose } from '../src/features/doses/commands/takeCommands';
 import { syncDoseEvents } from '../src/features/doses/sync/syncDoseEvents';
 import { deleteMedication } from '../src/features/medications/medicationCommands';
+import { pauseMedication } from '../src/features/prescriptions/pauseCommands';
 import { saveMedication } from '../src/features/prescriptions/saveMedication';
 import { completeOnboarding } from '../src/features/profile/onboarding';
 import { updateProfile } from '../src/features/profile/profile';
-import type { NoteRow, ReadingRow } from '../src/shared/database/schema';
 import type { Services } from '../src/shared/services/services';
-import {
-  addCalendarDays,
-  getStartOfDate,
-  toCalendarDate,
-  type CalendarDate,
-} from '../src/shared/time/calendarDate';
+import { addCalendarDays, getStartOfDate, toCalendarDate } from '../src/shared/time/calendarDate';
 import { setClockTime } from '../src/shared/time/clockTime';
-import { getUtcOffsetMinutes } from '../src/shared/time/utcOffset';
-import { AS_NEEDED_MEDICATION_ID, buildSampleMedications } from './sampleMedications';
+import { buildSampleNotes, buildSampleReadings } from './sampleJournal';
+import { buildSampleMedications } from './sampleMedications';
 
 const HISTORY_DAY_COUNT = 45;
-const STREAK_DAY_COUNT = 6;
+const STREAK_DAY_COUNT = 8;
 
-const buildReadings = (today: CalendarDate): ReadingRow[] =>
-  range(1, HISTORY_DAY_COUNT).map(daysAgo => {
-    const date = addCalendarDays(today, -daysAgo);
-    const isExercise = daysAgo % 6 === 0;
-    const bpm = Math.round((isExercise ? 112 : 64) + daysAgo / 9 + 3 * Math.sin(daysAgo * 1.7));
-    const rmssdMs = (isExercise ? 14 : 40) + 6 * Math.cos(daysAgo * 1.3);
-    const takenAt = setClockTime(getStartOfDate(date), isExercise ? '17:40' : '07:25');
-    return {
-      id: `sample-reading-${daysAgo}`,
-      date,
-      takenAt,
-      utcOffsetMinutes: getUtcOffsetMinutes(takenAt),
-      bpm,
-      rmssdMs,
-      sdnnMs: rmssdMs * 1.2,
-      variabilityIssue: null,
-      beatIntervalsMs: JSON.stringify(range(30).map(() => Math.round(60_000 / bpm))),
-      quality: 0.9,
-      context: isExercise ? 'exercise' : 'resting',
-      noteId: null,
-    };
-  });
+const withFixedClock = (services: Services, now: number): Services => ({
+  ...services,
+  clock: { ...services.clock, getNow: () => now },
+});
 
-const SAMPLE_NOTES = [
-  { daysAgo: 1, type: 'mood', mood: 4, text: 'Slept well and walked to the market.' },
-  {
-    daysAgo: 4,
-    type: 'side_effect',
-    mood: null,
-    text: 'A little dizzy after the morning tablets.',
-  },
-  { daysAgo: 9, type: 'symptom', mood: null, text: 'Knee pain in the evening.' },
-] as const;
-
-const buildNotes = (today: CalendarDate): NoteRow[] =>
-  SAMPLE_NOTES.map(({ daysAgo, ...note }) => {
-    const date = addCalendarDays(today, -daysAgo);
-    const createdAt = setClockTime(getStartOfDate(date), '19:10');
-    return {
-      ...note,
-      id: `sample-note-${daysAgo}`,
-      date,
-      createdAt,
-      utcOffsetMinutes: getUtcOffsetMinutes(createdAt),
-      medicationId: null,
-    };
-  });
-
-/** Takes most elapsed doses of `medicationIds`. Before `streakStartDate`, a few are not taken. */
+/** Takes most elapsed doses of `medicationIds`. Before `streakStartAt`, a few are not taken. */
 const logElapsedDoses = async (
   services: Services,
   medicationIds: string[],
-  streakStartDate: CalendarDate,
+  streakStartAt: number,
 ) => {
   const doses = await services.database
     .selectFrom('doseEvent')
-    .selectAll()
+    .select(['id', 'scheduledAt'])
     .where('medicationId', 'in', medicationIds)
     .where('state', '=', 'missed')
     .orderBy('scheduledAt')
-    .$narrowType<{ scheduledAt: number }>()
     .execute();
-  for (const [index, dose] of doses.entries()) {
-    if (dose.date >= streakStartDate || index % 13 !== 0) {
-      await takeDose(services, {
-        doseId: dose.id,
-        intakeAt: dose.scheduledAt + minutesToMilliseconds(index % 11),
-      });
+  const groups = Object.entries(groupBy(doses, dose => String(dose.scheduledAt)));
+  for (const [index, [scheduledAt, group]] of groups.entries()) {
+    const actedAt = Number(scheduledAt) + minutesToMilliseconds(index % 11);
+    const doseIds = group.map(dose => dose.id);
+    if (actedAt >= streakStartAt || index % 17 !== 16) {
+      await takeDoses(withFixedClock(services, actedAt), { doseIds });
     } else if (index % 3 === 0) {
-      await skipDoses(
-        { ...services, clock: { ...services.clock, getNow: () => dose.scheduledAt } },
-        [dose.id],
-      );
+      await skipDoses(withFixedClock(services, actedAt), doseIds);
     }
   }
 };
 
-/** Adds sample medications with their history, in place of any earlier sample data. */
+/** Adds a sample patient's medications and history, in place of any earlier sample data. */
 export const loadSampleData = async (services: Services): Promise<void> => {
   const { clock, database } = services;
   const today = toCalendarDate(clock.getNow());
-  const startDate = addCalendarDays(today, -HISTORY_DAY_COUNT);
-  const pastServices = {
-    ...services,
-    clock: { ...clock, getNow: () => getStartOfDate(startDate) },
-  };
-  const medications = buildSampleMedications(startDate);
+  const getPastInstant = (daysAgo: number, time = '00:00') =>
+    setClockTime(getStartOfDate(addCalendarDays(today, -daysAgo)), time);
+  const getPastServices = (daysAgo: number, time?: string) =>
+    withFixedClock(services, getPastInstant(daysAgo, time));
+  const initial = buildSampleMedications(addCalendarDays(today, -HISTORY_DAY_COUNT), today);
+  const current = { ...initial, lisinopril: { ...initial.lisinopril, strength: '10 mg' } };
 
-  for (const medication of medications) {
+  for (const medication of Object.values(initial)) {
+    const createdAt = getStartOfDate(medication.schedules[0]?.startDate ?? today);
     await deleteMedication(services, medication.id);
-    await saveMedication(pastServices, medication);
+    await saveMedication(withFixedClock(services, createdAt), { ...medication, stockCount: null });
   }
+  await saveMedication(getPastServices(20, '15:00'), { ...current.lisinopril, stockCount: null });
+  await pauseMedication(getPastServices(2, '11:00'), {
+    medicationId: current.atorvastatin.id,
+    firstDate: addCalendarDays(today, -2),
+    lastDate: addCalendarDays(today, 4),
+  });
+
+  // A sync records only the doses that have elapsed since `syncedAt`.
+  await database.updateTable('syncState').set({ syncedAt: 0 }).execute();
   await syncDoseEvents(services);
-  await logElapsedDoses(
-    services,
-    medications.map(({ id }) => id),
-    addCalendarDays(today, -STREAK_DAY_COUNT),
-  );
+  const medicationIds = Object.values(current).map(({ id }) => id);
+  await logElapsedDoses(services, medicationIds, getPastInstant(STREAK_DAY_COUNT));
+  await takeUnscheduledDose(getPastServices(12, '16:40'), {
+    medicationId: current.nitroglycerin.id,
+  });
   for (const daysAgo of [9, 8, 1]) {
-    const intakeAt = setClockTime(getStartOfDate(addCalendarDays(today, -daysAgo)), '21:15');
-    await takeUnscheduledDose(services, { medicationId: AS_NEEDED_MEDICATION_ID, intakeAt });
+    await takeUnscheduledDose(getPastServices(daysAgo, '21:15'), {
+      medicationId: current.paracetamol.id,
+    });
   }
-  for (const { id, stockCount } of medications) {
-    await database.updateTable('medication').set({ stockCount }).where('id', '=', id).execute();
+
+  // This save enters each stock count, after the history that would have used it up.
+  for (const medication of Object.values(current)) {
+    await saveMedication(services, medication);
   }
-  await database.replaceInto('reading').values(buildReadings(today)).execute();
-  await database.replaceInto('note').values(buildNotes(today)).execute();
+  await saveMedication(services, {
+    ...current.bisoprolol,
+    doseAmount: 2,
+    effectiveDate: addCalendarDays(today, 3),
+  });
+
+  const readings = buildSampleReadings(today, HISTORY_DAY_COUNT);
+  await database.replaceInto('reading').values(readings).execute();
+  await database.replaceInto('note').values(buildSampleNotes(today)).execute();
   await updateProfile(services, { birthYear: 1962, disclaimerAcceptedAt: clock.getNow() });
   await completeOnboarding(services);
 };
