@@ -2,7 +2,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { useMedications } from '../features/medications/useMedications';
+import { useMedications } from '../features/medications/medicationHooks';
 import { useAppNavigation } from '../shared/navigation/useAppNavigation';
 import { EmptyState } from '../shared/ui/feedback/EmptyState';
 import { QueryContent } from '../shared/ui/feedback/QueryContent';

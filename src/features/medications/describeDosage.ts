@@ -1,39 +1,99 @@
-import { sortBy } from 'es-toolkit';
+import { compact, isEqual, sortBy } from 'es-toolkit';
 
 import { i18n } from '../../shared/i18n/i18n';
-import type { CalendarDate } from '../../shared/time/calendarDate';
-import { describeCourse } from '../schedules/describeCourse';
+import { formatDuration } from '../../shared/locale/formatDateTime';
+import { addCalendarDays, type CalendarDate } from '../../shared/time/calendarDate';
+import { describeCourse, formatDateForTarget, type TextTarget } from '../schedules/describeCourse';
 import type { Schedule } from '../schedules/schedule';
-import { isScheduleFinished } from '../schedules/scheduleEnd';
 import { formatAmount } from './amounts';
-import { getDoseAmount, type Medication } from './medication';
+import { formatMedicationLabel, getDoseAmount, type Medication } from './medication';
+import { getEffectiveDate, getMinGapMs, type RegimenFields } from './regimen';
 
-const MAX_LISTED_SCHEDULE_COUNT = 2;
+/** A line can contain commas. */
+const LINE_SEPARATOR = '; ';
 
-export type Dosage = Pick<Medication, 'doseAmount' | 'doseUnit' | 'schedules'>;
+export type Dosage = Pick<RegimenFields, 'doseAmount' | 'doseUnit' | 'schedules'>;
 
-/** Describes one schedule with its amount, such as "2 tablets · Every day at 8:00 AM". */
-export const describeScheduleDosage = (
-  dose: Pick<Dosage, 'doseAmount' | 'doseUnit'>,
-  schedule: Schedule,
-  today: CalendarDate,
-): string =>
-  i18n.t('medications:scheduleLine', {
-    amount: formatAmount(getDoseAmount(dose, schedule), dose.doseUnit),
-    schedule: describeCourse(schedule, today),
-  });
-
-/** Returns one line for each of the first unfinished schedules, then a count of the others. */
-export const describeDosage = (dosage: Dosage, today: CalendarDate): string[] => {
-  const schedules = dosage.schedules.filter(schedule => !isScheduleFinished(schedule, today));
-  if (schedules.length === 0) {
-    return [i18n.t('medications:courseFinished')];
+/** Converts each step of a taper to a daily schedule, and returns any other `schedule` as it is. */
+const expandTaper = (schedule: Schedule): Schedule[] => {
+  if (schedule.type !== 'taper') {
+    return [schedule];
   }
-  const lines = sortBy(schedules, ['startDate'])
-    .slice(0, MAX_LISTED_SCHEDULE_COUNT)
-    .map(schedule => describeScheduleDosage(dosage, schedule, today));
-  const omittedCount = schedules.length - lines.length;
-  return omittedCount > 0
-    ? [...lines, i18n.t('medications:moreSchedules', { count: omittedCount })]
-    : lines;
+  let nextStartDate = schedule.startDate;
+  return schedule.steps.map(({ amount, times, dayCount }) => {
+    const startDate = nextStartDate;
+    nextStartDate = addCalendarDays(startDate, dayCount ?? 0);
+    const endDate = dayCount === null ? schedule.endDate : addCalendarDays(nextStartDate, -1);
+    return { ...schedule, type: 'daily', amount, times, startDate, endDate };
+  });
+};
+
+/**
+ * Returns a line such as "2 tablets · Every day at 8:00 AM" for each schedule and each step of a
+ * taper, in date order. It omits those whose end date is before `referenceDate`.
+ */
+export const describeDosage = (
+  dosage: Dosage,
+  referenceDate: CalendarDate,
+  target: TextTarget = 'screen',
+): string[] =>
+  sortBy(dosage.schedules.flatMap(expandTaper), ['startDate'])
+    .filter(({ endDate }) => endDate === null || endDate >= referenceDate)
+    .map(schedule =>
+      i18n.t('schedules:withAmount', {
+        amount: formatAmount(getDoseAmount(dosage, schedule), dosage.doseUnit),
+        schedule: describeCourse(schedule, referenceDate, target),
+      }),
+    );
+
+/** Returns a line for the minimum gap and one for the daily maximum, where they are set. */
+export const describeLimits = (
+  limits: Pick<RegimenFields, 'minGapHours' | 'maxPerDay' | 'doseUnit'>,
+): string[] =>
+  compact([
+    limits.minGapHours !== null &&
+      i18n.t('schedules:limits.minGap', { duration: formatDuration(getMinGapMs(limits)) }),
+    limits.maxPerDay !== null &&
+      i18n.t('schedules:limits.maxPerDay', {
+        amount: formatAmount(limits.maxPerDay, limits.doseUnit),
+      }),
+  ]);
+
+/** Describes the name, the dosage and the limits of `next` where they differ from `previous`. */
+export const describeRegimenChange = (
+  { previous, next }: { previous: RegimenFields; next: RegimenFields },
+  effectiveDate: CalendarDate,
+  target: TextTarget = 'screen',
+): string[] => {
+  const describeSections = (regimen: RegimenFields): string[][] => {
+    const dosageLines = describeDosage(regimen, effectiveDate, target);
+    const limitLines = describeLimits(regimen);
+    return [
+      [formatMedicationLabel(regimen.name, regimen.strength)],
+      dosageLines.length > 0 ? dosageLines : [i18n.t('schedules:noMoreDoses')],
+      limitLines.length > 0 ? limitLines : [i18n.t('schedules:limits.none')],
+    ];
+  };
+  const previousSections = describeSections(previous);
+  return describeSections(next)
+    .filter((lines, index) => !isEqual(lines, previousSections[index]))
+    .flat();
+};
+
+/** Returns text such as "From Mon, Mar 8: 2 tablets · Every day at 8:00 AM", or null. */
+export const describeComingChange = (
+  medication: Medication,
+  today: CalendarDate,
+  target: TextTarget = 'screen',
+): string | null => {
+  const next = medication.comingRegimen;
+  if (!next) {
+    return null;
+  }
+  const effectiveDate = getEffectiveDate(next);
+  const date = formatDateForTarget(effectiveDate, today, target);
+  const lines = describeRegimenChange({ previous: medication, next }, effectiveDate, target);
+  return lines.length > 0
+    ? i18n.t('schedules:comingChange', { date, changes: lines.join(LINE_SEPARATOR) })
+    : i18n.t('schedules:comingScheduleChange', { date });
 };

@@ -9,6 +9,16 @@ export const useMedications = () => {
   return useQuery({ queryKey: ['medications'], queryFn: () => listMedications(services) });
 };
 
+/** Returns the current state of a medication. Null if deleted. */
+export const useMedication = (medicationId: string) => {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['medication', medicationId],
+    queryFn: async () => (await findMedication(services, medicationId)) ?? null,
+    gcTime: 0,
+  });
+};
+
 /** Reads a medication once, so that later writes do not change an open form. Null if deleted. */
 export const useMedicationSnapshot = (medicationId: string) => {
   const services = useServices();

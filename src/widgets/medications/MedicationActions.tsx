@@ -12,7 +12,6 @@ import { createUnscheduledRequest } from '../dose/intakeRequest';
 import { useIntakeFlow } from '../dose/useIntakeFlow';
 import { RefillDialog } from './RefillDialog';
 import { StatusButton } from './StatusButton';
-import { useStatusChange } from './useStatusChange';
 
 type MedicationActionsProps = {
   medication: Medication;
@@ -25,7 +24,6 @@ export const MedicationActions = ({ medication, onEdit, onClose }: MedicationAct
   const { t } = useTranslation('medications');
   const [isRefilling, setIsRefilling] = useState(false);
   const intakeFlow = useIntakeFlow(onClose);
-  const changeStatus = useStatusChange(onClose);
 
   const handleEdit = () => {
     onClose();
@@ -61,10 +59,7 @@ export const MedicationActions = ({ medication, onEdit, onClose }: MedicationAct
         </>
       )}
       <Button variant="neutral" icon={Pencil} label={t('actions.edit')} onPress={handleEdit} />
-      <StatusButton
-        status={medication.status}
-        onChange={status => changeStatus(medication, status)}
-      />
+      <StatusButton medication={medication} onChanged={onClose} />
     </Sheet>
   );
 };

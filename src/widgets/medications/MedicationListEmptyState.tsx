@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { MedicationStatus } from '../../shared/database/enums';
 import { EmptyState } from '../../shared/ui/feedback/EmptyState';
-import { getOppositeStatus } from './useStatusChange';
 
 type MedicationListEmptyStateProps = {
   status: MedicationStatus;
@@ -32,7 +31,7 @@ export const MedicationListEmptyState = ({
       />
     );
   }
-  const otherStatus = getOppositeStatus(status);
+  const otherStatus = status === 'active' ? 'archived' : 'active';
   const showOtherMatchesAction = {
     label: t('empty.search.otherStatus', {
       count: otherMatchCount,

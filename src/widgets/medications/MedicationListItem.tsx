@@ -13,7 +13,6 @@ import { IconButton } from '../../shared/ui/controls/IconButton';
 import { RowTitle } from '../../shared/ui/lists/RowTitle';
 import { AppPressable } from '../../shared/ui/primitives/AppPressable';
 import { AppText } from '../../shared/ui/primitives/AppText';
-import { StockSummary } from './StockSummary';
 
 type MedicationListItemProps = {
   medication: Medication;
@@ -26,7 +25,7 @@ export const MedicationListItem = memo(
     const { t } = useTranslation('medications');
     const today = useToday();
     const isLargeText = useIsLargeText();
-    const { id, name, strength, form, stockCount } = medication;
+    const { name, strength, form, color } = medication;
 
     return (
       <View>
@@ -36,7 +35,7 @@ export const MedicationListItem = memo(
           style={styles.item}
         >
           <View style={styles.row}>
-            {!isLargeText && <MedicationAvatar form={form} color={null} />}
+            {!isLargeText && <MedicationAvatar form={form} color={color} />}
             <View style={styles.texts}>
               <RowTitle title={name} suffix={strength} />
               {describeDosage(medication, today).map((line, index) => (
@@ -46,8 +45,7 @@ export const MedicationListItem = memo(
               ))}
             </View>
           </View>
-          {stockCount !== null && <StockSummary medication={medication} stockCount={stockCount} />}
-        </AppPressable>
+          </AppPressable>
         <View style={styles.actionsButton}>
           <IconButton
             icon={EllipsisVertical}

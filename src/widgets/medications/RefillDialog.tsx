@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { amountSchema } from '../../features/medications/amountInput';
-import { formatAmount, formatUnitName, MAX_AMOUNT } from '../../features/medications/amounts';
-import { refillStock } from '../../features/medications/stock';
-import type { MedicationRow } from '../../shared/database/schema';
+import { formatAmount, formatUnitName } from '../../features/medications/amounts';
+import type { Medication } from '../../features/medications/medication';
+import { refillStock } from '../../features/medications/medicationCommands';
+import { MAX_AMOUNT } from '../../shared/database/schema';
 import { useCommand } from '../../shared/services/useCommand';
 import { Button } from '../../shared/ui/controls/Button';
 import { useShowToast } from '../../shared/ui/feedback/useShowToast';
@@ -15,7 +16,7 @@ import { AMOUNT_INPUT_PROPS } from '../../shared/ui/fields/numberInputProps';
 import { Dialog } from '../../shared/ui/overlays/Dialog';
 
 type RefillDialogProps = {
-  medication: MedicationRow;
+  medication: Medication;
   onClose: () => void;
 };
 

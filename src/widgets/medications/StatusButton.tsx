@@ -2,25 +2,26 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useTranslation } from 'react-i18next';
 
-import type { MedicationStatus } from '../../shared/database/enums';
+import type { Medication } from '../../features/medications/medication';
 import { Button } from '../../shared/ui/controls/Button';
-import { getOppositeStatus } from './useStatusChange';
+import { usePauseCommands } from './usePauseCommands';
 
 type StatusButtonProps = {
-  status: MedicationStatus;
-  onChange: (status: MedicationStatus) => void;
+  medication: Medication;
+  onChanged?: () => void;
 };
 
 /** Archives an active medication, or restores an archived one. */
-export const StatusButton = ({ status, onChange }: StatusButtonProps) => {
+export const StatusButton = ({ medication, onChanged }: StatusButtonProps) => {
   const { t } = useTranslation('medications');
-  const isActive = status === 'active';
+  const { archiveMedication, restoreMedication } = usePauseCommands(medication, onChanged);
+  const isActive = medication.status === 'active';
   return (
     <Button
       variant="neutral"
       icon={isActive ? Archive : ArchiveRestore}
       label={t(isActive ? 'actions.archive' : 'actions.restore')}
-      onPress={() => onChange(getOppositeStatus(status))}
+      onPress={isActive ? archiveMedication : restoreMedication}
     />
   );
 };
