@@ -35,6 +35,7 @@ export const createSynchronizer = (
   const syncLocale = createLocaleSync(services);
   const { syncNotifications, handleBoot } = createNotificationSync(services);
   const databaseMutex = new Mutex();
+  let isMigrated = false;
   let cancelSyncTimer: (() => void) | undefined;
 
   const scheduleSync = (at: number) => {
@@ -46,10 +47,17 @@ export const createSynchronizer = (
     });
   };
 
+  const migrateOnce = async () => {
+    if (!isMigrated) {
+      await migrateDatabase(database);
+      isMigrated = true;
+    }
+  };
+
   const syncDatabase = () =>
     databaseMutex.runExclusive(async () => {
       clock.refreshTimeZone();
-      await migrateDatabase(database).finally(syncLocale);
+      await migrateOnce().finally(syncLocale);
       await syncDoseEvents(services);
       await syncStreak(services);
     });
