@@ -1,3 +1,4 @@
+import { NotificationResultToast } from '../widgets/dose/NotificationResultToast';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
@@ -53,6 +54,7 @@ export const RootNavigator = ({ isOnboardingComplete }: RootNavigatorProps) => {
         )}
       </Stack.Navigator>
       <DoseReviewQueue />
+<NotificationResultToast />
     </NavigationContainer>
   );
 };

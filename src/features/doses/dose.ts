@@ -1,3 +1,4 @@
+import { getUtcOffsetMinutes } from '../../shared/time/utcOffset';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
 import type { DoseUnit } from '../../shared/database/enums';
@@ -101,6 +102,10 @@ export const getEarliestTakeAt = ({ scheduledAt }: Pick<DoseTiming, 'scheduledAt
 export const getEarliestIntakeAt = (dose: DoseTiming): number =>
   Math.min(dose.scheduledAt - dose.usualGapMs, getEarliestTakeAt(dose));
 
+/** Returns true for a taken dose that is so far ahead that only a wrong clock can have logged it. */
+export const isLoggedAhead = (dose: ProjectedDose, now: number): boolean =>
+  dose.state === 'taken' && getEarliestIntakeAt(dose) > now;
+
 /** Returns true when less than half of `usualGapMs` lies between `previousAt` and `instant`. */
 export const isTooClose = (previousAt: number, instant: number, usualGapMs: number): boolean =>
   instant - previousAt < usualGapMs / 2;
@@ -134,6 +139,15 @@ export const isSuperseded = (dose: ProjectedDose, now: number): boolean =>
 /** Returns the instant at which lists show `dose`: its scheduled time, or else its intake time. */
 export const getTimelineAt = (dose: Dose): number =>
   dose.scheduledAt ?? dose.actedAt ?? getStartOfDate(dose.date);
+
+/**
+ * Returns the UTC offset at which screens show the times of `dose`: the stored one for history from
+ * another time zone, and otherwise null, which selects the device's zone.
+ */
+export const getDisplayOffset = (dose: Dose): number | null =>
+  dose.state === 'pending' || dose.utcOffsetMinutes === getUtcOffsetMinutes(getTimelineAt(dose))
+    ? null
+    : dose.utcOffsetMinutes;
 
 /** Orders doses by time, then by name. The id makes the order the same on every read. */
 export const compareDoses = (first: NamedDose, second: NamedDose): number =>

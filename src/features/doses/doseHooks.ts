@@ -1,3 +1,4 @@
+import { DEFERRED_QUERY_META } from '../../shared/services/deferredQuery';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../../shared/services/ServicesContext';
@@ -5,7 +6,7 @@ import type { CalendarDate, DateRange } from '../../shared/time/calendarDate';
 import { countDosesByDate } from './day/dayCounts';
 import { getDayOverview } from './day/dayOverview';
 import { findDoseDetails } from './doseQueries';
-import { getDoseReview } from './doseReview';
+import { getDoseReview, proposeExtraDose } from './doseReview';
 
 export const useDayOverview = (date: CalendarDate) => {
   const services = useServices();
@@ -21,6 +22,7 @@ export const useDayCounts = (range: DateRange, medicationId?: string) => {
   return useQuery({
     queryKey: ['dayCounts', range, medicationId],
     queryFn: () => countDosesByDate(services, range, medicationId),
+    meta: DEFERRED_QUERY_META,
   });
 };
 
@@ -40,6 +42,17 @@ export const useDoseReview = (doseId: string) => {
   return useQuery({
     queryKey: ['doseReview', doseId],
     queryFn: () => getDoseReview(services, doseId),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+};
+
+/** Like the review, the proposal is computed once for each dialog. */
+export const useExtraDoseProposal = (medicationId: string) => {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['extraDoseProposal', medicationId],
+    queryFn: () => proposeExtraDose(services, medicationId),
     staleTime: 'static',
     gcTime: 0,
   });

@@ -1,44 +1,52 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { NamedDose } from '../../features/doses/dose';
-import { formatAmount } from '../../features/medications/amounts';
+import { describeDoseAmount, describeDoseCaution, describeDoseStatus } from '../../features/doses/describeDose';
+import { getDisplayOffset } from '../../features/doses/dose';
+import type { DoseDetails } from '../../features/doses/doseQueries';
+import { getDoseStatus, getStoredStatus } from '../../features/doses/doseStatus';
 import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import { spacing } from '../../shared/theme/tokens';
-import { useToday } from '../../shared/time/useNow';
+import { useNow, useToday } from '../../shared/time/useNow';
 import { MedicationAvatar } from '../../shared/ui/avatars/MedicationAvatar';
+import { RowTitle } from '../../shared/ui/lists/RowTitle';
 import { AppText } from '../../shared/ui/primitives/AppText';
+import { DoseStatusLabel } from './DoseStatusLabel';
 
-type DoseFactsProps = {
-  dose: NamedDose;
-};
-
-export const DoseFacts = ({ dose }: DoseFactsProps) => {
+export const DoseFacts = ({ dose, medication }: DoseDetails) => {
   const { t } = useTranslation('doses');
   const today = useToday();
+  const now = useNow();
+  const status = dose.scheduledAt === null ? getStoredStatus(dose) : getDoseStatus(dose, now);
+  const caution = dose.scheduledAt === null ? null : describeDoseCaution(dose, today);
+  const offset = getDisplayOffset(dose);
+
   return (
-    <View style={styles.row}>
-      <MedicationAvatar form={dose.form} color={null} />
-      <View style={styles.texts}>
-        <AppText variant="name">{formatAmount(dose.amount, dose.unit)}</AppText>
-        {dose.strength !== null && (
-          <AppText color="onSurfaceVariant">
-            {t('sheet.strength', { strength: dose.strength })}
+    <>
+      <View style={styles.row}>
+        <MedicationAvatar form={dose.form} color={dose.color} />
+        <View style={styles.texts}>
+          <RowTitle title={describeDoseAmount(dose)} suffix={medication.purpose} />
+          <AppText variant="caption" color="onSurfaceVariant">
+            {dose.scheduledAt === null
+              ? t('sheet.unscheduled')
+              : t('sheet.scheduled', {
+                  dateTime: formatRelativeDateTime(dose.scheduledAt, today, offset),
+                })}
           </AppText>
-        )}
-        <AppText color="onSurfaceVariant">
-          {dose.scheduledAt === null
-            ? t('sheet.unscheduled')
-            : t('sheet.scheduled', { dateTime: formatRelativeDateTime(dose.scheduledAt, today) })}
-        </AppText>
-        {dose.state === 'taken' && dose.actedAt !== null && (
-          <AppText color="success">
-            {t('sheet.taken', { dateTime: formatRelativeDateTime(dose.actedAt, today) })}
-          </AppText>
-        )}
-        {dose.overdoseFlag === 1 && <AppText color="error">{t('status.flagged')}</AppText>}
+          <DoseStatusLabel status={status} text={describeDoseStatus(dose, status, today)} />
+        </View>
       </View>
-    </View>
+      {medication.instructions !== null && (
+        <AppText color="secondary">{medication.instructions}</AppText>
+      )}
+      {caution !== null && <AppText color="warning">{caution}</AppText>}
+      {offset !== null && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {t('otherTimeZone')}
+        </AppText>
+      )}
+    </>
   );
 };
 

@@ -2,22 +2,13 @@ import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useDoseReview } from '../../features/doses/doseHooks';
-import { dequeueReview } from '../../features/reminders/reminderStore';
 import { useReminderStore } from '../../features/reminders/reminderHooks';
+import { dequeueReview } from '../../features/reminders/reminderStore';
 import { useIsForeground } from '../../shared/services/useIsForeground';
 import { DoseSheet } from './DoseSheet';
-import { IntakeDialogs } from './IntakeDialogs';
-import { createDoseRequest } from './intakeRequest';
-import { useIntakeFlow, type IntakeStep } from './useIntakeFlow';
-
-type ReviewDialogsProps = {
-  initialStep: IntakeStep;
-  onFinish: () => void;
-};
-
-const ReviewDialogs = ({ initialStep, onFinish }: ReviewDialogsProps) => (
-  <IntakeDialogs flow={useIntakeFlow(onFinish, initialStep)} />
-);
+import { StandaloneIntakeDialogs } from './IntakeDialogs';
+import { createTakeRequest } from './intakeRequest';
+import { useCloseOnLoadError } from './useCloseOnLoadError';
 
 type DoseReviewProps = {
   doseId: string;
@@ -27,27 +18,31 @@ const DoseReview = ({ doseId }: DoseReviewProps) => {
   const store = useReminderStore();
   const { data: review, isError } = useDoseReview(doseId);
   const handleFinish = useCallback(() => dequeueReview(store, doseId), [doseId, store]);
-  const hasNothingToAsk = isError || review?.status === 'resolved';
+  const isResolved = review?.status === 'resolved';
+  useCloseOnLoadError(isError, handleFinish);
 
   useEffect(() => {
-    if (hasNothingToAsk) {
+    if (isResolved) {
       handleFinish();
     }
-  }, [handleFinish, hasNothingToAsk]);
+  }, [handleFinish, isResolved]);
 
   switch (review?.status) {
     case 'timeQuestion':
       return (
-        <ReviewDialogs initialStep={{ ...review, kind: 'timeQuestion' }} onFinish={handleFinish} />
-      );
-    case 'warning':
-      return (
-        <ReviewDialogs
-          initialStep={{ ...review, kind: 'warning', request: createDoseRequest(review.dose) }}
+        <StandaloneIntakeDialogs
+          initialStep={{ status: review.status, dose: review.dose }}
           onFinish={handleFinish}
         />
       );
+    case 'warning':
     case 'tooClose':
+      return (
+        <StandaloneIntakeDialogs
+          initialStep={{ ...review, request: createTakeRequest(review.dose) }}
+          onFinish={handleFinish}
+        />
+      );
     case 'confirmation':
       return <DoseSheet doseId={doseId} onClose={handleFinish} />;
     default:

@@ -1,44 +1,36 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { getTimelineAt, type NamedDose } from '../../features/doses/dose';
-import { formatAmount } from '../../features/medications/amounts';
+import { describeDoseAmount, describeDoseStatus } from '../../features/doses/describeDose';
+import { getDisplayOffset, getTimelineAt, type NamedDose } from '../../features/doses/dose';
+import { getStoredStatus } from '../../features/doses/doseStatus';
 import { formatTime } from '../../shared/locale/formatDateTime';
-import { useNow } from '../../shared/time/useNow';
+import { useToday } from '../../shared/time/useNow';
 import { MedicationAvatar } from '../../shared/ui/avatars/MedicationAvatar';
 import { TimelineRow } from '../../shared/ui/lists/TimelineRow';
-import { DOSE_STATUS_STYLES, getDoseStatus } from './doseStatus';
+import { DOSE_STATUS_STYLES } from './doseStatusStyles';
 
 type DoseRowProps = {
-  dose: NamedDose & { snoozedUntil?: number | null };
-  /** Replaces the name of the dose's status. */
+  dose: NamedDose;
+  /** Replaces the description of the dose's status. */
   stateLabel?: string;
-  note?: string;
   onPress: () => void;
-  footer?: ReactNode;
 };
 
-export const DoseRow = ({ dose, stateLabel, note, onPress, footer }: DoseRowProps) => {
-  const { t } = useTranslation('doses');
-  const status = getDoseStatus(dose, useNow());
+/** A taken, skipped or missed dose in a list of the history. */
+export const DoseRow = ({ dose, stateLabel, onPress }: DoseRowProps) => {
+  const today = useToday();
+  const status = getStoredStatus(dose);
   const { tone, icon } = DOSE_STATUS_STYLES[status];
-  const timelineAt = getTimelineAt(dose);
 
   return (
     <TimelineRow
-      time={formatTime(timelineAt)}
-      stateLabel={
-        stateLabel ?? t(`status.${status}`, { time: formatTime(dose.snoozedUntil ?? timelineAt) })
-      }
+      time={formatTime(getTimelineAt(dose), getDisplayOffset(dose))}
+      stateLabel={stateLabel ?? describeDoseStatus(dose, status, today)}
       stateIcon={icon}
       tone={tone}
       title={dose.name}
       titleSuffix={dose.strength}
-      detail={formatAmount(dose.amount, dose.unit)}
-      note={note}
-      avatar={<MedicationAvatar form={dose.form} color={null} />}
+      detail={describeDoseAmount(dose)}
+      avatar={<MedicationAvatar form={dose.form} color={dose.color} />}
       onPress={onPress}
-      footer={footer}
     />
   );
 };

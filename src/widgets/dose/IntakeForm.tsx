@@ -3,17 +3,16 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { getDisplayOffset, isLoggedAhead } from '../../features/doses/dose';
+import { findIntakeTimeError } from '../../features/doses/limits/intakeTime';
 import { amountSchema, formatAmountInput } from '../../features/medications/amountInput';
 import { formatUnitName } from '../../features/medications/amounts';
-import { formatFullDate, formatTime } from '../../shared/locale/formatDateTime';
 import { useServices } from '../../shared/services/ServicesContext';
-import { toCalendarDate } from '../../shared/time/calendarDate';
-import { setClockTime, toClockTime } from '../../shared/time/clockTime';
 import { Button } from '../../shared/ui/controls/Button';
-import { DateTimeField } from '../../shared/ui/fields/DateTimeField';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { AMOUNT_INPUT_PROPS } from '../../shared/ui/fields/numberInputProps';
 import type { IntakeRequest } from './intakeRequest';
+import { IntakeTimeFields } from './IntakeTimeFields';
 
 type IntakeFormProps = {
   request: IntakeRequest;
@@ -25,20 +24,24 @@ type IntakeFormProps = {
 export const IntakeForm = ({ request, isSaving, onSubmit, onCancel }: IntakeFormProps) => {
   const { t } = useTranslation(['doses', 'common']);
   const { clock } = useServices();
+  const { dose } = request;
+  const scheduledDose =
+    dose && dose.scheduledAt !== null && !isLoggedAhead(dose, clock.getNow()) ? dose : undefined;
+
+  const intakeAtSchema = z.number().superRefine((intakeAt, context) => {
+    const error = findIntakeTimeError(intakeAt, clock.getNow(), scheduledDose);
+    if (error && intakeAt !== dose?.actedAt) {
+      context.addIssue({ code: 'custom', message: t(`form.errors.${error}`) });
+    }
+  });
   const { control, handleSubmit } = useForm({
     defaultValues: {
       amount: formatAmountInput(request.amount),
       intakeAt: request.intakeAt ?? clock.getNow(),
     },
-    resolver: zodResolver(
-      z.object({
-        amount: amountSchema,
-        intakeAt: z.number().refine(instant => instant <= clock.getNow(), t('form.futureTime')),
-      }),
-    ),
+    resolver: zodResolver(z.object({ amount: amountSchema, intakeAt: intakeAtSchema })),
   });
   const { field, fieldState } = useController({ control, name: 'intakeAt' });
-  const intakeDate = new Date(field.value);
   const submitForm = handleSubmit(values => onSubmit({ ...request, ...values }));
 
   return (
@@ -50,21 +53,12 @@ export const IntakeForm = ({ request, isSaving, onSubmit, onCancel }: IntakeForm
         suffix={formatUnitName(request.unit)}
         {...AMOUNT_INPUT_PROPS}
       />
-      <DateTimeField
-        mode="date"
-        label={t('form.date')}
-        value={intakeDate}
-        valueText={formatFullDate(toCalendarDate(intakeDate))}
-        maximumDate={new Date(clock.getNow())}
-        onChange={day => field.onChange(setClockTime(day, toClockTime(intakeDate)))}
-      />
-      <DateTimeField
-        mode="time"
-        label={t('form.time')}
-        value={intakeDate}
-        valueText={formatTime(field.value)}
+      <IntakeTimeFields
+        intakeAt={field.value}
+        scheduledAt={scheduledDose?.scheduledAt ?? null}
+        utcOffsetMinutes={dose ? getDisplayOffset(dose) : null}
         error={fieldState.error?.message}
-        onChange={time => field.onChange(setClockTime(intakeDate, toClockTime(time)))}
+        onChange={field.onChange}
       />
       <Button label={t('common:save')} isLoading={isSaving} onPress={() => void submitForm()} />
       <Button variant="text" label={t('common:cancel')} onPress={onCancel} />

@@ -1,42 +1,36 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ProjectedDose } from '../../features/doses/dose';
+import { getDisplayOffset, getOnTimeAt, type ProjectedDose } from '../../features/doses/dose';
 import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import { useToday } from '../../shared/time/useNow';
 import { Button } from '../../shared/ui/controls/Button';
-import { Dialog } from '../../shared/ui/overlays/Dialog';
+import { createTakeRequest, type IntakeRequest } from './intakeRequest';
+import { QuestionDialog } from './QuestionDialog';
 
 type IntakeTimeDialogProps = {
   dose: ProjectedDose;
-  onSelectOnTime: () => void;
-  onSelectNow: () => void;
-  onSelectOther: () => void;
+  onSubmit: (request: IntakeRequest) => void;
+  onOpenForm: (request: IntakeRequest) => void;
   onCancel: () => void;
 };
 
-export const IntakeTimeDialog = ({
-  dose,
-  onSelectOnTime,
-  onSelectNow,
-  onSelectOther,
-  onCancel,
-}: IntakeTimeDialogProps) => {
-  const { t } = useTranslation(['doses', 'common']);
+export const IntakeTimeDialog = ({ dose, onSubmit, onOpenForm, onCancel }: IntakeTimeDialogProps) => {
+  const { t } = useTranslation('doses');
   const today = useToday();
+  const onTimeAt = getOnTimeAt(dose);
+  const onTimeRequest = createTakeRequest(dose, onTimeAt);
+
   return (
-    <Dialog
-      isOpen
-      title={t('intakeTime.title', { name: dose.name })}
-      text={t('intakeTime.text', { dateTime: formatRelativeDateTime(dose.scheduledAt, today) })}
-      onClose={onCancel}
-      buttons={
-        <>
-          <Button variant="tonal" label={t('intakeTime.onTime')} onPress={onSelectOnTime} />
-          <Button variant="tonal" label={t('intakeTime.now')} onPress={onSelectNow} />
-          <Button variant="tonal" label={t('intakeTime.other')} onPress={onSelectOther} />
-          <Button variant="text" label={t('common:cancel')} onPress={onCancel} />
-        </>
-      }
-    />
+    <QuestionDialog
+      title={t('intakeTime.title', { name: onTimeRequest.label })}
+      text={t('intakeTime.text', {
+        dateTime: formatRelativeDateTime(onTimeAt, today, getDisplayOffset(dose)),
+      })}
+      onCancel={onCancel}
+    >
+      <Button variant="tonal" label={t('intakeTime.onTime')} onPress={() => onSubmit(onTimeRequest)} />
+      <Button variant="tonal" label={t('intakeTime.now')} onPress={() => onSubmit(createTakeRequest(dose))} />
+      <Button variant="tonal" label={t('intakeTime.other')} onPress={() => onOpenForm(onTimeRequest)} />
+    </QuestionDialog>
   );
 };

@@ -5,41 +5,50 @@ import {
   takeUnscheduledDose,
   type IntakeResult,
 } from '../../features/doses/commands/takeCommands';
-import type { NamedDose } from '../../features/doses/dose';
-import type { Medication } from '../../features/medications/medication';
+import type { NamedDose, ProjectedDose } from '../../features/doses/dose';
+import type { DoseDetails } from '../../features/doses/doseQueries';
+import { formatMedicationLabel, type Medication } from '../../features/medications/medication';
+import type { DoseUnit } from '../../shared/database/enums';
 import type { DataServices } from '../../shared/services/services';
 
 type IntakeTarget =
-  { kind: 'scheduled' | 'edit'; doseId: string } | { kind: 'unscheduled'; medicationId: string };
+  | { kind: 'scheduled'; dose: ProjectedDose }
+  | { kind: 'edit'; dose: DoseDetails['dose'] }
+  | { kind: 'unscheduled'; dose?: undefined };
 
-/** An intake that the user wants to record, with the texts that its dialogs show. */
+/** An intake that the user wants to record. `label` is the medication's name and strength. */
 export type IntakeRequest = IntakeTarget &
-  IntakeOptions &
-  Pick<NamedDose, 'name' | 'amount' | 'unit'>;
+  IntakeOptions & { medicationId: string; label: string; amount: number; unit: DoseUnit };
 
-/** Returns the request that takes `dose`, or that edits it when it is taken. */
-export const createDoseRequest = ({
-  id,
-  name,
+const getRequestFields = ({ medicationId, name, strength, amount, unit }: NamedDose) => ({
+  medicationId,
+  label: formatMedicationLabel(name, strength),
   amount,
   unit,
-  state,
-  actedAt,
-}: NamedDose): IntakeRequest =>
-  state === 'taken' && actedAt !== null
-    ? { kind: 'edit', doseId: id, name, amount, unit, intakeAt: actedAt }
-    : { kind: 'scheduled', doseId: id, name, amount, unit };
+});
+
+export const createTakeRequest = (dose: ProjectedDose, intakeAt?: number): IntakeRequest => ({
+  ...getRequestFields(dose),
+  kind: 'scheduled',
+  dose,
+  intakeAt,
+});
+
+/** Returns the request that edits a taken dose. An intake that is dated after `now` moves to it. */
+export const createEditRequest = (dose: DoseDetails['dose'], now: number): IntakeRequest => ({
+  ...getRequestFields(dose),
+  kind: 'edit',
+  dose,
+  intakeAt: Math.min(dose.actedAt ?? now, now),
+});
 
 /** Returns the request that logs an as-needed or extra dose. */
-export const createUnscheduledRequest = (
-  medicationId: string,
-  { name, doseAmount, doseUnit }: Pick<Medication, 'name' | 'doseAmount' | 'doseUnit'>,
-): IntakeRequest => ({
+export const createUnscheduledRequest = (medication: Medication, amount: number): IntakeRequest => ({
   kind: 'unscheduled',
-  medicationId,
-  name,
-  amount: doseAmount,
-  unit: doseUnit,
+  medicationId: medication.id,
+  label: formatMedicationLabel(medication.name, medication.strength),
+  amount,
+  unit: medication.doseUnit,
 });
 
 export const submitIntakeRequest = (
@@ -48,9 +57,9 @@ export const submitIntakeRequest = (
 ): Promise<IntakeResult> => {
   switch (request.kind) {
     case 'scheduled':
-      return takeDose(services, request);
+      return takeDose(services, { ...request, doseId: request.dose.id });
     case 'edit':
-      return editIntake(services, request);
+      return editIntake(services, { ...request, doseId: request.dose.id });
     case 'unscheduled':
       return takeUnscheduledDose(services, request);
   }

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   cancelSnooze,
   correctDoseToSkipped,
@@ -7,48 +5,36 @@ import {
   skipDoses,
   snoozeDoses,
 } from '../../features/doses/commands/stateCommands';
-import type { NamedDose } from '../../features/doses/dose';
-import { formatTime } from '../../shared/locale/formatDateTime';
+import { findDoseDetails } from '../../features/doses/doseQueries';
+import type { DoseState } from '../../shared/database/enums';
+import type { DataServices } from '../../shared/services/services';
 import { useCommand } from '../../shared/services/useCommand';
-import { useUndoToast } from './useUndoToast';
+import { useUndoToast, type DoseAction } from './useUndoToast';
+
+const DELETE_ACTIONS: Partial<Record<DoseState, DoseAction>> = {
+  pending: 'deleteToPending',
+  missed: 'deleteToMissed',
+};
+
+/** Reads the dose back, because a pause or an edit since the intake can have removed it. */
+const deleteEntryAndGetAction = async (services: DataServices, doseId: string) => {
+  const changes = await deleteDoseEntry(services, doseId);
+  const details = await findDoseDetails(services.database, doseId, services.clock.getNow());
+  return { changes, action: (details && DELETE_ACTIONS[details.dose.state]) ?? 'delete' };
+};
 
 /** Returns the dose actions that need no question. Each reports its result with Undo. */
 export const useDoseStateActions = () => {
-  const { t } = useTranslation('doses');
   const showUndoToast = useUndoToast();
-
-  const skipCommand = useCommand(
-    // Only a screen that shows the dose as taken may overwrite that state.
-    (services, dose: NamedDose) =>
-      dose.state === 'taken'
-        ? correctDoseToSkipped(services, dose.id)
-        : skipDoses(services, [dose.id]),
-    (changes, { name }) => showUndoToast(changes, t('toasts.skipped', { name }), 'neutral'),
-  );
-  const snoozeCommand = useCommand(
-    (services, dose: NamedDose) => snoozeDoses(services, { doseIds: [dose.id] }),
-    (changes, { name }) => {
-      const snoozedUntil = changes[0]?.after?.snoozedUntil;
-      if (snoozedUntil) {
-        showUndoToast(
-          changes,
-          t('toasts.snoozed', { name, time: formatTime(snoozedUntil) }),
-          'primary',
-        );
-      }
-    },
-  );
-  const cancelSnoozeCommand = useCommand(cancelSnooze, changes =>
-    showUndoToast(changes, t('toasts.snoozeCancelled'), 'neutral'),
-  );
-  const deleteCommand = useCommand(deleteDoseEntry, changes =>
-    showUndoToast(changes, t('toasts.deleted'), 'neutral'),
-  );
-
   return {
-    skipDose: skipCommand.mutate,
-    snoozeDose: snoozeCommand.mutate,
-    cancelSnooze: cancelSnoozeCommand.mutate,
-    deleteEntry: deleteCommand.mutate,
+    skipDoses: useCommand(skipDoses, changes => showUndoToast('skip', changes)).mutate,
+    snoozeDoses: useCommand(snoozeDoses, changes => showUndoToast('snooze', changes)).mutate,
+    cancelSnooze: useCommand(cancelSnooze, changes => showUndoToast('cancelSnooze', changes)).mutate,
+    correctToSkipped: useCommand(correctDoseToSkipped, changes =>
+      showUndoToast('correctToSkipped', changes),
+    ).mutate,
+    deleteEntry: useCommand(deleteEntryAndGetAction, ({ action, changes }) =>
+      showUndoToast(action, changes),
+    ).mutate,
   };
 };

@@ -1,26 +1,37 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { OverdoseWarning } from '../../features/doses/limits/checkOverdose';
+import type { DoseChange } from '../../features/doses/commands/changeDoses';
+import type { IntakeQuestion } from '../../features/doses/commands/reviewIntake';
 import { needsIntakeTime, type ProjectedDose } from '../../features/doses/dose';
 import { useServices } from '../../shared/services/ServicesContext';
 import { useCommand } from '../../shared/services/useCommand';
-import { createDoseRequest, submitIntakeRequest, type IntakeRequest } from './intakeRequest';
-import { useUndoToast } from './useUndoToast';
+import { createTakeRequest, submitIntakeRequest, type IntakeRequest } from './intakeRequest';
+import { useUndoToast, type DoseAction } from './useUndoToast';
 
 export type IntakeStep =
-  | { kind: 'timeQuestion'; dose: ProjectedDose }
-  | { kind: 'form'; request: IntakeRequest }
-  | { kind: 'warning'; request: IntakeRequest; warning: OverdoseWarning };
+  | { status: 'timeQuestion'; dose: ProjectedDose }
+  /** Asks whether the extra dose of `request` is the scheduled `dose`. */
+  | { status: 'nextDoseQuestion'; dose: ProjectedDose; request: IntakeRequest }
+  | { status: 'form'; request: IntakeRequest }
+  | (IntakeQuestion & { request: IntakeRequest });
 
 export type IntakeFlow = ReturnType<typeof useIntakeFlow>;
+
+const getRecordedAction = (request: IntakeRequest, [change]: DoseChange[]): DoseAction => {
+  if (request.isWarningAccepted && change?.after?.overdoseFlag) {
+    return 'takeFlagged';
+  }
+  if (request.kind !== 'edit') {
+    return 'take';
+  }
+  return change?.before ? 'edit' : 'editToExtra';
+};
 
 /**
  * Holds the steps between a tap on Take and the recorded intake. `IntakeDialogs` renders them.
  * `onFinish` runs when the intake has been recorded or the user has cancelled it.
  */
 export const useIntakeFlow = (onFinish?: () => void, initialStep: IntakeStep | null = null) => {
-  const { t } = useTranslation('doses');
   const { clock } = useServices();
   const showUndoToast = useUndoToast();
   const [step, setStep] = useState(initialStep);
@@ -33,29 +44,26 @@ export const useIntakeFlow = (onFinish?: () => void, initialStep: IntakeStep | n
   const { mutate: submitRequest, isPending: isSaving } = useCommand(
     submitIntakeRequest,
     (result, request) => {
-      if (result.status === 'warning') {
-        setStep({ kind: 'warning', request, warning: result.warning });
+      if (result.status === 'warning' || result.status === 'tooClose') {
+        setStep({ ...result, request });
         return;
       }
       if (result.status === 'recorded') {
-        const isFlagged = result.changes[0]?.after?.overdoseFlag === 1;
-        const outcome = request.kind === 'edit' ? 'edited' : 'taken';
-        const message = t(`toasts.${isFlagged ? 'flagged' : outcome}`, { name: request.name });
-        showUndoToast(result.changes, message, isFlagged ? 'error' : 'success');
+        showUndoToast(getRecordedAction(request, result.changes), result.changes);
       }
       finishFlow();
     },
   );
 
-  const openForm = useCallback((request: IntakeRequest) => setStep({ kind: 'form', request }), []);
+  const openForm = useCallback((request: IntakeRequest) => setStep({ status: 'form', request }), []);
 
   /** Takes `dose` now, or first asks for the intake time when its time has long passed. */
   const takeDose = useCallback(
     (dose: ProjectedDose) => {
       if (needsIntakeTime(dose, clock.getNow())) {
-        setStep({ kind: 'timeQuestion', dose });
+        setStep({ status: 'timeQuestion', dose });
       } else {
-        submitRequest(createDoseRequest(dose));
+        submitRequest(createTakeRequest(dose));
       }
     },
     [clock, submitRequest],

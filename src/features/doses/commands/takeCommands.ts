@@ -9,10 +9,10 @@ import type { Medication } from '../../medications/medication';
 import {
   canTake,
   createUnloggedFields,
-  getEarliestIntakeAt,
   getOnTimeAt,
   getTimelineAt,
   isLogged,
+  isLoggedAhead,
   isSuperseded,
   toUnloggedDose,
 } from '../dose';
@@ -124,9 +124,8 @@ export const editIntake = (
     const { intakeAt = dose.actedAt ?? now, amount = dose.amount } = options;
     const intakeOptions = { ...options, intakeAt, amount, now };
 
-    // Only a wrong clock logs a dose that is still far ahead. The intake was that of another
-    // dose, so it becomes an extra one and the scheduled dose is asked for again.
-    if (dose.scheduledAt !== null && getEarliestIntakeAt(dose) > now) {
+    // The intake was that of another dose, so it becomes an extra one and `dose` is pending again.
+    if (dose.scheduledAt !== null && isLoggedAhead(dose, now)) {
       const extraDose = createUnscheduledDose(medication, now);
       const reopening = { before: dose, after: toUnloggedDose(dose, 'pending') };
       return recordIntake(transaction, { dose: extraDose, medication }, intakeOptions, [reopening]);

@@ -1,8 +1,10 @@
-import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
+import { inRange } from 'es-toolkit';
+import { addCalendarDays, getDateAtOffset, getStartOfDate, MIN_DATE, type CalendarDate } from '../../../shared/time/calendarDate';
+import type { ClockTime } from '../../../shared/time/clockTime';
+import { fromWallTime, toWallTime } from '../../../shared/time/wallTime';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
-import { getStartOfDate, MIN_DATE } from '../../../shared/time/calendarDate';
-import { setClockTime, type ClockTime } from '../../../shared/time/clockTime';
 import { getEarliestIntakeAt, type DoseTiming } from '../dose';
 
 /** A time of day alone lies from this long before its dose until 24 hours after that. */
@@ -10,11 +12,32 @@ const TIME_OF_DAY_LEAD_MS = hoursToMilliseconds(6);
 
 export type IntakeTimeError = 'future' | 'tooLongBeforeDose' | 'beforeMinDate';
 
-/** Returns the instant that `time` means for a dose at `scheduledAt`. */
-export const resolveIntakeTime = (scheduledAt: number, time: ClockTime): number => {
-  const earliestAt = scheduledAt - TIME_OF_DAY_LEAD_MS;
-  const instant = setClockTime(earliestAt, time);
-  return instant >= earliestAt ? instant : setClockTime(addDays(earliestAt, 1), time);
+/**
+ * Returns `intakeAt` with the time of day `time`. An intake that lies in the 24 hours around
+ * `scheduledAt` stays in them; any other keeps its date.
+ */
+export const setIntakeTime = (
+  intakeAt: number,
+  time: ClockTime,
+  { scheduledAt, utcOffsetMinutes }: Record<'scheduledAt' | 'utcOffsetMinutes', number | null>,
+): number => {
+  const date = getDateAtOffset(intakeAt, utcOffsetMinutes);
+  const getInstant = (dayOffset: number) =>
+    fromWallTime(Date.parse(`${addCalendarDays(date, dayOffset)}T${time}:00Z`), utcOffsetMinutes);
+  const isNearDose = (instant: number) =>
+    scheduledAt !== null && inRange(instant - scheduledAt + TIME_OF_DAY_LEAD_MS, millisecondsInDay);
+  const candidates = isNearDose(intakeAt) ? [-1, 0, 1].map(getInstant) : [];
+  return candidates.find(isNearDose) ?? getInstant(0);
+};
+
+/** Returns the time of day of `intakeAt` on `date`. */
+export const setIntakeDate = (
+  intakeAt: number,
+  date: CalendarDate,
+  utcOffsetMinutes: number | null,
+): number => {
+  const timeOfDayMs = toWallTime(intakeAt, utcOffsetMinutes) % millisecondsInDay;
+  return fromWallTime(Date.parse(date) + timeOfDayMs, utcOffsetMinutes);
 };
 
 /** Checks a time that the user entered. `dose` is absent for an unscheduled intake. */
