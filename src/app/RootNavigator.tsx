@@ -1,7 +1,7 @@
-import { NotificationResultToast } from '../widgets/dose/NotificationResultToast';
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useNotificationPress } from '../features/reminders/reminderHooks';
 import { MeasureScreen } from '../screens/MeasureScreen';
 import { MedicationEditorScreen } from '../screens/MedicationEditorScreen';
 import { NoteEditorScreen } from '../screens/NoteEditorScreen';
@@ -13,7 +13,7 @@ import type { StackRoutes } from '../shared/navigation/routes';
 import { getNavigationTheme } from '../shared/theme/navigationTheme';
 import { useAppTheme } from '../shared/theme/useAppTheme';
 import { DoseReviewQueue } from '../widgets/dose/DoseReviewQueue';
-import { useNotificationPress } from '../features/reminders/reminderHooks';
+import { NotificationResultToast } from '../widgets/dose/NotificationResultToast';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -54,7 +54,7 @@ export const RootNavigator = ({ isOnboardingComplete }: RootNavigatorProps) => {
         )}
       </Stack.Navigator>
       <DoseReviewQueue />
-<NotificationResultToast />
+      <NotificationResultToast />
     </NavigationContainer>
   );
 };

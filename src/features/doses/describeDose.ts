@@ -36,13 +36,17 @@ export const describeDoseAmount = ({ amount, scheduledAmount, unit }: NamedDose)
       });
 
 /** Returns why a pending dose waits or is not reminded, or the recent intake that precedes it. */
-export const describeDoseCaution = (dose: ProjectedDose, today: CalendarDate): string | null => {
-  const { state, gapEndsAt, isReminded, recentIntakeAt } = dose;
+export const describeDoseCaution = (
+  dose: ProjectedDose,
+  status: DoseStatus,
+  today: CalendarDate,
+): string | null => {
+  const { state, gapEndsAt, recentIntakeAt } = dose;
   if (state !== 'pending') {
     return null;
   }
-  if (gapEndsAt !== null) {
-    return i18n.t(isReminded ? 'doses:caution.waiting' : 'doses:caution.insideGap', {
+  if (gapEndsAt !== null && (status === 'waiting' || status === 'insideGap')) {
+    return i18n.t(`doses:caution.${status}`, {
       dateTime: formatRelativeDateTime(gapEndsAt, today),
     });
   }

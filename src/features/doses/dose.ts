@@ -1,9 +1,9 @@
-import { getUtcOffsetMinutes } from '../../shared/time/utcOffset';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
 import type { DoseUnit } from '../../shared/database/enums';
 import type { DoseEventRow, MedicationRow, RegimenRow } from '../../shared/database/schema';
 import { getStartOfDate, toCalendarDate } from '../../shared/time/calendarDate';
+import { getUtcOffsetMinutes } from '../../shared/time/utcOffset';
 import { compareByName } from '../medications/medicationQueries';
 
 export const EARLY_TAKE_WINDOW_MS = hoursToMilliseconds(2);

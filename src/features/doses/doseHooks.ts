@@ -1,6 +1,6 @@
-import { DEFERRED_QUERY_META } from '../../shared/services/deferredQuery';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
+import { DEFERRED_QUERY_META } from '../../shared/services/deferredQuery';
 import { useServices } from '../../shared/services/ServicesContext';
 import type { CalendarDate, DateRange } from '../../shared/time/calendarDate';
 import { countDosesByDate } from './day/dayCounts';
@@ -32,6 +32,7 @@ export const useDoseDetails = (doseId: string) => {
   return useQuery({
     queryKey: ['doseDetails', doseId],
     queryFn: async () => (await findDoseDetails(database, doseId, clock.getNow())) ?? null,
+    meta: DEFERRED_QUERY_META,
     gcTime: 0,
   });
 };

@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { describeDoseAmount, describeDoseCaution, describeDoseStatus } from '../../features/doses/describeDose';
+import {
+  describeDoseAmount,
+  describeDoseCaution,
+  describeDoseStatus,
+} from '../../features/doses/describeDose';
 import { getDisplayOffset } from '../../features/doses/dose';
 import type { DoseDetails } from '../../features/doses/doseQueries';
 import { getDoseStatus, getStoredStatus } from '../../features/doses/doseStatus';
@@ -18,7 +22,7 @@ export const DoseFacts = ({ dose, medication }: DoseDetails) => {
   const today = useToday();
   const now = useNow();
   const status = dose.scheduledAt === null ? getStoredStatus(dose) : getDoseStatus(dose, now);
-  const caution = dose.scheduledAt === null ? null : describeDoseCaution(dose, today);
+  const caution = dose.scheduledAt === null ? null : describeDoseCaution(dose, status, today);
   const offset = getDisplayOffset(dose);
 
   return (

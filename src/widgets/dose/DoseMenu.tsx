@@ -52,20 +52,40 @@ export const DoseMenu = ({ details, intakeFlow, onEdit, onLogExtra, onClose }: D
   return (
     <>
       {unloggedDose && getDoseStatus(unloggedDose, now) === 'snoozed' && (
-        <MenuRow icon={AlarmClockOff} label={t('sheet.cancelSnooze')} onPress={createHandler(cancelSnooze)} />
+        <MenuRow
+          icon={AlarmClockOff}
+          label={t('sheet.cancelSnooze')}
+          onPress={createHandler(cancelSnooze)}
+        />
       )}
       {unloggedDose && canSkip(unloggedDose, now) && (
-        <MenuRow icon={CircleSlash} label={t('sheet.skip')} onPress={createHandler(doseId => skipDoses([doseId]))} />
+        <MenuRow
+          icon={CircleSlash}
+          label={t('sheet.skip')}
+          onPress={createHandler(doseId => skipDoses([doseId]))}
+        />
       )}
       {unloggedDose && (canTake(unloggedDose, now) || canTakeEarly(unloggedDose, now)) && (
-        <MenuRow icon={Pencil} label={t('sheet.logOther')} onPress={() => openTakeForm(unloggedDose)} />
+        <MenuRow
+          icon={Pencil}
+          label={t('sheet.logOther')}
+          onPress={() => openTakeForm(unloggedDose)}
+        />
       )}
       {dose.state === 'taken' && <MenuRow icon={Pencil} label={t('sheet.edit')} onPress={onEdit} />}
       {scheduledDose && dose.state === 'taken' && (
-        <MenuRow icon={CircleSlash} label={t('sheet.correctToSkipped')} onPress={createHandler(correctToSkipped)} />
+        <MenuRow
+          icon={CircleSlash}
+          label={t('sheet.correctToSkipped')}
+          onPress={createHandler(correctToSkipped)}
+        />
       )}
       {scheduledDose && dose.state === 'skipped' && canTake(scheduledDose, now) && (
-        <MenuRow icon={CircleCheck} label={t('sheet.correctToTaken')} onPress={() => intakeFlow.takeDose(scheduledDose)} />
+        <MenuRow
+          icon={CircleCheck}
+          label={t('sheet.correctToTaken')}
+          onPress={() => intakeFlow.takeDose(scheduledDose)}
+        />
       )}
       {medication.status === 'active' && (
         <MenuRow icon={Plus} label={t('sheet.logExtra')} onPress={onLogExtra} />

@@ -21,7 +21,9 @@ export const ExtraDoseFlow = ({ medicationId, onClose }: ExtraDoseFlowProps) => 
   return (
     <StandaloneIntakeDialogs
       initialStep={
-        nextDose ? { status: 'nextDoseQuestion', dose: nextDose, request } : { status: 'form', request }
+        nextDose
+          ? { status: 'nextDoseQuestion', dose: nextDose, request }
+          : { status: 'form', request }
       }
       onFinish={onClose}
     />

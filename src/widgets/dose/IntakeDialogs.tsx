@@ -95,6 +95,7 @@ type StandaloneIntakeDialogsProps = {
 };
 
 /** Runs an intake flow of its own, from `initialStep` on. */
-export const StandaloneIntakeDialogs = ({ initialStep, onFinish }: StandaloneIntakeDialogsProps) => (
-  <IntakeDialogs flow={useIntakeFlow(onFinish, initialStep)} />
-);
+export const StandaloneIntakeDialogs = ({
+  initialStep,
+  onFinish,
+}: StandaloneIntakeDialogsProps) => <IntakeDialogs flow={useIntakeFlow(onFinish, initialStep)} />;

@@ -14,7 +14,12 @@ type IntakeTimeDialogProps = {
   onCancel: () => void;
 };
 
-export const IntakeTimeDialog = ({ dose, onSubmit, onOpenForm, onCancel }: IntakeTimeDialogProps) => {
+export const IntakeTimeDialog = ({
+  dose,
+  onSubmit,
+  onOpenForm,
+  onCancel,
+}: IntakeTimeDialogProps) => {
   const { t } = useTranslation('doses');
   const today = useToday();
   const onTimeAt = getOnTimeAt(dose);
@@ -28,9 +33,21 @@ export const IntakeTimeDialog = ({ dose, onSubmit, onOpenForm, onCancel }: Intak
       })}
       onCancel={onCancel}
     >
-      <Button variant="tonal" label={t('intakeTime.onTime')} onPress={() => onSubmit(onTimeRequest)} />
-      <Button variant="tonal" label={t('intakeTime.now')} onPress={() => onSubmit(createTakeRequest(dose))} />
-      <Button variant="tonal" label={t('intakeTime.other')} onPress={() => onOpenForm(onTimeRequest)} />
+      <Button
+        variant="tonal"
+        label={t('intakeTime.onTime')}
+        onPress={() => onSubmit(onTimeRequest)}
+      />
+      <Button
+        variant="tonal"
+        label={t('intakeTime.now')}
+        onPress={() => onSubmit(createTakeRequest(dose))}
+      />
+      <Button
+        variant="tonal"
+        label={t('intakeTime.other')}
+        onPress={() => onOpenForm(onTimeRequest)}
+      />
     </QuestionDialog>
   );
 };

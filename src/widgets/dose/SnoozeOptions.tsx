@@ -45,7 +45,9 @@ export const SnoozeOptions = ({ dose, onSnooze }: SnoozeOptionsProps) => {
     } else if (end < earliestEnd) {
       setError(t('snooze.tooEarly', { dateTime: formatRelativeDateTime(earliestEnd, today) }));
     } else {
-      setError(t('snooze.tooLate', { dateTime: formatRelativeDateTime(dose.nextDoseAt ?? end, today) }));
+      setError(
+        t('snooze.tooLate', { dateTime: formatRelativeDateTime(dose.nextDoseAt ?? end, today) }),
+      );
     }
   };
 

@@ -43,7 +43,10 @@ export const createEditRequest = (dose: DoseDetails['dose'], now: number): Intak
 });
 
 /** Returns the request that logs an as-needed or extra dose. */
-export const createUnscheduledRequest = (medication: Medication, amount: number): IntakeRequest => ({
+export const createUnscheduledRequest = (
+  medication: Medication,
+  amount: number,
+): IntakeRequest => ({
   kind: 'unscheduled',
   medicationId: medication.id,
   label: formatMedicationLabel(medication.name, medication.strength),

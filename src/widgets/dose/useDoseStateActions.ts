@@ -29,7 +29,8 @@ export const useDoseStateActions = () => {
   return {
     skipDoses: useCommand(skipDoses, changes => showUndoToast('skip', changes)).mutate,
     snoozeDoses: useCommand(snoozeDoses, changes => showUndoToast('snooze', changes)).mutate,
-    cancelSnooze: useCommand(cancelSnooze, changes => showUndoToast('cancelSnooze', changes)).mutate,
+    cancelSnooze: useCommand(cancelSnooze, changes => showUndoToast('cancelSnooze', changes))
+      .mutate,
     correctToSkipped: useCommand(correctDoseToSkipped, changes =>
       showUndoToast('correctToSkipped', changes),
     ).mutate,

@@ -55,7 +55,10 @@ export const useIntakeFlow = (onFinish?: () => void, initialStep: IntakeStep | n
     },
   );
 
-  const openForm = useCallback((request: IntakeRequest) => setStep({ status: 'form', request }), []);
+  const openForm = useCallback(
+    (request: IntakeRequest) => setStep({ status: 'form', request }),
+    [],
+  );
 
   /** Takes `dose` now, or first asks for the intake time when its time has long passed. */
   const takeDose = useCallback(

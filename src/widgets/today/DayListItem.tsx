@@ -3,101 +3,83 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { canSkip, type NamedDose, type ProjectedDose } from '../../features/doses/dose';
-import { spacing } from '../../shared/theme/tokens';
+import { radii, spacing } from '../../shared/theme/tokens';
+import { useAppTheme } from '../../shared/theme/useAppTheme';
 import type { CalendarDate } from '../../shared/time/calendarDate';
-import { useNow, useToday } from '../../shared/time/useNow';
-import { DayGroupHeader } from '../../shared/ui/lists/DayGroupHeader';
-import { DayGroupSegment } from '../../shared/ui/lists/DayGroupSegment';
-import { Divider } from '../../shared/ui/lists/Divider';
-import { GroupHeader } from '../../shared/ui/lists/GroupHeader';
 import { AppText } from '../../shared/ui/primitives/AppText';
-import { DoseRow } from '../dose/DoseRow';
-import { createUnscheduledRequest, type IntakeRequest } from '../dose/intakeRequest';
-import { AsNeededRow } from './AsNeededRow';
-import type { CardRow, DayItem } from './buildDayItems';
-import { DoseCardFooter } from './DoseCardFooter';
-import { TakeAllRow } from './TakeAllRow';
+import { RefillBanners } from './banners/RefillBanners';
+import type { CardRow, CardRowOf, DayItem, Section } from './dayItems';
+import { ActionDoseRow } from './rows/ActionDoseRow';
+import { AsNeededRow } from './rows/AsNeededRow';
+import { CompactDoseRow } from './rows/CompactDoseRow';
+import { DoseGroupHeader } from './rows/DoseGroupHeader';
+import { MessageRow } from './rows/MessageRow';
+import { NoticeRow } from './rows/NoticeRow';
+import { SectionToggle } from './rows/SectionToggle';
+import { TravelGapRow, TravelIntroRow } from './rows/TravelRows';
+import type { DayActions } from './useDayActions';
 
-type DayActions = {
-  onOpen: (dose: NamedDose) => void;
-  onTake: (dose: ProjectedDose) => void;
-  onSkip: (dose: NamedDose) => void;
-  onSnooze: (dose: NamedDose) => void;
-  onTakeAsNeeded: (request: IntakeRequest) => void;
-  onLogAsNeeded: (request: IntakeRequest) => void;
+type RowProps = {
+  today: CalendarDate;
+  actions: DayActions;
+  onToggleSection: (section: Section, isExpanded: boolean) => void;
 };
 
-const DateHeader = ({ date, doses }: { date: CalendarDate; doses: ProjectedDose[] }) => {
+const CardHeading = ({ row }: { row: CardRowOf<'heading'> }) => {
   const { t } = useTranslation('today');
-  const isFuture = date > useToday();
-  const count = doses.length;
-  const takenCount = doses.filter(dose => dose.state === 'taken').length;
-  const countText = isFuture ? t('doseCount', { count }) : t('takenCount', { takenCount, count });
-  return <DayGroupHeader date={date} countText={count > 0 ? countText : undefined} />;
+  return (
+    <AppText role="heading" variant="title" style={styles.heading}>
+      {t(`headings.${row.title}`)}
+    </AppText>
+  );
 };
 
-type CardRowContentProps = DayActions & {
-  row: CardRow;
-};
-
-const CardRowContent = ({ row, ...actions }: CardRowContentProps) => {
-  const { t } = useTranslation('today');
-  const now = useNow();
+const CardRowContent = ({ row, today, actions, onToggleSection }: RowProps & { row: CardRow }) => {
   switch (row.kind) {
-    case 'dose': {
-      const { dose } = row;
-      const footer = canSkip(dose, now) && (
-        <DoseCardFooter
-          dose={dose}
-          onTake={() => actions.onTake(dose)}
-          onSkip={() => actions.onSkip(dose)}
-          onSnooze={() => actions.onSnooze(dose)}
-        />
-      );
-      return (
-        <DoseRow dose={dose} note={row.note} onPress={() => actions.onOpen(dose)} footer={footer} />
-      );
-    }
-    case 'takeAll':
-      return <TakeAllRow scheduledAt={row.scheduledAt} doses={row.doses} />;
-    case 'asNeeded': {
-      const request = createUnscheduledRequest(row.summary.medication.id, {
-        ...row.summary.medication,
-        doseAmount: row.summary.amount,
-      });
-      return (
-        <AsNeededRow
-          summary={row.summary}
-          note={row.note}
-          onTakeNow={() => actions.onTakeAsNeeded(request)}
-          onLogOther={() => actions.onLogAsNeeded(request)}
-        />
-      );
-    }
-    case 'noDoses':
-      return (
-        <AppText color="onSurfaceVariant" isCentered style={styles.noDoses}>
-          {t(row.isToday ? 'noDosesToday' : 'noDoses')}
-        </AppText>
-      );
+    case 'sectionToggle':
+      return <SectionToggle row={row} onToggle={onToggleSection} />;
+    case 'heading':
+      return <CardHeading row={row} />;
+    case 'message':
+      return <MessageRow row={row} />;
+    case 'groupHeader':
+      return <DoseGroupHeader row={row} today={today} actions={actions} />;
+    case 'compactDose':
+      return <CompactDoseRow row={row} today={today} onOpen={actions.openDose} />;
+    case 'actionDose':
+      return <ActionDoseRow row={row} today={today} actions={actions} />;
+    case 'asNeeded':
+      return <AsNeededRow summary={row.summary} today={today} actions={actions} />;
+    case 'notice':
+      return <NoticeRow medication={row.medication} today={today} />;
+    case 'travelIntro':
+      return <TravelIntroRow />;
+    case 'travelGap':
+      return <TravelGapRow gap={row.gap} today={today} />;
   }
 };
 
-const DayItemContent = ({ item, ...actions }: DayActions & { item: DayItem }) => {
-  const { t } = useTranslation('today');
-  if (item.kind === 'dateHeader') {
-    return <DateHeader date={item.date} doses={item.countedDoses} />;
-  }
-  if (item.kind === 'asNeededHeader') {
-    return <GroupHeader title={t('asNeeded.title')} />;
+const DayItemContent = ({ item, ...props }: RowProps & { item: DayItem }) => {
+  const { colors } = useAppTheme();
+  if (item.kind === 'refills') {
+    return (
+      <RefillBanners
+        medications={item.medications}
+        isCollapsed={item.isCollapsed}
+        onRefill={props.actions.openRefill}
+      />
+    );
   }
   return (
-    <View style={item.isLast && styles.lastRow}>
-      <DayGroupSegment isFirst={item.isFirst} isLast={item.isLast}>
-        {item.hasDivider && !item.isFirst && <Divider />}
-        <CardRowContent row={item} {...actions} />
-      </DayGroupSegment>
+    <View
+      style={[
+        { backgroundColor: colors.surfaceContainerLow },
+        item.isFirst && styles.cardTop,
+        item.isLast && styles.cardBottom,
+        item.isLast && item.kind !== 'sectionToggle' && styles.bottomPadding,
+      ]}
+    >
+      <CardRowContent row={item} {...props} />
     </View>
   );
 };
@@ -106,6 +88,12 @@ const DayItemContent = ({ item, ...actions }: DayActions & { item: DayItem }) =>
 export const DayListItem = memo(DayItemContent, isEqual);
 
 const styles = StyleSheet.create({
-  noDoses: { padding: spacing.xl },
-  lastRow: { paddingBottom: spacing.lg },
+  cardTop: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  cardBottom: {
+    marginBottom: spacing.sm,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  bottomPadding: { paddingBottom: spacing.sm },
+  heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
 });

@@ -13,7 +13,7 @@ import {
 } from '../../../src/features/doses/commands/takeCommands';
 import { canTakeEarly } from '../../../src/features/doses/dose';
 import { proposeExtraDose } from '../../../src/features/doses/doseReview';
-import { resolveIntakeTime } from '../../../src/features/doses/limits/intakeTime';
+import { setIntakeTime } from '../../../src/features/doses/limits/intakeTime';
 import { buildSchedule, parseLocalTime } from '../../support/builders';
 import { startWithSchedules } from '../../support/startWithSchedules';
 
@@ -132,7 +132,10 @@ describe('an intake time', () => {
     ['17:00', '2027-03-01 17:00'],
     ['16:59', '2027-03-02 16:59'],
   ])('of %s for the 23:00 dose is %s', (time, expectedTime) => {
-    expect(resolveIntakeTime(parseLocalTime('23:00'), time)).toBe(parseLocalTime(expectedTime));
+    const scheduledAt = parseLocalTime('23:00');
+    expect(setIntakeTime(scheduledAt, time, { scheduledAt, utcOffsetMinutes: null })).toBe(
+      parseLocalTime(expectedTime),
+    );
   });
 
   it.each([

@@ -33,7 +33,10 @@ export const requestLimitReminder = async (
   return { kind: 'notification', medicationId };
 };
 
-export const undoLimitReminder = (services: DataServices, reminder: LimitReminder): Promise<void> =>
+export const undoLimitReminder = (
+  services: DataServices,
+  reminder: LimitReminder,
+): Promise<void> =>
   reminder.kind === 'snooze'
     ? undoDoseChanges(services, reminder.changes)
     : setLimitReminder(services, { medicationId: reminder.medicationId, remindAt: null });

@@ -12,6 +12,15 @@ import { projectDoses } from '../projection/projectDoses';
 /** The numbers of the scheduled doses of one date, by state. */
 export type DayCounts = Record<(typeof HISTORY_STATES)[number] | 'pending', number>;
 
+/** The state that stands for a whole date. `taken` means that every dose was taken. */
+export type DayMark = keyof DayCounts;
+
+const MARKS_BY_PRIORITY: DayMark[] = ['missed', 'pending', 'skipped', 'taken'];
+
+/** Returns null for a date without doses. */
+export const getDayMark = (counts: DayCounts | undefined): DayMark | null =>
+  MARKS_BY_PRIORITY.find(mark => counts?.[mark]) ?? null;
+
 /** Counts the doses of each date in `range`, for `medicationId` or for every medication. */
 export const countDosesByDate = async (
   { clock, database }: DataServices,

@@ -36,7 +36,7 @@ export type DayOverview = {
   doses: ProjectedDose[];
   /** The as-needed and extra intakes of `date` in time order. */
   unscheduledDoses: NamedDose[];
-  /** The pending doses that are due first, on any date. */
+  /** The pending doses that are reminded first, on any date. */
   nextDoses: ProjectedDose[];
   missedYesterdayCount: number;
   asNeededSummaries: AsNeededSummary[];
@@ -101,14 +101,14 @@ export const getDayOverview = async (
     }),
   ];
 
-  const requiredDoses = timeline.filter(isRequired);
-  const nextDueAt = minBy(requiredDoses, dose => dose.dueAt)?.dueAt;
+  const remindedDoses = timeline.filter(dose => isRequired(dose) && dose.isReminded);
+  const nextDueAt = minBy(remindedDoses, dose => dose.dueAt)?.dueAt;
   const yesterday = addCalendarDays(today, -1);
   return {
     date,
     doses: uniqBy(doses, dose => dose.id).sort(compareDoses),
     unscheduledDoses: unscheduledDoses.sort(compareDoses),
-    nextDoses: requiredDoses.filter(dose => dose.dueAt === nextDueAt).sort(compareDoses),
+    nextDoses: remindedDoses.filter(dose => dose.dueAt === nextDueAt).sort(compareDoses),
     missedYesterdayCount: allFacts
       .flatMap(facts => [...facts.outcomeById.values()])
       .filter(dose => dose.date === yesterday && dose.state === 'missed').length,

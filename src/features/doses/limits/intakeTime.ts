@@ -1,10 +1,16 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { inRange } from 'es-toolkit';
-import { addCalendarDays, getDateAtOffset, getStartOfDate, MIN_DATE, type CalendarDate } from '../../../shared/time/calendarDate';
+
+import {
+  addCalendarDays,
+  getDateAtOffset,
+  getStartOfDate,
+  MIN_DATE,
+  type CalendarDate,
+} from '../../../shared/time/calendarDate';
 import type { ClockTime } from '../../../shared/time/clockTime';
 import { fromWallTime, toWallTime } from '../../../shared/time/wallTime';
-import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
-
 import { getEarliestIntakeAt, type DoseTiming } from '../dose';
 
 /** A time of day alone lies from this long before its dose until 24 hours after that. */

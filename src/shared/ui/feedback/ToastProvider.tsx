@@ -5,7 +5,7 @@ import { OverlayHost } from '../overlays/OverlayHost';
 import { Toast } from './Toast';
 import { ShowToastContext, type ToastOptions } from './useShowToast';
 
-const TOAST_TIMEOUT_MS = 6000;
+export const TOAST_TIMEOUT_MS = 6000;
 
 type ToastProviderProps = {
   children: ReactNode;

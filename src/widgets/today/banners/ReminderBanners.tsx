@@ -6,11 +6,15 @@ import {
   useReminderSettingsLink,
   useReminderStatus,
   useReminderStore,
-} from '../../features/reminders/reminderHooks';
-import { findReminderProblem } from '../../features/reminders/reminderStatus';
-import { Banner } from '../../shared/ui/feedback/Banner';
+} from '../../../features/reminders/reminderHooks';
+import { findReminderProblem } from '../../../features/reminders/reminderStatus';
+import { CollapsibleBanner } from './CollapsibleBanner';
 
-export const ReminderBanners = () => {
+type ReminderBannersProps = {
+  isCollapsed: boolean;
+};
+
+export const ReminderBanners = ({ isCollapsed }: ReminderBannersProps) => {
   const { t } = useTranslation('today');
   const openSettingsPage = useReminderSettingsLink();
   const { data: status } = useReminderStatus();
@@ -20,14 +24,16 @@ export const ReminderBanners = () => {
   return (
     <>
       {hasSyncFailed && (
-        <Banner
+        <CollapsibleBanner
+          isCollapsed={isCollapsed}
           tone="error"
           title={t('banners.syncFailedTitle')}
           text={t('banners.syncFailedText')}
         />
       )}
       {problem && (
-        <Banner
+        <CollapsibleBanner
+          isCollapsed={isCollapsed}
           tone="warning"
           icon={BellOff}
           title={t(`banners.${problem}.title`)}

@@ -1,0 +1,73 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { radii, sizes, spacing } from '../../../shared/theme/tokens';
+import { tones } from '../../../shared/theme/tones';
+import { useAppTheme } from '../../../shared/theme/useAppTheme';
+import type { CalendarDate } from '../../../shared/time/calendarDate';
+import { Button } from '../../../shared/ui/controls/Button';
+import { WrappingRow } from '../../../shared/ui/layout/WrappingRow';
+import { AppPressable } from '../../../shared/ui/primitives/AppPressable';
+import { AppText } from '../../../shared/ui/primitives/AppText';
+import { Icon } from '../../../shared/ui/primitives/Icon';
+
+type HeaderShortcutsProps = {
+  yesterday: CalendarDate;
+  /** Null hides the shortcut to yesterday. */
+  missedYesterdayCount: number | null;
+  onSelectDate: (date: CalendarDate) => void;
+  /** Absent without an as-needed medication. */
+  onShowAsNeeded?: () => void;
+};
+
+export const HeaderShortcuts = memo(
+  ({ yesterday, missedYesterdayCount, onSelectDate, onShowAsNeeded }: HeaderShortcutsProps) => {
+    const { t } = useTranslation('today');
+    const { colors } = useAppTheme();
+    const { foreground, container } = tones[missedYesterdayCount ? 'error' : 'success'];
+
+    if (missedYesterdayCount === null && !onShowAsNeeded) {
+      return null;
+    }
+    return (
+      <WrappingRow>
+        {missedYesterdayCount !== null && (
+          <AppPressable
+            onPress={() => onSelectDate(yesterday)}
+            style={[styles.missed, { backgroundColor: colors[container] }]}
+          >
+            <AppText variant="name" color={foreground} style={styles.missedText}>
+              {t('header.missedYesterday', { count: missedYesterdayCount })}
+            </AppText>
+            <Icon icon={ChevronRight} color={foreground} size={sizes.smallIcon} />
+          </AppPressable>
+        )}
+        {onShowAsNeeded && (
+          <Button
+            variant="onGradient"
+            isCompact
+            label={t('headings.asNeeded')}
+            onPress={onShowAsNeeded}
+          />
+        )}
+      </WrappingRow>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  missed: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    maxWidth: '100%',
+    minHeight: sizes.touchTarget,
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+    borderRadius: radii.surface,
+  },
+  missedText: { flexShrink: 1 },
+});

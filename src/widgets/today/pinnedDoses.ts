@@ -1,0 +1,45 @@
+import { keyBy } from 'es-toolkit';
+
+import { isLogged, type ProjectedDose } from '../../features/doses/dose';
+import { getDoseStatus } from '../../features/doses/doseStatus';
+
+/**
+ * The doses that were just answered, by id, as they were before. The list lays them out in that
+ * state, so that an answer moves no other button.
+ */
+export type PinnedDoses = Record<string, ProjectedDose>;
+
+export const NO_PINNED_DOSES: PinnedDoses = {};
+
+const isAnswered = (before: ProjectedDose, dose: ProjectedDose, now: number): boolean =>
+  !isLogged(before) &&
+  (isLogged(dose) ||
+    (dose.snoozedUntil !== before.snoozedUntil && getDoseStatus(dose, now) === 'snoozed'));
+
+/** Returns those of `candidates` that `doses` show as taken, skipped or snoozed since. */
+export const pinAnsweredDoses = (
+  candidates: PinnedDoses,
+  doses: ProjectedDose[],
+  now: number,
+): PinnedDoses =>
+  keyBy(
+    doses.flatMap(dose => {
+      const before = candidates[dose.id];
+      return before && isAnswered(before, dose, now) ? before : [];
+    }),
+    dose => dose.id,
+  );
+
+/** Keeps only the pinned doses that share their time with one that is still unanswered. */
+export const unpinFinishedGroups = (
+  pinnedDoses: PinnedDoses,
+  doses: ProjectedDose[],
+): PinnedDoses => {
+  const openTimes = new Set(
+    doses.filter(dose => !isLogged(dose) && !pinnedDoses[dose.id]).map(dose => dose.scheduledAt),
+  );
+  return keyBy(
+    Object.values(pinnedDoses).filter(dose => openTimes.has(dose.scheduledAt)),
+    dose => dose.id,
+  );
+};
