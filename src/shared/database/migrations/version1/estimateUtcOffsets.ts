@@ -41,14 +41,17 @@ const listReferences = (samples: TimeSample[]): Reference[] => {
   return sortBy(references, ['instant']);
 };
 
+/** Allows for a daylight saving change, which moves a skipped time away from the one in its id. */
+const isDeviceOffset = (instant: number, offsetMinutes: number): boolean =>
+  [instant, instant - millisecondsInDay].map(getUtcOffsetMinutes).includes(offsetMinutes);
+
 const estimateOffset = ({ instant, date }: TimeSample, references: Reference[]): number => {
   const deviceOffset = getUtcOffsetMinutes(instant);
   const getDistanceMs = (reference: Reference) => Math.abs(reference.instant - instant);
   const candidates = sortBy(references, [getDistanceMs])
     .filter(reference => getDistanceMs(reference) <= MAX_REFERENCE_DISTANCE_MS)
-    // Within the device's own zone, daylight saving can change between a reference and `instant`.
     .map(reference =>
-      reference.idOffsetMinutes === getUtcOffsetMinutes(reference.instant)
+      isDeviceOffset(reference.instant, reference.idOffsetMinutes)
         ? deviceOffset
         : reference.idOffsetMinutes,
     );

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { getUtcOffsetMinutes } from '../../../time/utcOffset';
 import type { Database } from '../../schema';
 import { estimateUtcOffsets, type TimeSample } from './estimateUtcOffsets';
 
@@ -28,11 +29,13 @@ export const createOffsetTable = async (transaction: Database): Promise<void> =>
 export const selectOffset = (instantExpression: string): string =>
   `(select offsetMinutes from offsetByInstant where instant = ${instantExpression})`;
 
-/** Returns the offset of the last sync, which the pending doses follow. Null without any. */
+/** Returns the offset of the last sync, which the pending doses follow. Null is the device's zone. */
 export const findSyncOffset = async (transaction: Database): Promise<number | null> => {
-  const { rows } = await sql<{ offsetMinutes: number }>`
-    select offsetMinutes from version1Dose join offsetByInstant on instant = scheduledAt
+  const { rows } = await sql<{ instant: number; offsetMinutes: number }>`
+    select instant, offsetMinutes from version1Dose join offsetByInstant on instant = scheduledAt
     where state = 'pending' order by scheduledAt limit 1
   `.execute(transaction);
-  return rows[0]?.offsetMinutes ?? null;
+  return (
+    rows.find(row => row.offsetMinutes !== getUtcOffsetMinutes(row.instant))?.offsetMinutes ?? null
+  );
 };
