@@ -10,7 +10,7 @@ import { getStartOfWeek } from '../../../shared/locale/region';
 import { spacing } from '../../../shared/theme/tokens';
 import { addCalendarDays, listDates, type CalendarDate } from '../../../shared/time/calendarDate';
 import { useToday } from '../../../shared/time/useNow';
-import { DayCell } from './DayCell';
+import { DayCell } from '../../dose/DayCell';
 
 const MIN_SWIPE_DISTANCE = 24;
 
@@ -47,6 +47,7 @@ export const WeekStrip = memo(({ selectedDate, onSelect }: WeekStripProps) => {
             mark={getDayMark(countsByDate?.[date])}
             isToday={date === today}
             isSelected={date === selectedDate}
+            hasWeekdayLabel
             onSelect={onSelect}
           />
         ))}
