@@ -7,7 +7,7 @@ import { useAppNavigation } from '../shared/navigation/useAppNavigation';
 import { EmptyState } from '../shared/ui/feedback/EmptyState';
 import { QueryContent } from '../shared/ui/feedback/QueryContent';
 import { Screen } from '../shared/ui/layout/Screen';
-import { MedicationList } from '../widgets/medications/MedicationList';
+import { MedicationList } from '../widgets/medications/list/MedicationList';
 
 export const MedicationsScreen = () => {
   const { t } = useTranslation('medications');

@@ -2,13 +2,14 @@ import { daysInWeek, millisecondsInDay } from 'date-fns/constants';
 
 import { toCalendarDate, type CalendarDate } from '../../shared/time/calendarDate';
 import { roundAmount } from '../medications/amounts';
-import { getDoseAmount } from '../medications/medication';
+import { getDoseAmount, type Medication } from '../medications/medication';
+import { getEndDate, type Schedule } from '../schedules/schedule';
 import { isRequired, type ProjectedDose } from './dose';
 import type { DoseFacts } from './projection/doseFacts';
 import { projectDoses } from './projection/projectDoses';
 
-/** Most stock runs out within the first range, which saves projecting a year. */
-const FORECAST_DAY_COUNTS = [45, 366];
+/** Most stock runs out within the first ranges, which saves projecting a year. */
+const FORECAST_DAY_COUNTS = [45, 120, 366];
 
 export type StockForecast =
   /** `date` is that of the first dose that the stock does not cover. */
@@ -19,6 +20,29 @@ const listRequiredDoses = (facts: DoseFacts, now: number, dayCount: number): Pro
   projectDoses(facts, now, { end: now + dayCount * millisecondsInDay, extraCount: 1 }).filter(
     isRequired,
   );
+
+const hasEnded = (schedule: Schedule, now: number): boolean => {
+  const endDate = getEndDate(schedule);
+  return endDate !== null && endDate < toCalendarDate(now);
+};
+
+const listAsNeededSchedules = ({ schedules }: Medication, now: number): Schedule[] =>
+  schedules.filter(schedule => schedule.type === 'prn' && !hasEnded(schedule, now));
+
+/** Returns true when every schedule has reached its end, and no dose or change is left. */
+export const isCourseFinished = (facts: DoseFacts, now: number): boolean => {
+  const { medication } = facts;
+  const isPaused = medication.pauses.length > 0;
+  const isOngoing = (schedule: Schedule) =>
+    isPaused || schedule.type === 'prn'
+      ? !hasEnded(schedule, now)
+      : getEndDate(schedule) === null && schedule.totalDoseCount === null;
+  return (
+    medication.comingRegimen === null &&
+    !medication.schedules.some(isOngoing) &&
+    listRequiredDoses(facts, now, 0).length === 0
+  );
+};
 
 const findUncoveredDose = (doses: ProjectedDose[], stockCount: number) => {
   let requiredAmount = 0;
@@ -66,7 +90,7 @@ export const isStockLow = (facts: DoseFacts, now: number): boolean => {
     return false;
   }
   const doses = listRequiredDoses(facts, now, daysInWeek);
-  const asNeededSchedules = medication.schedules.filter(({ type }) => type === 'prn');
+  const asNeededSchedules = listAsNeededSchedules(medication, now);
   if (refillThreshold !== null) {
     return doses.length > 0 || asNeededSchedules.length > 0;
   }

@@ -1,12 +1,15 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../../shared/services/ServicesContext';
+import type { Medication } from './medication';
 import { findMedication, listMedications } from './medicationQueries';
+import { findDuplicateByName } from './searchMedications';
 
-/** Returns all medications, active and archived, sorted by name. */
+/** Returns the active and archived medications by name. Only a focused screen refetches them. */
 export const useMedications = () => {
   const services = useServices();
-  return useQuery({ queryKey: ['medications'], queryFn: () => listMedications(services) });
+  return useQuery({ queryKey: ['medications'], queryFn: () => listMedications(services), subscribed: useIsFocused(), gcTime: Infinity });
 };
 
 /** Returns the current state of a medication. Null if deleted. */
@@ -29,3 +32,7 @@ export const useMedicationSnapshot = (medicationId: string) => {
     gcTime: 0,
   });
 };
+
+/** Returns another active medication that has the name of `medication`. */
+export const useDuplicateMedication = (medication: Medication): Medication | undefined =>
+  findDuplicateByName(useMedications().data ?? [], medication);

@@ -28,3 +28,7 @@ export const coversDose = (
   (pause.kind === 'archive' ? missedAt > pause.savedAt : date >= pause.firstDate) &&
   (pause.lastDate === null || date <= pause.lastDate) &&
   (pause.resumedAt === null || missedAt <= pause.resumedAt);
+
+/** Returns the one of a medication's current and coming `pauses` that has begun. */
+export const findCurrentPause = (pauses: PauseRow[], today: CalendarDate): PauseRow | undefined =>
+  pauses.find(({ firstDate }) => firstDate <= today);

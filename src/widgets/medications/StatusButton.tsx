@@ -1,9 +1,12 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Medication } from '../../features/medications/medication';
+import { useDuplicateMedication } from '../../features/medications/medicationHooks';
 import { Button } from '../../shared/ui/controls/Button';
+import { RestoreDialog } from './RestoreDialog';
 import { usePauseCommands } from './usePauseCommands';
 
 type StatusButtonProps = {
@@ -14,14 +17,35 @@ type StatusButtonProps = {
 /** Archives an active medication, or restores an archived one. */
 export const StatusButton = ({ medication, onChanged }: StatusButtonProps) => {
   const { t } = useTranslation('medications');
-  const { archiveMedication, restoreMedication } = usePauseCommands(medication, onChanged);
-  const isActive = medication.status === 'active';
+  const [isConfirming, setIsConfirming] = useState(false);
+  const duplicate = useDuplicateMedication(medication);
+  const handleChanged = () => {
+    setIsConfirming(false);
+    onChanged?.();
+  };
+  const { archiveMedication, restoreMedication } = usePauseCommands(medication, handleChanged);
+
+  if (medication.status === 'active') {
+    return (
+      <Button variant="neutral" icon={Archive} label={t('actions.archive')} onPress={archiveMedication} />
+    );
+  }
   return (
-    <Button
-      variant="neutral"
-      icon={isActive ? Archive : ArchiveRestore}
-      label={t(isActive ? 'actions.archive' : 'actions.restore')}
-      onPress={isActive ? archiveMedication : restoreMedication}
-    />
+    <>
+      <Button
+        variant="neutral"
+        icon={ArchiveRestore}
+        label={t('actions.restore')}
+        onPress={duplicate ? () => setIsConfirming(true) : restoreMedication}
+      />
+      {isConfirming && duplicate && (
+        <RestoreDialog
+          medication={medication}
+          duplicate={duplicate}
+          onRestored={handleChanged}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
   );
 };

@@ -1,19 +1,20 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import type { Medication } from '../../features/medications/medication';
-import { createMedicationSearch } from '../../features/medications/searchMedications';
-import { MEDICATION_STATUSES, type MedicationStatus } from '../../shared/database/enums';
-import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
-import { ADD_BUTTON_INSET, AddButton } from '../../shared/ui/controls/AddButton';
-import { SegmentedControl } from '../../shared/ui/controls/SegmentedControl';
-import { SearchField } from '../../shared/ui/fields/SearchField';
-import { Gutter } from '../../shared/ui/layout/Gutter';
-import { CardSegment } from '../../shared/ui/lists/CardSegment';
-import { Divider } from '../../shared/ui/lists/Divider';
-import { MedicationActions } from './MedicationActions';
+import type { Medication } from '../../../features/medications/medication';
+import { createMedicationSearch } from '../../../features/medications/searchMedications';
+import { MEDICATION_STATUSES, type MedicationStatus } from '../../../shared/database/enums';
+import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
+import { useToday } from '../../../shared/time/useNow';
+import { useCourseStates } from '../../../features/prescriptions/courseHooks';
+import { SegmentedControl } from '../../../shared/ui/controls/SegmentedControl';
+import { MedicationListToolbar } from './MedicationListToolbar';
+import { Gutter } from '../../../shared/ui/layout/Gutter';
+import { CardSegment } from '../../../shared/ui/lists/CardSegment';
+import { Divider } from '../../../shared/ui/lists/Divider';
+import { MedicationActions } from '../menu/MedicationActions';
 import { MedicationListEmptyState } from './MedicationListEmptyState';
 import { MedicationListItem } from './MedicationListItem';
 
@@ -24,6 +25,8 @@ type MedicationListProps = {
 export const MedicationList = ({ medications }: MedicationListProps) => {
   const { t } = useTranslation('medications');
   const navigation = useAppNavigation();
+  const today = useToday();
+  const courseStates = useCourseStates();
   const listRef = useRef<FlashListRef<Medication>>(null);
   const [status, setStatus] = useState<MedicationStatus>('active');
   const [searchText, setSearchText] = useState('');
@@ -59,8 +62,8 @@ export const MedicationList = ({ medications }: MedicationListProps) => {
           value={status}
           onChange={setStatus}
         />
-        <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
       </Gutter>
+<View style={styles.body}>
       <FlashList
         ref={listRef}
         data={items}
@@ -69,9 +72,9 @@ export const MedicationList = ({ medications }: MedicationListProps) => {
           <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
             {index > 0 && <Divider />}
             <MedicationListItem
-              medication={item}
+              medication={item} course={courseStates?.get(item.id)} today={today}
               onEdit={handleEdit}
-              onOpenActions={setSelectedMedication}
+              onOpenMenu={setSelectedMedication}
             />
           </CardSegment>
         )}
@@ -86,9 +89,8 @@ export const MedicationList = ({ medications }: MedicationListProps) => {
         keyboardShouldPersistTaps="handled"
         onScrollBeginDrag={() => Keyboard.dismiss()}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.listContent}
       />
-      <AddButton accessibilityLabel={t('add')} onPress={handleAdd} />
+      <MedicationListToolbar searchText={searchText} onChangeSearchText={setSearchText} onAdd={handleAdd} /></View>
       {selectedMedication && (
         <MedicationActions
           medication={selectedMedication}
@@ -101,5 +103,5 @@ export const MedicationList = ({ medications }: MedicationListProps) => {
 };
 
 const styles = StyleSheet.create({
-  listContent: { paddingBottom: ADD_BUTTON_INSET },
+  body: { flex: 1 },
 });

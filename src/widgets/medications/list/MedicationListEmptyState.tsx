@@ -3,8 +3,8 @@ import Pill from 'lucide-react-native/icons/pill';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
-import type { MedicationStatus } from '../../shared/database/enums';
-import { EmptyState } from '../../shared/ui/feedback/EmptyState';
+import type { MedicationStatus } from '../../../shared/database/enums';
+import { EmptyState } from '../../../shared/ui/feedback/EmptyState';
 
 type MedicationListEmptyStateProps = {
   status: MedicationStatus;

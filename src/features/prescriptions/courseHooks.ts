@@ -1,0 +1,30 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useDeferredValue } from 'react';
+
+import { useServices } from '../../shared/services/ServicesContext';
+import { loadCourseStates, type CourseState } from './courseStates';
+import type { PauseInput } from './pauseCommands';
+import { previewPause } from './previewPause';
+
+/** Loads and renders at low priority, after the list that shows the states has been drawn. */
+export const useCourseStates = (): Map<string, CourseState> | undefined => {
+  const services = useServices();
+  const { data } = useQuery({
+    queryKey: ['courseStates'],
+    queryFn: () => loadCourseStates(services),
+    subscribed: useDeferredValue(useIsFocused(), false),
+    gcTime: Infinity,
+  });
+  return useDeferredValue(data);
+};
+
+export const usePausePreview = (input: PauseInput) => {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['pausePreview', input],
+    queryFn: () => previewPause(services, input),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+};

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatMedicationLabel } from '../../features/medications/medication';
+import { useMedication } from '../../features/medications/medicationHooks';
+import { Sheet } from '../../shared/ui/overlays/Sheet';
+import { useCloseOnLoadError } from '../dose/useCloseOnLoadError';
+import { PauseForm } from './pause/PauseForm';
+
+type PauseSheetProps = {
+  medicationId: string;
+  /** The current or coming pause to change. Without it, the sheet adds a pause. */
+  pauseId?: string;
+  onClose: () => void;
+};
+
+/** It is open while mounted. */
+export const PauseSheet = ({ medicationId, pauseId, onClose }: PauseSheetProps) => {
+  const { t } = useTranslation('medications');
+  const { data: medication, isError } = useMedication(medicationId);
+  useCloseOnLoadError(isError, onClose);
+
+  if (!medication) {
+    return null;
+  }
+  const name = formatMedicationLabel(medication.name, medication.strength);
+  return (
+    <Sheet isOpen title={t('pause.title', { name })} onClose={onClose}>
+      <PauseForm medication={medication} pauseId={pauseId} onSaved={onClose} />
+    </Sheet>
+  );
+};

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Medication } from '../../../features/medications/medication';
+import {
+  countPauseDays,
+  findPauseError,
+  toPauseDates,
+  type PauseDraft,
+} from '../../../features/prescriptions/pauseDraft';
+import { useToday } from '../../../shared/time/useNow';
+import { Button } from '../../../shared/ui/controls/Button';
+import { ChoiceChips } from '../../../shared/ui/controls/ChoiceChips';
+import { usePauseCommands } from '../usePauseCommands';
+import { PauseDateFields } from './PauseDateFields';
+import { PauseSummary } from './PauseSummary';
+
+const PRESET_DAY_COUNTS = [1, 2, 3, 5, 7, 14];
+const UNTIL_RESUMED = 'untilResumed';
+
+type PauseFormProps = {
+  medication: Medication;
+  pauseId?: string;
+  onSaved: () => void;
+};
+
+export const PauseForm = ({ medication, pauseId, onSaved }: PauseFormProps) => {
+  const { t } = useTranslation(['medications', 'common']);
+  const today = useToday();
+  const { savePause, endPause, isSavingPause } = usePauseCommands(medication, onSaved);
+  // Read once, because `medication` includes the saved pause before the sheet closes.
+  const [initialPauses] = useState(medication.pauses);
+  const pause = initialPauses.find(({ id }) => id === pauseId);
+  const otherPauses = initialPauses.filter(other => other !== pause);
+  const [draft, setDraft] = useState<PauseDraft>(
+    pause
+      ? { firstDate: pause.firstDate, end: { lastDate: pause.lastDate } }
+      : { firstDate: today, end: { dayCount: 1 } },
+  );
+  const dates = toPauseDates(draft);
+  const error = findPauseError(dates, otherPauses);
+  const input = { ...dates, id: pauseId, medicationId: medication.id };
+
+  return (
+    <>
+      <ChoiceChips<number | typeof UNTIL_RESUMED>
+        accessibilityLabel={t('pause.length')}
+        options={[
+          ...PRESET_DAY_COUNTS.map(count => ({ value: count, label: t('pause.days', { count }) })),
+          { value: UNTIL_RESUMED, label: t('pause.untilResumed') },
+        ]}
+        value={countPauseDays(dates) ?? UNTIL_RESUMED}
+        onChange={value =>
+          setDraft({ ...draft, end: value === UNTIL_RESUMED ? { lastDate: null } : { dayCount: value } })
+        }
+      />
+      <PauseDateFields
+        dates={dates}
+        error={error}
+        onChangeFirstDate={firstDate => setDraft({ ...draft, firstDate })}
+        onChangeLastDate={lastDate => setDraft({ ...draft, end: { lastDate } })}
+      />
+      {!error && <PauseSummary input={input} />}
+      <Button
+        label={t(pause ? 'common:save' : 'actions.pause')}
+        isDisabled={error !== null}
+        isLoading={isSavingPause}
+        onPress={() => savePause(input)}
+      />
+      {pause && (
+        <Button
+          variant="tonal"
+          label={t(pause.firstDate <= today ? 'actions.resume' : 'actions.cancelPause')}
+          onPress={() => endPause(pause.id)}
+        />
+      )}
+    </>
+  );
+};
