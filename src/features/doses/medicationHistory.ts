@@ -3,10 +3,14 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Database } from '../../shared/database/schema';
 import type { DataServices } from '../../shared/services/services';
 import {
+  addCalendarDays,
+  toCalendarDate,
   toInstantRange,
   type DateRange,
   type InstantRange,
 } from '../../shared/time/calendarDate';
+import { listMedicationPeriods, type MedicationPeriods } from '../medications/medicationPeriods';
+import type { DayCounts } from './day/dayCounts';
 import { compareDoses, HISTORY_STATES, type NamedDose } from './dose';
 import { selectNamedDoses } from './doseRows';
 import type { TakenDose } from './limits/intake';
@@ -14,10 +18,30 @@ import type { TakenDose } from './limits/intake';
 /** Longer than the difference between any two time zones. */
 const ZONE_MARGIN_MS = 2 * millisecondsInDay;
 
+export const RECENT_DAY_COUNT = 30;
+
+export type HistorySummary = {
+  lastIntake: TakenDose | undefined;
+  /** The taken, skipped and missed doses of the last `RECENT_DAY_COUNT` days. */
+  recentDoses: NamedDose[];
+  periods: MedicationPeriods;
+};
+
 /** Returns instants that contain the dates of `range` in every time zone. */
 export const toCoveringInstantRange = (range: DateRange): InstantRange => {
   const { start, end } = toInstantRange(range);
   return { start: start - ZONE_MARGIN_MS, end: end + ZONE_MARGIN_MS };
+};
+
+export const countScheduledDoses = (doses: NamedDose[]): DayCounts => {
+  const countState = (state: keyof DayCounts) =>
+    doses.filter(dose => dose.scheduledAt !== null && dose.state === state).length;
+  return {
+    taken: countState('taken'),
+    skipped: countState('skipped'),
+    missed: countState('missed'),
+    pending: countState('pending'),
+  };
 };
 
 const selectMedicationDoses = (database: Database, medicationId: string) =>
@@ -45,7 +69,7 @@ export const listMedicationDoses = async (
 };
 
 /** Returns the latest intake of a medication that is not dated after now. */
-export const findLastIntake = (
+const findLastIntake = (
   { clock, database }: DataServices,
   medicationId: string,
 ): Promise<TakenDose | undefined> =>
@@ -56,3 +80,22 @@ export const findLastIntake = (
     .limit(1)
     .$narrowType<{ actedAt: number }>()
     .executeTakeFirst();
+
+/** Returns null for a medication that is deleted. */
+export const getHistorySummary = async (
+  services: DataServices,
+  medicationId: string,
+): Promise<HistorySummary | null> => {
+  const { clock, database } = services;
+  const [periods] = await listMedicationPeriods(database, medicationId);
+  if (!periods) {
+    return null;
+  }
+  const lastDate = toCalendarDate(clock.getNow());
+  const firstDate = addCalendarDays(lastDate, 1 - RECENT_DAY_COUNT);
+  return {
+    lastIntake: await findLastIntake(services, medicationId),
+    recentDoses: await listMedicationDoses(database, medicationId, { firstDate, lastDate }),
+    periods,
+  };
+};

@@ -34,7 +34,8 @@ export const undoRefill = ({ database }: DataServices, { before, amount }: Refil
     const { stockCount, stockRevision } = await getMedicationRow(transaction, before.id);
     if (stockCount !== null && stockRevision === before.stockRevision) {
       await updateMedicationRow(transaction, before.id, {
-        stockCount: before.stockCount === null ? null : Math.max(0, roundAmount(stockCount - amount)),
+        stockCount:
+          before.stockCount === null ? null : Math.max(0, roundAmount(stockCount - amount)),
         wasRefillNotified: before.wasRefillNotified,
       });
     }

@@ -9,7 +9,12 @@ import { findDuplicateByName } from './searchMedications';
 /** Returns the active and archived medications by name. Only a focused screen refetches them. */
 export const useMedications = () => {
   const services = useServices();
-  return useQuery({ queryKey: ['medications'], queryFn: () => listMedications(services), subscribed: useIsFocused(), gcTime: Infinity });
+  return useQuery({
+    queryKey: ['medications'],
+    queryFn: () => listMedications(services),
+    subscribed: useIsFocused(),
+    gcTime: Infinity,
+  });
 };
 
 /** Returns the current state of a medication. Null if deleted. */

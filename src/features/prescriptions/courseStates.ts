@@ -13,16 +13,6 @@ export type CourseState = {
   untakenDoseCount: number;
 };
 
-/** Returns false when no counted course can have ended, which saves a statement for each. */
-const mayHaveReachedCount = ({ medication, regimens, outcomeById }: DoseFacts): boolean => {
-  const counts = regimens.find(({ id }) => id === medication.regimenId)?.outcomeCountByScheduleId;
-  const recentMissCount = [...outcomeById.values()].filter(({ state }) => state === 'missed').length;
-  return medication.schedules.some(
-    ({ id, totalDoseCount }) =>
-      totalDoseCount !== null && (counts?.[id] ?? 0) + recentMissCount >= totalDoseCount,
-  );
-};
-
 /** Returns the state of each active medication's course, by medication id. */
 export const loadCourseStates = async ({
   clock,
@@ -34,7 +24,7 @@ export const loadCourseStates = async ({
     const { medication } = facts;
     if (medication.status === 'active') {
       const isFinished = isCourseFinished(facts, loadedAt);
-      const untakenDoseCount = mayHaveReachedCount(facts) ? await countUntakenDoses(database, medication) : 0;
+      const untakenDoseCount = await countUntakenDoses(database, medication);
       states.set(medication.id, { facts, loadedAt, isFinished, untakenDoseCount });
     }
   }

@@ -17,7 +17,11 @@ type CancelChangeDialogProps = {
 };
 
 /** Asks before it cancels the coming change, which has no Undo. It is open while mounted. */
-export const CancelChangeDialog = ({ medication, onCancelled, onClose }: CancelChangeDialogProps) => {
+export const CancelChangeDialog = ({
+  medication,
+  onCancelled,
+  onClose,
+}: CancelChangeDialogProps) => {
   const { t } = useTranslation('medications');
   const showToast = useShowToast();
   const today = useToday();

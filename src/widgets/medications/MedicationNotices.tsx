@@ -47,13 +47,20 @@ export const MedicationNotices = ({ medicationId, onChangeCancelled }: Medicatio
               tone="primary"
               icon={CalendarClock}
               text={comingChangeText}
-              action={{ label: t('actions.cancelChange'), onPress: () => setIsCancellingChange(true) }}
+              action={{
+                label: t('actions.cancelChange'),
+                onPress: () => setIsCancellingChange(true),
+              }}
             />
           )}
         </Gutter>
       )}
       {editedPauseId !== null && (
-        <PauseSheet medicationId={medicationId} pauseId={editedPauseId} onClose={() => setEditedPauseId(null)} />
+        <PauseSheet
+          medicationId={medicationId}
+          pauseId={editedPauseId}
+          onClose={() => setEditedPauseId(null)}
+        />
       )}
       {isCancellingChange && (
         <CancelChangeDialog

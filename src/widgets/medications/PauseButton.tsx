@@ -32,7 +32,11 @@ export const PauseButton = ({ medicationId }: PauseButtonProps) => {
         onPress={() => setOpenSheet({ pauseId })}
       />
       {openSheet && (
-        <PauseSheet medicationId={medicationId} pauseId={openSheet.pauseId} onClose={() => setOpenSheet(null)} />
+        <PauseSheet
+          medicationId={medicationId}
+          pauseId={openSheet.pauseId}
+          onClose={() => setOpenSheet(null)}
+        />
       )}
     </>
   );

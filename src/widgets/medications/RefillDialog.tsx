@@ -5,12 +5,13 @@ import { z } from 'zod';
 
 import { amountSchema } from '../../features/medications/amountInput';
 import { formatAmount, formatUnitName } from '../../features/medications/amounts';
-import type { Medication } from '../../features/medications/medication';
-import { refillStock } from '../../features/medications/medicationCommands';
+import { formatMedicationLabel, type Medication } from '../../features/medications/medication';
+import { refillStock, undoRefill } from '../../features/medications/medicationCommands';
 import { MAX_AMOUNT } from '../../shared/database/schema';
 import { useCommand } from '../../shared/services/useCommand';
 import { Button } from '../../shared/ui/controls/Button';
 import { useShowToast } from '../../shared/ui/feedback/useShowToast';
+import { useUndoCommand } from './useUndoCommand';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { AMOUNT_INPUT_PROPS } from '../../shared/ui/fields/numberInputProps';
 import { Dialog } from '../../shared/ui/overlays/Dialog';
@@ -30,17 +31,19 @@ const RefillForm = ({ medication, onClose }: RefillDialogProps) => {
       z.object({
         amount: amountSchema.refine(
           amount => stockCount + amount <= MAX_AMOUNT,
-          t('refill.tooLarge'),
+          t('refill.tooLarge', { max: MAX_AMOUNT }),
         ),
       }),
     ),
   });
-  const refillCommand = useCommand(refillStock, (_, { amount }) => {
+  const undoCommand = useUndoCommand(undoRefill);
+  const refillCommand = useCommand(refillStock, refill => {
     showToast({
       message: t('refill.added', {
-        amount: formatAmount(amount, medication.doseUnit),
-        name: medication.name,
+        amount: formatAmount(refill.amount, medication.doseUnit),
+        name: formatMedicationLabel(medication.name, medication.strength),
       }),
+      onUndo: () => undoCommand.mutate(refill),
     });
     onClose();
   });
@@ -71,11 +74,11 @@ const RefillForm = ({ medication, onClose }: RefillDialogProps) => {
 /** Adds to the stock of `medication`. It is open while mounted. */
 export const RefillDialog = ({ medication, onClose }: RefillDialogProps) => {
   const { t } = useTranslation('medications');
-  const { name, stockCount, doseUnit } = medication;
+  const { name, strength, stockCount, doseUnit } = medication;
   return (
     <Dialog
       isOpen
-      title={t('refill.title', { name })}
+      title={t('refill.title', { name: formatMedicationLabel(name, strength) })}
       text={
         stockCount === null
           ? t('refill.untracked')

@@ -24,8 +24,12 @@ export const RestoreDialog = ({
   const { restoreMedication } = usePauseCommands(medication, onRestored);
   return (
     <QuestionDialog
-      title={t('restore.title', { name: formatMedicationLabel(medication.name, medication.strength) })}
-      text={t('restore.duplicate', { name: formatMedicationLabel(duplicate.name, duplicate.strength) })}
+      title={t('restore.title', {
+        name: formatMedicationLabel(medication.name, medication.strength),
+      })}
+      text={t('restore.duplicate', {
+        name: formatMedicationLabel(duplicate.name, duplicate.strength),
+      })}
       onCancel={onCancel}
     >
       <Button label={t('restore.confirm')} onPress={restoreMedication} />

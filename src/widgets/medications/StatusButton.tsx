@@ -27,7 +27,12 @@ export const StatusButton = ({ medication, onChanged }: StatusButtonProps) => {
 
   if (medication.status === 'active') {
     return (
-      <Button variant="neutral" icon={Archive} label={t('actions.archive')} onPress={archiveMedication} />
+      <Button
+        variant="neutral"
+        icon={Archive}
+        label={t('actions.archive')}
+        onPress={archiveMedication}
+      />
     );
   }
   return (

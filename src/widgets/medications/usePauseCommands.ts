@@ -14,6 +14,7 @@ import {
 import { useCommand } from '../../shared/services/useCommand';
 import { useToday } from '../../shared/time/useNow';
 import { useShowToast } from '../../shared/ui/feedback/useShowToast';
+import { useUndoCommand } from './useUndoCommand';
 
 /** Returns the commands that stop and restart the doses of `medication`. Each offers Undo. */
 export const usePauseCommands = (medication: Medication, onSuccess?: () => void) => {
@@ -21,9 +22,7 @@ export const usePauseCommands = (medication: Medication, onSuccess?: () => void)
   const showToast = useShowToast();
   const today = useToday();
   const name = formatMedicationLabel(medication.name, medication.strength);
-  const undoCommand = useCommand(undoPauseChange, () =>
-    showToast({ message: t('toasts.undone'), tone: 'neutral' }),
-  );
+  const undoCommand = useUndoCommand(undoPauseChange);
   const handleChange = (message: string, change: PauseChange | null) => {
     showToast({ message, onUndo: change ? () => undoCommand.mutate(change) : undefined });
     onSuccess?.();

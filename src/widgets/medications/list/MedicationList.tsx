@@ -63,34 +63,41 @@ export const MedicationList = ({ medications }: MedicationListProps) => {
           onChange={setStatus}
         />
       </Gutter>
-<View style={styles.body}>
-      <FlashList
-        ref={listRef}
-        data={items}
-        keyExtractor={medication => medication.id}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-            {index > 0 && <Divider />}
-            <MedicationListItem
-              medication={item} course={courseStates?.get(item.id)} today={today}
-              onEdit={handleEdit}
-              onOpenMenu={setSelectedMedication}
+      <View style={styles.body}>
+        <FlashList
+          ref={listRef}
+          data={items}
+          keyExtractor={medication => medication.id}
+          renderItem={({ item, index }) => (
+            <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+              {index > 0 && <Divider />}
+              <MedicationListItem
+                medication={item}
+                course={courseStates?.get(item.id)}
+                today={today}
+                onEdit={handleEdit}
+                onOpenMenu={setSelectedMedication}
+              />
+            </CardSegment>
+          )}
+          ListEmptyComponent={
+            <MedicationListEmptyState
+              status={status}
+              isSearching={query !== ''}
+              otherMatchCount={matches.length}
+              onChangeStatus={setStatus}
             />
-          </CardSegment>
-        )}
-        ListEmptyComponent={
-          <MedicationListEmptyState
-            status={status}
-            isSearching={query !== ''}
-            otherMatchCount={matches.length}
-            onChangeStatus={setStatus}
-          />
-        }
-        keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={() => Keyboard.dismiss()}
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
-      <MedicationListToolbar searchText={searchText} onChangeSearchText={setSearchText} onAdd={handleAdd} /></View>
+          }
+          keyboardShouldPersistTaps="handled"
+          onScrollBeginDrag={() => Keyboard.dismiss()}
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+        <MedicationListToolbar
+          searchText={searchText}
+          onChangeSearchText={setSearchText}
+          onAdd={handleAdd}
+        />
+      </View>
       {selectedMedication && (
         <MedicationActions
           medication={selectedMedication}

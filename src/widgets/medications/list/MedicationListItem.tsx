@@ -34,7 +34,11 @@ export const MedicationListItem = memo(
 
     return (
       <View>
-        <AppPressable accessibilityHint={t('actions.editHint')} onPress={() => onEdit(medication)} style={styles.row}>
+        <AppPressable
+          accessibilityHint={t('actions.editHint')}
+          onPress={() => onEdit(medication)}
+          style={styles.row}
+        >
           {!isLargeText && <MedicationAvatar form={form} color={color} />}
           <View style={styles.texts}>
             <View style={styles.heading}>

@@ -15,12 +15,19 @@ type MedicationListToolbarProps = {
 };
 
 /** Sits below the list, so that the add button covers no row, and stays above the keyboard. */
-export const MedicationListToolbar = ({ searchText, onChangeSearchText, onAdd }: MedicationListToolbarProps) => {
+export const MedicationListToolbar = ({
+  searchText,
+  onChangeSearchText,
+  onAdd,
+}: MedicationListToolbarProps) => {
   const { t } = useTranslation('medications');
   const { colors } = useAppTheme();
   const tabBarHeight = useBottomTabBarHeight();
   return (
-    <KeyboardStickyView offset={{ opened: tabBarHeight }} style={[styles.toolbar, { backgroundColor: colors.surface }]}>
+    <KeyboardStickyView
+      offset={{ opened: tabBarHeight }}
+      style={[styles.toolbar, { backgroundColor: colors.surface }]}
+    >
       <SearchField label={t('search')} value={searchText} onChangeText={onChangeSearchText} />
       <AddButton accessibilityLabel={t('add')} onPress={onAdd} />
     </KeyboardStickyView>

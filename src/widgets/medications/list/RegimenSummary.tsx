@@ -41,10 +41,19 @@ export const RegimenSummary = ({ medication, course, today }: RegimenSummaryProp
       {medication.status === 'active' && (
         <>
           {medication.pauses.map(pause => (
-            <StatusLine key={pause.id} icon={CirclePause} color="secondary" text={describePause(pause, today)} />
+            <StatusLine
+              key={pause.id}
+              icon={CirclePause}
+              color="secondary"
+              text={describePause(pause, today)}
+            />
           ))}
-          {comingChangeText !== null && <StatusLine icon={CalendarClock} color="primary" text={comingChangeText} />}
-          {medication.homeTimeZone !== null && <StatusLine icon={House} color="primary" text={t('keepsHomeTime')} />}
+          {comingChangeText !== null && (
+            <StatusLine icon={CalendarClock} color="primary" text={comingChangeText} />
+          )}
+          {medication.homeTimeZone !== null && (
+            <StatusLine icon={House} color="primary" text={t('keepsHomeTime')} />
+          )}
         </>
       )}
       {course?.isFinished && <StatusLine icon={Flag} color="success" text={t('courseFinished')} />}

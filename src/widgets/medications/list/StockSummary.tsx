@@ -3,7 +3,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { forecastStock, isStockLow, type StockForecast } from '../../../features/doses/stockForecast';
+import {
+  forecastStock,
+  isStockLow,
+  type StockForecast,
+} from '../../../features/doses/stockForecast';
 import { formatAmount } from '../../../features/medications/amounts';
 import type { Medication } from '../../../features/medications/medication';
 import type { CourseState } from '../../../features/prescriptions/courseStates';
@@ -40,7 +44,9 @@ export const StockSummary = ({ medication, stockCount, course, today }: StockSum
   );
   const amount = formatAmount(stockCount, medication.doseUnit);
   const textColor = isLow ? 'warning' : 'onSurfaceVariant';
-  const supplyCount = forecast ? countSupplyDays(forecast, today) : stockCount / medication.doseAmount;
+  const supplyCount = forecast
+    ? countSupplyDays(forecast, today)
+    : stockCount / medication.doseAmount;
   const fillStyle = {
     width: `${100 * clamp(supplyCount / FULL_SUPPLY_COUNT, 0, 1)}%`,
     backgroundColor: isLow ? colors.warning : colors.primary,
@@ -50,7 +56,9 @@ export const StockSummary = ({ medication, stockCount, course, today }: StockSum
     <View style={styles.summary}>
       <View style={styles.texts}>
         <AppText variant="label" color={textColor} style={styles.text}>
-          {stockCount === 0 ? t('stock.empty') : t(isLow ? 'stock.low' : 'stock.remaining', { amount })}
+          {stockCount === 0
+            ? t('stock.empty')
+            : t(isLow ? 'stock.low' : 'stock.remaining', { amount })}
         </AppText>
         {forecast && stockCount > 0 && (
           <AppText variant="caption" color={textColor} style={styles.text}>
@@ -71,7 +79,12 @@ export const StockSummary = ({ medication, stockCount, course, today }: StockSum
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.xs, marginTop: spacing.sm },
-  texts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  texts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   text: { maxWidth: '100%' },
   track: { height: BAR_HEIGHT, borderRadius: radii.full },
   fill: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT, borderRadius: radii.full },

@@ -21,7 +21,10 @@ export const UntakenDosesOffer = ({ medication, doseCount }: UntakenDosesOfferPr
   const { t } = useTranslation('medications');
   const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  const values = { count: doseCount, name: formatMedicationLabel(medication.name, medication.strength) };
+  const values = {
+    count: doseCount,
+    name: formatMedicationLabel(medication.name, medication.strength),
+  };
   const addCommand = useCommand(addUntakenDoses, () => {
     showToast({ message: t('untakenDoses.added', values) });
     setIsConfirming(false);

@@ -23,7 +23,12 @@ export const MedicationActions = ({ medication, onClose }: MedicationActionsProp
   switch (step.kind) {
     case 'menu':
       return (
-        <Sheet isOpen variant="list" title={formatMedicationLabel(name, strength)} onClose={onClose}>
+        <Sheet
+          isOpen
+          variant="list"
+          title={formatMedicationLabel(name, strength)}
+          onClose={onClose}
+        >
           <MedicationMenu medication={medication} onOpenStep={setStep} onClose={onClose} />
         </Sheet>
       );
@@ -37,7 +42,12 @@ export const MedicationActions = ({ medication, onClose }: MedicationActionsProp
       return <CancelChangeDialog medication={medication} onClose={onClose} />;
     case 'restore':
       return (
-        <RestoreDialog medication={medication} duplicate={step.duplicate} onRestored={onClose} onCancel={onClose} />
+        <RestoreDialog
+          medication={medication}
+          duplicate={step.duplicate}
+          onRestored={onClose}
+          onCancel={onClose}
+        />
       );
   }
 };

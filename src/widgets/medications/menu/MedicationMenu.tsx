@@ -32,7 +32,11 @@ export const MedicationMenu = ({ medication, onOpenStep, onClose }: MenuRowsProp
     <>
       {isActive && (
         <>
-          <MenuRow icon={PackagePlus} label={t('actions.refill')} onPress={() => onOpenStep({ kind: 'refill' })} />
+          <MenuRow
+            icon={PackagePlus}
+            label={t('actions.refill')}
+            onPress={() => onOpenStep({ kind: 'refill' })}
+          />
           <MenuRow
             icon={CirclePlus}
             label={t(isAsNeeded ? 'actions.logDose' : 'actions.logExtra')}

@@ -18,7 +18,12 @@ import { useFollowLocalTime } from './useFollowLocalTime';
 type ScheduleMenuRowsProps = MenuRowsProps & { onChangeDose: () => void };
 
 /** The rows of the menu that change when the doses of an active medication are. */
-export const ScheduleMenuRows = ({ medication, onChangeDose, onOpenStep, onClose }: ScheduleMenuRowsProps) => {
+export const ScheduleMenuRows = ({
+  medication,
+  onChangeDose,
+  onOpenStep,
+  onClose,
+}: ScheduleMenuRowsProps) => {
   const { t } = useTranslation('medications');
   const today = useToday();
   const { endPause } = usePauseCommands(medication, onClose);
@@ -29,18 +34,26 @@ export const ScheduleMenuRows = ({ medication, onChangeDose, onOpenStep, onClose
   return (
     <>
       {currentPause ? (
-        <MenuRow icon={CirclePlay} label={t('actions.resume')} onPress={() => endPause(currentPause.id)} />
+        <MenuRow
+          icon={CirclePlay}
+          label={t('actions.resume')}
+          onPress={() => endPause(currentPause.id)}
+        />
       ) : (
-        <MenuRow icon={CirclePause} label={t('actions.pause')} onPress={() => onOpenStep({ kind: 'pause' })} />
+        <MenuRow
+          icon={CirclePause}
+          label={t('actions.pause')}
+          onPress={() => onOpenStep({ kind: 'pause' })}
+        />
       )}
       {medication.pauses.map(pause => (
-          <MenuRow
-            key={pause.id}
-            icon={CalendarRange}
-            label={t(pause === currentPause ? 'actions.editPause' : 'actions.editOrCancelPause')}
-            detail={describePause(pause, today)}
-            onPress={() => onOpenStep({ kind: 'pause', pauseId: pause.id })}
-          />
+        <MenuRow
+          key={pause.id}
+          icon={CalendarRange}
+          label={t(pause === currentPause ? 'actions.editPause' : 'actions.editOrCancelPause')}
+          detail={describePause(pause, today)}
+          onPress={() => onOpenStep({ kind: 'pause', pauseId: pause.id })}
+        />
       ))}
       <MenuRow icon={CalendarClock} label={t('actions.changeDose')} onPress={onChangeDose} />
       {comingChangeText !== null && (

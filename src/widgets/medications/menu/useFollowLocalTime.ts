@@ -6,6 +6,7 @@ import { useServices } from '../../../shared/services/ServicesContext';
 import { useCommand } from '../../../shared/services/useCommand';
 import { getUtcOffsetMinutes } from '../../../shared/time/utcOffset';
 import { useShowToast } from '../../../shared/ui/feedback/useShowToast';
+import { useUndoCommand } from '../useUndoCommand';
 
 /** Returns a function that moves the doses of `medication` from home time to local time. */
 export const useFollowLocalTime = (medication: Medication, onSuccess: () => void) => {
@@ -13,9 +14,7 @@ export const useFollowLocalTime = (medication: Medication, onSuccess: () => void
   const { clock } = useServices();
   const showToast = useShowToast();
   const { id, name, strength, homeUtcOffsetMinutes } = medication;
-  const undoCommand = useCommand(keepHomeTime, () =>
-    showToast({ message: t('toasts.undone'), tone: 'neutral' }),
-  );
+  const undoCommand = useUndoCommand(keepHomeTime);
   const followCommand = useCommand(followLocalTime, () => {
     // With equal offsets no zone change is stored, so `keepHomeTime` has none to revert.
     const hasMovedDoses = homeUtcOffsetMinutes !== getUtcOffsetMinutes(clock.getNow());

@@ -36,7 +36,11 @@ export const PauseDateFields = ({
   const today = useToday();
   const dayCount = countPauseDays(dates);
 
-  const renderField = (field: keyof Period, onChange: (date: CalendarDate) => void, hint?: string) => {
+  const renderField = (
+    field: keyof Period,
+    onChange: (date: CalendarDate) => void,
+    hint?: string,
+  ) => {
     const date = dates[field];
     return (
       <View style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>

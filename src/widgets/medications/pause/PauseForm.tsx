@@ -51,7 +51,10 @@ export const PauseForm = ({ medication, pauseId, onSaved }: PauseFormProps) => {
         ]}
         value={countPauseDays(dates) ?? UNTIL_RESUMED}
         onChange={value =>
-          setDraft({ ...draft, end: value === UNTIL_RESUMED ? { lastDate: null } : { dayCount: value } })
+          setDraft({
+            ...draft,
+            end: value === UNTIL_RESUMED ? { lastDate: null } : { dayCount: value },
+          })
         }
       />
       <PauseDateFields

@@ -23,7 +23,8 @@ const describeAdjacentDoses = (
     return [t(firstDate > today ? 'pause.summary.distant' : 'pause.summary.past')];
   }
   const { lastDose, nextDoseAt } = adjacentDoses;
-  const noNextDoseKey = lastDate === null ? 'pause.summary.untilResumed' : 'pause.summary.noNextDose';
+  const noNextDoseKey =
+    lastDate === null ? 'pause.summary.untilResumed' : 'pause.summary.noNextDose';
   return compact([
     lastDose &&
       t(lastDose.isTaken ? 'pause.summary.lastIntake' : 'pause.summary.lastDose', {
@@ -48,7 +49,10 @@ export const PauseSummary = ({ input }: PauseSummaryProps) => {
 
   return (
     preview && (
-      <View aria-live="polite" style={[styles.summary, { backgroundColor: colors.surfaceContainerHigh }]}>
+      <View
+        aria-live="polite"
+        style={[styles.summary, { backgroundColor: colors.surfaceContainerHigh }]}
+      >
         {describeAdjacentDoses(t, preview, input, today).map(sentence => (
           <AppText key={sentence}>{sentence}</AppText>
         ))}

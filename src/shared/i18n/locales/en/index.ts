@@ -4,6 +4,7 @@ import common from './common.json';
 import doses from './doses.json';
 import editor from './editor.json';
 import failure from './failure.json';
+import history from './history.json';
 import insights from './insights.json';
 import journal from './journal.json';
 import lookup from './lookup.json';
@@ -25,6 +26,7 @@ export const catalogue = {
   doses,
   editor,
   failure,
+  history,
   insights,
   journal,
   lookup,
