@@ -8,7 +8,7 @@ import type { Intake } from '../limits/intake';
 export type Outcome = Dose & { scheduledAt: number };
 
 export type RegimenFacts = Regimen & {
-  /** For each counted schedule, its outcomes other than the misses from `settledBefore` on. */
+  /** For each counted schedule, its outcomes other than the revisable misses. */
   outcomeCountByScheduleId: Record<string, number>;
 };
 
@@ -29,4 +29,11 @@ export type DoseFacts = {
   snoozedUntilByDoseId: Map<string, number>;
   /** In time order. It includes the last intake, however old, and none that is dated after now. */
   intakes: Intake[];
+};
+
+/** Returns true for a miss that is recent enough for a change to replace it. */
+export const isRevisableMiss = (outcome: Outcome, facts: DoseFacts): boolean => {
+  const regimen = facts.regimens.find(({ id }) => id === outcome.regimenId);
+  const revisableFrom = Math.max(facts.settledBefore, regimen?.trackedFrom ?? -Infinity);
+  return outcome.state === 'missed' && outcome.scheduledAt >= revisableFrom;
 };

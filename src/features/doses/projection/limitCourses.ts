@@ -1,11 +1,15 @@
-import { isAnswered, type DoseSlot } from './doseSlot';
+import { isRevisableMiss, type DoseFacts } from './doseFacts';
+import type { DoseSlot } from './doseSlot';
 
 /** Removes the doses that lie beyond the count of their course. `slots` is in time order. */
-export const limitCourses = (slots: DoseSlot[], settledBefore: number): DoseSlot[] => {
+export const limitCourses = (slots: DoseSlot[], facts: DoseFacts): DoseSlot[] => {
   const unansweredDatesByScheduleId = new Map<string, string[]>();
 
   return slots.filter(slot => {
-    if (isAnswered(slot) || slot.scheduledAt < settledBefore) {
+    const isSettled = slot.outcome
+      ? !isRevisableMiss(slot.outcome, facts)
+      : slot.scheduledAt < facts.settledBefore;
+    if (isSettled) {
       return true;
     }
     const { id, startDate, totalDoseCount, addedDoseCount } = slot.schedule;

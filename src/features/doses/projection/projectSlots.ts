@@ -45,7 +45,7 @@ export const projectSlots = (
       : generatedSlots.map(slot =>
           slot.scheduledAt < createdAt ? { ...slot, isOptional: true } : slot,
         );
-    slots = applyMinimumGap(limitCourses(joinedSlots, facts.settledBefore), facts.intakes);
+    slots = applyMinimumGap(limitCourses(joinedSlots, facts), facts.intakes);
   }
   return slots;
 };

@@ -6,7 +6,7 @@ import { addCalendarDays, getStartOfDate, toCalendarDate } from '../../../shared
 import { getUtcOffsetMinutes } from '../../../shared/time/utcOffset';
 import type { Dose } from '../dose';
 import { deleteDoses, insertNewDoses } from '../doseRows';
-import type { DoseFacts } from '../projection/doseFacts';
+import { isRevisableMiss, type DoseFacts } from '../projection/doseFacts';
 import { loadDoseFacts } from '../projection/loadDoseFacts';
 import { projectTimeline, type ProjectionRange } from '../projection/projectDoses';
 import { handleClockChange } from './handleClockChange';
@@ -33,12 +33,8 @@ export const getStoredRange = (now: number): ProjectionRange => ({
 const getComparisonKey = (dose: Pick<Dose, (typeof COMPARED_COLUMNS)[number]>): string =>
   COMPARED_COLUMNS.map(column => dose[column]).join();
 
-/** Returns the stored misses that are recent enough for a change to replace them. */
-const listRevisableMisses = ({ outcomeById, settledBefore, regimens }: DoseFacts): Dose[] =>
-  [...outcomeById.values()].filter(({ state, scheduledAt, regimenId }) => {
-    const trackedFrom = regimens.find(({ id }) => id === regimenId)?.trackedFrom ?? -Infinity;
-    return state === 'missed' && scheduledAt >= Math.max(settledBefore, trackedFrom);
-  });
+const listRevisableMisses = (facts: DoseFacts): Dose[] =>
+  [...facts.outcomeById.values()].filter(outcome => isRevisableMiss(outcome, facts));
 
 /** Stores the pending doses, and the elapsed ones in `elapsedState`. */
 const storeProjection = async (
