@@ -45,3 +45,24 @@ test('no reminder follows a dose that is taken early', async ({ page }) => {
   await advanceClock(page, '+1 hour');
   await expect(getDeliveredNotifications(page)).toHaveCount(0);
 });
+
+for (const [platform, expectedCount] of [
+  ['Android', 1],
+  ['iOS', 2],
+] as const) {
+  test(`a reminder and its repeat leave ${expectedCount} on a locked ${platform} phone`, async ({
+    page,
+  }) => {
+    const reload = page.waitForEvent('load');
+    await page.getByRole('combobox', { name: 'Platform' }).selectOption({ label: platform });
+    await reload;
+    await expect(getButton(page, 'Take Lisinopril, 8:00 AM')).toBeVisible();
+    await page.getByRole('checkbox', { name: 'App in foreground' }).uncheck();
+
+    await advanceClock(page, 'To next notification');
+    await advanceClock(page, 'To next notification');
+
+    await expect(getDeliveredNotifications(page)).toHaveCount(expectedCount);
+    await expect(getDeliveredNotifications(page).last()).toContainText('Repeat');
+  });
+}

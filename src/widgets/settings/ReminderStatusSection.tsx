@@ -11,8 +11,9 @@ import {
   TEST_REMINDER_DELAY_SECONDS,
   type ReminderStatus,
 } from '../../features/reminders/reminderStatus';
-import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
+import { formatShortDate } from '../../shared/locale/formatDateTime';
 import { useCommand } from '../../shared/services/useCommand';
+import { toCalendarDate } from '../../shared/time/calendarDate';
 import { useToday } from '../../shared/time/useNow';
 import { Button } from '../../shared/ui/controls/Button';
 import { Banner } from '../../shared/ui/feedback/Banner';
@@ -41,7 +42,7 @@ const StatusBanner = ({ status }: StatusProps) => {
       tone="primary"
       icon={CalendarCheck}
       title={t('scheduledUntil', {
-        dateTime: formatRelativeDateTime(status.scheduledUntil, today),
+        date: formatShortDate(toCalendarDate(status.scheduledUntil), today),
       })}
       text={t('scheduledText')}
     />
