@@ -53,7 +53,7 @@ export const DayList = memo(
     const now = useNow();
     const [isScrolled, setIsScrolled] = useState(false);
     const { date, subject, isExpandedBySection, selectDate, setSectionExpanded } = dayNavigation;
-    const pinnedDoses = usePinnedDoses(overview?.doses ?? NO_DOSES, now, dayNavigation.isVisible);
+    const pinnedDoses = usePinnedDoses(overview?.doses ?? NO_DOSES, now, dayNavigation.visitId);
     const items = useMemo(() => {
       const subjectDoseIds = subject?.kind === 'doses' ? subject.doseIds : [];
       const view = { now, pinnedDoses, isExpandedBySection, subjectDoseIds };

@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { useNotificationPress } from '../../features/reminders/reminderHooks';
 import type { NotificationSubject } from '../../features/reminders/reminderStore';
+import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
+import { useServices } from '../../shared/services/ServicesContext';
 import { useIsForeground } from '../../shared/services/useIsForeground';
 import { MAX_DATE, MIN_DATE, type CalendarDate } from '../../shared/time/calendarDate';
 import { useToday } from '../../shared/time/useNow';
@@ -28,17 +30,32 @@ export type DayNavigation = ReturnType<typeof useDayNavigation>;
  */
 export const useDayNavigation = () => {
   const today = useToday();
+  const { appLifecycle } = useServices();
+  const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const isVisible = useIsForeground() && isFocused;
   const [state, setState] = useState(INITIAL_STATE);
-  const [wasVisible, setWasVisible] = useState(isVisible);
+  const [visitCount, setVisitCount] = useState(0);
+  /** Differs for each visit to the screen, and is null between two. */
+  const visitId = isVisible ? visitCount : null;
 
-  if (isVisible !== wasVisible) {
-    setWasVisible(isVisible);
-    if (!isVisible) {
+  useEffect(() => {
+    const handleLeave = () => {
       setState(INITIAL_STATE);
-    }
-  }
+      setVisitCount(count => count + 1);
+    };
+    const unsubscribeFromBlur = navigation.addListener('blur', handleLeave);
+    const unsubscribeFromLifecycle = appLifecycle.onChange(() => {
+      if (!appLifecycle.isForeground()) {
+        handleLeave();
+      }
+    });
+    return () => {
+      unsubscribeFromBlur();
+      unsubscribeFromLifecycle();
+    };
+  }, [appLifecycle, navigation]);
+
   useNotificationPress(subject =>
     setState({
       otherDate: null,
@@ -74,11 +91,11 @@ export const useDayNavigation = () => {
     () => ({
       ...state,
       date: state.otherDate ?? today,
-      isVisible,
+      visitId,
       selectDate,
       showAsNeeded,
       setSectionExpanded,
     }),
-    [state, today, isVisible, selectDate, showAsNeeded, setSectionExpanded],
+    [state, today, visitId, selectDate, showAsNeeded, setSectionExpanded],
   );
 };

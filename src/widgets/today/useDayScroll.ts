@@ -24,7 +24,7 @@ const isSubjectItem = (item: DayItem, subject: DaySubject | null): boolean => {
 };
 
 /** Scrolls to the top each time that the list becomes visible, or else to the subject. */
-export const useDayScroll = (items: DayItem[], { isVisible, subject }: DayNavigation) => {
+export const useDayScroll = (items: DayItem[], { visitId, subject }: DayNavigation) => {
   const listRef = useRef<FlashListRef<DayItem>>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const subjectIndex = items.findIndex(item => isSubjectItem(item, subject));
@@ -40,10 +40,10 @@ export const useDayScroll = (items: DayItem[], { isVisible, subject }: DayNaviga
   });
 
   useEffect(() => {
-    if (isVisible) {
+    if (visitId !== null) {
       scrollToSubject();
     }
-  }, [isVisible, subject, hasSubjectItem]);
+  }, [visitId, subject, hasSubjectItem]);
 
   return { listRef, handleListLoad: () => setIsLoaded(true) };
 };

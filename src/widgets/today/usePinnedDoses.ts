@@ -11,22 +11,25 @@ import {
 } from './pinnedDoses';
 
 /**
- * Pins each dose that is answered while the list is visible, until its toast has gone and the rest
+ * Pins each dose that is answered during the current visit, until its toast has gone and the rest
  * of its group is answered too.
  */
 export const usePinnedDoses = (
   doses: ProjectedDose[],
   now: number,
-  isVisible: boolean,
+  visitId: number | null,
 ): PinnedDoses => {
-  const [state, setState] = useState({ doses, now, isVisible, pinnedDoses: NO_PINNED_DOSES });
+  const [state, setState] = useState({ doses, now, visitId, pinnedDoses: NO_PINNED_DOSES });
   const pinnedIds = Object.keys(state.pinnedDoses).join();
 
   // Derived during render, so that no frame shows an answered dose in another position.
-  if (doses !== state.doses || now !== state.now || isVisible !== state.isVisible) {
+  if (doses !== state.doses || now !== state.now || visitId !== state.visitId) {
     const candidates = { ...keyBy(state.doses, dose => dose.id), ...state.pinnedDoses };
-    const pinnedDoses = isVisible ? pinAnsweredDoses(candidates, doses, now) : NO_PINNED_DOSES;
-    setState({ doses, now, isVisible, pinnedDoses });
+    const pinnedDoses =
+      visitId !== null && visitId === state.visitId
+        ? pinAnsweredDoses(candidates, doses, now)
+        : NO_PINNED_DOSES;
+    setState({ doses, now, visitId, pinnedDoses });
   }
 
   useEffect(() => {

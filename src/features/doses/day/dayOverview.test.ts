@@ -1,7 +1,7 @@
 import { buildSchedule } from '../../../../test/support/builders';
 import { formatLocalTime } from '../../../../test/support/startTestApp';
 import { startWithSchedules } from '../../../../test/support/startWithSchedules';
-import { countDosesByDate } from './dayCounts';
+import { countDosesByDate, getDayMark } from './dayCounts';
 import { getDayOverview } from './dayOverview';
 
 const WEEKLY = { type: 'weekdays', weekdays: [1] };
@@ -49,4 +49,14 @@ it('counts the doses of a date by state', async () => {
   expect(
     await countDosesByDate(app.services, { firstDate: '2027-03-01', lastDate: '2027-03-01' }),
   ).toEqual({ '2027-03-01': { taken: 1, skipped: 0, missed: 1, pending: 1 } });
+});
+
+it.each([
+  [{ taken: 5 }, 'taken'],
+  [{ taken: 4, skipped: 1 }, 'skipped'],
+  [{ taken: 4, pending: 1 }, 'pending'],
+  [{ taken: 3, missed: 1, pending: 1 }, 'missed'],
+  [{}, null],
+])('marks a day with %j as %s', (counts, expectedMark) => {
+  expect(getDayMark({ taken: 0, skipped: 0, missed: 0, pending: 0, ...counts })).toBe(expectedMark);
 });
