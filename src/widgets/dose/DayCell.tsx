@@ -2,6 +2,7 @@ import { getISODay } from 'date-fns/getISODay';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Minus from 'lucide-react-native/icons/minus';
+import Pause from 'lucide-react-native/icons/pause';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -26,6 +27,7 @@ const MARK_STYLES = {
   taken: { tone: 'success', icon: Check },
   missed: { tone: 'error', icon: CircleAlert },
   skipped: { tone: 'neutral', icon: Minus },
+  paused: { tone: 'secondary', icon: Pause },
   pending: { tone: 'primary', icon: null },
 } as const;
 
@@ -50,7 +52,7 @@ export const WeekdayLabel = ({ weekday }: WeekdayLabelProps) => {
 
 type DayCellProps = {
   date: CalendarDate;
-  mark: DayMark | null;
+  mark: DayMark | 'paused' | null;
   isToday: boolean;
   isSelected: boolean;
   hasWeekdayLabel?: boolean;
