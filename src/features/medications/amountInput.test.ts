@@ -16,6 +16,12 @@ it.each([
   ['  2 ', 2],
   ['0.125', 0.125],
   ['２', 2],
+  ['１．５', 1.5],
+  ['٢٫٥', 2.5],
+  ['۱۹', 19],
+  ['१/२', 0.5],
+  ['𝟡', 9],
+  ['1\u00a01/2', 1.5],
   ['1000000', 1_000_000],
 ])('parses "%s" as %d', (text, expected) => {
   expect(amountSchema.parse(text)).toBe(expected);
@@ -25,12 +31,26 @@ it.each(['1,000', '1.000'])('reports "%s" as ambiguous', text => {
   expect(getErrorMessage(text)).toContain('could mean 1000 or 1.');
 });
 
-it.each(['two', '-1', '1e3', '0x10', '1/0', '11/2', '1.2.3', '1 2', '5 mg', '.', 'Infinity'])(
-  'rejects "%s"',
-  text => {
-    expect(getErrorMessage(text)).toBe('Enter a number, such as 1, 0.5 or 1/2.');
-  },
-);
+it.each([
+  'two',
+  '-1',
+  '1e3',
+  '0x10',
+  '1/0',
+  '11/2',
+  '1.2.3',
+  '1 2',
+  '5 mg',
+  '.',
+  'Infinity',
+  '10²',
+  '①',
+  '5/325',
+  '5/10',
+  '½½',
+])('rejects "%s"', text => {
+  expect(getErrorMessage(text)).toBe('Enter a number, such as 1, 0.5 or 1/2.');
+});
 
 it.each([
   [' ', 'Enter an amount.'],
@@ -53,4 +73,12 @@ it('parses every formatted amount back to the same number', () => {
     }),
     { seed: 1, numRuns: 2000 },
   );
+});
+
+it.each([
+  [1 / 3, '1/3'],
+  [29 + 2 / 3, '29 2/3'],
+  [0.5, '0.5'],
+])('formats %d as "%s" for a field', (amount, expected) => {
+  expect(formatAmountInput(amount)).toBe(expected);
 });

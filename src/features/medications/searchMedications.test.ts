@@ -12,6 +12,9 @@ it.each([
   ['PARACET', ['a']],
   ['vítamin', ['b']],
   ['500 para', ['a']],
+  ['paracetamol 500mg', ['a']],
+  ['vitamind3', ['b']],
+  ['vitamin d 3', ['b']],
   ['(1%', ['c']],
   ['.*', []],
   ['null', []],
@@ -21,6 +24,10 @@ it.each([
 
 it('finds a duplicate name regardless of case and spaces', () => {
   expect(findDuplicateByName(medications, { id: 'new', name: ' vitamind 3' })?.id).toBe('b');
+});
+
+it('finds a duplicate name that contains a zero-width space', () => {
+  expect(findDuplicateByName(medications, { id: 'new', name: 'Vitamin\u200b D3' })?.id).toBe('b');
 });
 
 it('does not count the medication itself as a duplicate', () => {

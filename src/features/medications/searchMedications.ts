@@ -1,27 +1,21 @@
-import { deburr } from 'es-toolkit';
+import { createSearchPredicate, toSearchKey } from '../../shared/locale/textSearch';
+import { removeInvisibleCharacters } from './invisibleCharacters';
+import type { Medication } from './medication';
 
-import { formatMedicationLabel, type Medication } from './medication';
-
-const WHITESPACE_PATTERN = /\s+/g;
-
-const toSearchKey = (text: string): string => deburr(text).toLowerCase();
-
-const toNameKey = (name: string): string => toSearchKey(name).replace(WHITESPACE_PATTERN, '');
+const toVisibleKey = (text: string): string => toSearchKey(removeInvisibleCharacters(text));
 
 /**
- * Indexes `medications` and returns a function that finds those whose name and strength contain
- * every word of a query, ignoring case and accents.
+ * Indexes `medications` and returns a function that finds those whose name, strength and purpose
+ * contain every word of a query, ignoring case, accents and spaces.
  */
-export const createMedicationSearch = (medications: Medication[]) => {
+export const createMedicationSearch = <Item extends Medication>(medications: Item[]) => {
   const entries = medications.map(medication => ({
     medication,
-    key: toSearchKey(formatMedicationLabel(medication.name, medication.strength)),
+    key: toVisibleKey([medication.name, medication.strength, medication.purpose].join('')),
   }));
-  return (query: string): Medication[] => {
-    const words = toSearchKey(query).split(WHITESPACE_PATTERN);
-    return entries
-      .filter(({ key }) => words.every(word => key.includes(word)))
-      .map(({ medication }) => medication);
+  return (query: string): Item[] => {
+    const isMatch = createSearchPredicate(query);
+    return entries.filter(({ key }) => isMatch(key)).map(({ medication }) => medication);
   };
 };
 
@@ -30,8 +24,8 @@ export const findDuplicateByName = (
   medications: Medication[],
   { id, name }: Pick<Medication, 'id' | 'name'>,
 ): Medication | undefined => {
-  const nameKey = toNameKey(name);
+  const nameKey = toVisibleKey(name);
   return medications.find(
-    other => other.id !== id && other.status === 'active' && toNameKey(other.name) === nameKey,
+    other => other.id !== id && other.status === 'active' && toVisibleKey(other.name) === nameKey,
   );
 };
