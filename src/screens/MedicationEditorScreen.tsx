@@ -7,6 +7,10 @@ export const MedicationEditorScreen = ({ route }: StackScreenProps<'MedicationEd
   return medicationId === undefined ? (
     <MedicationEditor />
   ) : (
-    <StoredMedicationEditor key={medicationId} medicationId={medicationId} />
+    <StoredMedicationEditor
+      key={medicationId}
+      medicationId={medicationId}
+      view={route.params?.view}
+    />
   );
 };

@@ -1,12 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { pickTime, selectOption, startMedication } from '../support/editorActions';
+import {
+  expandCard,
+  pickTime,
+  selectScheduleKind,
+  startMedication,
+} from '../support/editorActions';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
 
 it('acceptance 2: a new daily tablet is listed on Today, and Medications shows its stock', async () => {
   await renderApp();
 
   await startMedication('Metformin');
+  await expandCard('Stock');
   await typeText('Amount you have', '30');
   await typeText('Remind me to refill at', '5');
   await pressControl('Save');
@@ -19,7 +25,7 @@ it('acceptance 2: a new daily tablet is listed on Today, and Medications shows i
 it('acceptance 7: a 21/7 cycle lists no dose on day 22 and a dose on day 29', async () => {
   await renderApp();
   await startMedication('Microgynon');
-  await selectOption('Days on, days off');
+  await selectScheduleKind('Days on, days off');
   await typeText('Days on', '21');
   await typeText('Days off', '7');
   await pressControl('Save');

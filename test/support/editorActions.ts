@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import type { DoseUnit } from '../../src/shared/database/enums';
 import { parseLocalTime } from './builders';
 import { confirmPicker, pressControl, typeText } from './renderApp';
 
@@ -21,6 +22,20 @@ export const openEditor = async (name: string) => {
 
 export const selectOption = (label: string) => pressControl(label, 'radio');
 
+/** Selects the kind of schedule whose label starts with `label`. */
+export const selectScheduleKind = async (label: string) => {
+  await pressControl(/^How often/);
+  await pressControl(new RegExp(`^${label}`), 'radio');
+};
+
+export const selectUnit = async (unit: DoseUnit) => {
+  await pressControl(/^Unit,/);
+  await fireEvent(screen.getByLabelText('Unit'), 'valueChange', unit);
+  await pressControl(/^Unit,/);
+};
+
+export const expandCard = (title: string) => pressControl(new RegExp(`^${title},`));
+
 /** Presses the control `name` and confirms its picker with a time that `parseLocalTime` reads. */
 export const pickTime = async (name: string | RegExp, time: string) => {
   await pressControl(name);
@@ -35,5 +50,5 @@ export const endAfterDoses = async (doseCount: number) => {
 
 export const addScheduleWithAmount = async (amount: string) => {
   await pressControl('Add another schedule');
-  await typeText('Amount for this schedule', amount);
+  await typeText('Amount per dose', amount);
 };

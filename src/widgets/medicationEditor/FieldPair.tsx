@@ -6,17 +6,22 @@ import { spacing } from '../../shared/theme/tokens';
 const MIN_COLUMN_WIDTH = 134;
 
 type FieldPairProps = {
+  /** The width that each field needs at the default text size. */
+  minWidths?: [number, number];
   children: [ReactNode, ReactNode];
 };
 
 /** Puts two fields side by side, and stacks them when the text size leaves no room for that. */
-export const FieldPair = ({ children: [firstField, secondField] }: FieldPairProps) => {
+export const FieldPair = ({
+  minWidths = [MIN_COLUMN_WIDTH, MIN_COLUMN_WIDTH],
+  children,
+}: FieldPairProps) => {
   const { fontScale } = useWindowDimensions();
-  const columnStyle = [styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }];
+  const getColumnStyle = (minWidth: number) => [styles.column, { flexBasis: minWidth * fontScale }];
   return (
     <View style={styles.row}>
-      <View style={columnStyle}>{firstField}</View>
-      <View style={columnStyle}>{secondField}</View>
+      <View style={getColumnStyle(minWidths[0])}>{children[0]}</View>
+      <View style={getColumnStyle(minWidths[1])}>{children[1]}</View>
     </View>
   );
 };

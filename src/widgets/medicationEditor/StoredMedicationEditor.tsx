@@ -2,6 +2,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import { useTranslation } from 'react-i18next';
 
 import { useMedicationSnapshot } from '../../features/medications/medicationHooks';
+import type { MedicationEditorView } from '../../shared/navigation/routes';
 import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
 import { EmptyState } from '../../shared/ui/feedback/EmptyState';
 import { QueryContent } from '../../shared/ui/feedback/QueryContent';
@@ -10,16 +11,17 @@ import { MedicationEditor } from './MedicationEditor';
 
 type StoredMedicationEditorProps = {
   medicationId: string;
+  view?: MedicationEditorView;
 };
 
 /** Loads a medication and then shows its editor. */
-export const StoredMedicationEditor = ({ medicationId }: StoredMedicationEditorProps) => {
+export const StoredMedicationEditor = ({ medicationId, view }: StoredMedicationEditorProps) => {
   const { t } = useTranslation('editor');
   const navigation = useAppNavigation();
   const medicationQuery = useMedicationSnapshot(medicationId);
 
   if (medicationQuery.data) {
-    return <MedicationEditor medication={medicationQuery.data} />;
+    return <MedicationEditor medication={medicationQuery.data} initialView={view} />;
   }
   return (
     <Screen title={t('titles.edit')} onBack={navigation.goBack}>

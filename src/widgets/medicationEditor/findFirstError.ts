@@ -4,39 +4,37 @@ import { get, type FieldErrors, type FieldPath } from 'react-hook-form';
 import type { MedicationValues } from '../../features/medications/form/formValues';
 
 // The fields that can be invalid, in the order in which the editor shows them.
-const FIELDS_ABOVE_SCHEDULES = ['name', 'strength', 'doseAmount'] as const;
+const FIELDS_ABOVE_SCHEDULES = ['name', 'strength'] as const;
 const SCHEDULE_FIELDS = [
   'amount',
+  'steps',
   'weekdays',
+  'monthDays',
   'intervalLength',
   'cycleOnDays',
   'cycleOffDays',
+  'startDate',
   'endDate',
   'totalDoseCount',
 ] as const;
 const FIELDS_BELOW_SCHEDULES = [
-  'minGapHours',
-  'maxPerDay',
+  'effectiveDate',
+  'instructions',
+  'purpose',
   'stockCount',
   'refillThreshold',
-  'notes',
+  'minGap',
+  'maxPerDay',
 ] as const;
 
-type FieldLocation = { name: FieldPath<MedicationValues>; scheduleIndex?: number };
-
-/** Returns the topmost field that has an error. */
+/** Returns the name of the topmost field that has an error. */
 export const findFirstError = (
   errors: FieldErrors<MedicationValues>,
-): FieldLocation | undefined => {
-  const locations: FieldLocation[] = [
-    ...FIELDS_ABOVE_SCHEDULES.map(name => ({ name })),
-    ...listIntegers(errors.schedules?.length ?? 0).flatMap(scheduleIndex =>
-      SCHEDULE_FIELDS.map(name => ({
-        name: `schedules.${scheduleIndex}.${name}` as const,
-        scheduleIndex,
-      })),
+): FieldPath<MedicationValues> | null =>
+  [
+    ...FIELDS_ABOVE_SCHEDULES,
+    ...listIntegers(errors.schedules?.length ?? 0).flatMap(index =>
+      SCHEDULE_FIELDS.map(name => `schedules.${index}.${name}` as const),
     ),
-    ...FIELDS_BELOW_SCHEDULES.map(name => ({ name })),
-  ];
-  return locations.find(({ name }) => get(errors, name));
-};
+    ...FIELDS_BELOW_SCHEDULES,
+  ].find(name => get(errors, name)) ?? null;

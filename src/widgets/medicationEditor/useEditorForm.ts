@@ -5,3 +5,6 @@ import type { MedicationInput } from '../../features/prescriptions/saveMedicatio
 
 /** Returns the form of the enclosing `MedicationEditor`. */
 export const useEditorForm = () => useFormContext<MedicationValues, unknown, MedicationInput>();
+
+/** The options of a `setValue` that follows from an edit by the user. */
+export const USER_EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };

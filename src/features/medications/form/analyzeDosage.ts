@@ -2,26 +2,31 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { groupBy, sortBy } from 'es-toolkit';
 
 import {
-  addCalendarDays,
+  toCalendarDate,
   toInstantRange,
   type CalendarDate,
 } from '../../../shared/time/calendarDate';
-import { generateOccurrences } from '../../schedules/generateOccurrences';
-import { MAX_PERIOD_DAYS } from '../../schedules/schedule';
+import { createDoseFrequency, hasSlack } from '../../schedules/doseFrequency';
+import { listOccurrences } from '../../schedules/listOccurrences';
+import { countsFromLastDose, MAX_PERIOD_DAYS, type Schedule } from '../../schedules/schedule';
 import { roundAmount, sumAmounts } from '../amounts';
-import type { Dosage } from '../describeDosage';
 import { getDoseAmount } from '../medication';
+import { getMinGapMs, type RegimenFields } from '../regimen';
 
-/** Bounds the work per keystroke. It covers more than a week of an hourly schedule. */
-const MAX_DOSES_PER_SCHEDULE = 200;
+/** Bounds the work per keystroke. It covers a year of two doses a day. */
+const MAX_DOSES_PER_SCHEDULE = 2 * MAX_PERIOD_DAYS;
 
-export type DosageAnalysis = {
-  /** The first instant at which two schedules both have a dose. */
-  firstOverlapAt: number | null;
-  /** The shortest time between doses at different instants; `Infinity` without two such doses. */
-  shortestGapMs: number;
-  /** An as-needed schedule counts as a day with one dose. */
-  highestDailyTotal: number;
+export type DosageCaution =
+  /** `scheduledAt` is the first instant at which two schedules both have a dose. */
+  | { kind: 'overlap'; scheduledAt: number }
+  | { kind: 'shortGap'; gapMs: number }
+  | { kind: 'noSlack' }
+  | { kind: 'highTotal'; total: number };
+
+export type AnalysisRange = {
+  start: number;
+  /** Returns the exclusive end of `schedule`, also of a counted one. `Infinity` without one. */
+  getEndAt: (schedule: Schedule) => number;
 };
 
 const hasClockChange = (date: CalendarDate): boolean => {
@@ -29,52 +34,73 @@ const hasClockChange = (date: CalendarDate): boolean => {
   return end - start !== millisecondsInDay;
 };
 
-const takeFirst = <Item>(items: Iterable<Item>): Item[] => {
-  const firstItems: Item[] = [];
-  for (const item of items) {
-    if (firstItems.push(item) === MAX_DOSES_PER_SCHEDULE) {
-      break;
-    }
-  }
-  return firstItems;
-};
-
-const listUpcomingDoses = (dosage: Dosage, today: CalendarDate) => {
-  const range = toInstantRange({
-    firstDate: today,
-    lastDate: addCalendarDays(today, MAX_PERIOD_DAYS),
-  });
-  const doses = dosage.schedules.flatMap(schedule =>
-    takeFirst(generateOccurrences(schedule, range.start)).map(occurrence => ({
+const listDoses = (regimen: RegimenFields, { start, getEndAt }: AnalysisRange) => {
+  const doses = regimen.schedules.flatMap(schedule => {
+    const end = Math.min(getEndAt(schedule), start + MAX_PERIOD_DAYS * millisecondsInDay);
+    return listOccurrences(schedule, { start, end }, MAX_DOSES_PER_SCHEDULE).map(occurrence => ({
       ...occurrence,
-      scheduleId: schedule.id,
-      amount: getDoseAmount(dosage, schedule),
-    })),
-  );
+      schedule,
+      amount: occurrence.amount ?? regimen.doseAmount,
+    }));
+  });
   return sortBy(doses, ['scheduledAt']);
 };
 
-/** Measures the doses from `today` on, for the cautions of the editor. */
-export const analyzeDosage = (dosage: Dosage, today: CalendarDate): DosageAnalysis => {
-  const doses = listUpcomingDoses(dosage, today);
+type Doses = ReturnType<typeof listDoses>;
+
+const findOverlap = (doses: Doses): DosageCaution | undefined => {
   const overlappingDose = doses.find((dose, index) => {
     const nextDose = doses[index + 1];
-    return nextDose?.scheduledAt === dose.scheduledAt && nextDose.scheduleId !== dose.scheduleId;
+    return nextDose?.scheduledAt === dose.scheduledAt && nextDose.schedule !== dose.schedule;
   });
+  return overlappingDose && { kind: 'overlap', scheduledAt: overlappingDose.scheduledAt };
+};
 
+const findGapConflict = (regimen: RegimenFields, doses: Doses): DosageCaution | undefined => {
+  const minGapMs = getMinGapMs(regimen);
+  if (minGapMs === 0) {
+    return undefined;
+  }
+  const instants = [...new Set(doses.map(dose => dose.scheduledAt))];
+  const gapMs = instants.reduce(
+    (shortestMs, instant, index) =>
+      Math.min(shortestMs, (instants[index + 1] ?? Infinity) - instant),
+    Infinity,
+  );
+  if (gapMs < minGapMs) {
+    return { kind: 'shortGap', gapMs };
+  }
+  const { getDailyCount, getUsualGapMs } = createDoseFrequency(regimen.schedules, null);
+  const canAllWait = doses.every(
+    ({ schedule, wallTime }) =>
+      countsFromLastDose(schedule) ||
+      hasSlack(minGapMs, {
+        dailyCount: getDailyCount(wallTime),
+        usualGapMs: getUsualGapMs(schedule, wallTime),
+      }),
+  );
+  return canAllWait ? undefined : { kind: 'noSlack' };
+};
+
+/** An as-needed schedule counts as a day with one dose. */
+const findHighTotal = (regimen: RegimenFields, days: Doses[]): DosageCaution | undefined => {
+  const asNeededAmounts = regimen.schedules
+    .filter(schedule => schedule.type === 'prn')
+    .map(schedule => getDoseAmount(regimen, schedule));
+  const total = roundAmount(Math.max(0, ...days.map(sumAmounts), ...asNeededAmounts));
+  return total > (regimen.maxPerDay ?? Infinity) ? { kind: 'highTotal', total } : undefined;
+};
+
+/** Finds the conflicts of the schedules of `regimen` with each other and with its limits. */
+export const analyzeDosage = (regimen: RegimenFields, range: AnalysisRange): DosageCaution[] => {
+  const doses = listDoses(regimen, range);
   // A day of 23 or 25 hours would raise a caution about a schedule that is correct.
-  const regularDays = Object.entries(groupBy(doses, dose => dose.date))
+  const regularDays = Object.entries(groupBy(doses, dose => toCalendarDate(dose.scheduledAt)))
     .filter(([date]) => !hasClockChange(date))
     .map(([, dayDoses]) => dayDoses);
-  const instants = [...new Set(regularDays.flat().map(dose => dose.scheduledAt))];
-  const gapsMs = instants.map((instant, index) => (instants[index + 1] ?? Infinity) - instant);
-  const asNeededAmounts = dosage.schedules
-    .filter(schedule => schedule.type === 'prn')
-    .map(schedule => getDoseAmount(dosage, schedule));
-
-  return {
-    firstOverlapAt: overlappingDose?.scheduledAt ?? null,
-    shortestGapMs: Math.min(...gapsMs),
-    highestDailyTotal: roundAmount(Math.max(0, ...regularDays.map(sumAmounts), ...asNeededAmounts)),
-  };
+  return [
+    findOverlap(doses),
+    findGapConflict(regimen, regularDays.flat()),
+    findHighTotal(regimen, regularDays),
+  ].filter(caution => caution !== undefined);
 };

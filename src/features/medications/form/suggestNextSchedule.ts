@@ -1,63 +1,60 @@
-import { difference } from 'es-toolkit';
-import { v4 as generateUuid } from 'uuid';
+import { difference, pick } from 'es-toolkit';
 
-import {
-  addCalendarDays,
-  countDaysBetween,
-  type CalendarDate,
-} from '../../../shared/time/calendarDate';
-import { getEndDate, type Schedule } from '../../schedules/schedule';
+import { toCalendarDate } from '../../../shared/time/calendarDate';
+import { toClockTime } from '../../../shared/time/clockTime';
 import {
   createScheduleValues,
   DEFAULT_TIME,
   ISO_WEEKDAYS,
   type ScheduleValues,
 } from './formValues';
-import { scheduleSchema } from './scheduleSchema';
-import { toScheduleValues } from './toFormValues';
 
 const CANDIDATE_TIMES = [DEFAULT_TIME, '20:00', '12:00', '16:00'];
-
-const copySchedule = (schedule: Schedule): ScheduleValues => ({
-  ...toScheduleValues(schedule),
-  scheduleId: generateUuid(),
-  amount: '',
-});
-
-const repeatSchedule = (schedule: Schedule, startDate: CalendarDate): ScheduleValues => {
-  const offsetDayCount = countDaysBetween(schedule.startDate, startDate);
-  const endDate =
-    schedule.endDate === null ? null : addCalendarDays(schedule.endDate, offsetDayCount);
-  return { ...copySchedule(schedule), startDate, endDate };
-};
-
-const listUnusedWeekdays = (schedules: ScheduleValues[]): number[] =>
-  difference(
-    ISO_WEEKDAYS,
-    schedules
-      .filter(({ type, endKind }) => type === 'weekdays' && endKind === 'never')
-      .flatMap(({ weekdays }) => weekdays),
-  );
+const RECURRENCE_FIELDS = [
+  'kind',
+  'times',
+  'weekdays',
+  'monthDays',
+  'intervalMonths',
+  'intervalLength',
+  'intervalUnit',
+  'cycleOnDays',
+  'cycleOffDays',
+] as const;
 
 /**
- * Returns the defaults of a schedule that is added after `schedules`: the next step of a taper,
- * the remaining weekdays, or else another time of day.
+ * Returns the defaults of a schedule that is added after `schedules`, with no amount and no end.
+ * When the last of them ends, the new one starts at `nextDoseAt`, its first dose time after that
+ * end. Otherwise it has the remaining weekdays, or another time of day.
  */
 export const suggestNextSchedule = (
   schedules: ScheduleValues[],
-  today: CalendarDate,
+  nextDoseAt: number | null,
 ): ScheduleValues => {
-  const previous = scheduleSchema.optional().safeParse(schedules.at(-1)).data;
-  const lastDate = previous && getEndDate(previous);
-  if (previous && lastDate) {
-    return repeatSchedule(previous, lastDate < today ? today : addCalendarDays(lastDate, 1));
+  const defaults = createScheduleValues();
+  const previous = schedules.at(-1) ?? defaults;
+  const { kind, times, startDate } = previous;
+  if (nextDoseAt !== null) {
+    // The recurrence is copied, so that a weekly dose cannot become a daily one by default.
+    const recurrence =
+      kind === 'taper'
+        ? { times: previous.steps.at(-1)?.times ?? times }
+        : pick(previous, RECURRENCE_FIELDS);
+    return {
+      ...defaults,
+      ...recurrence,
+      startDate: toCalendarDate(nextDoseAt),
+      intervalTime: toClockTime(nextDoseAt),
+    };
   }
-  const weekdays = listUnusedWeekdays(schedules);
-  if (previous?.type === 'weekdays' && weekdays.length > 0) {
-    return { ...copySchedule(previous), weekdays };
+  const weekdays = difference(
+    ISO_WEEKDAYS,
+    schedules.flatMap(schedule => (schedule.kind === 'weekdays' ? schedule.weekdays : [])),
+  );
+  if (kind === 'weekdays' && weekdays.length > 0) {
+    return { ...defaults, kind, times, startDate, weekdays };
   }
-  const usedTimes = schedules.filter(({ type }) => type !== 'prn').flatMap(({ times }) => times);
+  const usedTimes = schedules.flatMap(schedule => (schedule.kind === 'prn' ? [] : schedule.times));
   const [time = DEFAULT_TIME] = difference(CANDIDATE_TIMES, usedTimes);
-  const startDate = previous && previous.startDate > today ? previous.startDate : today;
-  return { ...createScheduleValues(startDate), times: [time] };
+  return { ...defaults, startDate, times: [time] };
 };

@@ -1,51 +1,60 @@
-import { range as listIntegers } from 'es-toolkit';
+import { daysInWeek, minutesInHour } from 'date-fns/constants';
 
-import { type Schedule } from '../../schedules/schedule';
+import { isInterval, type Schedule } from '../../schedules/schedule';
 import { formatAmountInput } from '../amountInput';
 import { roundAmount } from '../amounts';
-import type { Medication } from '../medication';
-import { createScheduleValues, type MedicationValues, type ScheduleValues } from './formValues';
-
-const DENOMINATORS = listIntegers(2, 100);
-
-/** Formats an amount that decimals cannot express as a fraction, so "1/3" is saved unchanged. */
-const formatExactAmount = (amount: number): string => {
-  if (roundAmount(amount) === amount) {
-    return formatAmountInput(amount);
-  }
-  const whole = Math.floor(amount);
-  for (const denominator of DENOMINATORS) {
-    const numerator = Math.round((amount - whole) * denominator);
-    if (whole + numerator / denominator === amount) {
-      return whole === 0 ? `${numerator}/${denominator}` : `${whole} ${numerator}/${denominator}`;
-    }
-  }
-  return formatAmountInput(amount);
-};
+import { getDoseAmount, type Medication } from '../medication';
+import {
+  createScheduleValues,
+  DEFAULT_TIME,
+  getScheduleKind,
+  type MedicationValues,
+  type ScheduleValues,
+} from './formValues';
 
 const formatOptionalAmount = (amount: number | null): string =>
-  amount === null ? '' : formatExactAmount(amount);
+  amount === null ? '' : formatAmountInput(amount);
 
 const toRecurrenceValues = (schedule: Schedule): Partial<ScheduleValues> => {
-  const times = 'times' in schedule ? schedule.times : [];
   switch (schedule.type) {
     case 'daily':
-      return { times };
+      return { times: schedule.times };
     case 'weekdays':
-      return { times, weekdays: schedule.weekdays };
+      return { times: schedule.times, weekdays: schedule.weekdays };
+    case 'hourInterval':
+      return { intervalUnit: 'hours', intervalLength: String(schedule.intervalHours) };
+    case 'dayInterval': {
+      const { intervalDays, time } = schedule;
+      const isInWeeks = intervalDays % daysInWeek === 0;
+      return {
+        times: [time],
+        intervalUnit: isInWeeks ? 'weeks' : 'days',
+        intervalLength: String(isInWeeks ? intervalDays / daysInWeek : intervalDays),
+      };
+    }
+    case 'monthly': {
+      const { times, monthDays, intervalMonths } = schedule;
+      return { times, monthDays, intervalMonths };
+    }
     case 'cycle':
       return {
-        times,
+        times: schedule.times,
         cycleOnDays: String(schedule.cycleOnDays),
         cycleOffDays: String(schedule.cycleOffDays),
       };
-    case 'dayInterval':
+    case 'taper': {
+      const lastStep = schedule.steps.at(-1);
       return {
-        times: [schedule.time],
-        intervalUnit: 'days',
-        intervalLength: String(schedule.intervalDays),
+        times: lastStep?.times ?? [DEFAULT_TIME],
+        continuesLastStep: lastStep?.dayCount === null,
+        steps: schedule.steps.map(({ amount, times, dayCount }) => ({
+          amount: formatAmountInput(amount),
+          times,
+          dayCount: formatOptionalAmount(dayCount),
+        })),
       };
-    default:
+    }
+    case 'prn':
       return {};
   }
 };
@@ -57,31 +66,40 @@ const toEndValues = ({ endDate, totalDoseCount }: Schedule): Partial<ScheduleVal
   return endDate === null ? { endKind: 'never' } : { endKind: 'date', endDate };
 };
 
-export const toScheduleValues = (schedule: Schedule): ScheduleValues => ({
-  ...createScheduleValues(schedule.startDate),
+const toScheduleValues = (medication: Medication, schedule: Schedule): ScheduleValues => ({
+  ...createScheduleValues(),
   ...toRecurrenceValues(schedule),
   ...toEndValues(schedule),
   scheduleId: schedule.id,
-  type: schedule.type,
-  amount: formatOptionalAmount(schedule.amount),
+  storedSchedule: schedule,
+  kind: getScheduleKind(schedule),
+  amount: schedule.type === 'taper' ? '' : formatAmountInput(getDoseAmount(medication, schedule)),
+  countsFromLastDose: isInterval(schedule) ? schedule.countsFromLastDose : null,
 });
 
-export const toMedicationValues = (medication: Medication): MedicationValues => {
-  const stockCount = medication.stockCount === null ? null : roundAmount(medication.stockCount);
-  return {
-    id: medication.id,
-    name: medication.name,
-    labelSetId: medication.labelSetId,
-    strength: medication.strength ?? '',
-    form: medication.form,
-    doseAmount: formatExactAmount(medication.doseAmount),
-    doseUnit: medication.doseUnit,
-    schedules: medication.schedules.map(toScheduleValues),
-    minGapHours: formatOptionalAmount(medication.minGapHours),
-    maxPerDay: formatOptionalAmount(medication.maxPerDay),
-    stockCount: formatOptionalAmount(stockCount),
-    initialStockCount: stockCount,
-    refillThreshold: formatOptionalAmount(medication.refillThreshold),
-    notes: medication.instructions ?? '',
-  };
+const toGapValues = (hours: number | null): Pick<MedicationValues, 'minGap' | 'minGapUnit'> => {
+  const minutes = roundAmount((hours ?? 0) * minutesInHour);
+  return Number.isInteger(minutes) && minutes % minutesInHour !== 0
+    ? { minGap: String(minutes), minGapUnit: 'minutes' }
+    : { minGap: formatOptionalAmount(hours), minGapUnit: 'hours' };
 };
+
+export const toMedicationValues = (medication: Medication): MedicationValues => ({
+  id: medication.id,
+  name: medication.name,
+  labelSetId: medication.labelSetId,
+  strength: medication.strength ?? '',
+  purpose: medication.purpose ?? '',
+  doseUnit: medication.doseUnit,
+  schedules: medication.schedules.map(schedule => toScheduleValues(medication, schedule)),
+  effectiveDate: null,
+  instructions: medication.instructions ?? '',
+  form: medication.form,
+  color: medication.color,
+  stockCount: formatOptionalAmount(medication.stockCount),
+  refillThreshold: formatOptionalAmount(medication.refillThreshold),
+  ...toGapValues(medication.minGapHours),
+  maxPerDay: formatOptionalAmount(medication.maxPerDay),
+  ringsAsAlarm: medication.ringsAsAlarm === 1,
+  alwaysKeepsHomeTime: medication.alwaysKeepsHomeTime === 1,
+});

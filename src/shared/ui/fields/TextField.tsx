@@ -20,11 +20,21 @@ export type TextFieldProps = FieldTexts &
   Omit<TextInputProps, 'style'> & {
     suffix?: string;
     counter?: string;
+    /** Shows only the input, for a table that shows `label` and `error` itself. */
+    isBare?: boolean;
     ref?: Ref<TextInputInstance>;
   };
 
 /** `counter` defaults to the character count in a `multiline` field with a `maxLength`. */
-export const TextField = ({ label, hint, error, suffix, counter, ...props }: TextFieldProps) => {
+export const TextField = ({
+  label,
+  hint,
+  error,
+  suffix,
+  counter,
+  isBare,
+  ...props
+}: TextFieldProps) => {
   const { t } = useTranslation();
   const { colors, dark: isDark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -33,32 +43,38 @@ export const TextField = ({ label, hint, error, suffix, counter, ...props }: Tex
   const defaultCounter =
     multiline && maxLength ? t('characterCount', { length: value.length, maxLength }) : undefined;
 
-  return (
+  const frame = (
+    <InputFrame isFocused={isFocused} hasError={Boolean(error)}>
+      <Input
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        placeholderTextColor={colors.onSurfaceVariant}
+        cursorColor={colors.primary}
+        {...props}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, multiline && styles.multiline, { color: colors.onSurface }]}
+      />
+      {Boolean(suffix) && (
+        <AppText color="onSurfaceVariant" style={styles.suffix}>
+          {suffix}
+        </AppText>
+      )}
+    </InputFrame>
+  );
+
+  return isBare ? (
+    frame
+  ) : (
     <Field label={label} hint={hint} error={error} counter={counter ?? defaultCounter}>
-      <InputFrame isFocused={isFocused} hasError={Boolean(error)}>
-        <Input
-          aria-label={label}
-          accessibilityHint={error ?? hint}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          placeholderTextColor={colors.onSurfaceVariant}
-          cursorColor={colors.primary}
-          {...props}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={event => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[styles.input, multiline && styles.multiline, { color: colors.onSurface }]}
-        />
-        {Boolean(suffix) && (
-          <AppText color="onSurfaceVariant" style={styles.suffix}>
-            {suffix}
-          </AppText>
-        )}
-      </InputFrame>
+      {frame}
     </Field>
   );
 };

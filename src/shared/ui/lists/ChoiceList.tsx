@@ -2,8 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
 import { Icon } from '../primitives/Icon';
-import type { ChoiceProps, OptionValue } from '../primitives/types';
+import type { ChoiceProps, IconComponent, Option, OptionValue } from '../primitives/types';
 import { MenuRow } from './MenuRow';
+
+type ChoiceListProps<Value extends OptionValue> = Omit<ChoiceProps<Value>, 'options'> & {
+  options: readonly (Option<Value> & { detail?: string; icon?: IconComponent })[];
+};
 
 /** Lists `options` as menu rows, with a check mark on the one that has `value`. */
 export const ChoiceList = <Value extends OptionValue>({
@@ -11,7 +15,7 @@ export const ChoiceList = <Value extends OptionValue>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>) => (
+}: ChoiceListProps<Value>) => (
   <View role="radiogroup" aria-label={accessibilityLabel}>
     {options.map(option => (
       <MenuRow
@@ -19,6 +23,8 @@ export const ChoiceList = <Value extends OptionValue>({
         role="radio"
         aria-checked={option.value === value}
         label={option.label}
+        detail={option.detail}
+        icon={option.icon}
         labelColor={option.value === value ? 'primary' : 'onSurface'}
         trailing={option.value === value && <Icon icon={Check} color="primary" />}
         onPress={() => onChange(option.value)}

@@ -1,14 +1,13 @@
+import Search from 'lucide-react-native/icons/search';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { updateProfile, type Profile } from '../../../features/profile/profile';
 import { useCommand } from '../../../shared/services/useCommand';
-import { radii, spacing } from '../../../shared/theme/tokens';
-import { useAppTheme } from '../../../shared/theme/useAppTheme';
+import { spacing } from '../../../shared/theme/tokens';
 import { Button } from '../../../shared/ui/controls/Button';
-import { WrappingRow } from '../../../shared/ui/layout/WrappingRow';
-import { AppText } from '../../../shared/ui/primitives/AppText';
+import { Dialog } from '../../../shared/ui/overlays/Dialog';
 
 type LookupOfferProps = {
   profile: Profile;
@@ -17,8 +16,8 @@ type LookupOfferProps = {
 /** Appears in the first editor that the user opens. Ignoring it leaves the lookup off. */
 export const LookupOffer = ({ profile }: LookupOfferProps) => {
   const { t } = useTranslation('lookup');
-  const { colors } = useAppTheme();
   const [isVisible, setIsVisible] = useState(!profile.wasLookupOffered && !profile.onlineLookup);
+  const [isAsking, setIsAsking] = useState(false);
   const { mutate: changeProfile } = useCommand(updateProfile);
 
   useEffect(() => {
@@ -31,30 +30,31 @@ export const LookupOffer = ({ profile }: LookupOfferProps) => {
     return null;
   }
   return (
-    <View style={[styles.offer, { backgroundColor: colors.surface }]}>
-      <AppText variant="name">{t('offer.title')}</AppText>
-      <AppText variant="caption" color="onSurfaceVariant">
-        {t('offer.text')}
-      </AppText>
-      <WrappingRow style={styles.buttons}>
-        <Button
-          variant="tonal"
-          isCompact
-          label={t('offer.accept')}
-          onPress={() => changeProfile({ onlineLookup: 1 })}
-        />
-        <Button
-          variant="text"
-          isCompact
-          label={t('offer.decline')}
-          onPress={() => setIsVisible(false)}
-        />
-      </WrappingRow>
-    </View>
+    <>
+      <Button
+        variant="text"
+        icon={Search}
+        label={t('offer.title')}
+        onPress={() => setIsAsking(true)}
+        style={styles.button}
+      />
+      <Dialog
+        isOpen={isAsking}
+        title={t('offer.title')}
+        text={t('offer.text')}
+        onClose={() => setIsAsking(false)}
+        buttons={
+          <>
+            <Button label={t('offer.accept')} onPress={() => changeProfile({ onlineLookup: 1 })} />
+            <Button variant="text" label={t('offer.decline')} onPress={() => setIsVisible(false)} />
+          </>
+        }
+      />
+    </>
   );
 };
 
 const styles = StyleSheet.create({
-  offer: { padding: spacing.lg, borderRadius: radii.surface },
-  buttons: { marginTop: spacing.sm },
+  // The touch target extends into the spacing of the card.
+  button: { marginVertical: -spacing.lg },
 });

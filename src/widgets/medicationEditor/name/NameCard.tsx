@@ -2,40 +2,36 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { findDuplicateByName } from '../../../features/medications/searchMedications';
+import { formatMedicationLabel } from '../../../features/medications/medication';
 import { useMedications } from '../../../features/medications/medicationHooks';
+import { findDuplicateByName } from '../../../features/medications/searchMedications';
 import { useProfile } from '../../../features/profile/profileHooks';
 import type { LabelSuggestion } from '../../../shared/services/labelLookup';
 import { Banner } from '../../../shared/ui/feedback/Banner';
 import { Card } from '../../../shared/ui/layout/Card';
 import { EditorTextField } from '../EditorTextField';
-import { useEditorForm } from '../useEditorForm';
+import { useEditorForm, USER_EDIT_OPTIONS } from '../useEditorForm';
 import { LookupOffer } from './LookupOffer';
 import { NameSuggestions } from './NameSuggestions';
+import { StrengthField } from './StrengthField';
 
-const USER_EDIT_OPTIONS = { shouldDirty: true, shouldValidate: true };
-
-type NameCardProps = {
-  medicationId: string;
-};
-
-export const NameCard = ({ medicationId }: NameCardProps) => {
+export const NameCard = () => {
   const { t } = useTranslation('editor');
   const { control, setValue } = useEditorForm();
   const { data: profile } = useProfile();
   const { data: medications = [] } = useMedications();
-  const name = useWatch({ control, name: 'name' });
+  const [id, name] = useWatch({ control, name: ['id', 'name'] });
   // Only typed text is looked up, never a stored or a suggested name.
-  const [isNameTyped, setIsNameTyped] = useState(false);
-  const duplicate = findDuplicateByName(medications, { id: medicationId, name });
+  const [nameSource, setNameSource] = useState<'initial' | 'typed' | 'suggested'>('initial');
+  const duplicate = findDuplicateByName(medications, { id, name });
 
   const handleNameChange = () => {
-    setIsNameTyped(true);
+    setNameSource('typed');
     setValue('labelSetId', null, { shouldDirty: true });
   };
 
   const handleSelectSuggestion = (suggestion: LabelSuggestion) => {
-    setIsNameTyped(false);
+    setNameSource('suggested');
     setValue('name', suggestion.name, USER_EDIT_OPTIONS);
     setValue('labelSetId', suggestion.labelSetId ?? null, USER_EDIT_OPTIONS);
     if (suggestion.strength !== undefined) {
@@ -54,17 +50,21 @@ export const NameCard = ({ medicationId }: NameCardProps) => {
         autoCorrect={false}
         onChangeText={handleNameChange}
       />
-      {profile?.onlineLookup === 1 && (
-        <NameSuggestions typedText={isNameTyped ? name : ''} onSelect={handleSelectSuggestion} />
+      {profile?.onlineLookup === 1 && nameSource !== 'initial' && (
+        <NameSuggestions
+          typedText={nameSource === 'typed' ? name : ''}
+          onSelect={handleSelectSuggestion}
+        />
       )}
-      {duplicate && <Banner tone="warning" text={t('name.duplicate', { name: duplicate.name })} />}
-      <EditorTextField
-        name="strength"
-        label={t('strength.label')}
-        placeholder={t('strength.placeholder')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      {duplicate && (
+        <Banner
+          tone="warning"
+          text={t('name.duplicate', {
+            name: formatMedicationLabel(duplicate.name, duplicate.strength),
+          })}
+        />
+      )}
+      <StrengthField />
       {profile && <LookupOffer profile={profile} />}
     </Card>
   );

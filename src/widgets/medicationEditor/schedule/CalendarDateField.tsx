@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDateLabel } from '../../../shared/locale/formatDateTime';
 import {
-  getStartOfDate,
+  MAX_DATE,
+  MIN_DATE,
   toCalendarDate,
   type CalendarDate,
 } from '../../../shared/time/calendarDate';
 import { useToday } from '../../../shared/time/useNow';
 import { DateTimeField } from '../../../shared/ui/fields/DateTimeField';
 import type { FieldTexts } from '../../../shared/ui/fields/Field';
-
-const toPickerDate = (date: CalendarDate): Date => new Date(getStartOfDate(date));
+import { toPickerDate } from './pickerValues';
 
 type CalendarDateFieldProps = FieldTexts & {
   value: CalendarDate | null;
@@ -20,7 +20,7 @@ type CalendarDateFieldProps = FieldTexts & {
 
 export const CalendarDateField = ({
   value,
-  minimumDate,
+  minimumDate = MIN_DATE,
   onChange,
   ...fieldTexts
 }: CalendarDateFieldProps) => {
@@ -30,9 +30,10 @@ export const CalendarDateField = ({
     <DateTimeField
       {...fieldTexts}
       mode="date"
-      value={toPickerDate(value ?? minimumDate ?? today)}
+      value={toPickerDate(value ?? (minimumDate > today ? minimumDate : today))}
       valueText={value === null ? t('period.chooseDate') : formatDateLabel(value, today)}
-      minimumDate={minimumDate === undefined ? undefined : toPickerDate(minimumDate)}
+      minimumDate={toPickerDate(minimumDate)}
+      maximumDate={toPickerDate(MAX_DATE)}
       onChange={date => onChange(toCalendarDate(date))}
     />
   );

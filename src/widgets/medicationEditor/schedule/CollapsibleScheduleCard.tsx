@@ -1,67 +1,53 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../shared/theme/tokens';
+import { describeDosage } from '../../../features/medications/describeDosage';
+import { createScheduleSchema } from '../../../features/medications/form/createScheduleSchema';
 import { Button } from '../../../shared/ui/controls/Button';
-import { Card } from '../../../shared/ui/layout/Card';
-import { AppPressable } from '../../../shared/ui/primitives/AppPressable';
-import { AppText } from '../../../shared/ui/primitives/AppText';
-import { Icon } from '../../../shared/ui/primitives/Icon';
-import { ScheduleFields } from './ScheduleFields';
-import { ScheduleSummary } from './ScheduleSummary';
+import { CollapsibleCard } from '../../../shared/ui/layout/CollapsibleCard';
+import { useDraft } from '../useDraft';
+import { useEditorForm } from '../useEditorForm';
 
 type CollapsibleScheduleCardProps = {
   index: number;
   isExpanded: boolean;
   onToggle: () => void;
   onRemove: () => void;
+  children: ReactNode;
 };
 
 export const CollapsibleScheduleCard = ({
   index,
-  isExpanded,
-  onToggle,
   onRemove,
+  children,
+  ...cardProps
 }: CollapsibleScheduleCardProps) => {
   const { t } = useTranslation('editor');
+  const { control } = useEditorForm();
+  const { changeDate } = useDraft();
+  const [values, doseUnit] = useWatch({ control, name: [`schedules.${index}`, 'doseUnit'] });
+  // `values` is undefined between the removal of the last schedule and the unmount of its card.
+  const schedule = createScheduleSchema({ changeDate, minGapMs: 0 })
+    .optional()
+    .safeParse(values).data;
+  const lines = schedule
+    ? describeDosage(
+        { doseAmount: schedule.amount ?? 0, doseUnit, schedules: [schedule] },
+        changeDate,
+      )
+    : [t('schedule.incomplete')];
   const number = index + 1;
+
   return (
-    <Card>
-      <AppPressable aria-expanded={isExpanded} onPress={onToggle} style={styles.header}>
-        <View style={styles.texts}>
-          <AppText variant="title">{t('schedule.numberedTitle', { number })}</AppText>
-          {!isExpanded && (
-            <ScheduleSummary index={index} incompleteText={t('schedule.incomplete')} />
-          )}
-        </View>
-        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="primary" />
-      </AppPressable>
-      {isExpanded && (
-        <>
-          <ScheduleFields index={index} isOnlySchedule={false} />
-          <Button
-            variant="text"
-            icon={X}
-            label={t('schedule.remove', { number })}
-            onPress={onRemove}
-          />
-        </>
-      )}
-    </Card>
+    <CollapsibleCard
+      {...cardProps}
+      title={t('schedule.numberedTitle', { number })}
+      summary={lines.join('\n') || t('schedule.ended')}
+    >
+      {children}
+      <Button variant="text" icon={X} label={t('schedule.remove', { number })} onPress={onRemove} />
+    </CollapsibleCard>
   );
 };
-
-const styles = StyleSheet.create({
-  // The touch target extends into the padding of the card.
-  header: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    marginVertical: -spacing.md,
-    paddingVertical: spacing.md,
-    paddingRight: spacing.sm,
-  },
-  texts: { flex: 1, gap: spacing.xs },
-});

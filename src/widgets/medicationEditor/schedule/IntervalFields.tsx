@@ -1,16 +1,21 @@
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DEFAULT_TIME, INTERVAL_UNITS } from '../../../features/medications/form/formValues';
+import { INTERVAL_UNITS } from '../../../features/medications/form/formValues';
+import { getIntervalTime } from '../../../features/medications/form/scheduleStart';
+import { countsFromLastDose } from '../../../features/schedules/schedule';
 import { formatClockTime } from '../../../shared/locale/formatDateTime';
 import { toClockTime } from '../../../shared/time/clockTime';
 import { SegmentedControl } from '../../../shared/ui/controls/SegmentedControl';
 import { DateTimeField } from '../../../shared/ui/fields/DateTimeField';
 import { Field } from '../../../shared/ui/fields/Field';
+import { CardSwitchRow } from '../CardSwitchRow';
 import { EditorTextField } from '../EditorTextField';
 import { FieldPair } from '../FieldPair';
-import { useEditorForm } from '../useEditorForm';
-import { toPickerTime } from './toPickerTime';
+import { useDraft } from '../useDraft';
+import { USER_EDIT_OPTIONS, useEditorForm } from '../useEditorForm';
+import { toPickerTime } from './pickerValues';
+import { StartDateField } from './StartDateField';
 
 type IntervalFieldsProps = {
   index: number;
@@ -18,19 +23,21 @@ type IntervalFieldsProps = {
 
 export const IntervalFields = ({ index }: IntervalFieldsProps) => {
   const { t } = useTranslation('editor');
-  const { control } = useEditorForm();
+  const { control, setValue } = useEditorForm();
+  const { dosage } = useDraft();
   const path = `schedules.${index}` as const;
-  const { field: timesField } = useController({ control, name: `${path}.times` });
+  const values = useWatch({ control, name: path });
   const { field: unitField } = useController({
     control,
     name: `${path}.intervalUnit`,
     rules: { deps: `${path}.intervalLength` },
   });
-  const [firstTime = DEFAULT_TIME] = timesField.value;
+  const time = getIntervalTime(values);
+  const schedule = dosage?.schedules[index];
 
   return (
     <>
-      <FieldPair>
+      <FieldPair minWidths={[130, 208]}>
         <EditorTextField
           name={`${path}.intervalLength`}
           kind="integer"
@@ -48,12 +55,25 @@ export const IntervalFields = ({ index }: IntervalFieldsProps) => {
           />
         </Field>
       </FieldPair>
-      <DateTimeField
-        mode="time"
-        label={t('times.firstDose')}
-        value={toPickerTime(firstTime)}
-        valueText={formatClockTime(firstTime)}
-        onChange={value => timesField.onChange([toClockTime(value)])}
+      <FieldPair>
+        <StartDateField index={index} />
+        <DateTimeField
+          mode="time"
+          label={t(unitField.value === 'hours' ? 'times.firstDose' : 'times.timeOfDay')}
+          value={toPickerTime(time)}
+          valueText={formatClockTime(time)}
+          onChange={value =>
+            setValue(`${path}.intervalTime`, toClockTime(value), USER_EDIT_OPTIONS)
+          }
+        />
+      </FieldPair>
+      <CardSwitchRow
+        label={t('schedule.fromLastDose')}
+        description={t('schedule.fromLastDoseHint')}
+        value={
+          values.countsFromLastDose ?? (schedule !== undefined && countsFromLastDose(schedule))
+        }
+        onChange={value => setValue(`${path}.countsFromLastDose`, value, USER_EDIT_OPTIONS)}
       />
     </>
   );

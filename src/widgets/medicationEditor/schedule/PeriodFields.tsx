@@ -1,46 +1,38 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import type { ScheduleType } from '../../../features/medications/form/formValues';
-import { useToday } from '../../../shared/time/useNow';
+import type { ScheduleKind } from '../../../features/medications/form/formValues';
+import { getStartDate } from '../../../features/medications/form/scheduleStart';
+import { spacing } from '../../../shared/theme/tokens';
 import { Button } from '../../../shared/ui/controls/Button';
+import { useDraft } from '../useDraft';
 import { useEditorForm } from '../useEditorForm';
-import { CalendarDateField } from './CalendarDateField';
 import { EndFields } from './EndFields';
+import { StartDateField } from './StartDateField';
 
 type PeriodFieldsProps = {
   index: number;
-  type: ScheduleType;
+  kind: ScheduleKind;
 };
 
 /** The start and the end of a schedule, which stay hidden until they are requested or set. */
-export const PeriodFields = ({ index, type }: PeriodFieldsProps) => {
+export const PeriodFields = ({ index, kind }: PeriodFieldsProps) => {
   const { t } = useTranslation('editor');
-  const today = useToday();
-  const { control, getValues } = useEditorForm();
-  const path = `schedules.${index}` as const;
-  const { field: startField } = useController({
-    control,
-    name: `${path}.startDate`,
-    rules: { deps: `${path}.endDate` },
+  const { getValues } = useEditorForm();
+  const { changeDate } = useDraft();
+  const [isExpanded, setIsExpanded] = useState(() => {
+    const values = getValues(`schedules.${index}`);
+    return getStartDate(values, changeDate) > changeDate || values.endKind !== 'never';
   });
-  const [isExpanded, setIsExpanded] = useState(
-    startField.value > today || getValues(`${path}.endKind`) !== 'never',
-  );
-  const isCountedFromStart = type === 'interval' || type === 'cycle';
+  const isCountedFromStart = kind !== 'daily' && kind !== 'weekdays';
+  // An interval has its start beside the time of its first dose.
+  const showsStart = (isExpanded || isCountedFromStart) && kind !== 'interval';
 
   return (
     <>
-      {(isExpanded || isCountedFromStart) && (
-        <CalendarDateField
-          label={t('period.startDate')}
-          hint={type === 'cycle' ? t('period.cycleStartHint') : undefined}
-          value={startField.value}
-          onChange={startField.onChange}
-        />
-      )}
+      {showsStart && <StartDateField index={index} />}
       {isExpanded ? (
         <EndFields index={index} />
       ) : (
@@ -49,8 +41,14 @@ export const PeriodFields = ({ index, type }: PeriodFieldsProps) => {
           icon={CalendarRange}
           label={t(isCountedFromStart ? 'period.showEnd' : 'period.showStartAndEnd')}
           onPress={() => setIsExpanded(true)}
+          style={styles.button}
         />
       )}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  // The touch target extends into the spacing of the card.
+  button: { marginVertical: -spacing.sm },
+});

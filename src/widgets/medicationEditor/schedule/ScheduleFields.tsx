@@ -1,88 +1,61 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Hand from 'lucide-react-native/icons/hand';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Sun from 'lucide-react-native/icons/sun';
-import Timer from 'lucide-react-native/icons/timer';
-import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { formatUnitName } from '../../../features/medications/amounts';
-import { SCHEDULE_TYPES } from '../../../features/medications/form/formValues';
-import { fadeIn } from '../../../shared/theme/motion';
-import { radii, spacing } from '../../../shared/theme/tokens';
-import { useAppTheme } from '../../../shared/theme/useAppTheme';
-import { ChoiceChips } from '../../../shared/ui/controls/ChoiceChips';
-import { Field } from '../../../shared/ui/fields/Field';
+import { DOSE_UNITS } from '../../../shared/database/enums';
+import { Banner } from '../../../shared/ui/feedback/Banner';
+import { PickerField } from '../../../shared/ui/fields/PickerField';
 import { EditorTextField } from '../EditorTextField';
+import { FieldPair } from '../FieldPair';
+import { useHasNewUnit, useUnitChange } from '../unitHooks';
 import { useEditorForm } from '../useEditorForm';
-import { PeriodFields } from './PeriodFields';
+import { KindField } from './KindField';
 import { RecurrenceFields } from './RecurrenceFields';
-import { ScheduleSummary } from './ScheduleSummary';
-
-const TYPE_ICONS = {
-  daily: Sun,
-  weekdays: CalendarDays,
-  interval: Timer,
-  cycle: RefreshCw,
-  prn: Hand,
-};
+import { StartDateField } from './StartDateField';
 
 type ScheduleFieldsProps = {
   index: number;
-  isOnlySchedule: boolean;
+  /** The unit belongs to the medication, so at most one schedule has its field. */
+  showsUnitField: boolean;
 };
 
-export const ScheduleFields = ({ index, isOnlySchedule }: ScheduleFieldsProps) => {
+export const ScheduleFields = ({ index, showsUnitField }: ScheduleFieldsProps) => {
   const { t } = useTranslation('editor');
-  const { colors } = useAppTheme();
-  const { control, getValues } = useEditorForm();
-  const path = `schedules.${index}` as const;
-  const { field: typeField } = useController({ control, name: `${path}.type` });
-  const [doseAmount, doseUnit] = useWatch({ control, name: ['doseAmount', 'doseUnit'] });
-  // An only schedule can keep an amount from the time when it was one of several.
-  const [showsAmount] = useState(!isOnlySchedule || getValues(`${path}.amount`) !== '');
+  const { control } = useEditorForm();
+  const { changeUnit } = useUnitChange();
+  const hasNewUnit = useHasNewUnit();
+  const [kind, doseUnit] = useWatch({ control, name: [`schedules.${index}.kind`, 'doseUnit'] });
+
+  const firstField =
+    kind === 'taper' ? (
+      <StartDateField index={index} />
+    ) : (
+      <EditorTextField
+        name={`schedules.${index}.amount`}
+        kind="amount"
+        label={t('dose.amount')}
+        suffix={showsUnitField ? undefined : formatUnitName(doseUnit)}
+      />
+    );
 
   return (
     <>
-      {showsAmount && (
-        <EditorTextField
-          name={`${path}.amount`}
-          kind="amount"
-          label={t('schedule.amount')}
-          hint={t('schedule.amountHint')}
-          placeholder={doseAmount}
-          suffix={formatUnitName(doseUnit)}
-        />
+      <KindField index={index} />
+      {showsUnitField ? (
+        <FieldPair>
+          {firstField}
+          <PickerField
+            label={t('dose.unit')}
+            options={DOSE_UNITS.map(unit => ({ value: unit, label: formatUnitName(unit) }))}
+            value={doseUnit}
+            onChange={changeUnit}
+          />
+        </FieldPair>
+      ) : (
+        firstField
       )}
-      <Field label={t('schedule.type')}>
-        <ChoiceChips
-          accessibilityLabel={t('schedule.type')}
-          options={SCHEDULE_TYPES.map(value => ({
-            value,
-            icon: TYPE_ICONS[value],
-            label: t(`schedule.types.${value}`),
-          }))}
-          value={typeField.value}
-          onChange={typeField.onChange}
-        />
-      </Field>
-      {typeField.value !== 'prn' && (
-        <Animated.View key={typeField.value} entering={fadeIn} style={styles.fields}>
-          <RecurrenceFields index={index} type={typeField.value} />
-          <PeriodFields index={index} type={typeField.value} />
-        </Animated.View>
-      )}
-      <View style={[styles.summary, { backgroundColor: colors.surface }]}>
-        <ScheduleSummary index={index} incompleteText={t('schedule.summaryPlaceholder')} />
-      </View>
+      {hasNewUnit && <Banner tone="warning" text={t('dose.newUnit')} />}
+      <RecurrenceFields index={index} kind={kind} />
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  fields: { gap: spacing.md },
-  summary: { padding: spacing.lg, borderRadius: radii.surface },
-});

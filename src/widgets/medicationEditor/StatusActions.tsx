@@ -1,33 +1,38 @@
+import { PauseButton } from '../medications/PauseButton';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatMedicationLabel } from '../../features/medications/medication';
 import type { Medication } from '../../features/medications/medication';
 import { deleteMedication } from '../../features/medications/medicationCommands';
+import { useMedication } from '../../features/medications/medicationHooks';
 import { useCommand } from '../../shared/services/useCommand';
 import { Button } from '../../shared/ui/controls/Button';
 import { useShowToast } from '../../shared/ui/feedback/useShowToast';
 import { Gutter } from '../../shared/ui/layout/Gutter';
 import { Dialog } from '../../shared/ui/overlays/Dialog';
 import { StatusButton } from '../medications/StatusButton';
-import { useStatusChange } from '../medications/useStatusChange';
+import { usePauseCommands } from '../medications/usePauseCommands';
 
-type ArchiveAndDeleteActionsProps = {
+type StatusActionsProps = {
   medication: Medication;
   onStatusChanged?: () => void;
   onDeleted: () => void;
 };
 
-export const ArchiveAndDeleteActions = ({
-  medication,
+export const StatusActions = ({
+  medication: snapshot,
   onStatusChanged,
   onDeleted,
-}: ArchiveAndDeleteActionsProps) => {
+}: StatusActionsProps) => {
   const { t } = useTranslation(['editor', 'common']);
   const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { id, name, status } = medication;
-  const changeStatus = useStatusChange(onStatusChanged);
+  const medication = useMedication(snapshot.id).data ?? snapshot;
+  const { id, status } = medication;
+  const name = formatMedicationLabel(medication.name, medication.strength);
+  const pauseCommands = usePauseCommands(medication, onStatusChanged);
   const closeDialog = () => setIsConfirming(false);
 
   const deleteCommand = useCommand(deleteMedication, () => {
@@ -38,12 +43,13 @@ export const ArchiveAndDeleteActions = ({
 
   const handleKeepHistory = () => {
     closeDialog();
-    changeStatus(medication, 'archived');
+    pauseCommands.archiveMedication();
   };
 
   return (
     <Gutter>
-      <StatusButton status={status} onChange={newStatus => changeStatus(medication, newStatus)} />
+      {status === 'active' && <PauseButton medicationId={id} />}
+      <StatusButton medication={medication} onChanged={onStatusChanged} />
       <Button
         variant="destructive"
         icon={Trash}

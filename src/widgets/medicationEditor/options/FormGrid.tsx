@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MEDICATION_FORMS, type MedicationForm } from '../../shared/database/enums';
-import { radii, spacing } from '../../shared/theme/tokens';
-import { useAppTheme } from '../../shared/theme/useAppTheme';
-import { MedicationFormIcon } from '../../shared/ui/avatars/MedicationFormIcon';
-import { AppPressable } from '../../shared/ui/primitives/AppPressable';
-import { AppText } from '../../shared/ui/primitives/AppText';
+import { MEDICATION_FORMS, type MedicationForm } from '../../../shared/database/enums';
+import { radii, spacing } from '../../../shared/theme/tokens';
+import { useAppTheme } from '../../../shared/theme/useAppTheme';
+import { MedicationFormIcon } from '../../../shared/ui/avatars/MedicationFormIcon';
+import { AppPressable } from '../../../shared/ui/primitives/AppPressable';
+import { AppText } from '../../../shared/ui/primitives/AppText';
 
 /** Fits the longest label, "Suppository", on one line at the default text size. */
 const MIN_CELL_WIDTH = 80;
