@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../../shared/services/ServicesContext';
 import type { DateRange } from '../../shared/time/calendarDate';
-import { getHistorySummary, listMedicationDoses } from './medicationHistory';
+import { getHistorySummary, getMedicationDoses } from './medicationHistory';
 
 export const useHistorySummary = (medicationId: string) => {
   const services = useServices();
@@ -14,10 +14,10 @@ export const useHistorySummary = (medicationId: string) => {
 };
 
 export const useMedicationDoses = (medicationId: string, range: DateRange) => {
-  const { database } = useServices();
+  const services = useServices();
   return useQuery({
     queryKey: ['medicationDoses', medicationId, range],
-    queryFn: () => listMedicationDoses(database, medicationId, range),
+    queryFn: () => getMedicationDoses(services, medicationId, range),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

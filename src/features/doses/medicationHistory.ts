@@ -11,9 +11,12 @@ import {
 } from '../../shared/time/calendarDate';
 import { listMedicationPeriods, type MedicationPeriods } from '../medications/medicationPeriods';
 import type { DayCounts } from './day/dayCounts';
-import { compareDoses, HISTORY_STATES, type NamedDose } from './dose';
+import { compareDoses, HISTORY_STATES, isRequired, type NamedDose, type ProjectedDose } from './dose';
 import { selectNamedDoses } from './doseRows';
 import type { TakenDose } from './limits/intake';
+import { findDoseFacts } from './projection/loadDoseFacts';
+import { projectDoses } from './projection/projectDoses';
+import type { Medication } from '../medications/medication';
 
 /** Longer than the difference between any two time zones. */
 const ZONE_MARGIN_MS = 2 * millisecondsInDay;
@@ -25,6 +28,13 @@ export type HistorySummary = {
   /** The taken, skipped and missed doses of the last `RECENT_DAY_COUNT` days. */
   recentDoses: NamedDose[];
   periods: MedicationPeriods;
+};
+
+export type MedicationDoses = {
+  medication: Medication;
+  /** Taken, skipped and missed. */
+  storedDoses: NamedDose[];
+  pendingDoses: ProjectedDose[];
 };
 
 /** Returns instants that contain the dates of `range` in every time zone. */
@@ -44,11 +54,13 @@ export const countScheduledDoses = (doses: NamedDose[]): DayCounts => {
   };
 };
 
+const isInRange = ({ date }: NamedDose, range: DateRange): boolean => date >= range.firstDate && date <= range.lastDate;
+
 const selectMedicationDoses = (database: Database, medicationId: string) =>
   selectNamedDoses(database).where('doseEvent.medicationId', '=', medicationId);
 
 /** Returns the taken, skipped and missed doses of a medication in `range`, in time order. */
-export const listMedicationDoses = async (
+const listStoredDoses = async (
   database: Database,
   medicationId: string,
   range: DateRange,
@@ -63,7 +75,7 @@ export const listMedicationDoses = async (
     .where(({ between }) => between('actedAt', start, end))
     .execute();
   return [...scheduledDoses, ...intakes.filter(dose => dose.scheduledAt === null)]
-    .filter(({ date }) => date >= range.firstDate && date <= range.lastDate)
+    .filter(dose => isInRange(dose, range))
     .filter(dose => HISTORY_STATES.some(state => state === dose.state))
     .sort(compareDoses);
 };
@@ -95,7 +107,26 @@ export const getHistorySummary = async (
   const firstDate = addCalendarDays(lastDate, 1 - RECENT_DAY_COUNT);
   return {
     lastIntake: await findLastIntake(services, medicationId),
-    recentDoses: await listMedicationDoses(database, medicationId, { firstDate, lastDate }),
+    recentDoses: await listStoredDoses(database, medicationId, { firstDate, lastDate }),
     periods,
+  };
+};
+
+/** Returns the doses of a medication whose date is in `range`, or null when it is deleted. */
+export const getMedicationDoses = async (
+  { clock, database }: DataServices,
+  medicationId: string,
+  range: DateRange,
+): Promise<MedicationDoses | null> => {
+  const now = clock.getNow();
+  const facts = await findDoseFacts(database, now, medicationId);
+  if (!facts) {
+    return null;
+  }
+  const pendingDoses = projectDoses(facts, now, { end: Math.max(now, toInstantRange(range).end) });
+  return {
+    medication: facts.medication,
+    storedDoses: await listStoredDoses(database, medicationId, range),
+    pendingDoses: pendingDoses.filter(dose => isRequired(dose) && isInRange(dose, range)),
   };
 };

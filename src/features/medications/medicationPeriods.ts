@@ -64,6 +64,9 @@ const toPausePeriod = ({ id, kind, firstDate, lastDate, resumedAt }: PauseRow): 
   lastDate: resumedAt === null ? lastDate : toCalendarDate(resumedAt),
 });
 
+export const isInPeriod = (date: CalendarDate, { firstDate, lastDate }: Period): boolean =>
+  date >= firstDate && (lastDate === null || date <= lastDate);
+
 /** Lists the regimens, pauses and archived periods of `medicationId`, or of every medication. */
 export const listMedicationPeriods = async (
   database: Database,

@@ -1,0 +1,95 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDate } from '../../shared/locale/formatDateTime';
+import { useServices } from '../../shared/services/ServicesContext';
+import { sizes, spacing } from '../../shared/theme/tokens';
+import { getStartOfDate, toCalendarDate, type CalendarDate, type DateRange } from '../../shared/time/calendarDate';
+import { IconButton } from '../../shared/ui/controls/IconButton';
+import { AppPressable } from '../../shared/ui/primitives/AppPressable';
+import { AppText } from '../../shared/ui/primitives/AppText';
+import { Icon } from '../../shared/ui/primitives/Icon';
+import { addCalendarMonths } from './calendarMonth';
+
+type MonthHeaderProps = {
+  selectedDate: CalendarDate;
+  allowedRange: DateRange;
+  onSelect: (date: CalendarDate) => void;
+};
+
+/** Names the month of `selectedDate`. It pages by month, and its title opens a date picker. */
+export const MonthHeader = ({ selectedDate, allowedRange, onSelect }: MonthHeaderProps) => {
+  const { t } = useTranslation(['history', 'common']);
+  const { DateTimePicker } = useServices().components;
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const monthText = formatDate(selectedDate, 'monthYear');
+
+  const selectIfAllowed = (date: CalendarDate) => {
+    if (date >= allowedRange.firstDate && date <= allowedRange.lastDate) {
+      onSelect(date);
+    }
+  };
+
+  const handleConfirm = (day: Date) => {
+    setIsPickerOpen(false);
+    selectIfAllowed(toCalendarDate(day));
+  };
+
+  return (
+    <View style={styles.header}>
+      <AppPressable
+        aria-label={t('common:labelWithValue', { label: monthText, value: t('calendar.chooseDate') })}
+        onPress={() => setIsPickerOpen(true)}
+        style={styles.titleButton}
+      >
+        <AppText variant="title" style={styles.title}>
+          {monthText}
+        </AppText>
+        <Icon icon={ChevronDown} color="primary" size={sizes.smallIcon} />
+      </AppPressable>
+      <IconButton
+        icon={ChevronLeft}
+        color="primary"
+        isRepeatable
+        accessibilityLabel={t('calendar.previousMonth')}
+        onPress={() => selectIfAllowed(addCalendarMonths(selectedDate, -1))}
+      />
+      <IconButton
+        icon={ChevronRight}
+        color="primary"
+        isRepeatable
+        accessibilityLabel={t('calendar.nextMonth')}
+        onPress={() => selectIfAllowed(addCalendarMonths(selectedDate, 1))}
+      />
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="date"
+          title={t('calendar.chooseDate')}
+          value={new Date(getStartOfDate(selectedDate))}
+          minimumDate={new Date(getStartOfDate(allowedRange.firstDate))}
+          maximumDate={new Date(getStartOfDate(allowedRange.lastDate))}
+          onConfirm={handleConfirm}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingBottom: 0 },
+  titleButton: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    marginRight: 'auto',
+    paddingHorizontal: spacing.md,
+  },
+  title: { flexShrink: 1 },
+});
