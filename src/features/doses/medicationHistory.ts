@@ -9,14 +9,20 @@ import {
   type DateRange,
   type InstantRange,
 } from '../../shared/time/calendarDate';
+import type { Medication } from '../medications/medication';
 import { listMedicationPeriods, type MedicationPeriods } from '../medications/medicationPeriods';
 import type { DayCounts } from './day/dayCounts';
-import { compareDoses, HISTORY_STATES, isRequired, type NamedDose, type ProjectedDose } from './dose';
+import {
+  compareDoses,
+  HISTORY_STATES,
+  isRequired,
+  type NamedDose,
+  type ProjectedDose,
+} from './dose';
 import { selectNamedDoses } from './doseRows';
 import type { TakenDose } from './limits/intake';
 import { findDoseFacts } from './projection/loadDoseFacts';
 import { projectDoses } from './projection/projectDoses';
-import type { Medication } from '../medications/medication';
 
 /** Longer than the difference between any two time zones. */
 const ZONE_MARGIN_MS = 2 * millisecondsInDay;
@@ -54,7 +60,8 @@ export const countScheduledDoses = (doses: NamedDose[]): DayCounts => {
   };
 };
 
-const isInRange = ({ date }: NamedDose, range: DateRange): boolean => date >= range.firstDate && date <= range.lastDate;
+const isInRange = ({ date }: NamedDose, range: DateRange): boolean =>
+  date >= range.firstDate && date <= range.lastDate;
 
 const selectMedicationDoses = (database: Database, medicationId: string) =>
   selectNamedDoses(database).where('doseEvent.medicationId', '=', medicationId);

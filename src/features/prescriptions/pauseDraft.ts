@@ -1,4 +1,3 @@
-import type { PauseRow } from '../../shared/database/schema';
 import {
   addCalendarDays,
   countDaysBetween,
@@ -36,7 +35,7 @@ const arePeriodsOverlapping = (first: Period, second: Period): boolean =>
   second.firstDate <= (first.lastDate ?? MAX_DATE);
 
 /** `otherPauses` are the other current and coming pauses of the medication. */
-export const findPauseError = (dates: Period, otherPauses: PauseRow[]): PauseError | null => {
+export const findPauseError = (dates: Period, otherPauses: Period[]): PauseError | null => {
   const dayCount = countPauseDays(dates);
   if (!isDateAllowed(dates.firstDate)) {
     return { field: 'firstDate', code: 'outOfRange' };

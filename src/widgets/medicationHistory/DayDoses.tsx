@@ -31,7 +31,9 @@ export const DayDoses = ({ date, monthDoses, isLoading, pauseKind }: DayDosesPro
   const now = useNow();
   const [openDoseId, setOpenDoseId] = useState<string | null>(null);
   const { medication, storedDoses, pendingDoses } = monthDoses;
-  const doses = [...storedDoses, ...pendingDoses].filter(dose => dose.date === date).sort(compareDoses);
+  const doses = [...storedDoses, ...pendingDoses]
+    .filter(dose => dose.date === date)
+    .sort(compareDoses);
   const openPendingDose = pendingDoses.find(({ id }) => id === openDoseId);
 
   const describePendingStatus = ({ id }: NamedDose) => {
@@ -44,7 +46,12 @@ export const DayDoses = ({ date, monthDoses, isLoading, pauseKind }: DayDosesPro
       <DayGroupHeader date={date} />
       <DayGroupSegment isFirst isLast>
         {doses.map(dose => (
-          <DoseRow key={dose.id} dose={dose} stateLabel={describePendingStatus(dose)} onPress={() => setOpenDoseId(dose.id)} />
+          <DoseRow
+            key={dose.id}
+            dose={dose}
+            stateLabel={describePendingStatus(dose)}
+            onPress={() => setOpenDoseId(dose.id)}
+          />
         ))}
         {doses.length === 0 && (
           <AppText color="onSurfaceVariant" isCentered style={styles.emptyText}>

@@ -30,7 +30,11 @@ export const HistoryCalendar = ({ periods, lastIntakeDate }: HistoryCalendarProp
   return (
     <>
       <Card variant="list">
-        <MonthHeader selectedDate={selectedDate} allowedRange={{ firstDate: MIN_DATE, lastDate }} onSelect={setSelectedDate} />
+        <MonthHeader
+          selectedDate={selectedDate}
+          allowedRange={{ firstDate: MIN_DATE, lastDate }}
+          onSelect={setSelectedDate}
+        />
         <MonthGrid
           selectedDate={selectedDate}
           doses={[...storedDoses, ...pendingDoses]}

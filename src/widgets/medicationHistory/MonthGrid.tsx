@@ -30,7 +30,9 @@ export const MonthGrid = ({ selectedDate, doses, pausePeriods, onSelect }: Month
       // A date with only unscheduled doses has no counts, and each such dose is an intake.
       return getDayMark(countScheduledDoses(dateDoses)) ?? 'taken';
     }
-    const isPaused = pausePeriods.some(period => period.kind === 'pause' && isInPeriod(date, period));
+    const isPaused = pausePeriods.some(
+      period => period.kind === 'pause' && isInPeriod(date, period),
+    );
     return isPaused ? 'paused' : null;
   };
 

@@ -8,7 +8,12 @@ import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../shared/locale/formatDateTime';
 import { useServices } from '../../shared/services/ServicesContext';
 import { sizes, spacing } from '../../shared/theme/tokens';
-import { getStartOfDate, toCalendarDate, type CalendarDate, type DateRange } from '../../shared/time/calendarDate';
+import {
+  getStartOfDate,
+  toCalendarDate,
+  type CalendarDate,
+  type DateRange,
+} from '../../shared/time/calendarDate';
 import { IconButton } from '../../shared/ui/controls/IconButton';
 import { AppPressable } from '../../shared/ui/primitives/AppPressable';
 import { AppText } from '../../shared/ui/primitives/AppText';
@@ -42,7 +47,10 @@ export const MonthHeader = ({ selectedDate, allowedRange, onSelect }: MonthHeade
   return (
     <View style={styles.header}>
       <AppPressable
-        aria-label={t('common:labelWithValue', { label: monthText, value: t('calendar.chooseDate') })}
+        aria-label={t('common:labelWithValue', {
+          label: monthText,
+          value: t('calendar.chooseDate'),
+        })}
         onPress={() => setIsPickerOpen(true)}
         style={styles.titleButton}
       >

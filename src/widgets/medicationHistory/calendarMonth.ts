@@ -1,7 +1,7 @@
 import { addMonths } from 'date-fns/addMonths';
+import { daysInWeek } from 'date-fns/constants';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { daysInWeek } from 'date-fns/constants';
 import { chunk } from 'es-toolkit';
 
 import { getStartOfWeek } from '../../shared/locale/region';

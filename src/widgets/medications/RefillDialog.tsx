@@ -11,10 +11,10 @@ import { MAX_AMOUNT } from '../../shared/database/schema';
 import { useCommand } from '../../shared/services/useCommand';
 import { Button } from '../../shared/ui/controls/Button';
 import { useShowToast } from '../../shared/ui/feedback/useShowToast';
-import { useUndoCommand } from './useUndoCommand';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { AMOUNT_INPUT_PROPS } from '../../shared/ui/fields/numberInputProps';
 import { Dialog } from '../../shared/ui/overlays/Dialog';
+import { useUndoCommand } from './useUndoCommand';
 
 type RefillDialogProps = {
   medication: Medication;

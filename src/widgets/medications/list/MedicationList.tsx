@@ -5,18 +5,18 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Medication } from '../../../features/medications/medication';
 import { createMedicationSearch } from '../../../features/medications/searchMedications';
+import { useCourseStates } from '../../../features/prescriptions/courseHooks';
 import { MEDICATION_STATUSES, type MedicationStatus } from '../../../shared/database/enums';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useToday } from '../../../shared/time/useNow';
-import { useCourseStates } from '../../../features/prescriptions/courseHooks';
 import { SegmentedControl } from '../../../shared/ui/controls/SegmentedControl';
-import { MedicationListToolbar } from './MedicationListToolbar';
 import { Gutter } from '../../../shared/ui/layout/Gutter';
 import { CardSegment } from '../../../shared/ui/lists/CardSegment';
 import { Divider } from '../../../shared/ui/lists/Divider';
 import { MedicationActions } from '../menu/MedicationActions';
 import { MedicationListEmptyState } from './MedicationListEmptyState';
 import { MedicationListItem } from './MedicationListItem';
+import { MedicationListToolbar } from './MedicationListToolbar';
 
 type MedicationListProps = {
   medications: Medication[];
@@ -101,7 +101,6 @@ export const MedicationList = ({ medications }: MedicationListProps) => {
       {selectedMedication && (
         <MedicationActions
           medication={selectedMedication}
-          onEdit={handleEdit}
           onClose={() => setSelectedMedication(null)}
         />
       )}
