@@ -1,33 +1,57 @@
 import { sql } from 'kysely';
 
-import type { Database } from '../../shared/database/schema';
+import type { Database, RegimenRow } from '../../shared/database/schema';
 import { i18n } from '../../shared/i18n/i18n';
 import { formatPercent } from '../../shared/locale/formatPercent';
-import type { DateRange } from '../../shared/time/calendarDate';
+import type { CalendarDate, DateRange } from '../../shared/time/calendarDate';
+import { HISTORY_STATES } from '../doses/dose';
 
-export const COUNTED_STATES = ['taken', 'skipped', 'missed'] as const;
+export const COUNTED_STATES = HISTORY_STATES;
 
-export type DoseCounts = Record<(typeof COUNTED_STATES)[number], number>;
+export type DoseCounts = Record<(typeof HISTORY_STATES)[number], number>;
+
+export type DayAdherence = DoseCounts & { date: CalendarDate };
+
+export type MedicationAdherence = DoseCounts &
+  Pick<RegimenRow, 'medicationId' | 'name' | 'strength'>;
 
 const selectDoseCounts = (database: Database, { firstDate, lastDate }: DateRange) =>
   database
     .selectFrom('doseEvent')
-    .select(COUNTED_STATES.map(state => sql<number>`total(state = ${state})`.as(state)))
+    .select(HISTORY_STATES.map(state => sql<number>`total(state = ${state})`.as(state)))
     .where('date', '>=', firstDate)
     .where('date', '<=', lastDate)
-    .where('scheduledAt', 'is not', null)
-    .where('state', '!=', 'pending');
+    .where('scheduledAt', 'is not', null);
 
-/** Counts the scheduled doses whose date is in `range`. Pending doses count nowhere. */
+/** Filters the groups. A condition on `state` would make SQLite scan its index instead of the dates. */
+const HAS_COUNTED_DOSE = sql<boolean>`taken + skipped + missed > 0`;
+
+/** Counts the scheduled doses whose date is in `range`. Pending and unknown doses count nowhere. */
 export const countDoses = (database: Database, range: DateRange): Promise<DoseCounts> =>
   selectDoseCounts(database, range).executeTakeFirstOrThrow();
 
-/** Like `countDoses`, with one row for each medication that has a counted dose. */
+/** Like `countDoses`, with one row for each date that has a counted dose. */
+export const countDosesByDay = (database: Database, range: DateRange): Promise<DayAdherence[]> =>
+  selectDoseCounts(database, range).select('date').groupBy('date').having(HAS_COUNTED_DOSE).execute();
+
+/**
+ * Like `countDoses`, with one row for each medication that has a counted dose. The name and strength
+ * are those of its last regimen with a dose in `range`.
+ */
 export const countDosesByMedication = (
   database: Database,
   range: DateRange,
-): Promise<(DoseCounts & { medicationId: string })[]> =>
-  selectDoseCounts(database, range).select('medicationId').groupBy('medicationId').execute();
+): Promise<MedicationAdherence[]> => {
+  const counts = selectDoseCounts(database, range)
+    .select(({ fn }) => fn.max('regimenId').as('regimenId'))
+    .groupBy('medicationId')
+    .having(HAS_COUNTED_DOSE);
+  return database
+    .selectFrom(counts.as('counts'))
+    .innerJoin('regimen', 'regimen.id', 'counts.regimenId')
+    .select(['medicationId', 'name', 'strength', ...HISTORY_STATES])
+    .execute();
+};
 
 export const sumDoseCounts = ({ taken, skipped, missed }: DoseCounts): number =>
   taken + skipped + missed;

@@ -1,18 +1,21 @@
 import type { DataServices } from '../../shared/services/services';
 import { toCalendarDate } from '../../shared/time/calendarDate';
 import { getAge, getProfile } from '../profile/profile';
-import { countDoses, getAdherencePercent } from './adherence';
+import { countDoses, countDosesByDay, countDosesByMedication, getAdherencePercent } from './adherence';
 import { ADHERENCE_DAY_COUNT, type BiologicalAgeInputs } from './biologicalAge';
 import { getTrailingRange } from './periods';
 import { getRestingAverage } from './restingAverage';
-import { getStreak } from './streak';
+import { getStreak, hasStreakDoses } from './streak';
 import { findUnevenStatistics, getTrend } from './trend';
+
+export type Insights = Awaited<ReturnType<typeof getInsights>>;
 
 /** Returns every figure of the Insights screen for the last `dayCount` days. */
 export const getInsights = async ({ clock, database }: DataServices, dayCount: number) => {
   const now = clock.getNow();
   const today = toCalendarDate(now);
   const range = getTrailingRange(today, dayCount);
+  const streak = await getStreak(database);
   const restingAverage = await getRestingAverage(database);
   const biologicalAgeInputs: BiologicalAgeInputs = {
     age: getAge(await getProfile(database), now),
@@ -22,8 +25,12 @@ export const getInsights = async ({ clock, database }: DataServices, dayCount: n
     ),
   };
   return {
+    range,
     doseCounts: await countDoses(database, range),
-    streak: await getStreak(database),
+    adherenceByDay: await countDosesByDay(database, range),
+    adherenceByMedication: await countDosesByMedication(database, range),
+    streak,
+    needsStreakReading: streak.lastCompleteDate !== today && !(await hasStreakDoses(database, today)),
     bpmTrend: await getTrend(database, 'bpm', range),
     hrvTrend: await getTrend(database, 'rmssdMs', range),
     unevenReadingCount: (await findUnevenStatistics(database, range))?.readingCount ?? 0,

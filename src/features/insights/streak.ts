@@ -1,100 +1,104 @@
-import { sql } from 'kysely';
+import { isEqual, pick } from 'es-toolkit';
+import { sql, type RawBuilder } from 'kysely';
 
 import { insertRows } from '../../shared/database/insertRows';
 import type { Database, StreakDayRow, StreakStateRow } from '../../shared/database/schema';
+import { selectJsonArray } from '../../shared/database/selectJsonArray';
 import type { DataServices } from '../../shared/services/services';
-import {
-  addCalendarDays,
-  toCalendarDate,
-  type CalendarDate,
-  type DateRange,
-} from '../../shared/time/calendarDate';
+import { addCalendarDays, toCalendarDate, type CalendarDate } from '../../shared/time/calendarDate';
+
+/** True for a row of `doseEvent` that must be taken for its day to be complete. */
+const IS_STREAK_DOSE = sql<boolean>`
+  scheduledAt is not null and state != 'unknown' and (state != 'pending' or isOptional = 0)`;
 
 /**
- * Returns the dates in `range` on which every scheduled dose was taken, or on which none was
- * scheduled and a reading was taken, in ascending order.
+ * Selects the dates on which every scheduled dose was taken, or on which none was scheduled and a
+ * reading was taken. Both bounds are inclusive.
  */
-const listCompleteDates = async (
-  database: Database,
-  { firstDate, lastDate }: DateRange,
-): Promise<CalendarDate[]> => {
-  const doseDays = await database
-    .selectFrom('doseEvent')
-    .select(['date', sql<number>`sum(state != 'taken')`.as('untakenCount')])
-    .where('date', '>=', firstDate)
-    .where('date', '<=', lastDate)
-    .where('scheduledAt', 'is not', null)
-    .where(builder =>
-      builder.or([builder('state', '!=', 'pending'), builder('isOptional', '=', 0)]),
-    )
-    .groupBy('date')
-    .execute();
-  const readingDays = await database
-    .selectFrom('reading')
-    .select('date')
-    .distinct()
-    .where('date', '>=', firstDate)
-    .where('date', '<=', lastDate)
-    .execute();
-  const doseDates = new Set(doseDays.map(({ date }) => date));
-  return [
-    ...doseDays.filter(({ untakenCount }) => untakenCount === 0),
-    ...readingDays.filter(({ date }) => !doseDates.has(date)),
-  ]
-    .map(({ date }) => date)
-    .sort();
+const selectCompleteDates = (firstDate: RawBuilder<CalendarDate>, lastDate: CalendarDate) => sql`
+  select date from doseEvent
+  where date between ${firstDate} and ${lastDate} and ${IS_STREAK_DOSE}
+  group by date having sum(state != 'taken') = 0
+  union
+  select date from reading
+  where date between ${firstDate} and ${lastDate}
+    and not exists (select 1 from doseEvent where date = reading.date and ${IS_STREAK_DOSE})
+  order by date`;
+
+/** Reads the cached state, the complete dates from `firstDate` on, and the last day before them. */
+const loadStaleDays = async (database: Database, today: CalendarDate) => {
+  const tomorrow = addCalendarDays(today, 1);
+  // Days after `today` are cached when the clock or the time zone has moved the date back.
+  const firstDate = sql<CalendarDate>`coalesce(min(staleFromDate, ${tomorrow}), ${tomorrow})`;
+  const previousDayQuery = sql`
+    select * from streakDay where date < ${firstDate} order by date desc limit 1`;
+  const { previousDays, completeDays, ...state } = await database
+    .selectFrom('streakState')
+    .selectAll()
+    .select([
+      firstDate.as('firstDate'),
+      selectJsonArray<StreakDayRow>(['date', 'streakLength'], previousDayQuery).as('previousDays'),
+      selectJsonArray<StreakDayRow>(['date'], selectCompleteDates(firstDate, today)).as('completeDays'),
+    ])
+    .executeTakeFirstOrThrow();
+  return {
+    ...state,
+    previousDay: (JSON.parse(previousDays) as StreakDayRow[]).at(0),
+    completeDates: (JSON.parse(completeDays) as { date: CalendarDate }[]).map(({ date }) => date),
+  };
 };
 
-const findLastStreakDay = (
-  database: Database,
-  lastDate: CalendarDate,
-): Promise<StreakDayRow | undefined> =>
-  database
-    .selectFrom('streakDay')
-    .selectAll()
-    .where('date', '<=', lastDate)
-    .orderBy('date', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-
-const rebuildStreakDays = async (transaction: Database, range: DateRange): Promise<void> => {
-  await transaction.deleteFrom('streakDay').where('date', '>=', range.firstDate).execute();
-  let previousDay = await findLastStreakDay(transaction, range.firstDate);
+/** `completeDates` must be in ascending order, and later than `lastCachedDay`. */
+const buildStreakDays = (completeDates: CalendarDate[], lastCachedDay?: StreakDayRow) => {
   const days: StreakDayRow[] = [];
-  for (const date of await listCompleteDates(transaction, range)) {
+  for (const date of completeDates) {
+    const previousDay = days.at(-1) ?? lastCachedDay;
     const previousLength =
       previousDay?.date === addCalendarDays(date, -1) ? previousDay.streakLength : 0;
-    previousDay = { date, streakLength: previousLength + 1 };
-    days.push(previousDay);
+    days.push({ date, streakLength: previousLength + 1 });
   }
-  await insertRows(transaction, 'streakDay', days);
+  return days;
 };
+
+/**
+ * Updates the cached streak from the earliest changed date. Today adds to it but cannot reset it.
+ *
+ * It needs no transaction, which would add two statements to every sync: holding the only
+ * connection excludes other writers, and the cache stays marked as stale until the last statement.
+ */
+export const syncStreak = ({ clock, database }: DataServices): Promise<void> =>
+  database.connection().execute(async connection => {
+    const today = toCalendarDate(clock.getNow());
+    const cache = await loadStaleDays(connection, today);
+    const days = buildStreakDays(cache.completeDates, cache.previousDay);
+    const lastDay = days.at(-1) ?? cache.previousDay;
+    const state = {
+      current: lastDay && lastDay.date >= addCalendarDays(today, -1) ? lastDay.streakLength : 0,
+      lastCompleteDate: lastDay?.date ?? null,
+      staleFromDate: addCalendarDays(today, 1),
+    };
+    if (isEqual(state, pick(cache, ['current', 'lastCompleteDate', 'staleFromDate']))) {
+      return;
+    }
+    await connection.deleteFrom('streakDay').where('date', '>=', cache.firstDate).execute();
+    await insertRows(connection, 'streakDay', days);
+    await connection
+      .updateTable('streakState')
+      .set({ ...state, best: sql`(select coalesce(max(streakLength), 0) from streakDay)` })
+      .execute();
+  });
 
 export const getStreak = (database: Database): Promise<StreakStateRow> =>
   database.selectFrom('streakState').selectAll().executeTakeFirstOrThrow();
 
-/** Updates the cached streak from the earliest changed date. Today adds to it but cannot reset it. */
-export const syncStreak = ({ clock, database }: DataServices): Promise<void> =>
-  database.transaction().execute(async transaction => {
-    const today = toCalendarDate(clock.getNow());
-    const { staleFromDate } = await getStreak(transaction);
-    // Later days are cached when the clock or the time zone has moved the date back.
-    await transaction.deleteFrom('streakDay').where('date', '>', today).execute();
-    if (staleFromDate !== null && staleFromDate <= today) {
-      await rebuildStreakDays(transaction, { firstDate: staleFromDate, lastDate: today });
-    }
-    const lastDay = await findLastStreakDay(transaction, today);
-    const { best } = await transaction
-      .selectFrom('streakDay')
-      .select(({ fn }) => fn.max<number | null>('streakLength').as('best'))
-      .executeTakeFirstOrThrow();
-    await transaction
-      .updateTable('streakState')
-      .set({
-        current: lastDay && lastDay.date >= addCalendarDays(today, -1) ? lastDay.streakLength : 0,
-        best: best ?? 0,
-        lastCompleteDate: lastDay?.date ?? null,
-        staleFromDate: addCalendarDays(today, 1),
-      })
-      .execute();
-  });
+/** Returns false when `date` has no scheduled dose, so that a reading completes it. */
+export const hasStreakDoses = async (database: Database, date: CalendarDate): Promise<boolean> => {
+  const dose = await database
+    .selectFrom('doseEvent')
+    .select('id')
+    .where('date', '=', date)
+    .where(IS_STREAK_DOSE)
+    .limit(1)
+    .executeTakeFirst();
+  return dose !== undefined;
+};

@@ -2,7 +2,7 @@ import { sortBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { READING_CONTEXTS, type ReadingContext } from '../../shared/database/enums';
-import type { Database } from '../../shared/database/schema';
+import type { Database, ReadingRow } from '../../shared/database/schema';
 import { i18n } from '../../shared/i18n/i18n';
 import { countDaysBetween, type DateRange } from '../../shared/time/calendarDate';
 
@@ -30,7 +30,7 @@ export type Trend = {
   /** One summary for each context that has a reading. */
   summaries: TrendSummary[];
   /** Undefined when the range has no reading. */
-  latestReading?: { context: ReadingContext; takenAt: number; value: number };
+  latestReading?: Pick<ReadingRow, 'context' | 'takenAt' | 'utcOffsetMinutes'> & { value: number };
 };
 
 const selectReadings = (database: Database, { firstDate, lastDate }: DateRange) =>
@@ -67,7 +67,8 @@ export const getTrend = async (
     .where('variabilityIssue', 'is not', 'unevenPulse')
     .where(metric, 'is not', null);
   const latestReading = await readingQuery
-    .select(['context', 'takenAt', sql<number>`round(${sql.ref(metric)})`.as('value')])
+    .select(['context', 'takenAt', 'utcOffsetMinutes'])
+.select(sql<number>`round(${sql.ref(metric)})`.as('value'))
     .orderBy('date', 'desc')
     .orderBy('takenAt', 'desc')
     .limit(1)
