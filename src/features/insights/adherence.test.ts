@@ -1,6 +1,6 @@
 import { insertDoses } from '../../../test/support/insertHistory';
 import { startTestApp } from '../../../test/support/startTestApp';
-import { countDoses, formatAdherence } from './adherence';
+import { countDoses, countDosesByDay, countDosesByMedication, formatAdherence } from './adherence';
 
 const RANGE = { firstDate: '2027-02-01', lastDate: '2027-02-28' };
 
@@ -31,11 +31,38 @@ it('includes both bounds of the range and nothing outside them', async () => {
   expect(counts).toEqual({ taken: 0, skipped: 1, missed: 1 });
 });
 
-it('counts neither pending nor unscheduled doses', async () => {
+it('counts no pending, unknown or unscheduled dose', async () => {
   const counts = await countInsertedDoses([
     { date: '2027-02-10', state: 'pending' },
+    { date: '2027-02-10', state: 'unknown' },
     { date: '2027-02-10', scheduledAt: null },
   ]);
 
   expect(counts).toEqual({ taken: 0, skipped: 0, missed: 0 });
+});
+
+it('counts by day, and omits a day without a counted dose', async () => {
+  const app = await startTestApp();
+  await insertDoses(app.database, await app.addMedication(), [
+    { date: '2027-02-10' },
+    { date: '2027-02-10', state: 'missed' },
+    { date: '2027-02-11', state: 'unknown' },
+  ]);
+
+  expect(await countDosesByDay(app.database, RANGE)).toEqual([
+    { date: '2027-02-10', taken: 1, skipped: 0, missed: 1 },
+  ]);
+});
+
+it('counts a medication under the name that it had in the range', async () => {
+  const app = await startTestApp();
+  const medication = await app.addMedication({ name: 'Lisinopril' });
+  await insertDoses(app.database, medication, [{ date: '2027-02-10' }]);
+  await app.advanceClock('07:00');
+
+  await app.editMedication(medication, { name: 'Losartan' });
+
+  expect(await countDosesByMedication(app.database, RANGE)).toMatchObject([
+    { medicationId: medication.id, name: 'Lisinopril', taken: 1 },
+  ]);
 });

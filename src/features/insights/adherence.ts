@@ -32,7 +32,11 @@ export const countDoses = (database: Database, range: DateRange): Promise<DoseCo
 
 /** Like `countDoses`, with one row for each date that has a counted dose. */
 export const countDosesByDay = (database: Database, range: DateRange): Promise<DayAdherence[]> =>
-  selectDoseCounts(database, range).select('date').groupBy('date').having(HAS_COUNTED_DOSE).execute();
+  selectDoseCounts(database, range)
+    .select('date')
+    .groupBy('date')
+    .having(HAS_COUNTED_DOSE)
+    .execute();
 
 /**
  * Like `countDoses`, with one row for each medication that has a counted dose. The name and strength

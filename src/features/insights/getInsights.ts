@@ -1,7 +1,12 @@
 import type { DataServices } from '../../shared/services/services';
 import { toCalendarDate } from '../../shared/time/calendarDate';
 import { getAge, getProfile } from '../profile/profile';
-import { countDoses, countDosesByDay, countDosesByMedication, getAdherencePercent } from './adherence';
+import {
+  countDoses,
+  countDosesByDay,
+  countDosesByMedication,
+  getAdherencePercent,
+} from './adherence';
 import { ADHERENCE_DAY_COUNT, type BiologicalAgeInputs } from './biologicalAge';
 import { getTrailingRange } from './periods';
 import { getRestingAverage } from './restingAverage';
@@ -30,7 +35,8 @@ export const getInsights = async ({ clock, database }: DataServices, dayCount: n
     adherenceByDay: await countDosesByDay(database, range),
     adherenceByMedication: await countDosesByMedication(database, range),
     streak,
-    needsStreakReading: streak.lastCompleteDate !== today && !(await hasStreakDoses(database, today)),
+    needsStreakReading:
+      streak.lastCompleteDate !== today && !(await hasStreakDoses(database, today)),
     bpmTrend: await getTrend(database, 'bpm', range),
     hrvTrend: await getTrend(database, 'rmssdMs', range),
     unevenReadingCount: (await findUnevenStatistics(database, range))?.readingCount ?? 0,

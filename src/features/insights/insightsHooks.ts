@@ -17,5 +17,9 @@ export const useInsights = (dayCount: number) => {
 
 export const useStreak = () => {
   const { database } = useServices();
-  return useQuery({ queryKey: ['streak'], queryFn: () => getStreak(database) });
+  return useQuery({
+    queryKey: ['streak'],
+    queryFn: () => getStreak(database),
+    meta: DEFERRED_QUERY_META,
+  });
 };

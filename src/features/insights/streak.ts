@@ -38,7 +38,9 @@ const loadStaleDays = async (database: Database, today: CalendarDate) => {
     .select([
       firstDate.as('firstDate'),
       selectJsonArray<StreakDayRow>(['date', 'streakLength'], previousDayQuery).as('previousDays'),
-      selectJsonArray<StreakDayRow>(['date'], selectCompleteDates(firstDate, today)).as('completeDays'),
+      selectJsonArray<StreakDayRow>(['date'], selectCompleteDates(firstDate, today)).as(
+        'completeDays',
+      ),
     ])
     .executeTakeFirstOrThrow();
   return {

@@ -68,7 +68,7 @@ export const getTrend = async (
     .where(metric, 'is not', null);
   const latestReading = await readingQuery
     .select(['context', 'takenAt', 'utcOffsetMinutes'])
-.select(sql<number>`round(${sql.ref(metric)})`.as('value'))
+    .select(sql<number>`round(${sql.ref(metric)})`.as('value'))
     .orderBy('date', 'desc')
     .orderBy('takenAt', 'desc')
     .limit(1)

@@ -1,43 +1,53 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatAdherence, sumDoseCounts, type DoseCounts } from '../../features/insights/adherence';
-import type { StreakStateRow } from '../../shared/database/schema';
+import { HISTORY_STATES } from '../../features/doses/dose';
+import {
+  formatAdherence,
+  sumDoseCounts,
+  type DayAdherence,
+  type DoseCounts,
+} from '../../features/insights/adherence';
+import type { DateRange } from '../../shared/time/calendarDate';
 import { WrappingRow } from '../../shared/ui/layout/WrappingRow';
+import { AdherenceChart } from './AdherenceChart';
+import { STATE_COLORS } from './DoseCountsBar';
 import { InsightCard } from './InsightCard';
-import { StatisticRow } from './StatisticRow';
 import { StatisticTile } from './StatisticTile';
 
 type AdherenceCardProps = {
+  range: DateRange;
   doseCounts: DoseCounts;
-  streak: StreakStateRow;
+  days: DayAdherence[];
 };
 
-export const AdherenceCard = ({ doseCounts, streak }: AdherenceCardProps) => {
+export const AdherenceCard = ({ range, doseCounts, days }: AdherenceCardProps) => {
   const { t } = useTranslation('insights');
-  const { taken, skipped, missed } = doseCounts;
   const count = sumDoseCounts(doseCounts);
   return (
     <InsightCard
       title={t('adherence.title')}
       value={formatAdherence(doseCounts)}
-      summary={count > 0 ? t('adherence.summary', { taken, count }) : t('adherence.empty')}
+      summary={
+        count > 0
+          ? t('adherence.summary', { taken: doseCounts.taken, count })
+          : t('adherence.empty')
+      }
     >
       {count > 0 && (
-        <WrappingRow>
-          <StatisticTile label={t('adherence.taken')} value={taken} tone="success" />
-          <StatisticTile label={t('adherence.skipped')} value={skipped} tone="neutral" />
-          <StatisticTile
-            label={t('adherence.missed')}
-            value={missed}
-            tone={missed > 0 ? 'error' : 'neutral'}
-          />
-        </WrappingRow>
+        <>
+          <AdherenceChart range={range} days={days} />
+          <WrappingRow>
+            {HISTORY_STATES.map(state => (
+              <StatisticTile
+                key={state}
+                label={t(`adherence.${state}`)}
+                count={doseCounts[state]}
+                markerColor={STATE_COLORS[state]}
+              />
+            ))}
+          </WrappingRow>
+        </>
       )}
-      <StatisticRow
-        label={t('adherence.currentStreak')}
-        value={t('days', { count: streak.current })}
-      />
-      <StatisticRow label={t('adherence.bestStreak')} value={t('days', { count: streak.best })} />
     </InsightCard>
   );
 };

@@ -46,7 +46,11 @@ export const TrendCard = ({ trend, unevenReadingCount, emptyAction }: TrendCardP
       unit={unit}
       summary={t('trend.latest', {
         contextLabel: t(`measure:contexts.${latestReading.context}`),
-        dateTime: formatRelativeDateTime(latestReading.takenAt, today),
+        dateTime: formatRelativeDateTime(
+          latestReading.takenAt,
+          today,
+          latestReading.utcOffsetMinutes,
+        ),
       })}
     >
       <TrendChart trend={trend} />

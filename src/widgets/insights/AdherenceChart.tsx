@@ -1,0 +1,61 @@
+import { keyBy } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { sumDoseCounts, type DayAdherence } from '../../features/insights/adherence';
+import { formatDate, formatFullDate } from '../../shared/locale/formatDateTime';
+import { spacing } from '../../shared/theme/tokens';
+import { listDates, type DateRange } from '../../shared/time/calendarDate';
+import { AppText } from '../../shared/ui/primitives/AppText';
+import { DoseCountsBar } from './DoseCountsBar';
+
+const HEIGHT = 88;
+/** The width that all gaps between the bars share. */
+const TOTAL_GAP_WIDTH = 90;
+
+type AdherenceChartProps = {
+  /** Ends today. */
+  range: DateRange;
+  days: DayAdherence[];
+};
+
+/** One bar for each date of `range`, divided by the states of its doses. */
+export const AdherenceChart = ({ range, days }: AdherenceChartProps) => {
+  const { t } = useTranslation(['insights', 'common']);
+  const dates = listDates(range);
+  const countsByDate = keyBy(days, day => day.date);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('adherence.chart', {
+        firstDate: formatFullDate(range.firstDate),
+        lastDate: formatFullDate(range.lastDate),
+        completeCount: days.filter(day => day.taken === sumDoseCounts(day)).length,
+        count: days.length,
+      })}
+      style={styles.chart}
+    >
+      <View style={[styles.bars, { gap: TOTAL_GAP_WIDTH / dates.length }]}>
+        {dates.map(date => (
+          <DoseCountsBar key={date} counts={countsByDate[date]} style={styles.bar} />
+        ))}
+      </View>
+      <View style={styles.axis}>
+        {[formatDate(range.firstDate, 'monthDay'), t('common:today')].map(label => (
+          <AppText key={label} variant="caption" color="onSurfaceVariant">
+            {label}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  chart: { gap: spacing.xs },
+  bars: { flexDirection: 'row', height: HEIGHT },
+  bar: { flex: 1, flexDirection: 'column-reverse' },
+  axis: { flexDirection: 'row', justifyContent: 'space-between' },
+});
