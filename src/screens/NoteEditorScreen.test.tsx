@@ -1,12 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 
-import { buildMedication, buildSchedule } from '../../test/support/builders';
+import { buildMedication, buildSchedule, parseLocalTime } from '../../test/support/builders';
 import { buildNoteInput } from '../../test/support/journalData';
-import { pressControl, renderApp, runAndRender, typeText } from '../../test/support/renderApp';
+import {
+  confirmPicker,
+  pressControl,
+  renderApp,
+  runAndRender,
+  typeText,
+} from '../../test/support/renderApp';
 import { failStatements } from '../../test/support/statementHooks';
-import { saveMedication, setMedicationStatus } from '../features/medications/medicationCommands';
 import { saveNote } from '../features/notes/noteCommands';
+import { archiveMedication } from '../features/prescriptions/pauseCommands';
+import { saveMedication } from '../features/prescriptions/saveMedication';
 
 let app: Awaited<ReturnType<typeof renderApp>>;
 
@@ -47,8 +54,55 @@ it('rejects a blank note', async () => {
 
   await pressControl('Save');
 
-  expect(screen.getByText('Write a few words first.')).toBeOnTheScreen();
+  expect(screen.getByText('Write a few words, or choose how you feel.')).toBeOnTheScreen();
   expect(await listNotes()).toEqual([]);
+});
+
+it('saves a mood without text', async () => {
+  await pressControl('Add note');
+  await pressControl('Good, 4 of 5', 'radio');
+
+  await pressControl('Save');
+
+  expect(screen.getByLabelText('Feeling: Good, 6:00 AM, Mood')).toBeOnTheScreen();
+});
+
+it('moves a stored note to another date and time', async () => {
+  await runAndRender(() => app.runCommand(saveNote, buildNoteInput()));
+  await pressControl(/^Headache/);
+  await pressControl('Date, Today');
+  await confirmPicker(parseLocalTime('2027-02-27 06:00'));
+  await pressControl('Time, 6:00 AM');
+  await confirmPicker(parseLocalTime('2027-02-27 23:30'));
+
+  await pressControl('Save');
+
+  expect(await listNotes()).toMatchObject([
+    { date: '2027-02-27', createdAt: parseLocalTime('2027-02-27 23:30') },
+  ]);
+});
+
+it('rejects a time in the future', async () => {
+  await pressControl('Add note');
+  await typeText('Note', 'Dizzy');
+  await pressControl('Time, 6:00 AM');
+  await confirmPicker(parseLocalTime('06:01'));
+
+  await pressControl('Save');
+
+  expect(screen.getByText(/^That time is still ahead/)).toBeOnTheScreen();
+  expect(await listNotes()).toEqual([]);
+});
+
+it('edits the text of a note that a wrong clock dated in the future', async () => {
+  const note = buildNoteInput({ createdAt: parseLocalTime('2028-03-01 06:00') });
+  await runAndRender(() => app.runCommand(saveNote, note));
+  await pressControl(/^Headache/);
+  await typeText('Note', 'Migraine');
+
+  await pressControl('Save');
+
+  expect(await listNotes()).toMatchObject([{ ...note, text: 'Migraine' }]);
 });
 
 it('accepts exactly 2,000 characters', async () => {
@@ -97,7 +151,7 @@ it('keeps the time and the archived medication of an edited note', async () => {
   const { id: medicationId } = await runAndRender(() => app.addMedication());
   await runAndRender(async () => {
     await app.runCommand(saveNote, buildNoteInput({ medicationId }));
-    await app.runCommand(setMedicationStatus, { medicationId, status: 'archived' });
+    await app.runCommand(archiveMedication, medicationId);
     await app.advanceClock('07:00');
   });
   await pressControl(/^Headache/);

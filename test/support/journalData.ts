@@ -1,16 +1,24 @@
 import { v4 as generateUuid } from 'uuid';
 
-import type { NoteValues } from '../../src/features/notes/noteSchemas';
+import { getJournalPage } from '../../src/features/journal/getJournalPage';
+import {
+  DEFAULT_CRITERIA,
+  isSearch,
+  type JournalCriteria,
+} from '../../src/features/journal/journalEntry';
+import { findMatches, loadSearchIndex } from '../../src/features/journal/journalSearch';
+import { EMPTY_NOTE_CONTENT } from '../../src/features/notes/noteSchemas';
+import { createNoteTime } from '../../src/features/notes/noteTime';
+import type { Database, NoteRow } from '../../src/shared/database/schema';
 import type { Measurement } from '../../src/shared/navigation/routes';
 import { parseLocalTime } from './builders';
 
-/** Builds the input of `saveNote`. */
-export const buildNoteInput = (overrides: Partial<NoteValues> = {}) => ({
+/** Builds the input of `saveNote`. The default is a symptom at 06:00. */
+export const buildNoteInput = (overrides: Partial<NoteRow> = {}) => ({
   id: generateUuid(),
-  type: 'symptom' as const,
+  ...EMPTY_NOTE_CONTENT,
+  ...createNoteTime(parseLocalTime('06:00')),
   text: 'Headache',
-  mood: null,
-  medicationId: null,
   ...overrides,
 });
 
@@ -20,7 +28,7 @@ export const buildReadingInput = ({
   ...overrides
 }: Partial<Measurement> & { noteText?: string } = {}) => ({
   readingId: generateUuid(),
-  note: { type: 'symptom' as const, text: noteText },
+  note: { ...EMPTY_NOTE_CONTENT, text: noteText },
   measurement: {
     takenAt: parseLocalTime('05:00'),
     context: 'resting' as const,
@@ -33,3 +41,21 @@ export const buildReadingInput = ({
     ...overrides,
   },
 });
+
+/** Returns the entries of every page of the Journal. */
+export const listJournalEntries = async (
+  database: Database,
+  overrides?: Partial<JournalCriteria>,
+) => {
+  const criteria = { ...DEFAULT_CRITERIA, ...overrides };
+  const matches = isSearch(criteria)
+    ? findMatches(await loadSearchIndex(database), criteria)
+    : undefined;
+  let page = await getJournalPage(database, criteria.filter, null, matches);
+  const entries = [...page.entries];
+  while (page.nextCursor) {
+    page = await getJournalPage(database, criteria.filter, page.nextCursor, matches);
+    entries.push(...page.entries);
+  }
+  return entries;
+};

@@ -31,19 +31,22 @@ it('deletes the note when its text is cleared', async () => {
   const input = buildReadingInput({ noteText: 'Coffee' });
   await saveReading(app, input);
 
-  await editReading(app, { ...input, context: 'resting', note: { type: 'mood', text: '' } });
+  await editReading(app, { ...input, context: 'resting', note: { ...input.note, text: '' } });
 
   expect(await selectNotes().execute()).toEqual([]);
 });
 
-it('keeps the mood of the note when the reading is edited', async () => {
+it('keeps a note that has a mood and no text', async () => {
   const input = buildReadingInput({ noteText: 'Coffee' });
   await saveReading(app, input);
-  await app.database.updateTable('note').set({ mood: 4 }).execute();
 
-  await editReading(app, { ...input, context: 'resting', note: { type: 'mood', text: 'Tea' } });
+  await editReading(app, {
+    ...input,
+    context: 'resting',
+    note: { ...input.note, text: '', mood: 4 },
+  });
 
-  expect(await selectNotes().execute()).toMatchObject([{ type: 'mood', text: 'Tea', mood: 4 }]);
+  expect(await selectNotes().execute()).toMatchObject([{ text: '', mood: 4 }]);
 });
 
 it('keeps a reading when its note is deleted', async () => {

@@ -7,7 +7,7 @@ import type { DataServices } from '../../shared/services/services';
 import { toCalendarDate } from '../../shared/time/calendarDate';
 import { getUtcOffsetMinutes } from '../../shared/time/utcOffset';
 import { upsertNote } from '../notes/noteCommands';
-import type { NoteContent } from '../notes/noteSchemas';
+import { isEmptyNote, type NoteContent } from '../notes/noteSchemas';
 
 type SaveReadingInput = { readingId: string; measurement: Measurement; note: NoteContent };
 
@@ -23,20 +23,20 @@ const deleteReadingNote = async (transaction: Database, readingId: string): Prom
     .execute();
 };
 
-/** A new note gets the time of its reading. An empty `note.text` deletes the note. */
+/** The note has the time of its reading. An empty `note` deletes the stored one. */
 const setReadingNote = async (
   transaction: Database,
   readingId: string,
   note: NoteContent,
 ): Promise<void> => {
-  if (note.text === '') {
+  if (isEmptyNote(note)) {
     return deleteReadingNote(transaction, readingId);
   }
   const reading = await selectReading(transaction, readingId)
-    .select(['noteId', 'takenAt'])
+    .select(['noteId', 'takenAt', 'utcOffsetMinutes'])
     .executeTakeFirstOrThrow();
   const noteId = reading.noteId ?? generateUuid();
-  await upsertNote(transaction, { ...note, id: noteId }, reading.takenAt);
+  await upsertNote(transaction, { ...note, id: noteId }, reading.takenAt, reading.utcOffsetMinutes);
   await transaction.updateTable('reading').set({ noteId }).where('id', '=', readingId).execute();
 };
 

@@ -1,11 +1,16 @@
 import { range } from 'es-toolkit';
 
 import { buildMedication, buildSchedule, parseLocalTime } from '../../../test/support/builders';
-import { buildNoteInput, buildReadingInput } from '../../../test/support/journalData';
+import { insertDoses } from '../../../test/support/insertHistory';
+import {
+  buildNoteInput,
+  buildReadingInput,
+  listJournalEntries,
+} from '../../../test/support/journalData';
 import { startTestApp } from '../../../test/support/startTestApp';
 import { recordPlanSteps } from '../../../test/support/statementHooks';
 import { saveReading } from '../heartRate/readingCommands';
-import { saveMedication } from '../medications/medicationCommands';
+import { saveMedication } from '../prescriptions/saveMedication';
 import { saveNote } from '../notes/noteCommands';
 import { updateProfile } from '../profile/profile';
 import { getJournalPage } from './getJournalPage';
@@ -13,15 +18,7 @@ import type { JournalFilter } from './journalEntry';
 
 let app: Awaited<ReturnType<typeof startTestApp>>;
 
-const listAllEntries = async (filter: JournalFilter) => {
-  let page = await getJournalPage(app.database, filter, null);
-  const entries = [...page.entries];
-  while (page.nextCursor) {
-    page = await getJournalPage(app.database, filter, page.nextCursor);
-    entries.push(...page.entries);
-  }
-  return entries;
-};
+const listAllEntries = (filter: JournalFilter) => listJournalEntries(app.database, { filter });
 
 beforeEach(async () => {
   app = await startTestApp();
@@ -38,13 +35,19 @@ it.each([
     await saveReading(app, buildReadingInput());
     await app.addMedication();
     await app.advanceClock('12:00');
-    await saveNote(app, buildNoteInput());
+    await saveNote(app, buildNoteInput({ createdAt: app.clock.getNow() }));
 
     const entries = await listAllEntries(filter);
 
     expect(entries.map(entry => entry.kind)).toEqual(expectedKinds);
   },
 );
+
+it.each(['', 'metformin'])('lists no unknown dose for the search "%s"', async searchText => {
+  await insertDoses(app.database, await app.addMedication(), [{ state: 'unknown' }]);
+
+  expect(await listJournalEntries(app.database, { searchText })).toEqual([]);
+});
 
 it('lists a dose taken after midnight under its scheduled date', async () => {
   await app.addMedication({ schedules: [buildSchedule({ times: ['23:00'] })] });
@@ -57,7 +60,7 @@ it('lists a dose taken after midnight under its scheduled date', async () => {
 it('lists the note of a reading as its own entry only under the notes filter', async () => {
   await saveReading(app, buildReadingInput({ noteText: 'Coffee' }));
 
-  expect(await listAllEntries('all')).toMatchObject([{ reading: { noteText: 'Coffee' } }]);
+  expect(await listAllEntries('all')).toMatchObject([{ reading: { note: { text: 'Coffee' } } }]);
   expect(await listAllEntries('notes')).toMatchObject([
     { note: { text: 'Coffee', readingBpm: 72 } },
   ]);

@@ -1,17 +1,25 @@
-import { orderBy, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 
 import type { Database } from '../../shared/database/schema';
-import type { JournalCursor, JournalEntry, JournalFilter } from './journalEntry';
+import {
+  compareNewestFirst,
+  CURSOR_FIELDS,
+  type JournalCursor,
+  type JournalEntry,
+  type JournalFilter,
+} from './journalEntry';
 import {
   listDoseEntries,
   listNoteEntries,
   listReadingEntries,
   type ListEntries,
 } from './journalQueries';
+import type { SearchMatches } from './journalSearch';
 
 const PAGE_SIZE = 50;
 
-const CURSOR_FIELDS: (keyof JournalCursor)[] = ['date', 'timelineAt', 'id'];
+/** Newer than every entry. */
+const MAX_CURSOR: JournalCursor = { date: '9999-12-31', timelineAt: 0, id: '' };
 
 const ENTRY_SOURCES: Record<JournalFilter, ListEntries[]> = {
   all: [listDoseEntries, listReadingEntries, listNoteEntries],
@@ -29,18 +37,22 @@ type JournalPage = {
 const isReadingNote = (entry: JournalEntry): boolean =>
   entry.kind === 'note' && entry.note.readingBpm !== null;
 
-/** Returns the entries that follow `cursor`, newest first. A null `cursor` gives the first page. */
+/**
+ * Returns the entries that follow `cursor`, newest first. A null `cursor` gives the first page.
+ * With `matches`, only those entries are listed.
+ */
 export const getJournalPage = async (
   database: Database,
   filter: JournalFilter,
   cursor: JournalCursor | null,
+  matches?: SearchMatches,
 ): Promise<JournalPage> => {
   // The extra row tells whether another page exists.
-  const range = { cursor, limit: PAGE_SIZE + 1 };
+  const range = { cursor: cursor ?? MAX_CURSOR, limit: PAGE_SIZE + 1, matches };
   const sourceEntries = await Promise.all(
     ENTRY_SOURCES[filter].map(listEntries => listEntries(database, range)),
   );
-  const candidates = orderBy(sourceEntries.flat(), CURSOR_FIELDS, ['desc', 'desc', 'desc']);
+  const candidates = sourceEntries.flat().sort(compareNewestFirst);
   const entries = candidates.slice(0, PAGE_SIZE);
   const lastEntry = entries.at(-1);
 

@@ -1,20 +1,45 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../../shared/services/ServicesContext';
 import { getJournalPage } from './getJournalPage';
-import type { JournalCursor, JournalFilter } from './journalEntry';
+import { isSearch, type JournalCriteria, type JournalCursor } from './journalEntry';
+import { findFutureIntake } from './journalQueries';
+import { findMatches, loadSearchIndex } from './journalSearch';
+
+export type JournalPagesQuery = ReturnType<typeof useJournalPages>;
 
 /**
  * A refetch reads every loaded page, and each command waits for the active queries. This query is
  * therefore active only while `isVisible`, and refetches when it becomes visible again.
  */
-export const useJournalPages = (filter: JournalFilter, isVisible: boolean) => {
+export const useJournalPages = (criteria: JournalCriteria, isVisible: boolean) => {
   const { database } = useServices();
+  // The index is cached until the next sync, so typing does not load it again.
+  const indexQuery = {
+    queryKey: ['journalSearchIndex'],
+    queryFn: () => loadSearchIndex(database),
+    structuralSharing: false,
+  };
   return useInfiniteQuery({
-    queryKey: ['journal', filter],
-    queryFn: ({ pageParam }) => getJournalPage(database, filter, pageParam),
+    queryKey: ['journal', criteria],
+    queryFn: async ({ client, pageParam }) => {
+      const matches = isSearch(criteria)
+        ? findMatches(await client.fetchQuery(indexQuery), criteria)
+        : undefined;
+      return getJournalPage(database, criteria.filter, pageParam, matches);
+    },
     initialPageParam: null as JournalCursor | null,
     getNextPageParam: page => page.nextCursor,
+    placeholderData: keepPreviousData,
+    subscribed: isVisible,
+  });
+};
+
+export const useFutureIntake = (isVisible: boolean) => {
+  const { clock, database } = useServices();
+  return useQuery({
+    queryKey: ['futureIntake'],
+    queryFn: async () => (await findFutureIntake(database, clock.getNow())) ?? null,
     subscribed: isVisible,
   });
 };

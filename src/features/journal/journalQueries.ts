@@ -1,53 +1,22 @@
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { compact } from 'es-toolkit';
+import { sql } from 'kysely';
 
 import type { Database } from '../../shared/database/schema';
-import { getTimelineAt, HISTORY_STATES } from '../doses/dose';
+import { getTimelineAt } from '../doses/dose';
 import { selectNamedDoses } from '../doses/doseRows';
 import { getZone } from '../heartRate/zones';
 import { selectNamedNotes } from '../notes/noteQueries';
 import { getAge } from '../profile/profile';
-import type { JournalCursor, JournalEntry } from './journalEntry';
+import type { JournalEntry } from './journalEntry';
+import { selectDoseIds, selectNoteIds, selectReadingIds, type PageRange } from './pageIds';
 
-/** The first `limit` entries that are older than `cursor`. A null `cursor` starts at the newest. */
-type KeysetRange = { cursor: JournalCursor | null; limit: number };
-
-export type ListEntries = (database: Database, range: KeysetRange) => Promise<JournalEntry[]>;
-
-/** Follows every entry. Without a bound on the date, SQLite ignores its index and sorts all doses. */
-const MAX_CURSOR: JournalCursor = { date: '9999-12-31', timelineAt: 0, id: '' };
-
-/**
- * SQLite seeks to `cursor.date` in the date index of `table` and sorts one date at a time, so the
- * cost depends on neither the length of the history nor the depth of `cursor`.
- */
-const executeKeysetQuery = <Schema, Tables extends keyof Schema, Row>(
-  query: SelectQueryBuilder<Schema, Tables, Row>,
-  table: Tables & string,
-  timelineAt: RawBuilder<unknown>,
-  { cursor, limit }: KeysetRange,
-) => {
-  const date = sql.ref(`${table}.date`);
-  const id = sql.ref(`${table}.id`);
-  const bound = cursor ?? MAX_CURSOR;
-  return query
-    .where(
-      sql<boolean>`(${date}, ${timelineAt}, ${id}) < (${bound.date}, ${bound.timelineAt}, ${bound.id})`,
-    )
-    .orderBy(date, 'desc')
-    .orderBy(timelineAt, 'desc')
-    .orderBy(id, 'desc')
-    .limit(limit)
-    .execute();
-};
+/** Returns the entries of one kind in `range`, in any order. */
+export type ListEntries = (database: Database, range: PageRange) => Promise<JournalEntry[]>;
 
 export const listDoseEntries: ListEntries = async (database, range) => {
-  const query = selectNamedDoses(database).where('state', 'in', HISTORY_STATES);
-  const doses = await executeKeysetQuery(
-    query,
-    'doseEvent',
-    sql`coalesce(scheduledAt, actedAt)`,
-    range,
-  );
+  const doses = await selectNamedDoses(database)
+    .where('doseEvent.id', 'in', selectDoseIds(range))
+    .execute();
   return doses.map(dose => ({
     kind: 'dose',
     id: dose.id,
@@ -58,31 +27,41 @@ export const listDoseEntries: ListEntries = async (database, range) => {
 };
 
 export const listReadingEntries: ListEntries = async (database, range) => {
-  const query = database
+  const readings = await database
     .selectFrom('reading')
-    .leftJoin('note', 'note.id', 'reading.noteId')
-    .select(['reading.id', 'reading.date', 'takenAt', 'reading.utcOffsetMinutes'])
+    .select(['id', 'date', 'takenAt', 'utcOffsetMinutes', 'noteId'])
     .select(['bpm', 'rmssdMs', 'variabilityIssue', 'context'])
-    .select(['note.type as noteType', 'note.text as noteText'])
-    .select(builder => builder.selectFrom('profile').select('birthYear').as('birthYear'));
-  const readings = await executeKeysetQuery(query, 'reading', sql.ref('takenAt'), range);
-  return readings.map(({ birthYear, ...reading }) => {
+    .select(builder => builder.selectFrom('profile').select('birthYear').as('birthYear'))
+    .where('id', 'in', selectReadingIds(range))
+    .execute();
+  const noteIds = compact(readings.map(reading => reading.noteId));
+  const notes =
+    noteIds.length > 0
+      ? await selectNamedNotes(database).where('note.id', 'in', noteIds).execute()
+      : [];
+
+  return readings.map(({ birthYear, noteId, ...reading }) => {
     const age = getAge({ birthYear }, reading.takenAt);
     return {
       kind: 'reading',
       id: reading.id,
       date: reading.date,
       timelineAt: reading.takenAt,
-      reading: { ...reading, zone: age === null ? null : getZone(reading.bpm, age) },
+      reading: {
+        ...reading,
+        zone: age === null ? null : getZone(reading.bpm, age),
+        note: notes.find(note => note.id === noteId) ?? null,
+      },
     };
   });
 };
 
 export const listNoteEntries: ListEntries = async (database, range) => {
-  const query = selectNamedNotes(database)
+  const notes = await selectNamedNotes(database)
     .leftJoin('reading', 'reading.noteId', 'note.id')
-    .select('reading.bpm as readingBpm');
-  const notes = await executeKeysetQuery(query, 'note', sql.ref('note.createdAt'), range);
+    .select('reading.bpm as readingBpm')
+    .where('note.id', 'in', selectNoteIds(range))
+    .execute();
   return notes.map(note => ({
     kind: 'note',
     id: note.id,
@@ -91,3 +70,17 @@ export const listNoteEntries: ListEntries = async (database, range) => {
     note,
   }));
 };
+
+/** Returns the first dose whose intake is after `now`, because it was logged with a wrong clock. */
+export const findFutureIntake = (database: Database, now: number) =>
+  selectNamedDoses(database)
+    .where(
+      'doseEvent.id',
+      '=',
+      sql<string>`(
+        select id from doseEvent indexed by doseEventByIntakeTime
+        where medicationId in (select id from medication) and state = 'taken' and actedAt > ${now}
+        order by actedAt limit 1)`,
+    )
+    .$narrowType<{ actedAt: number }>()
+    .executeTakeFirst();

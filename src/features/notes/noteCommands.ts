@@ -1,33 +1,29 @@
-import type { Database } from '../../shared/database/schema';
+import type { Database, NoteRow } from '../../shared/database/schema';
 import type { DataServices } from '../../shared/services/services';
-import { toCalendarDate } from '../../shared/time/calendarDate';
+import { getDateAtOffset } from '../../shared/time/calendarDate';
 import { getUtcOffsetMinutes } from '../../shared/time/utcOffset';
-import type { NoteContent, NoteValues } from './noteSchemas';
+import type { NoteContent } from './noteSchemas';
 
-/** Inserts `note` at `createdAt`. An existing note keeps its time and the columns that `note` omits. */
+/** Creates or updates the note `id`. Its date is that of `createdAt` at `utcOffsetMinutes`. */
 export const upsertNote = async (
   database: Database,
-  { id, ...values }: (NoteContent | NoteValues) & { id: string },
+  { id, ...content }: NoteContent & { id: string },
   createdAt: number,
+  utcOffsetMinutes = getUtcOffsetMinutes(createdAt),
 ): Promise<void> => {
+  const date = getDateAtOffset(createdAt, utcOffsetMinutes);
+  const values = { ...content, createdAt, utcOffsetMinutes, date };
   await database
     .insertInto('note')
-    .values({
-      ...values,
-      id,
-      createdAt,
-      date: toCalendarDate(createdAt),
-      utcOffsetMinutes: getUtcOffsetMinutes(createdAt),
-    })
+    .values({ ...values, id })
     .onConflict(conflict => conflict.column('id').doUpdateSet(values))
     .execute();
 };
 
-/** Creates or updates the note `note.id`. */
 export const saveNote = (
-  { clock, database }: DataServices,
-  note: NoteValues & { id: string },
-): Promise<void> => upsertNote(database, note, clock.getNow());
+  { database }: DataServices,
+  { createdAt, utcOffsetMinutes, ...note }: Omit<NoteRow, 'date'>,
+): Promise<void> => upsertNote(database, note, createdAt, utcOffsetMinutes);
 
 /** A reading that had this note stays, without the link. */
 export const deleteNote = async ({ database }: DataServices, noteId: string): Promise<void> => {

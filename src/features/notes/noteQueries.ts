@@ -1,12 +1,17 @@
 import { sql } from 'kysely';
 
-import type { Database } from '../../shared/database/schema';
+import type { Database, NoteRow } from '../../shared/database/schema';
+
+export type NamedNote = NoteRow & {
+  medicationName: string | null;
+  medicationStrength: string | null;
+};
 
 /**
  * The id of the regimen that the linked medication had at the time of `note`. For a note that is
  * older than its medication, this is the first regimen.
  */
-export const NOTE_REGIMEN_ID = sql<number>`coalesce(
+const NOTE_REGIMEN_ID = sql<number>`coalesce(
   (select version.id from regimen as version
     where version.medicationId = note.medicationId and version.effectiveFrom <= note.createdAt
     order by version.effectiveFrom desc, version.id desc limit 1),

@@ -18,10 +18,13 @@ export type Measurement = {
 /** `doseChange` shows only the amount, the schedules and the day from which they change. */
 export type MedicationEditorView = 'details' | 'history' | 'doseChange';
 
+/** A note or a reading that the Journal must bring into view. `filter` is the one that lists it. */
+export type SavedEntry = { id: string; filter: 'notes' | 'readings' };
+
 export type TabRoutes = {
   Today: undefined;
   Medications: undefined;
-  Journal: undefined;
+  Journal: { savedEntry?: SavedEntry } | undefined;
   Insights: undefined;
 };
 

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { NamedDose } from '../../features/doses/dose';
-import { formatRelativeDateTime, formatTime } from '../../shared/locale/formatDateTime';
-import { toCalendarDate } from '../../shared/time/calendarDate';
-import { useToday } from '../../shared/time/useNow';
+import { useServices } from '../../shared/services/ServicesContext';
 import { DoseRow } from '../dose/DoseRow';
 
 type JournalDoseRowProps = {
@@ -11,20 +9,16 @@ type JournalDoseRowProps = {
   onPress: () => void;
 };
 
-/** A dose row whose state includes the intake time. */
+/** A dose row that marks an intake after the current time. */
 export const JournalDoseRow = ({ dose, onPress }: JournalDoseRowProps) => {
   const { t } = useTranslation('journal');
-  const today = useToday();
-
-  const formatIntake = (intakeAt: number): string => {
-    const intake =
-      toCalendarDate(intakeAt) === dose.date
-        ? t('dose.takenAt', { time: formatTime(intakeAt) })
-        : t('dose.takenOnOtherDate', { dateTime: formatRelativeDateTime(intakeAt, today) });
-    return dose.overdoseFlag ? t('dose.flagged', { intake }) : intake;
-  };
-
-  const stateLabel =
-    dose.state === 'taken' && dose.actedAt !== null ? formatIntake(dose.actedAt) : undefined;
-  return <DoseRow dose={dose} stateLabel={stateLabel} onPress={onPress} />;
+  const { clock } = useServices();
+  const isFutureIntake = dose.state === 'taken' && (dose.actedAt ?? 0) > clock.getNow();
+  return (
+    <DoseRow
+      dose={dose}
+      stateLabel={isFutureIntake ? t('futureIntake.label') : undefined}
+      onPress={onPress}
+    />
+  );
 };

@@ -1,32 +1,51 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { JournalEntry, JournalFilter } from '../../features/journal/journalEntry';
-import { useJournalPages } from '../../features/journal/journalHooks';
+import type { JournalCriteria, JournalEntry } from '../../features/journal/journalEntry';
+import { useFutureIntake, useJournalPages } from '../../features/journal/journalHooks';
 import { useIsForeground } from '../../shared/services/useIsForeground';
 import { ADD_BUTTON_INSET } from '../../shared/ui/controls/AddButton';
 import { QueryContent } from '../../shared/ui/feedback/QueryContent';
 import { DayGroupHeader } from '../../shared/ui/lists/DayGroupHeader';
-import { buildJournalItems } from './buildJournalItems';
+import { buildJournalItems, type JournalItem } from './buildJournalItems';
+import { FutureIntakeBanner } from './FutureIntakeBanner';
 import { JournalEmptyState } from './JournalEmptyState';
 import { JournalRow } from './JournalRow';
+import { useScrollTarget, type ScrollTarget } from './useScrollTarget';
 
 type JournalListProps = {
-  filter: JournalFilter;
+  criteria: JournalCriteria;
+  scrollTarget?: ScrollTarget;
   onOpen: (entry: JournalEntry) => void;
+  onCorrectDose: (doseId: string) => void;
+  onResetCriteria: () => void;
 };
 
-export const JournalList = ({ filter, onOpen }: JournalListProps) => {
+export const JournalList = ({
+  criteria,
+  scrollTarget,
+  onOpen,
+  onCorrectDose,
+  onResetCriteria,
+}: JournalListProps) => {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
-  const pagesQuery = useJournalPages(filter, isFocused && isForeground);
+  const isVisible = isFocused && isForeground;
+  const listRef = useRef<FlashListRef<JournalItem>>(null);
+  const { data: futureIntake } = useFutureIntake(isVisible);
+  const pagesQuery = useJournalPages(criteria, isVisible);
   const { data, hasNextPage, isRefetching } = pagesQuery;
   const items = useMemo(
     () => buildJournalItems(data?.pages.flatMap(page => page.entries) ?? []),
     [data],
   );
+
+  useLayoutEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [criteria]);
+  useScrollTarget(scrollTarget, listRef, items, pagesQuery);
 
   const loadNextPage = async () => {
     // A query runs one fetch at a time, and cancelling a refetch would leave its pages stale.
@@ -40,6 +59,7 @@ export const JournalList = ({ filter, onOpen }: JournalListProps) => {
     <QueryContent query={pagesQuery}>
       {() => (
         <FlashList
+          ref={listRef}
           testID="journal-list"
           data={items}
           keyExtractor={item => item.key}
@@ -56,7 +76,19 @@ export const JournalList = ({ filter, onOpen }: JournalListProps) => {
               />
             )
           }
-          ListEmptyComponent={<JournalEmptyState filter={filter} />}
+          ListHeaderComponent={
+            futureIntake && (
+              <FutureIntakeBanner
+                dose={futureIntake}
+                onCorrect={() => onCorrectDose(futureIntake.id)}
+              />
+            )
+          }
+          ListEmptyComponent={
+            <JournalEmptyState criteria={criteria} onResetCriteria={onResetCriteria} />
+          }
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
           // Scroll anchoring would leave a new entry hidden above the viewport.
           maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={hasNextPage ? () => void loadNextPage() : undefined}

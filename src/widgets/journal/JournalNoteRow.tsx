@@ -1,12 +1,12 @@
+import { compact } from 'es-toolkit';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useTranslation } from 'react-i18next';
 
 import type { JournalNote } from '../../features/journal/journalEntry';
-import { MOOD_RATINGS } from '../../features/notes/noteSchemas';
 import { formatTime } from '../../shared/locale/formatDateTime';
 import { Avatar } from '../../shared/ui/avatars/Avatar';
 import { TimelineRow } from '../../shared/ui/lists/TimelineRow';
-import { formatExcerpt, joinDetails } from './entryText';
+import { formatExcerpt, formatMood, formatNoteMedication, joinDetails } from './entryText';
 
 const TEXT_LINE_LIMIT = 3;
 
@@ -17,18 +17,19 @@ type JournalNoteRowProps = {
 
 export const JournalNoteRow = ({ note, onPress }: JournalNoteRowProps) => {
   const { t } = useTranslation(['journal', 'notes']);
-  const mood = MOOD_RATINGS.find(rating => rating === note.mood);
+  // A note without text has a mood, which is then its title.
+  const [title = '', moodDetail] = compact([formatExcerpt(note.text), formatMood(note)]);
 
   return (
     <TimelineRow
-      time={formatTime(note.createdAt)}
+      time={formatTime(note.createdAt, note.utcOffsetMinutes)}
       stateLabel={t(`notes:types.${note.type}`)}
       tone="secondary"
-      title={formatExcerpt(note.text)}
+      title={title}
       titleLineLimit={TEXT_LINE_LIMIT}
       detail={joinDetails([
-        mood !== undefined && t('note.mood', { word: t(`notes:moods.rating${mood}`) }),
-        note.medicationName,
+        moodDetail,
+        formatNoteMedication(note),
         note.readingBpm !== null && t('note.reading', { bpm: note.readingBpm }),
       ])}
       avatar={<Avatar icon={NotebookPen} color="indigo" />}

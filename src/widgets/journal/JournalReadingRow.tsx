@@ -6,7 +6,13 @@ import type { JournalReading } from '../../features/journal/journalEntry';
 import { formatTime } from '../../shared/locale/formatDateTime';
 import { Avatar } from '../../shared/ui/avatars/Avatar';
 import { TimelineRow } from '../../shared/ui/lists/TimelineRow';
-import { formatExcerpt, formatReadingTitle, joinDetails } from './entryText';
+import {
+  formatExcerpt,
+  formatMood,
+  formatNoteMedication,
+  formatReadingTitle,
+  joinDetails,
+} from './entryText';
 
 type JournalReadingRowProps = {
   reading: JournalReading;
@@ -15,11 +21,12 @@ type JournalReadingRowProps = {
 
 export const JournalReadingRow = ({ reading, onPress }: JournalReadingRowProps) => {
   const { t } = useTranslation(['journal', 'measure']);
-  const { context, noteText, rmssdMs, takenAt, utcOffsetMinutes, variabilityIssue } = reading;
+  const { context, note, rmssdMs, takenAt, utcOffsetMinutes, variabilityIssue } = reading;
   const detailLines = compact([
     rmssdMs !== null && t('reading.variability', { rmssd: Math.round(rmssdMs) }),
     variabilityIssue !== null && t(`reading.issues.${variabilityIssue}`),
-    noteText !== null && t('reading.note', { text: formatExcerpt(noteText) }),
+    note?.text && t('reading.note', { text: formatExcerpt(note.text) }),
+    note && joinDetails([formatMood(note), formatNoteMedication(note)]),
   ]);
 
   return (

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { deleteReading, editReading } from '../../features/heartRate/readingCommands';
 import type { JournalReading } from '../../features/journal/journalEntry';
-import { EMPTY_NOTE_CONTENT } from '../../features/notes/noteSchemas';
 import { useReadingNoteForm } from '../../features/notes/noteHooks';
+import { EMPTY_NOTE_CONTENT } from '../../features/notes/noteSchemas';
 import { useCommand } from '../../shared/services/useCommand';
 import { Button } from '../../shared/ui/controls/Button';
 import { useShowToast } from '../../shared/ui/feedback/useShowToast';
@@ -18,24 +18,22 @@ import { ReadingFacts } from './ReadingFacts';
 
 type ReadingSheetProps = {
   reading: JournalReading;
+  onSaved: () => void;
   onClose: () => void;
 };
 
 /** Shows a reading and edits its context and note. It is open while mounted. */
-export const ReadingSheet = ({ reading, onClose }: ReadingSheetProps) => {
+export const ReadingSheet = ({ reading, onSaved, onClose }: ReadingSheetProps) => {
   const { t } = useTranslation(['journal', 'common']);
   const showToast = useShowToast();
-  const hasNote = reading.noteText !== null;
   const [context, setContext] = useState(reading.context);
   const [openDialog, setOpenDialog] = useState<'delete' | 'unsavedChanges' | null>(null);
-  const noteForm = useReadingNoteForm({
-    type: reading.noteType ?? EMPTY_NOTE_CONTENT.type,
-    text: reading.noteText ?? '',
-  });
+  const noteForm = useReadingNoteForm(reading.note ?? EMPTY_NOTE_CONTENT);
   const hasChanges = noteForm.formState.isDirty || context !== reading.context;
 
   const editCommand = useCommand(editReading, () => {
     showToast({ message: t('reading.updated') });
+    onSaved();
     onClose();
   });
   const deleteCommand = useCommand(deleteReading, () => {
@@ -72,7 +70,7 @@ export const ReadingSheet = ({ reading, onClose }: ReadingSheetProps) => {
       <ConfirmDialog
         isOpen={openDialog === 'delete'}
         title={t('reading.deleteTitle')}
-        text={t(hasNote ? 'reading.deleteWithNoteText' : 'reading.deleteText')}
+        text={t(reading.note ? 'reading.deleteWithNoteText' : 'reading.deleteText')}
         confirmLabel={t('common:delete')}
         onConfirm={() => deleteCommand.mutate(reading.id)}
         onCancel={closeDialog}

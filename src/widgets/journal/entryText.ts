@@ -1,6 +1,9 @@
 import { compact } from 'es-toolkit';
 
 import type { JournalReading } from '../../features/journal/journalEntry';
+import { formatMedicationLabel } from '../../features/medications/medication';
+import type { NamedNote } from '../../features/notes/noteQueries';
+import { MOOD_RATINGS } from '../../features/notes/noteSchemas';
 import { i18n } from '../../shared/i18n/i18n';
 
 const MAX_EXCERPT_LENGTH = 70;
@@ -22,3 +25,17 @@ export const formatExcerpt = (text: string): string => {
   const excerpt = characters.slice(0, MAX_EXCERPT_LENGTH).join('');
   return characters.length > MAX_EXCERPT_LENGTH ? `${excerpt.trimEnd()}…` : excerpt;
 };
+
+/** Formats the rating as "Feeling: Good". Returns null without one. */
+export const formatMood = ({ mood }: NamedNote): string | null => {
+  const rating = MOOD_RATINGS.find(value => value === mood);
+  return rating
+    ? i18n.t('journal:note.mood', { word: i18n.t(`notes:moods.rating${rating}`) })
+    : null;
+};
+
+export const formatNoteMedication = ({
+  medicationName,
+  medicationStrength,
+}: NamedNote): string | null =>
+  medicationName === null ? null : formatMedicationLabel(medicationName, medicationStrength);

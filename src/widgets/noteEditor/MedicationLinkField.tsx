@@ -3,24 +3,26 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { Medication } from '../../features/medications/medication';
-import type { NoteValues } from '../../features/notes/noteSchemas';
+import { useMedications } from '../../features/medications/medicationHooks';
+import type { NoteContent } from '../../features/notes/noteSchemas';
 import { Field } from '../../shared/ui/fields/Field';
 import { FieldButton } from '../../shared/ui/fields/FieldButton';
 import { InputFrame } from '../../shared/ui/fields/InputFrame';
 import { Sheet } from '../../shared/ui/overlays/Sheet';
 import { formatLinkLabel } from './formatLinkLabel';
-import { MedicationOptionList } from './MedicationOptionList';
+import { MedicationChoiceList } from './MedicationChoiceList';
 
-type MedicationLinkFieldProps = {
-  medications: Medication[];
-};
-
-export const MedicationLinkField = ({ medications }: MedicationLinkFieldProps) => {
+/** Edits `medicationId` of the enclosing `FormProvider`. It is hidden without any medication. */
+export const MedicationLinkField = () => {
   const { t } = useTranslation('notes');
-  const { field } = useController<NoteValues, 'medicationId'>({ name: 'medicationId' });
+  const { field } = useController<NoteContent, 'medicationId'>({ name: 'medicationId' });
+  const { data: medications = [] } = useMedications();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedMedication = medications.find(({ id }) => id === field.value);
+
+  if (medications.length === 0) {
+    return null;
+  }
 
   const handleSelect = (medicationId: string | null) => {
     field.onChange(medicationId);
@@ -41,11 +43,14 @@ export const MedicationLinkField = ({ medications }: MedicationLinkFieldProps) =
       </InputFrame>
       <Sheet
         isOpen={isSheetOpen}
+        variant="list"
         title={t('medication.title')}
         onClose={() => setIsSheetOpen(false)}
       >
-        <MedicationOptionList
+        <MedicationChoiceList
+          accessibilityLabel={t('medication.title')}
           medications={medications}
+          nullLabel={t('medication.none')}
           selectedId={field.value}
           onSelect={handleSelect}
         />

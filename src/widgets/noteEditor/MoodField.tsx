@@ -1,8 +1,8 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MOOD_RATINGS, type NoteValues } from '../../features/notes/noteSchemas';
+import { MOOD_RATINGS, type NoteContent } from '../../features/notes/noteSchemas';
 import { radii, sizes, spacing } from '../../shared/theme/tokens';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
 import { Field } from '../../shared/ui/fields/Field';
@@ -13,7 +13,16 @@ import { AppText } from '../../shared/ui/primitives/AppText';
 export const MoodField = () => {
   const { t } = useTranslation('notes');
   const { colors } = useAppTheme();
-  const { field } = useController<NoteValues, 'mood'>({ name: 'mood' });
+  const { field } = useController<NoteContent, 'mood'>({ name: 'mood' });
+  const { clearErrors, getValues } = useFormContext<NoteContent>();
+
+  const handleChange = (mood: number | null) => {
+    field.onChange(mood);
+    // A rating makes the text optional.
+    if (getValues('text').trim() === '') {
+      clearErrors('text');
+    }
+  };
 
   return (
     <Field label={t('mood.label')} hint={field.value === null ? undefined : t('mood.clearHint')}>
@@ -28,7 +37,7 @@ export const MoodField = () => {
               role="radio"
               aria-label={t('mood.option', { word, rating })}
               aria-checked={isSelected}
-              onPress={() => field.onChange(isSelected ? null : rating)}
+              onPress={() => handleChange(isSelected ? null : rating)}
               style={[
                 styles.cell,
                 { backgroundColor: isSelected ? colors.primary : colors.surfaceContainerHighest },

@@ -1,19 +1,16 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { pick } from 'es-toolkit';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as generateUuid } from 'uuid';
 
-import { useMedications } from '../../features/medications/medicationHooks';
 import { deleteNote, saveNote } from '../../features/notes/noteCommands';
-import { EMPTY_NOTE_CONTENT, noteSchema, type NoteValues } from '../../features/notes/noteSchemas';
+import { useNoteForm } from '../../features/notes/noteHooks';
 import type { NoteRow } from '../../shared/database/schema';
+import type { SavedEntry } from '../../shared/navigation/routes';
 import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
 import { useCommand } from '../../shared/services/useCommand';
 import { Button } from '../../shared/ui/controls/Button';
-import { QueryContent } from '../../shared/ui/feedback/QueryContent';
 import { useShowToast, type ToastOptions } from '../../shared/ui/feedback/useShowToast';
 import { Card } from '../../shared/ui/layout/Card';
 import { Gutter } from '../../shared/ui/layout/Gutter';
@@ -24,39 +21,37 @@ import { useUnsavedChangesGuard } from '../../shared/ui/overlays/useUnsavedChang
 import { MedicationLinkField } from './MedicationLinkField';
 import { MoodField } from './MoodField';
 import { NoteContentFields } from './NoteContentFields';
-
-const EMPTY_VALUES: NoteValues = { ...EMPTY_NOTE_CONTENT, mood: null, medicationId: null };
+import { NoteTimeFields } from './NoteTimeFields';
 
 type NoteFormProps = {
-  /** Without `note` the form creates one. */
-  note?: NoteRow;
+  /** Without `note` the form creates one. The note of a reading keeps the reading's time. */
+  note?: NoteRow & { readingId: string | null };
 };
 
 export const NoteForm = ({ note }: NoteFormProps) => {
   const { t } = useTranslation(['notes', 'common']);
   const navigation = useAppNavigation();
   const showToast = useShowToast();
-  const medicationsQuery = useMedications();
   const [noteId] = useState(() => note?.id ?? generateUuid());
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const form = useForm({
-    defaultValues: note ? pick(note, ['type', 'text', 'mood', 'medicationId']) : EMPTY_VALUES,
-    mode: 'onChange',
-    resolver: zodResolver(noteSchema),
-  });
+  const form = useNoteForm(note);
   const guard = useUnsavedChangesGuard(form.formState.isDirty);
 
-  const closeEditor = (toast: ToastOptions) => {
+  const closeEditor = (toast: ToastOptions, savedEntry?: SavedEntry) => {
     showToast(toast);
     guard.allowLeave();
-    navigation.popTo('Tabs');
+    navigation.popTo('Tabs', { screen: 'Journal', params: { savedEntry } });
   };
 
-  const saveCommand = useCommand(saveNote, () => closeEditor({ message: t('saved') }));
+  const saveCommand = useCommand(saveNote, () =>
+    closeEditor({ message: t('saved') }, { id: noteId, filter: 'notes' }),
+  );
   const deleteCommand = useCommand(deleteNote, () =>
     closeEditor({ message: t('deleted'), tone: 'neutral' }),
   );
-  const submitForm = form.handleSubmit(values => saveCommand.mutate({ ...values, id: noteId }));
+  const submitForm = form.handleSubmit(({ time, ...content }) =>
+    saveCommand.mutate({ ...content, ...time, id: noteId }),
+  );
 
   return (
     <Screen
@@ -73,14 +68,11 @@ export const NoteForm = ({ note }: NoteFormProps) => {
       <FormProvider {...form}>
         <Card>
           <NoteContentFields />
+          <MoodField />
         </Card>
         <Card>
-          <MoodField />
-          <QueryContent query={medicationsQuery}>
-            {medications =>
-              medications.length > 0 && <MedicationLinkField medications={medications} />
-            }
-          </QueryContent>
+          <MedicationLinkField />
+          {!note?.readingId && <NoteTimeFields />}
         </Card>
       </FormProvider>
       {note && (

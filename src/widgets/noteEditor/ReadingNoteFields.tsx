@@ -3,8 +3,10 @@ import { useState } from 'react';
 import { FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { NoteContent } from '../../features/notes/noteSchemas';
+import { isEmptyNote, type NoteContent } from '../../features/notes/noteSchemas';
 import { Button } from '../../shared/ui/controls/Button';
+import { MedicationLinkField } from './MedicationLinkField';
+import { MoodField } from './MoodField';
 import { NoteContentFields } from './NoteContentFields';
 
 type ReadingNoteFieldsProps = {
@@ -14,12 +16,14 @@ type ReadingNoteFieldsProps = {
 /** Edits the note of a reading. Without a stored note, a button reveals the fields. */
 export const ReadingNoteFields = ({ form }: ReadingNoteFieldsProps) => {
   const { t } = useTranslation('measure');
-  const hasStoredNote = Boolean(form.formState.defaultValues?.text);
+  const [hasStoredNote] = useState(() => !isEmptyNote(form.getValues()));
   const [isOpen, setIsOpen] = useState(hasStoredNote);
 
   return isOpen ? (
     <FormProvider {...form}>
       <NoteContentFields autoFocus={!hasStoredNote} />
+      <MoodField />
+      <MedicationLinkField />
     </FormProvider>
   ) : (
     <Button

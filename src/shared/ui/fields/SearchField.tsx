@@ -16,9 +16,10 @@ type SearchFieldProps = {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  autoFocus?: boolean;
 };
 
-export const SearchField = ({ label, value, onChangeText }: SearchFieldProps) => {
+export const SearchField = ({ label, value, onChangeText, autoFocus }: SearchFieldProps) => {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const inputRef = useRef<TextInputInstance>(null);
@@ -40,6 +41,7 @@ export const SearchField = ({ label, value, onChangeText }: SearchFieldProps) =>
       onFocus={({ nativeEvent: { target } }) =>
         sheetKeyboardState?.set(state => ({ ...state, target }))
       }
+      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       icon={() => <Icon icon={Search} />}
