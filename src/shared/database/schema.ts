@@ -188,7 +188,6 @@ export type ReadingRow = {
   beatIntervalsMs: string;
   quality: number;
   context: ReadingContext;
-  zone: number | null;
   noteId: string | null;
 };
 
