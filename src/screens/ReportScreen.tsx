@@ -3,19 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DEFAULT_PERIOD_DAY_COUNT, getTrailingRange } from '../features/insights/periods';
+import { createReport } from '../features/report/createReport';
+import { usePdfExport } from '../features/report/reportHooks';
 import { DEFAULT_SECTIONS, isRangeReversed } from '../features/report/reportOptions';
-import { useReportExport } from '../features/report/useReportExport';
+import { usePatientForm } from '../features/report/usePatientForm';
 import { useAppNavigation } from '../shared/navigation/useAppNavigation';
 import { spacing } from '../shared/theme/tokens';
 import { useToday } from '../shared/time/useNow';
 import { Button } from '../shared/ui/controls/Button';
 import { Banner } from '../shared/ui/feedback/Banner';
+import { Card } from '../shared/ui/layout/Card';
 import { Screen } from '../shared/ui/layout/Screen';
 import { AppText } from '../shared/ui/primitives/AppText';
-import { ProgressDialog } from '../widgets/data/ProgressDialog';
+import { CsvExportCard } from '../widgets/report/CsvExportCard';
 import { DateRangeCard } from '../widgets/report/DateRangeCard';
+import { PatientNameField } from '../widgets/report/PatientNameField';
+import { PdfExportDialogs } from '../widgets/report/PdfExportDialogs';
 import { SectionsCard } from '../widgets/report/SectionsCard';
-import { UnsupportedTextDialog } from '../widgets/report/UnsupportedTextDialog';
 
 export const ReportScreen = () => {
   const { t } = useTranslation('report');
@@ -23,18 +27,24 @@ export const ReportScreen = () => {
   const today = useToday();
   const [range, setRange] = useState(getTrailingRange(today, DEFAULT_PERIOD_DAY_COUNT));
   const [sections, setSections] = useState(DEFAULT_SECTIONS);
-  const { percent, isPending, unconfirmedReport, exportReport, shareReport, discardReport } =
-    useReportExport();
+  const patientForm = usePatientForm();
+  const pdfExport = usePdfExport();
   const hasSections = sections.length > 0;
+
+  const handleCreate = () =>
+    pdfExport.exportPdf(async (services, onProgress) => {
+      await patientForm.saveDraft();
+      return createReport(services, { range, sections }, onProgress);
+    });
 
   const footer = (
     <>
       {!hasSections && <Banner tone="warning" text={t('noSections')} />}
       <Button
         label={t('create')}
-        isDisabled={!hasSections || isRangeReversed(range)}
-        isLoading={isPending}
-        onPress={() => exportReport({ range, sections })}
+        isDisabled={!hasSections || isRangeReversed(range) || !patientForm.isValid}
+        isLoading={pdfExport.isPending}
+        onPress={handleCreate}
       />
     </>
   );
@@ -46,14 +56,11 @@ export const ReportScreen = () => {
       </AppText>
       <DateRangeCard range={range} onChange={setRange} />
       <SectionsCard sections={sections} onChange={setSections} />
-      {percent !== null && <ProgressDialog title={t('creating')} percent={percent} />}
-      {unconfirmedReport && (
-        <UnsupportedTextDialog
-          texts={unconfirmedReport.unsupportedTexts}
-          onShare={() => shareReport(unconfirmedReport)}
-          onClose={discardReport}
-        />
-      )}
+      <Card>
+        <PatientNameField form={patientForm} hint={t('patient.nameHint')} />
+      </Card>
+      <CsvExportCard range={range} />
+      <PdfExportDialogs pdfExport={pdfExport} />
     </Screen>
   );
 };

@@ -15,7 +15,7 @@ const LINE_SEPARATOR = '; ';
 export type Dosage = Pick<RegimenFields, 'doseAmount' | 'doseUnit' | 'schedules'>;
 
 /** Converts each step of a taper to a daily schedule, and returns any other `schedule` as it is. */
-const expandTaper = (schedule: Schedule): Schedule[] => {
+export const expandTaper = (schedule: Schedule): Schedule[] => {
   if (schedule.type !== 'taper') {
     return [schedule];
   }

@@ -2,16 +2,17 @@ import fontkit from '@pdf-lib/fontkit';
 import { PDFDocument, rgb, type Color, type PDFFont, type PDFPage } from 'pdf-lib';
 
 import { i18n } from '../../shared/i18n/i18n';
+import { getPaperSize } from '../../shared/locale/region';
 import {
   createProgressReporter,
   type ProgressListener,
 } from '../../shared/progress/createProgressReporter';
 import type { FileSystem, FontFileName } from '../../shared/services/fileSystem';
 import { lightPalette, type ColorName } from '../../shared/theme/palette';
-import type { ReportContent } from './content/reportContent';
+import type { DocumentContent } from './documentContent';
 import { createTypesetter } from './layout/createTypesetter';
-import { layOutReport } from './layout/layOutReport';
-import { PAGE, type FontWeight } from './layout/pageStyle';
+import { layOutDocument } from './layout/layOutDocument';
+import { PAGE_MARGIN, type FontWeight } from './layout/pageStyle';
 import type { PositionedBlock } from './layout/paginateBlocks';
 
 const toPdfColor = (name: ColorName): Color => {
@@ -27,8 +28,8 @@ const drawBlock = (
 ): void => {
   // The origin of a PDF page is its bottom left corner.
   const toPagePosition = (x: number, y: number) => ({
-    x: PAGE.margin + x,
-    y: PAGE.height - PAGE.margin - block.top - y,
+    x: PAGE_MARGIN + x,
+    y: page.getHeight() - PAGE_MARGIN - block.top - y,
   });
   for (const { path, x, y, color, strokeWidth } of block.shapes) {
     const paint =
@@ -48,12 +49,12 @@ const drawBlock = (
 };
 
 export const renderPdf = async (
-  content: ReportContent,
+  content: DocumentContent,
   fileSystem: FileSystem,
   onProgress: ProgressListener,
 ) => {
   const pdf = await PDFDocument.create({ updateMetadata: false });
-  pdf.setTitle(i18n.t('report:pdf.footerTitle', { dateRange: content.dateRange }));
+  pdf.setTitle(content.shortTitle);
   pdf.setLanguage(i18n.language);
   pdf.registerFontkit(fontkit);
   const embedFont = async (fileName: FontFileName) =>
@@ -68,12 +69,13 @@ export const renderPdf = async (
     bold: await embedFont('Roboto-Bold.ttf'),
   };
 
+  const { width, height } = getPaperSize();
   const typesetter = createTypesetter(fonts);
-  const pages = layOutReport(content, typesetter);
+  const pages = layOutDocument(content, typesetter);
   // Saving counts as one more page.
   const reportProgress = createProgressReporter(pages.length + 1, onProgress);
   for (const blocks of pages) {
-    const page = pdf.addPage([PAGE.width, PAGE.height]);
+    const page = pdf.addPage([width, height]);
     blocks.forEach(block => drawBlock(page, block, fonts));
     await reportProgress(1);
   }

@@ -1,3 +1,5 @@
+import type { Database } from '../../shared/database/schema';
+import type { Services } from '../../shared/services/services';
 import type { DateRange } from '../../shared/time/calendarDate';
 import { PERIOD_DAY_COUNTS } from '../insights/periods';
 
@@ -17,5 +19,15 @@ export type ReportOptions = {
   sections: ReportSection[];
 };
 
+export type SectionInput = { database: Database; range: DateRange };
+
+export type ExportServices = Pick<Services, 'clock' | 'database' | 'fileSystem'>;
+
 export const isRangeReversed = ({ firstDate, lastDate }: DateRange): boolean =>
   firstDate > lastDate;
+
+export const checkRange = (range: DateRange): void => {
+  if (isRangeReversed(range)) {
+    throw new RangeError(`firstDate ${range.firstDate} is after lastDate ${range.lastDate}`);
+  }
+};

@@ -5,11 +5,11 @@ import { formatMedicationLabel } from '../../medications/medication';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-export const preventLineBreaks = (text: string): string => text.replace(/ /g, NO_BREAK_SPACE);
+const preventLineBreaks = (text: string): string => text.replace(/ /g, NO_BREAK_SPACE);
 
 /** Keeps each number in `text` on the same line as the word after it, as in "10 mg". */
 export const joinNumbersToUnits = (text: string): string =>
-  text.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`);
+  text.replace(/([\d¼½¾⅓⅔]) /g, `$1${NO_BREAK_SPACE}`);
 
 export const formatMedicationCell = (name: string, strength: string | null): string =>
   formatMedicationLabel(name, strength && joinNumbersToUnits(strength));
@@ -18,6 +18,6 @@ export const formatDateRange = ({ firstDate, lastDate }: DateRange): string =>
   firstDate === lastDate
     ? formatFullDate(firstDate)
     : i18n.t('report:pdf.dateRange', {
-        firstDate: formatFullDate(firstDate),
-        lastDate: formatFullDate(lastDate),
+        firstDate: preventLineBreaks(formatFullDate(firstDate)),
+        lastDate: preventLineBreaks(formatFullDate(lastDate)),
       });

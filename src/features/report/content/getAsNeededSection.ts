@@ -1,41 +1,36 @@
 import { sumBy } from 'es-toolkit';
 
 import { i18n } from '../../../shared/i18n/i18n';
+import { formatNumber } from '../../../shared/locale/formatNumber';
 import { formatAmount } from '../../medications/amounts';
 import { compareByName } from '../../medications/medicationQueries';
+import type { SectionContent } from '../documentContent';
+import { selectDosesInRange } from '../doseQueries';
+import type { SectionInput } from '../reportOptions';
 import { formatMedicationCell } from './formatValues';
-import type { SectionContent, SectionInput } from './reportContent';
 
-/** Amounts add up only within one unit and one strength. */
-const GROUP_COLUMNS = ['medicationId', 'unit', 'strength'] as const;
+/** Amounts add up only within one product and one unit. */
+const PRODUCT_COLUMNS = ['name', 'strength', 'doseUnit'] as const;
 
-const listUnscheduledTotals = async ({ database, range }: SectionInput) => {
-  const dailyTotals = database
-    .selectFrom('doseEvent')
-    .select(GROUP_COLUMNS)
+const listUnscheduledTotals = async (input: SectionInput) => {
+  const dailyTotals = selectDosesInRange(input)
+    .select(['doseEvent.medicationId', ...PRODUCT_COLUMNS])
     .select(({ fn }) => [
       fn.countAll<number>().as('doseCount'),
       fn.sum<number>('amount').as('amount'),
     ])
-    .where('date', '>=', range.firstDate)
-    .where('date', '<=', range.lastDate)
     .where('scheduledAt', 'is', null)
-    .groupBy(['date', ...GROUP_COLUMNS]);
-  const rangeTotals = database
+    .groupBy(['date', 'doseEvent.medicationId', ...PRODUCT_COLUMNS]);
+  const totals = await input.database
     .selectFrom(dailyTotals.as('dailyTotal'))
-    .select(GROUP_COLUMNS)
+    .select(PRODUCT_COLUMNS)
     .select(({ fn }) => [
       fn.sum<number>('doseCount').as('doseCount'),
       fn.countAll<number>().as('dayCount'),
       fn.sum<number>('amount').as('totalAmount'),
       fn.max<number>('amount').as('maxDailyAmount'),
     ])
-    .groupBy(GROUP_COLUMNS);
-  const totals = await database
-    .selectFrom(rangeTotals.as('rangeTotal'))
-    .innerJoin('medication', 'medication.id', 'rangeTotal.medicationId')
-    .selectAll('rangeTotal')
-    .select('medication.name')
+    .groupBy(['medicationId', ...PRODUCT_COLUMNS])
     .execute();
   return totals.sort(compareByName);
 };
@@ -45,8 +40,8 @@ export const getAsNeededSection = async (input: SectionInput): Promise<SectionCo
   const title = i18n.t('report:pdf.asNeeded.title');
   return {
     title,
-    description: totals.length === 0 ? i18n.t('report:pdf.asNeeded.empty') : undefined,
-    keyFigure: { label: title, value: String(sumBy(totals, ({ doseCount }) => doseCount)) },
+    emptyText: i18n.t('report:pdf.asNeeded.empty'),
+    keyFigure: { label: title, value: formatNumber(sumBy(totals, ({ doseCount }) => doseCount)) },
     table: {
       columns: [
         { title: i18n.t('report:pdf.medication'), width: 42, isBold: true },
@@ -58,10 +53,10 @@ export const getAsNeededSection = async (input: SectionInput): Promise<SectionCo
       rows: totals.map(total => ({
         cells: [
           formatMedicationCell(total.name, total.strength),
-          String(total.doseCount),
-          String(total.dayCount),
-          formatAmount(total.maxDailyAmount, total.unit),
-          formatAmount(total.totalAmount, total.unit),
+          formatNumber(total.doseCount),
+          formatNumber(total.dayCount),
+          formatAmount(total.maxDailyAmount, total.doseUnit),
+          formatAmount(total.totalAmount, total.doseUnit),
         ],
       })),
     },

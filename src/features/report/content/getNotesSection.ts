@@ -1,59 +1,87 @@
 import { compact } from 'es-toolkit';
 
 import { i18n } from '../../../shared/i18n/i18n';
-import { formatFullDate, formatTime } from '../../../shared/locale/formatDateTime';
-import type { SectionContent, SectionInput } from './reportContent';
+import {
+  formatFullDate,
+  formatFullDateTime,
+  formatTime,
+} from '../../../shared/locale/formatDateTime';
+import { selectNamedNotes } from '../../notes/noteQueries';
+import type { Row, SectionContent } from '../documentContent';
+import type { SectionInput } from '../reportOptions';
+import { formatMedicationCell } from './formatValues';
 
 /** Bounds the page count, and with it the time and memory that a phone needs for the report. */
 const MAX_NOTE_COUNT = 500;
 
-const listLatestNotes = async ({ database, range }: SectionInput) => {
-  const query = database
+const countNotes = async ({ database, range }: SectionInput): Promise<number> => {
+  const { noteCount } = await database
     .selectFrom('note')
-    .where('date', '>=', range.firstDate)
-    .where('date', '<=', range.lastDate);
-  const { totalCount } = await query
-    .select(({ fn }) => fn.countAll<number>().as('totalCount'))
+    .select(({ fn }) => fn.countAll<number>().as('noteCount'))
+    .where(({ between }) => between('date', range.firstDate, range.lastDate))
     .executeTakeFirstOrThrow();
-  const notes = await query
-    .leftJoin('medication', 'medication.id', 'note.medicationId')
-    .select(['date', 'note.createdAt', 'type', 'text', 'mood', 'medication.name as medicationName'])
-    .orderBy('date', 'desc')
+  return noteCount;
+};
+
+const listLatestNotes = ({ database, range }: SectionInput) =>
+  selectNamedNotes(database)
+    .leftJoin('reading', 'reading.noteId', 'note.id')
+    .select(['bpm', 'context', 'variabilityIssue', 'takenAt'])
+    .select('reading.utcOffsetMinutes as readingOffsetMinutes')
+    .where(({ between }) => between('note.date', range.firstDate, range.lastDate))
+    .orderBy('note.date', 'desc')
     .orderBy('note.createdAt', 'desc')
     .limit(MAX_NOTE_COUNT)
     .execute();
-  return { notes, totalCount };
+
+type ReportNote = Awaited<ReturnType<typeof listLatestNotes>>[number];
+
+/** Returns the lines that name the reading of `note`, or none when it has no reading. */
+const describeReading = (note: ReportNote): string[] => {
+  const { bpm, context, takenAt } = note;
+  if (bpm === null || context === null || takenAt === null) {
+    return [];
+  }
+  const dateTime = formatFullDateTime(takenAt, note.readingOffsetMinutes);
+  return compact([
+    i18n.t('report:pdf.notes.reading', {
+      bpm: Math.round(bpm),
+      contextLabel: i18n.t(`measure:contexts.${context}`),
+    }),
+    note.variabilityIssue === 'unevenPulse' && i18n.t('report:pdf.notes.unevenReading'),
+    dateTime !== formatFullDateTime(note.createdAt, note.utcOffsetMinutes) &&
+      i18n.t('report:pdf.notes.readingTime', { dateTime }),
+  ]);
 };
 
-const describeNoteCount = (totalCount: number): string | undefined => {
-  if (totalCount > MAX_NOTE_COUNT) {
-    return i18n.t('report:pdf.notes.truncated', { listedCount: MAX_NOTE_COUNT, totalCount });
-  }
-  return totalCount === 0 ? i18n.t('report:pdf.notes.empty') : undefined;
-};
+const buildRow = (note: ReportNote): Row => ({
+  cells: [
+    [formatFullDate(note.date), formatTime(note.createdAt, note.utcOffsetMinutes)],
+    [
+      i18n.t(`notes:types.${note.type}`),
+      note.medicationName && formatMedicationCell(note.medicationName, note.medicationStrength),
+      ...describeReading(note),
+    ],
+    [note.mood !== null && i18n.t('report:pdf.notes.mood', { mood: note.mood }), note.text],
+  ].map(lines => compact(lines).join('\n')),
+});
 
 export const getNotesSection = async (input: SectionInput): Promise<SectionContent> => {
-  const { notes, totalCount } = await listLatestNotes(input);
+  const totalCount = await countNotes(input);
   return {
     title: i18n.t('report:pdf.notes.title'),
-    description: describeNoteCount(totalCount),
+    description:
+      totalCount > MAX_NOTE_COUNT
+        ? i18n.t('report:pdf.notes.truncated', { listedCount: MAX_NOTE_COUNT, totalCount })
+        : undefined,
+    emptyText: i18n.t('report:pdf.notes.empty'),
     table: {
       columns: [
-        { title: i18n.t('report:pdf.notes.date'), width: 14 },
-        { title: i18n.t('report:pdf.notes.subject'), width: 23 },
-        { title: i18n.t('report:pdf.notes.text'), width: 63 },
+        { title: i18n.t('report:pdf.notes.date'), width: 17 },
+        { title: i18n.t('report:pdf.notes.subject'), width: 30 },
+        { title: i18n.t('report:pdf.notes.text'), width: 53 },
       ],
-      rows: notes.map(({ date, createdAt, type, text, mood, medicationName }) => ({
-        cells: [
-          [formatFullDate(date), formatTime(createdAt)].join('\n'),
-          compact([
-            i18n.t(`notes:types.${type}`),
-            mood !== null && i18n.t('report:pdf.notes.mood', { mood }),
-            medicationName,
-          ]).join('\n'),
-          text,
-        ],
-      })),
+      rows: (await listLatestNotes(input)).map(buildRow),
     },
   };
 };

@@ -1,38 +1,46 @@
 import { i18n } from '../../../shared/i18n/i18n';
 import { formatFullDateTime } from '../../../shared/locale/formatDateTime';
-import type { Services } from '../../../shared/services/services';
+import type { DataServices } from '../../../shared/services/services';
+import { getProfile } from '../../profile/profile';
+import type { DocumentContent } from '../documentContent';
 import { REPORT_SECTIONS, type ReportOptions } from '../reportOptions';
 import { formatDateRange } from './formatValues';
 import { getAdherenceSection } from './getAdherenceSection';
 import { getAsNeededSection } from './getAsNeededSection';
+import { getCorrectedAmountsSection } from './getCorrectedAmountsSection';
 import { getHeartRateSection } from './getHeartRateSection';
 import { getNotesSection } from './getNotesSection';
 import { getWarningsSection } from './getWarningsSection';
-import type { ReportContent } from './reportContent';
 
 const SECTION_QUERIES = {
-  adherence: getAdherenceSection,
-  asNeeded: getAsNeededSection,
-  warnings: getWarningsSection,
-  heartRate: getHeartRateSection,
-  notes: getNotesSection,
+  // A count of taken doses would mislead without the doses that had another amount.
+  adherence: [getAdherenceSection, getCorrectedAmountsSection],
+  asNeeded: [getAsNeededSection],
+  warnings: [getWarningsSection],
+  heartRate: [getHeartRateSection],
+  notes: [getNotesSection],
 };
 
 /** Returns the texts and figures of a report. A section that is not included is not queried. */
 export const getReportContent = async (
-  { clock, database }: Pick<Services, 'clock' | 'database'>,
+  { clock, database }: DataServices,
   { range, sections: includedSections }: ReportOptions,
-): Promise<ReportContent> => {
+): Promise<DocumentContent> => {
+  const { patientName } = await getProfile(database);
   const sections = await Promise.all(
-    REPORT_SECTIONS.filter(section => includedSections.includes(section)).map(section =>
-      SECTION_QUERIES[section]({ database, range }),
-    ),
+    REPORT_SECTIONS.filter(section => includedSections.includes(section))
+      .flatMap(section => SECTION_QUERIES[section])
+      .map(getSection => getSection({ database, range })),
   );
+  const hasRows = sections.some(({ table }) => table.rows.length > 0);
+  const dateRange = formatDateRange(range);
   return {
-    dateRange: formatDateRange(range),
-    source: i18n.t('report:pdf.source', {
-      date: formatFullDateTime(clock.getNow()),
-    }),
-    sections: sections.some(({ table }) => table.rows.length > 0) ? sections : [],
+    title: i18n.t('report:pdf.title'),
+    subtitle: dateRange,
+    source: i18n.t('report:pdf.source', { date: formatFullDateTime(clock.getNow()) }),
+    shortTitle: i18n.t('report:pdf.shortTitle', { dateRange }),
+    patientName,
+    introduction: hasRows ? [] : [{ text: i18n.t('report:pdf.empty') }],
+    sections: hasRows ? sections : [],
   };
 };

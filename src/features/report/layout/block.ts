@@ -1,10 +1,10 @@
 import type { ChartShape } from '../../insights/chartGeometry';
-import { BODY_WIDTH, type TextStyle } from './pageStyle';
+import { getBodyWidth, type TextStyle } from './pageStyle';
 
 /** One line of text. `x` is its left edge and `y` its baseline. */
 export type TextLine = { text: string; x: number; y: number; style: TextStyle };
 
-/** A full-width part of the report that no page break divides. Its origin is its top left corner. */
+/** A full-width part of a document that no page break divides. Its origin is its top left corner. */
 export type Block = {
   height: number;
   shapes: ChartShape[];
@@ -19,7 +19,7 @@ export type Block = {
 export const buildDivider = (y: number): ChartShape => ({
   x: 0,
   y,
-  path: `M0,0H${BODY_WIDTH}`,
+  path: `M0,0H${getBodyWidth()}`,
   color: 'outlineVariant',
   strokeWidth: 0.5,
 });
@@ -27,6 +27,6 @@ export const buildDivider = (y: number): ChartShape => ({
 export const buildBackground = (height: number): ChartShape => ({
   x: 0,
   y: 0,
-  path: `M0,0H${BODY_WIDTH}V${height}H0Z`,
+  path: `M0,0H${getBodyWidth()}V${height}H0Z`,
   color: 'surfaceContainerHigh',
 });

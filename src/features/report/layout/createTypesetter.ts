@@ -12,6 +12,7 @@ const ANCHOR_WIDTH_FRACTIONS = { start: 0, middle: 0.5, end: 1 };
 type TextPosition = { x: number; top: number; anchor?: ChartLabel['anchor'] };
 
 export type Typesetter = {
+  measureWidth: (text: string, style: TextStyle) => number;
   /** Returns printable lines. All text that the user typed must pass through here. */
   breakLines: (text: string, style: TextStyle, maxWidth: number) => string[];
   positionLines: (lines: string[], style: TextStyle, position: TextPosition) => TextLine[];
@@ -32,6 +33,7 @@ export const createTypesetter = (fonts: Record<FontWeight, PDFFont>): Typesetter
     size * sumBy(Array.from(text), character => measureCharacter[weight](character));
 
   return {
+    measureWidth,
     breakLines: (text, style, maxWidth) => {
       const printableText = sanitizeText(text, codePoints);
       if (printableText.includes(REPLACEMENT_MARK)) {

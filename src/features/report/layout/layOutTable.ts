@@ -1,76 +1,86 @@
-import { compact, range as listIntegers, sumBy } from 'es-toolkit';
+import { compact, range as listIntegers } from 'es-toolkit';
 
 import type { ReadingContext } from '../../../shared/database/enums';
 import type { ChartShape } from '../../insights/chartGeometry';
 import { buildMarkerPath, SERIES_COLORS } from '../../insights/chartSeries';
-import type { Column, Row, Table } from '../content/reportContent';
+import type { Paragraph, Row, Table } from '../documentContent';
 import { buildBackground, buildDivider, type Block } from './block';
 import type { Typesetter } from './createTypesetter';
-import { BODY_WIDTH, TEXT_STYLES } from './pageStyle';
+import { applyEmphasis, TEXT_STYLES, type TextStyle } from './pageStyle';
+import { CELL_PADDING, positionColumns, type PositionedColumn } from './positionColumns';
 
 const MARGIN_TOP = 4;
-const PADDING = { x: 5, y: 3 };
-const LINE_HEIGHT = TEXT_STYLES.body.lineHeight;
+const HEADER_PADDING = 4;
 const MARKER_SIZE = 5.5;
 const MARKER_INDENT = 14;
 /** A taller row is divided into several blocks, so that it can continue on the next page. */
 const MAX_LINES_PER_BLOCK = 16;
 
-type PositionedColumn = ReturnType<typeof positionColumns>[number];
+type TableContext = { columns: PositionedColumn[]; textStyle: TextStyle; typesetter: Typesetter };
 
-const positionColumns = (columns: Column[]) => {
-  const scale = BODY_WIDTH / sumBy(columns, ({ width }) => width);
-  return columns.map(({ title, width, isNumeric, isBold }, index) => {
-    const left = scale * sumBy(columns.slice(0, index), column => column.width) + PADDING.x;
-    const textWidth = scale * width - 2 * PADDING.x;
-    return {
-      title,
-      textWidth,
-      style: isBold ? TEXT_STYLES.bodyBold : TEXT_STYLES.body,
-      x: isNumeric ? left + textWidth : left,
-      anchor: isNumeric ? 'end' : 'start',
-    } as const;
-  });
-};
-
-const layOutHeader = (columns: PositionedColumn[], typesetter: Typesetter): Block => {
-  const height = LINE_HEIGHT + 2 * PADDING.y;
+const layOutHeader = ({ columns, typesetter }: TableContext): Block => {
+  const style = TEXT_STYLES.columnTitle;
+  const titles = columns.map(column => ({
+    ...column,
+    lines: typesetter.breakLines(column.title, style, column.textWidth),
+  }));
+  const lineCount = Math.max(...titles.map(({ lines }) => lines.length));
+  const height = lineCount * style.lineHeight + 2 * HEADER_PADDING;
   return {
     height,
     marginTop: MARGIN_TOP,
     keepsWithNext: true,
     shapes: [buildBackground(height)],
-    texts: columns.flatMap(({ title, x, anchor }) =>
-      typesetter.positionLines([title], TEXT_STYLES.columnTitle, { x, anchor, top: PADDING.y + 1 }),
+    texts: titles.flatMap(({ lines, x, anchor }) =>
+      typesetter.positionLines(lines, style, { x, anchor, top: HEADER_PADDING }),
     ),
   };
 };
 
-const buildMarker = (context: ReadingContext): ChartShape => ({
-  x: PADDING.x + MARKER_SIZE,
-  y: PADDING.y + LINE_HEIGHT / 2,
+const buildMarker = (context: ReadingContext, lineHeight: number): ChartShape => ({
+  x: CELL_PADDING.x + MARKER_SIZE,
+  y: CELL_PADDING.y + lineHeight / 2,
   path: buildMarkerPath(context, MARKER_SIZE),
   color: SERIES_COLORS[context],
 });
 
-const layOutRow = (row: Row, columns: PositionedColumn[], typesetter: Typesetter): Block[] => {
-  const cells = columns.map(({ x, anchor, style, textWidth }, index) => {
+/** Returns the lines of each cell of `row`. */
+const breakCells = (row: Row, { columns, textStyle, typesetter }: TableContext) =>
+  columns.map(({ x, anchor, isBold, textWidth }, index) => {
     const indent = row.marker && index === 0 ? MARKER_INDENT : 0;
-    const lines = typesetter.breakLines(row.cells[index] ?? '', style, textWidth - indent);
-    return { x: x + indent, anchor, style, lines };
+    const cell = row.cells[index] ?? '';
+    const paragraphs: Paragraph[] = typeof cell === 'string' ? [{ text: cell }] : cell;
+    return paragraphs.flatMap(({ text, emphasis = isBold ? 'bold' : 'regular' }) => {
+      const style = applyEmphasis(textStyle, emphasis);
+      return typesetter
+        .breakLines(text, style, textWidth - indent)
+        .map(line => ({ line, style, x: x + indent, anchor }));
+    });
   });
-  const lineCount = Math.max(...cells.map(({ lines }) => lines.length));
+
+const layOutRow = (row: Row, context: TableContext): Block[] => {
+  const { lineHeight } = context.textStyle;
+  const { positionLines } = context.typesetter;
+  const cells = breakCells(row, context);
+  const lineCount = Math.max(...cells.map(lines => lines.length));
 
   return listIntegers(0, lineCount, MAX_LINES_PER_BLOCK).map(startIndex => {
     const endIndex = Math.min(startIndex + MAX_LINES_PER_BLOCK, lineCount);
     const isLastBlock = endIndex === lineCount;
-    const top = startIndex === 0 ? PADDING.y : 0;
-    const height = top + (endIndex - startIndex) * LINE_HEIGHT + (isLastBlock ? PADDING.y : 0);
+    const top = startIndex === 0 ? CELL_PADDING.y : 0;
+    const height = top + (endIndex - startIndex) * lineHeight + (isLastBlock ? CELL_PADDING.y : 0);
     return {
       height,
-      shapes: compact([row.marker && buildMarker(row.marker), isLastBlock && buildDivider(height)]),
-      texts: cells.flatMap(({ x, anchor, style, lines }) =>
-        typesetter.positionLines(lines.slice(startIndex, endIndex), style, { x, anchor, top }),
+      shapes: compact([
+        row.marker && buildMarker(row.marker, lineHeight),
+        isLastBlock && !row.isGroupedWithNext && buildDivider(height),
+      ]),
+      texts: cells.flatMap(lines =>
+        lines
+          .slice(startIndex, endIndex)
+          .flatMap(({ line, style, x, anchor }, index) =>
+            positionLines([line], style, { x, anchor, top: top + index * lineHeight }),
+          ),
       ),
     };
   });
@@ -79,15 +89,12 @@ const layOutRow = (row: Row, columns: PositionedColumn[], typesetter: Typesetter
 /** `continuationTitle` is printed above the column titles on each further page. */
 export const layOutTable = (
   table: Table,
-  continuationTitle: Block,
+  { continuationTitle, textStyle }: { continuationTitle: Block; textStyle: TextStyle },
   typesetter: Typesetter,
 ): Block[] => {
-  if (table.rows.length === 0) {
-    return [];
-  }
-  const columns = positionColumns(table.columns);
-  const header = layOutHeader(columns, typesetter);
-  const rowBlocks = table.rows.flatMap(row => layOutRow(row, columns, typesetter));
+  const context = { columns: positionColumns(table.columns, typesetter), textStyle, typesetter };
+  const header = layOutHeader(context);
+  const rowBlocks = table.rows.flatMap(row => layOutRow(row, context));
   return [
     header,
     ...rowBlocks.map(block => ({ ...block, repeatedHeaders: [continuationTitle, header] })),

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import type { Block } from './block';
-import { BODY_HEIGHT } from './pageStyle';
+import { getBodyHeight } from './pageStyle';
 
 /** `top` is the distance from the top margin of the page. */
 export type PositionedBlock = Block & { top: number };
@@ -31,7 +31,7 @@ export const paginateBlocks = (blocks: Block[]): PositionedBlock[][] => {
   };
 
   for (const [index, block] of blocks.entries()) {
-    if (bottom + measureGroupHeight(blocks, index) > BODY_HEIGHT) {
+    if (bottom + measureGroupHeight(blocks, index) > getBodyHeight()) {
       page = [];
       pages.push(page);
       block.repeatedHeaders?.forEach(appendBlock);
