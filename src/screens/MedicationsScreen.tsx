@@ -8,15 +8,21 @@ import { EmptyState } from '../shared/ui/feedback/EmptyState';
 import { QueryContent } from '../shared/ui/feedback/QueryContent';
 import { Screen } from '../shared/ui/layout/Screen';
 import { MedicationList } from '../widgets/medications/list/MedicationList';
+import { MedicationListButton } from '../widgets/report/MedicationListButton';
 
 export const MedicationsScreen = () => {
   const { t } = useTranslation('medications');
   const navigation = useAppNavigation();
   const medicationsQuery = useMedications();
   const isEmpty = medicationsQuery.data?.length === 0;
+  const hasActiveMedication = medicationsQuery.data?.some(({ status }) => status === 'active');
 
   return (
-    <Screen title={t('title')} isScrollable={isEmpty}>
+    <Screen
+      title={t('title')}
+      action={hasActiveMedication && <MedicationListButton />}
+      isScrollable={isEmpty}
+    >
       <QueryContent query={medicationsQuery}>
         {medications =>
           isEmpty ? (
