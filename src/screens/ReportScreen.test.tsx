@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { parseLocalTime } from '../../test/support/builders';
-import { insertNotes } from '../../test/support/insertHistory';
+import { insertDoses, insertNotes } from '../../test/support/insertHistory';
 import { readPdfText, REPORT_TIMEOUT_MS } from '../../test/support/readPdfText';
 import { confirmPicker, pressControl, renderApp, runAndRender } from '../../test/support/renderApp';
 
-const PROGRESS_TEXT = 'Creating your report…';
+const PROGRESS_TEXT = 'Creating your PDF…';
 
 let app: Awaited<ReturnType<typeof renderApp>>;
 
@@ -103,6 +103,59 @@ it.each([
   await createPdf();
 
   expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+it('prints the name that the user has typed', async () => {
+  await runAndRender(() =>
+    fireEvent.changeText(screen.getByLabelText('Your name (optional)'), ' Ana Souza '),
+  );
+
+  await createPdf();
+
+  expect(await readSharedText()).toContain('Patient: Ana Souza');
+});
+
+it('triggers no sync', async () => {
+  const refreshTimeZone = jest.spyOn(app.clock, 'refreshTimeZone');
+
+  await createPdf();
+  await pressControl('Export CSV');
+
+  expect(refreshTimeZone).not.toHaveBeenCalled();
+});
+
+describe('Export CSV', () => {
+  const addTakenDose = () =>
+    runAndRender(async () => insertDoses(app.database, await app.addMedication(), [{}]));
+
+  it('shares the doses of the chosen dates', async () => {
+    await addTakenDose();
+    await pressControl('Last 7 days', 'radio');
+
+    await pressControl('Export CSV');
+
+    await waitFor(() => expect(app.fileSystem.sharedFiles).toHaveLength(1));
+    expect(app.fileSystem.sharedFiles[0]).toMatchObject({
+      name: 'dosebeat-doses-2027-02-23-to-2027-03-01.csv',
+      mimeType: 'text/csv',
+      content: expect.stringContaining('Metformin'),
+    });
+  });
+
+  it('says that the dates have no doses', async () => {
+    await pressControl('Export CSV');
+
+    expect(await screen.findByText(/No doses were recorded in these dates/)).toBeOnTheScreen();
+  });
+
+  it('shows an error when the file cannot be written', async () => {
+    await addTakenDose();
+    jest.spyOn(app.fileSystem, 'shareFile').mockRejectedValue(new Error('ENOSPC'));
+
+    await pressControl('Export CSV');
+
+    expect(await screen.findByText(/could not be shared/)).toBeOnTheScreen();
+  });
 });
 
 describe('with a name that the font cannot print', () => {

@@ -1,11 +1,15 @@
 import fontkit from '@pdf-lib/fontkit';
 import { range as listIntegers } from 'es-toolkit';
+import { PDFDocument } from 'pdf-lib';
 
+import { applyTestLocale } from '../../../test/support/applyTestLocale';
 import { DEFAULT_DATE } from '../../../test/support/builders';
 import { insertNotes, insertReadings } from '../../../test/support/insertHistory';
 import { readPdfText } from '../../../test/support/readPdfText';
 import { startTestApp } from '../../../test/support/startTestApp';
+import { editIntake } from '../doses/commands/takeCommands';
 import { getTrailingRange } from '../insights/periods';
+import { updateProfile } from '../profile/profile';
 import { createReport } from './createReport';
 import { REPORT_SECTIONS } from './reportOptions';
 
@@ -51,8 +55,56 @@ it('prints nothing from a section that is not included', async () => {
 
   const { text } = await createAndReadReport({ sections: ['heartRate'] });
 
-  expect(text).toContain('Average resting BPM 70');
+  expect(text).toContain('Resting BPM, period average 70');
   expect(text).not.toMatch(/Metformin|adherence/);
+});
+
+it('prints each strength of a changed medication with its own dates and counts', async () => {
+  const medication = await app.addMedication({ name: 'Lisinopril', strength: '10 mg' });
+  await app.takeDosesOnTime('2027-03-01 08:00', '2027-03-02 08:00');
+  await app.editMedication(medication, { strength: '40 mg', effectiveDate: '2027-03-03' });
+  await app.takeDosesOnTime('2027-03-04 08:00');
+
+  const { text } = await createAndReadReport({ range: getTrailingRange('2027-03-04', 30) });
+
+  expect(text).toContain(
+    'Lisinopril 10 mg 1 tablet · Every day at 8:00 AM Mar 1, 2027 – Mar 2, 2027 2 0 0 100% ' +
+      'Lisinopril 40 mg 1 tablet · Every day at 8:00 AM Mar 3, 2027 – Mar 4, 2027 1 0 1 50%',
+  );
+});
+
+it('prints a dose whose amount was corrected', async () => {
+  await app.addMedication();
+  await app.takeDosesOnTime('08:00');
+  await app.runCommand(editIntake, { doseId: (await app.getDose('08:00')).id, amount: 4 });
+
+  const { text } = await createAndReadReport();
+
+  expect(text).toContain('Metformin 4 tablets 1 tablet Mar 1, 2027 at 8:00 AM 1');
+});
+
+it('says which readings the resting average covers', async () => {
+  await insertReadings(app.database, [
+    { date: '2027-01-01' },
+    { date: '2027-02-10' },
+    { date: '2027-02-20' },
+    { context: 'exercise' },
+  ]);
+
+  const { text } = await createAndReadReport();
+
+  expect(text).toContain('this whole period: 2 readings (Feb 10, 2027 – Feb 20, 2027)');
+});
+
+it.each([
+  ['en-US', { width: 612, height: 792 }],
+  ['en-GB', { width: 595.28, height: 841.89 }],
+])('uses the paper size of %s', async (languageTag, expected) => {
+  await applyTestLocale(languageTag);
+
+  const { file } = await createReport(app, OPTIONS, () => {});
+
+  expect((await PDFDocument.load(file.chunks[0])).getPage(0).getSize()).toEqual(expected);
 });
 
 describe('a reading with an uneven pulse', () => {
@@ -61,7 +113,7 @@ describe('a reading with an uneven pulse', () => {
   it('is omitted from the resting average', async () => {
     await insertReadings(app.database, [{ bpm: 70 }, UNEVEN_READING]);
 
-    expect((await createAndReadReport()).text).toContain('Average resting BPM 70');
+    expect((await createAndReadReport()).text).toContain('Resting BPM, period average 70');
   });
 
   it('has its own row, also as the only reading', async () => {
@@ -131,6 +183,20 @@ describe('a report of several pages', () => {
         expect.stringMatching(`Page ${pageNumber} of 3 .*not a medical device`),
       ),
     );
+  });
+
+  it('names the patient on every page', async () => {
+    await updateProfile(app, { patientName: 'Zoë Müller' });
+
+    const { pages } = await createAndReadReport();
+
+    expect(pages).toEqual(Array(3).fill(expect.stringContaining('Zoë Müller')));
+  });
+
+  it('names the empty sections on the first page', async () => {
+    const { pages } = await createAndReadReport();
+
+    expect(pages[0]).toContain('No doses taken despite a warning. No pulse readings.');
   });
 
   it('repeats the section title and the column titles', async () => {

@@ -53,7 +53,7 @@ const describeRegimenLine = (line: LineOf<'regimen'>): string => {
 };
 
 const describePauseLine = ({ pause, dates }: LineOf<'pause'>): string => {
-  if (pause.kind === 'archive') {
+  if (pause.kind === 'archive' && pause.lastDate === null) {
     return i18n.t('report:pdf.adherence.archived');
   }
   // A pause that reaches beyond the report gives its own dates, so that it does not seem to end.

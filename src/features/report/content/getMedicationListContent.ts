@@ -13,11 +13,13 @@ import {
   toCalendarDate,
   type CalendarDate,
 } from '../../../shared/time/calendarDate';
+import { getUtcOffsetMinutes } from '../../../shared/time/utcOffset';
 import { formatAmount } from '../../medications/amounts';
 import type { Medication } from '../../medications/medication';
 import { listMedications } from '../../medications/medicationQueries';
 import { getProfile } from '../../profile/profile';
 import type { Cell, DocumentContent, Paragraph, Row } from '../documentContent';
+import { formatUtcOffset } from '../formatUtcOffset';
 import { describeCurrentRegimen } from './describeCurrentRegimen';
 import { formatMedicationCell, joinNumbersToUnits } from './formatValues';
 import { listLastIntakes, type LastIntake } from './listLastIntakes';
@@ -50,6 +52,8 @@ const describeLastIntake = (medication: Medication, intake: LastIntake | undefin
       time: formatTime(actedAt, utcOffsetMinutes),
       amount: joinNumbersToUnits(formatAmount(intake.amount, intake.unit)),
     }),
+    // After travel, the reader needs the offset to tell how long ago the intake was.
+    utcOffsetMinutes !== getUtcOffsetMinutes(actedAt) && formatUtcOffset(utcOffsetMinutes),
     !isSameProduct && formatMedicationCell(name, strength),
   ]).join('\n');
 };

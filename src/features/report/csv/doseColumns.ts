@@ -1,9 +1,9 @@
-import { minutesInHour } from 'date-fns/constants';
 import { memoize } from 'es-toolkit';
 
 import { i18n } from '../../../shared/i18n/i18n';
 import { toWallTime } from '../../../shared/time/wallTime';
 import { formatUnitName } from '../../medications/amounts';
+import { formatUtcOffset } from '../formatUtcOffset';
 import { formatCsvNumber, formatCsvText } from './csvFormat';
 import type { ExportedDose } from './listDosePages';
 
@@ -14,15 +14,6 @@ const formatDateTime = (instant: number | null, utcOffsetMinutes: number): strin
   instant === null
     ? ''
     : new Date(toWallTime(instant, utcOffsetMinutes)).toISOString().slice(0, 16).replace('T', ' ');
-
-/** Formats -210 as "UTC-03:30". */
-const formatUtcOffset = (offsetMinutes: number): string => {
-  const minutes = Math.abs(offsetMinutes);
-  const digits = [Math.floor(minutes / minutesInHour), minutes % minutesInHour]
-    .map(value => String(value).padStart(2, '0'))
-    .join(':');
-  return `UTC${offsetMinutes < 0 ? '-' : '+'}${digits}`;
-};
 
 /** Returns the columns in order. Each text is translated once, not once for each dose. */
 export const createDoseColumns = (): DoseColumn[] => {
