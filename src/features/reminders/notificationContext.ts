@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
 
 import type { Services } from '../../shared/services/services';
+import { toCalendarDate } from '../../shared/time/calendarDate';
 import type { ProjectedDose } from '../doses/dose';
 import type { DoseFacts } from '../doses/projection/doseFacts';
 import { loadDoseFacts } from '../doses/projection/loadDoseFacts';
 import { projectTimeline } from '../doses/projection/projectDoses';
 import { compareByName } from '../medications/medicationQueries';
+import { findCurrentPause } from '../medications/pause';
 import { readNotifierState, type NotifierState } from './notifierState';
 
 /** The number of scheduled notifications that iOS keeps. */
@@ -29,6 +31,15 @@ export type NotificationContext = {
 
 const DELIVERY_ENTRIES = sql<string>`(select json_group_array(json_array(doseId, dueAt)) from reminderDelivery)`;
 
+const projectNotifiedDoses = (facts: DoseFacts, now: number): ProjectedDose[] => {
+  const { pauses, status } = facts.medication;
+  const doses = projectTimeline(facts, now, { end: now + 1, extraCount: MAX_SCHEDULED_COUNT });
+  // The history of an archived or paused medication keeps its misses, but nothing may ask for them.
+  const isStopped =
+    status === 'archived' || findCurrentPause(pauses, toCalendarDate(now)) !== undefined;
+  return isStopped ? doses.filter(dose => dose.state !== 'missed') : doses;
+};
+
 export const loadNotificationContext = async ({
   clock,
   database,
@@ -42,14 +53,13 @@ export const loadNotificationContext = async ({
     .executeTakeFirstOrThrow();
   const allFacts = await loadDoseFacts(database, now);
   allFacts.sort((first, second) => compareByName(first.medication, second.medication));
-  const range = { end: now + 1, extraCount: MAX_SCHEDULED_COUNT };
   return {
     now,
     state,
     repeatMinutes,
     showsNames: showsNamesInNotifications === 1,
     allFacts,
-    timeline: allFacts.flatMap(facts => projectTimeline(facts, now, range)),
+    timeline: allFacts.flatMap(facts => projectNotifiedDoses(facts, now)),
     deliveredDueAtByDoseId: new Map(JSON.parse(deliveryEntries) as [string, number][]),
   };
 };

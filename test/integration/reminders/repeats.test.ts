@@ -1,7 +1,11 @@
 import { snoozeDoses } from '../../../src/features/doses/commands/stateCommands';
+import { archiveMedication } from '../../../src/features/prescriptions/pauseCommands';
 import { updateProfile } from '../../../src/features/profile/profile';
 import { buildIntervalSchedule, buildSchedule, parseLocalTime } from '../../support/builders';
 import { startReminderApp } from '../../support/startReminderApp';
+
+const startWithWeeklyDose = (options = {}) =>
+  startReminderApp({ ...options, schedules: [buildSchedule({ type: 'weekdays', weekdays: [1] })] });
 
 describe.each(['android', 'ios'] as const)('on %s', platform => {
   it('repeats a reminder every 30 minutes until its dose is missed', async () => {
@@ -63,10 +67,7 @@ describe.each(['android', 'ios'] as const)('on %s', platform => {
   });
 
   it('mentions a missed weekly dose once more on the next day', async () => {
-    const app = await startReminderApp({
-      platform,
-      schedules: [buildSchedule({ type: 'weekdays', weekdays: [1] })],
-    });
+    const app = await startWithWeeklyDose({ platform });
 
     await app.advanceClockWhileClosed('2027-03-07 08:00');
 
@@ -76,15 +77,22 @@ describe.each(['android', 'ios'] as const)('on %s', platform => {
 });
 
 it('does not mention a weekly dose that was taken late', async () => {
-  const app = await startReminderApp({
-    schedules: [buildSchedule({ type: 'weekdays', weekdays: [1] })],
-  });
+  const app = await startWithWeeklyDose();
   await app.advanceClock('18:00');
 
   await app.takeDose('08:00');
   await app.advanceClockWhileClosed('2027-03-07 08:00');
 
   expect(app.listSoundTimes().at(-1)).toBe('09:30');
+});
+
+it('asks for no missed dose of an archived medication', async () => {
+  const app = await startWithWeeklyDose();
+  await app.advanceClock('11:00');
+
+  await app.runCommand(archiveMedication, app.medication.id);
+
+  expect(app.notifier.getSnapshot()).toMatchObject({ displayed: [], scheduled: [] });
 });
 
 it('does not mention a missed dose once it is halfway to the next', async () => {
