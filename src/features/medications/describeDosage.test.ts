@@ -1,6 +1,11 @@
 import { buildMedication, buildSchedule, DEFAULT_DATE } from '../../../test/support/builders';
 import { startWithSchedules } from '../../../test/support/startWithSchedules';
-import { describeComingChange, describeDosage, describeRegimenChange } from './describeDosage';
+import {
+  describeComingChange,
+  describeDosage,
+  describeRegimenChange,
+  summarizeDosage,
+} from './describeDosage';
 
 it('describes each schedule with its own amount', () => {
   const schedules = [buildSchedule(), buildSchedule({ times: ['20:00'], amount: 2 })];
@@ -24,6 +29,20 @@ it('describes the current and the coming steps of a taper with their dates', () 
     '2 tablets · Every day at 8:00 AM, from Sun, Mar 7 through Tue, Mar 9',
     '1 tablet · Every day at 8:00 AM, from Wed, Mar 10',
   ]);
+});
+
+it.each([
+  [
+    '2027-03-03',
+    ['2 tablets · Every day at 8:00 AM, through Wed, Mar 3', 'Taper step 1 of 2, then 1 tablet'],
+  ],
+  ['2027-03-04', ['1 tablet · Every day at 8:00 AM, through Sat, Mar 6', 'Last step of the taper']],
+  ['2027-03-07', []],
+])('summarizes a taper on %s', (today, expected) => {
+  const steps = [2, 1].map(amount => ({ amount, times: ['08:00'], dayCount: 3 }));
+  const medication = buildMedication({ schedules: [buildSchedule({ type: 'taper', steps })] });
+
+  expect(summarizeDosage(medication, today)).toEqual(expected);
 });
 
 it.each([

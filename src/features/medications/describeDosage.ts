@@ -4,7 +4,7 @@ import { i18n } from '../../shared/i18n/i18n';
 import { formatDuration } from '../../shared/locale/formatDateTime';
 import { addCalendarDays, type CalendarDate } from '../../shared/time/calendarDate';
 import { describeCourse, formatDateForTarget, type TextTarget } from '../schedules/describeCourse';
-import type { Schedule } from '../schedules/schedule';
+import type { Schedule, ScheduleOf } from '../schedules/schedule';
 import { formatAmount } from './amounts';
 import { formatMedicationLabel, getDoseAmount, type Medication } from './medication';
 import { getEffectiveDate, getMinGapMs, type RegimenFields } from './regimen';
@@ -45,6 +45,38 @@ export const describeDosage = (
         schedule: describeCourse(schedule, referenceDate, target),
       }),
     );
+
+const summarizeTaper = (
+  dosage: Dosage,
+  taper: ScheduleOf<'taper'>,
+  today: CalendarDate,
+): string[] => {
+  const [currentLine, ...laterLines] = describeDosage({ ...dosage, schedules: [taper] }, today);
+  if (currentLine === undefined) {
+    return [];
+  }
+  const stepCount = taper.steps.length;
+  const stepNumber = stepCount - laterLines.length;
+  const nextStep = taper.steps[stepNumber];
+  return [
+    currentLine,
+    nextStep
+      ? i18n.t('schedules:taperStep', {
+          stepNumber,
+          stepCount,
+          nextAmount: formatAmount(nextStep.amount, dosage.doseUnit),
+        })
+      : i18n.t('schedules:lastTaperStep'),
+  ];
+};
+
+/** Like `describeDosage`, but a taper has only its current step and a line for its progress. */
+export const summarizeDosage = (dosage: Dosage, today: CalendarDate): string[] =>
+  sortBy(dosage.schedules, ['startDate']).flatMap(schedule =>
+    schedule.type === 'taper'
+      ? summarizeTaper(dosage, schedule, today)
+      : describeDosage({ ...dosage, schedules: [schedule] }, today),
+  );
 
 /** Returns a line for the minimum gap and one for the daily maximum, where they are set. */
 export const describeLimits = (

@@ -4,10 +4,14 @@ import Flag from 'lucide-react-native/icons/flag';
 import House from 'lucide-react-native/icons/house';
 import { useTranslation } from 'react-i18next';
 
-import { describeComingChange, describeDosage } from '../../../features/medications/describeDosage';
+import {
+  describeComingChange,
+  summarizeDosage,
+} from '../../../features/medications/describeDosage';
 import { describePause } from '../../../features/medications/describePause';
 import type { Medication } from '../../../features/medications/medication';
 import type { CourseState } from '../../../features/prescriptions/courseStates';
+import { joinNumbersToUnits } from '../../../features/report/content/formatValues';
 import type { CalendarDate } from '../../../shared/time/calendarDate';
 import { AppText } from '../../../shared/ui/primitives/AppText';
 import { StatusLine } from './StatusLine';
@@ -24,7 +28,7 @@ type RegimenSummaryProps = {
 /** The dosage of a medication, and a line for each exception to it. */
 export const RegimenSummary = ({ medication, course, today }: RegimenSummaryProps) => {
   const { t } = useTranslation('medications');
-  const lines = describeDosage(medication, today);
+  const lines = summarizeDosage(medication, today);
   if (lines.length > MAX_DOSAGE_LINE_COUNT) {
     const omittedLines = lines.splice(MAX_DOSAGE_LINE_COUNT - 1);
     lines.push(t('moreLines', { count: omittedLines.length }));
@@ -35,7 +39,7 @@ export const RegimenSummary = ({ medication, course, today }: RegimenSummaryProp
     <>
       {lines.map((line, index) => (
         <AppText key={index} variant="caption">
-          {line}
+          {joinNumbersToUnits(line)}
         </AppText>
       ))}
       {medication.status === 'active' && (
@@ -49,7 +53,11 @@ export const RegimenSummary = ({ medication, course, today }: RegimenSummaryProp
             />
           ))}
           {comingChangeText !== null && (
-            <StatusLine icon={CalendarClock} color="primary" text={comingChangeText} />
+            <StatusLine
+              icon={CalendarClock}
+              color="primary"
+              text={joinNumbersToUnits(comingChangeText)}
+            />
           )}
           {medication.homeTimeZone !== null && (
             <StatusLine icon={House} color="primary" text={t('keepsHomeTime')} />
