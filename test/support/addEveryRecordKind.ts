@@ -1,13 +1,14 @@
 import { skipDoses, snoozeDoses } from '../../src/features/doses/commands/stateCommands';
 import { takeUnscheduledDose } from '../../src/features/doses/commands/takeCommands';
 import { saveReading } from '../../src/features/heartRate/readingCommands';
-import { setMedicationStatus } from '../../src/features/medications/medicationCommands';
 import { upsertNote } from '../../src/features/notes/noteCommands';
+import { archiveMedication, pauseMedication } from '../../src/features/prescriptions/pauseCommands';
 import { completeOnboarding } from '../../src/features/profile/onboarding';
 import { updateProfile } from '../../src/features/profile/profile';
 import { saveThemePreference } from '../../src/features/profile/themePreference';
+import { DEFAULT_TIME_ZONE } from '../setup/timeZone';
 import type { TestApp } from './backupHelpers';
-import { buildIntervalSchedule, buildSchedule } from './builders';
+import { buildIntervalSchedule, buildSchedule, parseLocalTime } from './builders';
 import { startTestApp } from './startTestApp';
 
 /** The local time at which `addEveryRecordKind` leaves the clock. */
@@ -26,6 +27,14 @@ const addMedications = async (app: TestApp) => {
         cycleOffDays: 6,
         startDate: '2027-03-03',
         endDate: '2027-06-30',
+      }),
+      buildSchedule({ id: 'monthly', type: 'monthly', monthDays: [31], intervalMonths: 1 }),
+      buildIntervalSchedule(240, '2027-04-01 12:00', { id: 'dayInterval' }),
+      buildSchedule({
+        id: 'taper',
+        type: 'taper',
+        startDate: '2027-07-01',
+        steps: [{ amount: 2, times: ['20:00'], dayCount: 3 }],
       }),
     ],
   });
@@ -52,7 +61,7 @@ const addMedications = async (app: TestApp) => {
     strength: '500 mg',
     stockCount: 30,
     refillThreshold: 5,
-    notes: 'With breakfast',
+    instructions: 'With breakfast',
     schedules: [buildSchedule({ id: 'daily', times: ['08:00', '20:00'] })],
   });
 };
@@ -102,15 +111,38 @@ const addEveryRecordKind = async (app: TestApp): Promise<void> => {
     amount: 4,
     isWarningAccepted: true,
   });
-  await app.runCommand(setMedicationStatus, { medicationId: 'ibuprofen', status: 'archived' });
+  await app.runCommand(archiveMedication, 'ibuprofen');
 
+  await app.changeTimeZone('America/Chicago');
+  await app.changeTimeZone(DEFAULT_TIME_ZONE);
   await app.advanceClock(POPULATED_TIME);
   const dueTime = '2027-03-02 08:00';
   await app.takeDose(dueTime, metformin);
   await app.runCommand(skipDoses, [(await app.getDose(dueTime, { id: 'amoxicillin' })).id]);
-  await app.runCommand(snoozeDoses, [(await app.getDose(dueTime, { id: 'warfarin' })).id]);
+  await app.runCommand(snoozeDoses, {
+    doseIds: [(await app.getDose(dueTime, { id: 'warfarin' })).id],
+  });
   await app.editMedication(metformin, { schedules: [buildSchedule({ id: 'daily' })] });
+  await app.editMedication(metformin, {
+    doseAmount: 1 / 3,
+    schedules: [buildSchedule({ id: 'daily' })],
+    effectiveDate: '2027-03-08',
+  });
+  await app.runCommand(pauseMedication, {
+    medicationId: 'warfarin',
+    firstDate: '2027-03-10',
+    lastDate: '2027-03-12',
+  });
   await addReadingAndNotes(app);
+  // The clock goes back past an edit, which stores a rollback.
+  await app.advanceClock('2027-03-02 08:06');
+  await app.runCommand(pauseMedication, {
+    medicationId: 'metformin',
+    firstDate: '2027-04-01',
+    lastDate: null,
+  });
+  app.clock.setNow(parseLocalTime(POPULATED_TIME));
+  await app.runtime.syncAppState();
 };
 
 export const startPopulatedApp = async (): Promise<TestApp> => {

@@ -2,8 +2,7 @@ import { POPULATED_TIME, startPopulatedApp } from '../../../test/support/addEver
 import { dumpTables, type TestApp } from '../../../test/support/backupHelpers';
 import { startTestApp } from '../../../test/support/startTestApp';
 import { isOnboardingComplete } from '../profile/onboarding';
-import { SAVE_FAILURE_ID } from '../reminders/notificationIds';
-import { buildMessagePayload } from '../reminders/notificationPayloads';
+import { displaySaveFailure } from '../reminders/handleNotificationAction';
 import { deleteAllData } from './deleteAllData';
 import { shareBackup } from './shareBackup';
 
@@ -30,7 +29,7 @@ describe('the database file', () => {
     return STORED_TEXTS.filter(text => bytes.includes(text));
   };
 
-  beforeEach(() => app.addMedication({ notes: 'Overflow '.repeat(5000) }));
+  beforeEach(() => app.addMedication({ instructions: 'Overflow '.repeat(5000) }));
 
   it('holds the stored text before the deletion', () => {
     expect(listTextsInFile()).toEqual(STORED_TEXTS);
@@ -44,7 +43,7 @@ describe('the database file', () => {
 });
 
 it('removes scheduled and displayed notifications', async () => {
-  await app.notifier.display(SAVE_FAILURE_ID, buildMessagePayload('saveFailure'));
+  await displaySaveFailure(app.services, []);
 
   await runDeleteAllData();
 

@@ -128,7 +128,7 @@ export const doseSchema = z.object({
   state: z.enum(DOSE_STATES),
   overdoseFlag: flagSchema,
   deductedStock: stockCountSchema.default(0),
-  stockRevision: counterSchema.default(0),
+  stockRevision: z.int32().default(0),
   isOptional: flagSchema,
 });
 

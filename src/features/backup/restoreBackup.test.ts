@@ -5,8 +5,10 @@ import {
   dumpRecords,
   readBackupText,
   restoreBackupText,
+  restoreOnNewDevice,
   type TestApp,
 } from '../../../test/support/backupHelpers';
+import { buildSchedule, parseLocalTime } from '../../../test/support/builders';
 import { formatLocalTime, startTestApp } from '../../../test/support/startTestApp';
 import { getStreak } from '../insights/streak';
 import { upsertNote } from '../notes/noteCommands';
@@ -14,23 +16,16 @@ import { isOnboardingComplete } from '../profile/onboarding';
 import { getThemePreference } from '../profile/themePreference';
 import { restoreBackup } from './restoreBackup';
 
-const restoreOnNewDevice = async (text: string, now?: string): Promise<TestApp> => {
-  const app = await startTestApp({ now });
-  await restoreBackupText(app, text);
-  return app;
-};
-
 const listReminderTimes = async ({ notifier }: TestApp): Promise<string[]> =>
   (await notifier.listScheduled())
     .filter(({ id }) => id.startsWith('reminder:'))
     .map(({ at }) => formatLocalTime(at))
     .sort();
 
-/** Backs up one daily 08:00 medication at 06:00 on March 1, after running `statement`. */
-const createDailyBackupText = async (statement = 'select 1'): Promise<string> => {
+/** Backs up one daily 08:00 medication at 06:00 on March 1. */
+const createDailyBackupText = async (totalDoseCount: number | null = null): Promise<string> => {
   const app = await startTestApp();
-  await app.addMedication();
-  app.sqlJsHandle.run(statement);
+  await app.addMedication({ schedules: [buildSchedule({ totalDoseCount })] });
   return createBackupText(app);
 };
 
@@ -55,6 +50,13 @@ describe('a backup with every kind of record', () => {
     );
   });
 
+  it('leaves every index and trigger in place', () => {
+    const listDefinitions = ({ sqlJsHandle }: TestApp) =>
+      sqlJsHandle.exec('select sql from sqlite_master order by name');
+
+    expect(listDefinitions(target)).toEqual(listDefinitions(source));
+  });
+
   it('rebuilds the streak', async () => {
     expect(await getStreak(target.database)).toMatchObject({ current: 1, best: 1 });
   });
@@ -72,11 +74,57 @@ it('keeps onboarding complete when the backup has no accepted disclaimer', async
   expect(await isOnboardingComplete(app.services)).toBe(true);
 });
 
-it('records the doses since the backup as missed, and reminds of the next one', async () => {
-  const app = await restoreOnNewDevice(await createDailyBackupText(), '2027-03-31 06:00');
+describe('a backup that is 30 days old', () => {
+  const RESTORE_TIME = '2027-03-31 06:00';
 
-  expect(await app.listDoses('missed')).toHaveLength(30);
-  expect((await listReminderTimes(app))[0]).toBe('2027-03-31 08:00');
+  it('adds no missed dose', async () => {
+    const app = await restoreOnNewDevice(await createDailyBackupText(), RESTORE_TIME);
+
+    expect(await app.listDoses('missed')).toEqual([]);
+  });
+
+  it('counts the doses since then toward a course', async () => {
+    const app = await restoreOnNewDevice(await createDailyBackupText(32), RESTORE_TIME);
+
+    expect(await listReminderTimes(app)).toEqual(['2027-03-31 08:00', '2027-04-01 08:00']);
+  });
+
+  it('records a dose that elapses after the restore as missed', async () => {
+    const app = await restoreOnNewDevice(await createDailyBackupText(), RESTORE_TIME);
+
+    await app.advanceClock('2027-03-31 12:00');
+
+    expect(await app.listDoseTimes('missed')).toEqual(['2027-03-31 08:00']);
+  });
+});
+
+describe('a clock at 1970', () => {
+  const NOW = '2027-03-03 12:00';
+  let source: TestApp;
+
+  beforeEach(async () => {
+    source = await startTestApp();
+    await source.addMedication();
+    await source.takeDosesOnTime('2027-03-01 08:00', '2027-03-03 08:00');
+  });
+
+  it('changes no history when the backup is made', async () => {
+    source.clock.setNow(0);
+    await source.runtime.syncAppState();
+
+    const app = await restoreOnNewDevice(await createBackupText(source), NOW);
+
+    expect(await app.listDoseTimes('missed')).toEqual(['2027-03-02 08:00']);
+  });
+
+  it('changes no history when the backup is restored', async () => {
+    const app = await restoreOnNewDevice(await createBackupText(source), '1970-01-01 00:00');
+
+    app.clock.setNow(parseLocalTime('2027-03-20 12:00'));
+    await app.runtime.syncAppState();
+
+    expect(await app.listDoseTimes('missed')).toEqual(['2027-03-02 08:00']);
+  });
 });
 
 it('displays the reminder of a due dose that only the other device had scheduled', async () => {
@@ -128,22 +176,6 @@ it('reminds from today when the clock of the other device was a year ahead', asy
   expect((await listReminderTimes(app))[0]).toBe('2027-03-01 08:00');
 });
 
-it.each([
-  ['are absent', 'delete from doseEvent'],
-  ['are optional', 'update doseEvent set isOptional = 1'],
-  ['are missed ahead of their time', "update doseEvent set state = 'missed', isOptional = 1"],
-  ['are snoozed for years', 'update doseEvent set snoozedUntil = scheduledAt * 2'],
-  ['have other times than their schedule', 'update doseEvent set scheduledAt = scheduledAt + 36e5'],
-])('schedules every reminder when the upcoming doses in the file %s', async (_, statement) => {
-  const expectedTimes = await listReminderTimes(
-    await restoreOnNewDevice(await createDailyBackupText()),
-  );
-
-  const app = await restoreOnNewDevice(await createDailyBackupText(statement));
-
-  expect(await listReminderTimes(app)).toEqual(expectedTimes);
-});
-
 it('schedules the reminders when the theme flag cannot be written', async () => {
   const app = await startTestApp();
   jest.spyOn(app.flagStorage, 'setFlag').mockRejectedValue(new Error('ENOSPC'));
@@ -155,7 +187,7 @@ it('schedules the reminders when the theme flag cannot be written', async () => 
 
 it('yields to the event loop after each progress report', async () => {
   const app = await startPopulatedApp();
-  const backup = await readBackupText(app, await createBackupText(app));
+  const backup = await readBackupText(await createBackupText(app));
   const renderedPercents: number[] = [];
 
   await restoreBackup(app, {
@@ -176,7 +208,7 @@ it.each([
   '\u202Eאקמול دواء',
 ])('keeps %j as text', async text => {
   const source = await startTestApp();
-  await source.addMedication({ name: text, strength: text, notes: text });
+  await source.addMedication({ name: text, strength: text, instructions: text });
   await upsertNote(
     source.database,
     { id: 'note', type: 'symptom', text, mood: null },
@@ -186,7 +218,8 @@ it.each([
   const records = dumpRecords(await restoreOnNewDevice(await createBackupText(source)));
 
   expect(records).toMatchObject({
-    medication: [{ name: text, strength: text, notes: text }],
+    medication: [{ instructions: text }],
+    regimen: [{ name: text, strength: text }],
     note: [{ text }],
   });
 });

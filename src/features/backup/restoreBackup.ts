@@ -4,7 +4,7 @@ import { dropIndexes } from '../../shared/database/dropIndexes';
 import { executeStatements } from '../../shared/database/executeStatements';
 import { insertRows } from '../../shared/database/insertRows';
 import { applyMigrations, resetDatabase } from '../../shared/database/migrateDatabase';
-import { runSchemaTransaction } from '../../shared/database/runSchemaTransaction';
+import { checkForeignKeys, runSchemaTransaction } from '../../shared/database/runSchemaTransaction';
 import type { Database, DatabaseSchema } from '../../shared/database/schema';
 import {
   createProgressReporter,
@@ -31,6 +31,17 @@ const insertRecords = async (transaction: Database, { backup, onProgress }: Rest
   }
 };
 
+/** The migration builds new indexes, so it needs none of those of version 1. */
+const migrateVersion1 = async (transaction: Database, backupCreatedAt: number) => {
+  // The migration would silently leave out a schedule whose medication is missing.
+  await checkForeignKeys(transaction);
+  // A backup omits the columns that date the last sync.
+  await sql`
+    update medication set dosesInvalidatedAt = ${backupCreatedAt} where status = 'active'
+  `.execute(transaction);
+  await applyMigrations(transaction);
+};
+
 /** Fills the tables of the backup's own version, and migrates them as an update of the app does. */
 const replaceTables = async (transaction: Database, input: RestoreInput) => {
   const { version, createdAt } = input.backup;
@@ -39,14 +50,11 @@ const replaceTables = async (transaction: Database, input: RestoreInput) => {
   const indexStatements = await dropIndexes(transaction, 'doseEvent');
   await insertRecords(transaction, input);
   if (version === 1) {
-    // Version 1 kept the time of its last sync here. Its migration builds new indexes.
-    await sql`
-      update medication set dosesInvalidatedAt = ${createdAt} where status = 'active'
-    `.execute(transaction);
+    await migrateVersion1(transaction, createdAt);
   } else {
     await executeStatements(transaction, indexStatements);
+    await applyMigrations(transaction);
   }
-  await applyMigrations(transaction);
 };
 
 /** Sets the state that a backup does not hold. */

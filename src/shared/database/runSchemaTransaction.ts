@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { Database } from './schema';
 
-const checkForeignKeys = async (transaction: Database): Promise<void> => {
+export const checkForeignKeys = async (transaction: Database): Promise<void> => {
   const { rows } = await sql<{ table: string; parent: string }>`
     select "table", parent from pragma_foreign_key_check limit 1
   `.execute(transaction);

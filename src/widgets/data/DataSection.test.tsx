@@ -21,8 +21,7 @@ beforeEach(async () => {
 
 const findText = (text: string | RegExp) => screen.findByText(text, {}, PROGRESS_WAIT_OPTIONS);
 
-const listMedicationNames = async () =>
-  (await listMedications(app.database)).map(({ name }) => name);
+const listMedicationNames = async () => (await listMedications(app)).map(({ name }) => name);
 
 const pickFile = async (text: string | null, sizeBytes?: number) => {
   app.fileSystem.setPickedFile(text, sizeBytes);
@@ -89,14 +88,20 @@ describe('Restore', () => {
       text: BACKUP_TEXT.replace('"version":1', '"version":999'),
     },
     { title: 'This backup is damaged', text: BACKUP_TEXT.replace('"bpm":72', '"bpm":-1') },
-    {
-      title: 'This backup has entries that do not match',
-      text: BACKUP_TEXT.replace('"id":"warfarin"', '"id":"other"'),
-    },
   ])('says "$title" and keeps the data', async ({ title, text, sizeBytes }) => {
     await pickFile(text, sizeBytes);
 
     expect(await findText(title)).toBeOnTheScreen();
+    expect(await listMedicationNames()).toEqual(['Lisinopril']);
+  });
+
+  it('says when entries do not match, and keeps the data', async () => {
+    await pickFile(BACKUP_TEXT.replace('"id":"warfarin"', '"id":"other"'));
+    await findText('Restore this backup?');
+
+    await pressControl('Replace my data');
+
+    expect(await findText('This backup has entries that do not match')).toBeOnTheScreen();
     expect(await listMedicationNames()).toEqual(['Lisinopril']);
   });
 
@@ -119,7 +124,7 @@ describe('Restore', () => {
 
       expect(dialog).toHaveTextContent(/Made on Mar 2, 2027 at 8:05 AM/);
       expect(dialog).toHaveTextContent(/Medications4Doses6Pulse readings1Notes2/);
-      expect(dialog).toHaveTextContent(/This replaces everything.*will show as missed/);
+      expect(dialog).toHaveTextContent(/This replaces everything.*do not take it again/);
     });
 
     it('keeps the data on Cancel', async () => {
@@ -177,7 +182,7 @@ describe('Delete all data', () => {
 
   it('leaves no deleted text in the query cache', async () => {
     const { queryClient } = app.runtime;
-    queryClient.setQueryData(['closedScreen'], await listMedications(app.database));
+    queryClient.setQueryData(['closedScreen'], await listMedications(app));
 
     await confirmDeletion('DELETE');
 
