@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Medication } from '../../../features/medications/medication';
 import { createMedicationSearch } from '../../../features/medications/searchMedications';
@@ -18,6 +17,11 @@ import { MedicationListEmptyState } from './MedicationListEmptyState';
 import { MedicationListItem } from './MedicationListItem';
 import { MedicationListToolbar } from './MedicationListToolbar';
 
+/** FlatList renders these in one pass, where FlashList needs several, each with a layout. */
+const INITIAL_ROW_COUNT = 5;
+/** The rendered part of the list, in screen heights. */
+const WINDOW_SIZE = 5;
+
 type MedicationListProps = {
   medications: Medication[];
 };
@@ -27,7 +31,7 @@ export const MedicationList = ({ medications }: MedicationListProps) => {
   const navigation = useAppNavigation();
   const today = useToday();
   const courseStates = useCourseStates();
-  const listRef = useRef<FlashListRef<Medication>>(null);
+  const listRef = useRef<FlatList<Medication>>(null);
   const [status, setStatus] = useState<MedicationStatus>('active');
   const [searchText, setSearchText] = useState('');
   const [selectedMedication, setSelectedMedication] = useState<Medication | null>(null);
@@ -37,9 +41,17 @@ export const MedicationList = ({ medications }: MedicationListProps) => {
   const matches = useMemo(() => searchMedications(query), [searchMedications, query]);
   const items = useMemo(() => matches.filter(match => match.status === status), [matches, status]);
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, status]);
+  const scrollToTop = () => listRef.current?.scrollToOffset({ offset: 0, animated: false });
+
+  const handleStatusChange = (value: MedicationStatus) => {
+    setStatus(value);
+    scrollToTop();
+  };
+
+  const handleSearchTextChange = (text: string) => {
+    setSearchText(text);
+    scrollToTop();
+  };
 
   const handleEdit = useCallback(
     ({ id }: Medication) => navigation.navigate('MedicationEditor', { medicationId: id }),
@@ -60,11 +72,11 @@ export const MedicationList = ({ medications }: MedicationListProps) => {
           accessibilityLabel={t('statusFilter')}
           options={MEDICATION_STATUSES.map(value => ({ value, label: t(`statuses.${value}`) }))}
           value={status}
-          onChange={setStatus}
+          onChange={handleStatusChange}
         />
       </Gutter>
       <View style={styles.body}>
-        <FlashList
+        <FlatList
           ref={listRef}
           data={items}
           keyExtractor={medication => medication.id}
@@ -85,16 +97,17 @@ export const MedicationList = ({ medications }: MedicationListProps) => {
               status={status}
               isSearching={query !== ''}
               otherMatchCount={matches.length}
-              onChangeStatus={setStatus}
+              onChangeStatus={handleStatusChange}
             />
           }
           keyboardShouldPersistTaps="handled"
           onScrollBeginDrag={() => Keyboard.dismiss()}
-          maintainVisibleContentPosition={{ disabled: true }}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          windowSize={WINDOW_SIZE}
         />
         <MedicationListToolbar
           searchText={searchText}
-          onChangeSearchText={setSearchText}
+          onChangeSearchText={handleSearchTextChange}
           onAdd={handleAdd}
         />
       </View>
