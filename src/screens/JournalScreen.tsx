@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { isEqual } from 'es-toolkit';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -86,7 +86,7 @@ export const JournalScreen = ({
         onPress={() => setIsMedicationSheetOpen(true)}
       />
       <IconButton
-        icon={isSearchOpen ? X : Search}
+        icon={isSearchOpen ? SearchX : Search}
         accessibilityLabel={t(isSearchOpen ? 'search.close' : 'search.open')}
         onPress={toggleSearch}
       />

@@ -6,8 +6,6 @@ import { formatPercent } from '../../shared/locale/formatPercent';
 import type { CalendarDate, DateRange } from '../../shared/time/calendarDate';
 import { HISTORY_STATES } from '../doses/dose';
 
-export const COUNTED_STATES = HISTORY_STATES;
-
 export type DoseCounts = Record<(typeof HISTORY_STATES)[number], number>;
 
 export type DayAdherence = DoseCounts & { date: CalendarDate };

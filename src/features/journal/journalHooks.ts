@@ -26,7 +26,8 @@ export const useJournalPages = (criteria: JournalCriteria, isVisible: boolean) =
       const matches = isSearch(criteria)
         ? findMatches(await client.fetchQuery(indexQuery), criteria)
         : undefined;
-      return getJournalPage(database, criteria.filter, pageParam, matches);
+      // The previous pages stay on screen while others load, so each names its own criteria.
+      return { ...(await getJournalPage(database, criteria.filter, pageParam, matches)), criteria };
     },
     initialPageParam: null as JournalCursor | null,
     getNextPageParam: page => page.nextCursor,

@@ -5,20 +5,25 @@ import { formatTime } from '../../shared/locale/formatDateTime';
 import { useToday } from '../../shared/time/useNow';
 import { MedicationAvatar } from '../../shared/ui/avatars/MedicationAvatar';
 import { TimelineRow } from '../../shared/ui/lists/TimelineRow';
+import { TONE_ICONS } from '../../shared/ui/primitives/toneIcons';
 import { DOSE_STATUS_STYLES } from './doseStatusStyles';
+
+const WARNING_STYLE = { tone: 'warning', icon: TONE_ICONS.warning } as const;
 
 type DoseRowProps = {
   dose: NamedDose;
   /** Replaces the description of the dose's status. */
   stateLabel?: string;
+  /** Replaces the tone and icon of the dose's status with those of a warning. */
+  hasWarning?: boolean;
   onPress: () => void;
 };
 
 /** A taken, skipped or missed dose in a list of the history. */
-export const DoseRow = ({ dose, stateLabel, onPress }: DoseRowProps) => {
+export const DoseRow = ({ dose, stateLabel, hasWarning, onPress }: DoseRowProps) => {
   const today = useToday();
   const status = getStoredStatus(dose);
-  const { tone, icon } = DOSE_STATUS_STYLES[status];
+  const { tone, icon } = hasWarning ? WARNING_STYLE : DOSE_STATUS_STYLES[status];
 
   return (
     <TimelineRow

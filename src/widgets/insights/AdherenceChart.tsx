@@ -1,11 +1,14 @@
+import { daysInWeek } from 'date-fns/constants';
+import { getISODay } from 'date-fns/getISODay';
 import { keyBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sumDoseCounts, type DayAdherence } from '../../features/insights/adherence';
-import { formatDate, formatFullDate } from '../../shared/locale/formatDateTime';
+import { formatDate, formatFullDate, formatWeekday } from '../../shared/locale/formatDateTime';
 import { spacing } from '../../shared/theme/tokens';
-import { listDates, type DateRange } from '../../shared/time/calendarDate';
+import { getStartOfDate, listDates, type DateRange } from '../../shared/time/calendarDate';
+import { useIsLargeText } from '../../shared/ui/accessibility/useIsLargeText';
 import { AppText } from '../../shared/ui/primitives/AppText';
 import { DoseCountsBar } from './DoseCountsBar';
 
@@ -24,6 +27,11 @@ export const AdherenceChart = ({ range, days }: AdherenceChartProps) => {
   const { t } = useTranslation(['insights', 'common']);
   const dates = listDates(range);
   const countsByDate = keyBy(days, day => day.date);
+  const hasWeekdayLabels = !useIsLargeText() && dates.length <= daysInWeek;
+  const labels = hasWeekdayLabels
+    ? dates.map(date => formatWeekday(getISODay(getStartOfDate(date)), 'short'))
+    : [formatDate(range.firstDate, 'monthDay'), t('common:today')];
+  const gap = TOTAL_GAP_WIDTH / dates.length;
 
   return (
     <View
@@ -37,14 +45,19 @@ export const AdherenceChart = ({ range, days }: AdherenceChartProps) => {
       })}
       style={styles.chart}
     >
-      <View style={[styles.bars, { gap: TOTAL_GAP_WIDTH / dates.length }]}>
+      <View style={[styles.bars, { gap }]}>
         {dates.map(date => (
           <DoseCountsBar key={date} counts={countsByDate[date]} style={styles.bar} />
         ))}
       </View>
-      <View style={styles.axis}>
-        {[formatDate(range.firstDate, 'monthDay'), t('common:today')].map(label => (
-          <AppText key={label} variant="caption" color="onSurfaceVariant">
+      <View style={[styles.axis, hasWeekdayLabels && { marginHorizontal: -gap / 2 }]}>
+        {labels.map(label => (
+          <AppText
+            key={label}
+            variant="caption"
+            color="onSurfaceVariant"
+            style={hasWeekdayLabels && styles.weekday}
+          >
             {label}
           </AppText>
         ))}
@@ -58,4 +71,5 @@ const styles = StyleSheet.create({
   bars: { flexDirection: 'row', height: HEIGHT },
   bar: { flex: 1, flexDirection: 'column-reverse' },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
+  weekday: { flex: 1, textAlign: 'center' },
 });

@@ -57,7 +57,7 @@ export const JournalList = ({
 
   return (
     <QueryContent query={pagesQuery}>
-      {() => (
+      {({ pages }) => (
         <FlashList
           ref={listRef}
           testID="journal-list"
@@ -72,6 +72,7 @@ export const JournalList = ({
                 entry={item.entry}
                 isFirst={item.isFirst}
                 isLast={item.isLast}
+                futureIntakeAt={futureIntake?.actedAt}
                 onOpen={onOpen}
               />
             )
@@ -85,7 +86,10 @@ export const JournalList = ({
             )
           }
           ListEmptyComponent={
-            <JournalEmptyState criteria={criteria} onResetCriteria={onResetCriteria} />
+            <JournalEmptyState
+              criteria={pages[0]?.criteria ?? criteria}
+              onResetCriteria={onResetCriteria}
+            />
           }
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
