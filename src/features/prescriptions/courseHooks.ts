@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useId } from 'react';
 
 import { useServices } from '../../shared/services/ServicesContext';
 import { loadCourseStates, type CourseState } from './courseStates';
 import type { PauseInput } from './pauseCommands';
-import { previewPause } from './previewPause';
+import { previewPause, proposePause } from './previewPause';
 
 /** Loads and renders at low priority, after the list that shows the states has been drawn. */
 export const useCourseStates = (): Map<string, CourseState> | undefined => {
@@ -25,6 +25,17 @@ export const usePausePreview = (input: PauseInput) => {
     queryKey: ['pausePreview', input],
     queryFn: () => previewPause(services, input),
     placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+};
+
+/** The proposal is computed once per mount, so that saving a pause does not change its open form. */
+export const usePauseProposal = (medicationId: string) => {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['pauseProposal', medicationId, useId()],
+    queryFn: () => proposePause(services, medicationId),
+    staleTime: 'static',
     gcTime: 0,
   });
 };

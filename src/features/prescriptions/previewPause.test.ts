@@ -5,7 +5,7 @@ import {
 } from '../../../test/support/builders';
 import { startWithSchedules } from '../../../test/support/startWithSchedules';
 import { pauseMedication } from './pauseCommands';
-import { previewPause } from './previewPause';
+import { previewPause, proposePause } from './previewPause';
 
 const startApp = async (schedule = buildSchedule({ times: ['08:00', '20:00'] })) => {
   const app = await startWithSchedules([schedule]);
@@ -72,4 +72,14 @@ it('projects no doses for a pause that starts over a year ahead', async () => {
   const app = await startApp();
 
   expect((await app.getPreview('2099-01-01', null)).adjacentDoses).toBeNull();
+});
+
+it.each([
+  [['08:00'], '2027-03-01'],
+  [['08:00', '20:00'], '2027-03-02'],
+])('after the doses at %j, proposes to start on %s', async (takenTimes, firstDate) => {
+  const app = await startApp();
+  await app.takeDosesOnTime(...takenTimes);
+
+  expect(await proposePause(app.services, app.medication.id)).toMatchObject({ firstDate });
 });

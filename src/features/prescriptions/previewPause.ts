@@ -5,12 +5,14 @@ import {
   getStartOfDate,
   MAX_DATE,
   toCalendarDate,
+  type CalendarDate,
 } from '../../shared/time/calendarDate';
 import { isRequired } from '../doses/dose';
 import { toCoveringInstantRange } from '../doses/medicationHistory';
 import type { DoseFacts } from '../doses/projection/doseFacts';
 import { getDoseFacts } from '../doses/projection/loadDoseFacts';
-import { projectDoses } from '../doses/projection/projectDoses';
+import { projectDoses, projectTimeline } from '../doses/projection/projectDoses';
+import type { Medication } from '../medications/medication';
 import { isPauseOver } from '../medications/pause';
 import { MAX_PERIOD_DAYS } from '../schedules/schedule';
 import type { PauseInput } from './pauseCommands';
@@ -68,4 +70,22 @@ export const previewPause = async (
     adjacentDoses: isProjectable ? findAdjacentDoses(facts, pause, now) : null,
     removedMissCount: await countCoveredMisses(database, pause),
   };
+};
+
+export type PauseProposal = { medication: Medication; firstDate: CalendarDate };
+
+/** Proposes to start tomorrow when today's doses are taken, so that every day of a pause counts. */
+export const proposePause = async (
+  { clock, database }: DataServices,
+  medicationId: string,
+): Promise<PauseProposal> => {
+  const now = clock.getNow();
+  const today = toCalendarDate(now);
+  const tomorrow = addCalendarDays(today, 1);
+  const facts = await getDoseFacts(database, now, medicationId);
+  const doses = projectTimeline(facts, now, { end: getStartOfDate(tomorrow) }).filter(
+    ({ date }) => date === today,
+  );
+  const isTodayComplete = doses.at(-1)?.state === 'taken' && !doses.some(isRequired);
+  return { medication: facts.medication, firstDate: isTodayComplete ? tomorrow : today };
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { describeComingChange } from '../../features/medications/describeDosage';
 import { formatMedicationLabel, type Medication } from '../../features/medications/medication';
 import { cancelComingChange } from '../../features/prescriptions/changeRegimen';
+import { joinNumbersToUnits } from '../../features/report/content/formatValues';
 import { useCommand } from '../../shared/services/useCommand';
 import { useToday } from '../../shared/time/useNow';
 import { Button } from '../../shared/ui/controls/Button';
@@ -35,8 +36,8 @@ export const CancelChangeDialog = ({
   return (
     <Dialog
       isOpen
-      title={t('cancelChange.title', { name })}
-      text={describeComingChange(medication, today) ?? undefined}
+      title={joinNumbersToUnits(t('cancelChange.title', { name }))}
+      text={joinNumbersToUnits(describeComingChange(medication, today) ?? '')}
       onClose={onClose}
       buttons={
         <>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatMedicationLabel } from '../../features/medications/medication';
-import { useMedication } from '../../features/medications/medicationHooks';
+import { usePauseProposal } from '../../features/prescriptions/courseHooks';
 import { Sheet } from '../../shared/ui/overlays/Sheet';
 import { useCloseOnLoadError } from '../dose/useCloseOnLoadError';
 import { PauseForm } from './pause/PauseForm';
@@ -16,16 +16,16 @@ type PauseSheetProps = {
 /** It is open while mounted. */
 export const PauseSheet = ({ medicationId, pauseId, onClose }: PauseSheetProps) => {
   const { t } = useTranslation('medications');
-  const { data: medication, isError } = useMedication(medicationId);
+  const { data: proposal, isError } = usePauseProposal(medicationId);
   useCloseOnLoadError(isError, onClose);
 
-  if (!medication) {
+  if (!proposal) {
     return null;
   }
-  const name = formatMedicationLabel(medication.name, medication.strength);
+  const name = formatMedicationLabel(proposal.medication.name, proposal.medication.strength);
   return (
     <Sheet isOpen title={t('pause.title', { name })} onClose={onClose}>
-      <PauseForm medication={medication} pauseId={pauseId} onSaved={onClose} />
+      <PauseForm proposal={proposal} pauseId={pauseId} onSaved={onClose} />
     </Sheet>
   );
 };

@@ -65,7 +65,7 @@ export const PauseDateFields = ({
       {renderField(
         'lastDate',
         onChangeLastDate,
-        dayCount === null ? undefined : t('pause.daysWithoutDoses', { count: dayCount }),
+        dayCount === null ? undefined : t('pause.days', { count: dayCount }),
       )}
     </WrappingRow>
   );

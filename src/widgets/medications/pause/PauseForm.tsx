@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Medication } from '../../../features/medications/medication';
 import {
   countPauseDays,
   findPauseError,
   toPauseDates,
   type PauseDraft,
 } from '../../../features/prescriptions/pauseDraft';
+import type { PauseProposal } from '../../../features/prescriptions/previewPause';
 import { useToday } from '../../../shared/time/useNow';
 import { Button } from '../../../shared/ui/controls/Button';
 import { ChoiceChips } from '../../../shared/ui/controls/ChoiceChips';
@@ -19,23 +19,22 @@ const PRESET_DAY_COUNTS = [1, 2, 3, 5, 7, 14];
 const UNTIL_RESUMED = 'untilResumed';
 
 type PauseFormProps = {
-  medication: Medication;
+  proposal: PauseProposal;
   pauseId?: string;
   onSaved: () => void;
 };
 
-export const PauseForm = ({ medication, pauseId, onSaved }: PauseFormProps) => {
+export const PauseForm = ({ proposal, pauseId, onSaved }: PauseFormProps) => {
   const { t } = useTranslation(['medications', 'common']);
   const today = useToday();
+  const { medication } = proposal;
   const { savePause, endPause, isSavingPause } = usePauseCommands(medication, onSaved);
-  // Read once, because `medication` includes the saved pause before the sheet closes.
-  const [initialPauses] = useState(medication.pauses);
-  const pause = initialPauses.find(({ id }) => id === pauseId);
-  const otherPauses = initialPauses.filter(other => other !== pause);
+  const pause = medication.pauses.find(({ id }) => id === pauseId);
+  const otherPauses = medication.pauses.filter(other => other !== pause);
   const [draft, setDraft] = useState<PauseDraft>(
     pause
       ? { firstDate: pause.firstDate, end: { lastDate: pause.lastDate } }
-      : { firstDate: today, end: { dayCount: 1 } },
+      : { firstDate: proposal.firstDate, end: { dayCount: 1 } },
   );
   const dates = toPauseDates(draft);
   const error = findPauseError(dates, otherPauses);
