@@ -1,4 +1,4 @@
-import { compact, memoize, uniq } from 'es-toolkit';
+import { compact, memoize, sumBy, uniq } from 'es-toolkit';
 
 import { i18n } from '../../shared/i18n/i18n';
 import { formatRelativeDateTime, formatTime } from '../../shared/locale/formatDateTime';
@@ -12,8 +12,9 @@ import type { ReminderKind } from './notificationIds';
 
 /** The title still counts every medication. */
 const MAX_LISTED_DOSE_COUNT = 20;
-/** An expanded notification shows about this many characters. */
-const VISIBLE_BODY_LENGTH = 300;
+// An expanded notification shows about this much.
+const VISIBLE_LINE_COUNT = 8;
+const LINE_LENGTH = 40;
 
 type ReminderDose = Pick<
   ProjectedDose,
@@ -40,6 +41,9 @@ const describeRecentIntake = ({ recentIntakeAt, dueAt }: ReminderDose): string |
         dateTime: formatRelativeDateTime(recentIntakeAt, toCalendarDate(dueAt)),
       });
 
+/** The dash attaches `text` to the dose above it, and not to the one below. */
+const formatDoseNote = (text: string): string => `– ${text.replace(/\s+/g, ' ')}`;
+
 const describeWithoutNames = (doses: ReminderDose[]): (string | null)[] => [
   ...uniq(doses.map(describeRecentIntake)),
   doses.some(dose => dose.instructions)
@@ -56,12 +60,12 @@ const describeWithNames = (
   const remainderLine = count > 0 ? i18n.t('notifications:moreDoses', { count }) : null;
   const lines = listedDoses.flatMap(dose => [
     getAmountLine(dose),
-    describeRecentIntake(dose),
-    dose.instructions,
+    ...compact([describeRecentIntake(dose), dose.instructions]).map(formatDoseNote),
   ]);
   // The system cuts off a long body, which could hide an instruction above Take all.
+  const wrappedLineCount = sumBy(lines, line => Math.ceil(line.length / LINE_LENGTH));
   const canHideInstructions =
-    doses.some(dose => dose.instructions) && lines.join('').length > VISIBLE_BODY_LENGTH;
+    doses.some(dose => dose.instructions) && wrappedLineCount > VISIBLE_LINE_COUNT;
   return [
     canHideInstructions ? i18n.t('notifications:longInstructions') : null,
     ...lines,

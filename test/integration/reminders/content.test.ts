@@ -47,7 +47,7 @@ describe('with names on', () => {
     await showNames(app);
 
     expect(getNextPayload(app).body).toBe(
-      `Furosemide: 2 tablets\n${INSTRUCTIONS}\nMetformin 500 mg: 1 tablet`,
+      `Furosemide: 2 tablets\n– ${INSTRUCTIONS}\nMetformin 500 mg: 1 tablet`,
     );
   });
 
