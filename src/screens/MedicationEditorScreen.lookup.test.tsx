@@ -21,6 +21,8 @@ it('sends nothing until the offer is accepted', async () => {
   await waitForDebounce();
   expect(labelLookup.queries).toEqual([]);
 
+  await pressControl('Suggest names as you type?');
+  expect(screen.getByText(/is sent to DailyMed/)).toBeOnTheScreen();
   await pressControl('Turn on');
   await waitForDebounce();
 
@@ -30,12 +32,12 @@ it('sends nothing until the offer is accepted', async () => {
 it('offers the lookup only once', async () => {
   await renderApp();
   await startMedication('Aspirin');
-  expect(screen.getByText(/is sent to DailyMed/)).toBeOnTheScreen();
+  expect(screen.getByText('Suggest names as you type?')).toBeOnTheScreen();
   await pressControl('Save');
 
   await startMedication('Metformin');
 
-  expect(screen.queryByText(/DailyMed/)).not.toBeOnTheScreen();
+  expect(screen.queryByText('Suggest names as you type?')).not.toBeOnTheScreen();
 });
 
 it('does not send a stored name', async () => {
@@ -56,7 +58,7 @@ it('stores the name, the strength and the label of a selected suggestion', async
   await pressControl('Use Ibuprofen 200 mg');
   await pressControl('Save');
 
-  expect(await listMedications(app.database)).toMatchObject([
+  expect(await listMedications(app.services)).toMatchObject([
     { name: 'Ibuprofen', strength: '200 mg', labelSetId: 'label-set-5' },
   ]);
 });
@@ -69,7 +71,7 @@ it('clears labelSetId when the name is retyped', async () => {
   await typeText('Name', 'Metoprolol');
   await pressControl('Save');
 
-  expect(await listMedications(app.database)).toMatchObject([{ labelSetId: null }]);
+  expect(await listMedications(app.services)).toMatchObject([{ labelSetId: null }]);
 });
 
 it('drops a reply that arrives after a newer search', async () => {

@@ -1,12 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openEditor, selectOption, startMedication } from '../../test/support/editorActions';
+import {
+  expandCard,
+  selectUnit,
+  openEditor,
+  selectOption,
+  startMedication,
+} from '../../test/support/editorActions';
 import { pressControl, renderApp, runAndRender, typeText } from '../../test/support/renderApp';
+import { selectNamedDoses } from '../features/doses/doseRows';
 import { listMedications } from '../features/medications/medicationQueries';
 
 const renderStoredMedication = async () => {
   const app = await renderApp();
-  const medication = await runAndRender(() => app.addMedication({ stockCount: 30 }));
+  const medication = await runAndRender(() =>
+    app.addMedication({ strength: '500 mg', stockCount: 30, maxPerDay: 4 }),
+  );
   await openEditor('Metformin');
   return { app, medication };
 };
@@ -20,14 +29,14 @@ describe('saving', () => {
     await pressControl('Save');
 
     expect(screen.getByText(/could mean 1000 or 1/)).toBeOnTheScreen();
-    expect(await listMedications(app.database)).toEqual([]);
+    expect(await listMedications(app.services)).toEqual([]);
   });
 
   it('keeps the form when the write fails', async () => {
     const app = await renderApp();
     await startMedication('Aspirin');
     app.setStatementHook(sql => {
-      if (sql.startsWith('insert into "schedule"')) {
+      if (sql.startsWith('insert into "regimen"')) {
         throw new Error('SQLITE_FULL');
       }
     });
@@ -47,7 +56,7 @@ describe('saving', () => {
     await pressControl('Save');
     await runAndRender(() => blockingTransaction.commit().execute());
 
-    expect(await listMedications(app.database)).toHaveLength(1);
+    expect(await listMedications(app.services)).toHaveLength(1);
   });
 
   it('keeps a stock deduction made while the editor was open', async () => {
@@ -61,12 +70,45 @@ describe('saving', () => {
 
   it('shows the saved values when the editor is opened again', async () => {
     await renderStoredMedication();
+    await expandCard('Stock');
     await typeText('Amount you have', '12');
     await pressControl('Save');
 
     await openEditor('Metformin');
 
-    expect(screen.getByLabelText('Amount you have')).toHaveDisplayValue('12');
+    expect(screen.getByLabelText('Stock, 12 tablets')).toBeOnTheScreen();
+  });
+
+  it('stores the purpose, the color and the reminder style', async () => {
+    const { app } = await renderStoredMedication();
+    await typeText('What it’s for (optional)', 'Diabetes');
+    await expandCard('Form and color');
+    await selectOption('White');
+    await expandCard('Reminder style');
+    await fireEvent.press(screen.getByText('Ring as an alarm'));
+    await fireEvent.press(screen.getByText('Always keep home time'));
+
+    await pressControl('Save');
+
+    expect(await listMedications(app.services)).toMatchObject([
+      { purpose: 'Diabetes', color: 'white', ringsAsAlarm: 1, alwaysKeepsHomeTime: 1 },
+    ]);
+  });
+
+  it.each([
+    ['New prescription', '500 mg'],
+    ['Correction', '850 mg'],
+  ])('gives a logged dose its strength after the answer "%s"', async (answer, strength) => {
+    const { app } = await renderStoredMedication();
+    await runAndRender(() => app.takeDose('08:00'));
+    await typeText('Strength', '850 mg');
+    await pressControl('Save');
+
+    await pressControl(answer);
+
+    expect(
+      await selectNamedDoses(app.database).where('state', '=', 'taken').execute(),
+    ).toMatchObject([{ strength }]);
   });
 
   it('shows a caution for the name of another active medication', async () => {
@@ -83,6 +125,7 @@ describe('the unit', () => {
   it('follows the form of a new medication', async () => {
     await renderApp();
     await startMedication('Ventolin');
+    await expandCard('Form and color');
 
     await selectOption('Inhaler');
 
@@ -92,8 +135,8 @@ describe('the unit', () => {
   it('stops following the form once it is picked', async () => {
     await renderApp();
     await startMedication('Insulin');
-    await pressControl('Unit, tablets');
-    await fireEvent(screen.getByLabelText('Unit'), 'valueChange', 'unit');
+    await selectUnit('unit');
+    await expandCard('Form and color');
 
     await selectOption('Injection');
 
@@ -102,14 +145,45 @@ describe('the unit', () => {
 
   it('does not follow the form of a stored medication', async () => {
     await renderStoredMedication();
+    await expandCard('Form and color');
 
     await selectOption('Syrup');
 
     expect(screen.getByLabelText('Unit, tablets')).toBeOnTheScreen();
   });
+
+  it.each(['Amount you have', 'Maximum per day'])(
+    'asks for "%s" again when it changes',
+    async label => {
+      await renderStoredMedication();
+
+      await selectUnit('mg');
+
+      expect(screen.getByLabelText(label)).toHaveDisplayValue('');
+    },
+  );
+
+  it('restores the stock when it is changed back', async () => {
+    await renderStoredMedication();
+    await selectUnit('mg');
+
+    await selectUnit('tablet');
+
+    expect(screen.getByLabelText('Stock, 30 tablets')).toBeOnTheScreen();
+  });
 });
 
 describe('leaving', () => {
+  it('keeps typed input after a visit to History', async () => {
+    await renderStoredMedication();
+    await typeText('Amount per dose', '3');
+
+    await selectOption('History');
+    await selectOption('Details');
+
+    expect(screen.getByLabelText('Amount per dose')).toHaveDisplayValue('3');
+  });
+
   it('asks before discarding a change', async () => {
     await renderStoredMedication();
     await selectOption('Twice');
@@ -136,17 +210,25 @@ describe('archiving and deleting', () => {
 
     await pressControl('Undo');
 
-    expect(await listMedications(app.database, 'active')).toHaveLength(1);
+    expect(await listMedications(app.services)).toMatchObject([{ status: 'active' }]);
   });
 
   it('keeps unsaved text when the medication is archived', async () => {
     await renderStoredMedication();
-    await typeText('Notes (optional)', 'Stopped by Dr. Lee');
+    await typeText('Instructions (optional)', 'Stopped by Dr. Lee');
 
     await pressControl('Archive');
 
-    expect(screen.getByText(/^Archived\./)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Archived\./)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Stopped by Dr. Lee')).toBeOnTheScreen();
+  });
+
+  it('names the strength before deleting', async () => {
+    await renderStoredMedication();
+
+    await pressControl('Delete medication');
+
+    expect(screen.getByText('Delete Metformin 500 mg?')).toBeOnTheScreen();
   });
 
   it.each([
@@ -159,7 +241,7 @@ describe('archiving and deleting', () => {
     await pressControl('Delete medication');
     await pressControl(label);
 
-    expect(await listMedications(app.database)).toMatchObject(expected);
+    expect(await listMedications(app.services)).toMatchObject(expected);
     expect(await app.listDoses('taken')).toHaveLength(expectedDoseCount);
   });
 });

@@ -31,9 +31,9 @@ it('acceptance 7: a 21/7 cycle lists no dose on day 22 and a dose on day 29', as
   await pressControl('Save');
   await pressControl('Today', 'tab');
 
-  await pickTime(/choose a date/, '2027-03-22 12:00');
+  await pickTime('Choose a date', '2027-03-22 12:00');
   expect(screen.getByText('No doses are scheduled on this day.')).toBeOnTheScreen();
 
-  await pickTime(/choose a date/, '2027-03-29 12:00');
-  expect(screen.getByRole('heading', { name: /29 · 1 dose/ })).toBeOnTheScreen();
+  await pickTime('Choose a date', '2027-03-29 12:00');
+  expect(screen.getByText('1 dose')).toBeOnTheScreen();
 });

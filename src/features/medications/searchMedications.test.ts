@@ -3,7 +3,7 @@ import { createMedicationSearch, findDuplicateByName } from './searchMedications
 
 const medications = [
   { id: 'a', name: 'Paracétamol', strength: '500 mg', status: 'active' },
-  { id: 'b', name: 'Vitamin D3', strength: null, status: 'active' },
+  { id: 'b', name: 'Vitamin D3', strength: null, purpose: 'Bones', status: 'active' },
   { id: 'c', name: 'Cortisone (1%)', strength: null, status: 'archived' },
 ] as Medication[];
 
@@ -15,6 +15,7 @@ it.each([
   ['paracetamol 500mg', ['a']],
   ['vitamind3', ['b']],
   ['vitamin d 3', ['b']],
+  ['bones', ['b']],
   ['(1%', ['c']],
   ['.*', []],
   ['null', []],

@@ -40,19 +40,20 @@ export const projectCourses = (
     lastDate === null ? Infinity : getStartOfDate(addCalendarDays(lastDate, 1)),
   );
   const start = Math.max(effectiveFrom, ...resumeTimes);
-  const courses: Record<string, CourseProjection> = {};
-  for (const schedule of status === 'archived' || start === Infinity ? [] : schedules) {
-    const end = findUpperBound(schedule, start);
-    if (end !== undefined) {
-      const doses = projectDoses(facts, now, { end }).filter(
-        dose =>
-          isRequired(dose) && dose.scheduleId === schedule.id && dose.date >= schedule.startDate,
-      );
-      courses[schedule.id] = {
-        remainingCount: doses.length,
-        lastDoseAt: doses.at(-1)?.scheduledAt ?? null,
-      };
-    }
+  if (status === 'archived' || start === Infinity) {
+    return {};
   }
-  return courses;
+  const courses = schedules.flatMap(schedule => {
+    const end = findUpperBound(schedule, start);
+    return end === undefined ? [] : { schedule, end };
+  });
+  const end = Math.max(now, ...courses.map(course => course.end));
+  const doses = projectDoses(facts, now, { end }).filter(isRequired);
+  return Object.fromEntries(
+    courses.map(({ schedule: { id, startDate } }) => {
+      const courseDoses = doses.filter(dose => dose.scheduleId === id && dose.date >= startDate);
+      const lastDoseAt = courseDoses.at(-1)?.scheduledAt ?? null;
+      return [id, { remainingCount: courseDoses.length, lastDoseAt }];
+    }),
+  );
 };

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 
 import type { Database } from '../../shared/database/schema';
 import type { DataServices } from '../../shared/services/services';
@@ -7,7 +7,12 @@ import { LOGGED_STATES } from '../doses/dose';
 import { UNIT_DEPENDENT_FIELDS, type UnitDependentField } from '../medications/form/formValues';
 import type { Medication } from '../medications/medication';
 import { listMedications } from '../medications/medicationQueries';
-import { getEffectiveDate, isSameRegimen, REGIMEN_FIELDS } from '../medications/regimen';
+import {
+  getEffectiveDate,
+  isSameRegimen,
+  REGIMEN_FIELDS,
+  type RegimenFields,
+} from '../medications/regimen';
 import { findDuplicateByName } from '../medications/searchMedications';
 import type { MedicationInput } from './saveMedication';
 import { summarizeSave, type SaveSummary } from './summarizeSave';
@@ -17,7 +22,7 @@ export type SaveCaution =
   | { kind: 'duplicateName'; duplicate: Medication }
   /** `field` had a value in the old unit and has none in the new one. */
   | { kind: 'clearedField'; field: UnitDependentField }
-  | { kind: 'replacedChange'; date: CalendarDate };
+  | { kind: 'keptChange' | 'replacedChange'; date: CalendarDate };
 
 export type SaveReview = {
   /** What to save once the user has accepted `cautions` and, if asked, set `isCorrection`. */
@@ -38,16 +43,24 @@ const hasLoggedDose = async (database: Database, medicationId: string): Promise<
   return dose !== undefined;
 };
 
-/** Lists what `input` removes from `stored` as a side effect. */
-const listRemovals = (input: MedicationInput, stored: Medication): SaveCaution[] => {
-  const hasNewUnit = input.doseUnit !== stored.doseUnit;
-  const cautions: SaveCaution[] = UNIT_DEPENDENT_FIELDS.filter(
-    field => hasNewUnit && stored[field] !== null && input[field] === null,
+const listClearedFields = (input: MedicationInput, stored: Medication): SaveCaution[] =>
+  UNIT_DEPENDENT_FIELDS.filter(
+    field => input.doseUnit !== stored.doseUnit && stored[field] !== null && input[field] === null,
   ).map(field => ({ kind: 'clearedField', field }));
-  if (stored.comingRegimen && (hasNewUnit || input.effectiveDate !== null)) {
-    cautions.push({ kind: 'replacedChange', date: getEffectiveDate(stored.comingRegimen) });
+
+/** Reports a coming change that `input` replaces, or that will replace the schedules of `input`. */
+const listChangeConflicts = (input: MedicationInput, stored: Medication): SaveCaution[] => {
+  const { comingRegimen, schedules } = stored;
+  if (!comingRegimen) {
+    return [];
   }
-  return cautions;
+  const date = getEffectiveDate(comingRegimen);
+  if (input.doseUnit !== stored.doseUnit || input.effectiveDate !== null) {
+    return [{ kind: 'replacedChange', date }];
+  }
+  const changesDoses = (regimen: RegimenFields) =>
+    regimen.doseAmount !== stored.doseAmount || !isEqual(regimen.schedules, schedules);
+  return changesDoses(input) && changesDoses(comingRegimen) ? [{ kind: 'keptChange', date }] : [];
 };
 
 /**
@@ -64,10 +77,12 @@ export const reviewSave = async (
   // A coming change can take effect while the editor is open. An unedited regimen must not undo it.
   const input =
     stored && snapshot && isSameRegimen(editedInput, snapshot)
-      ? { ...editedInput, ...pick(stored, REGIMEN_FIELDS) }
+      ? { ...editedInput, ...pick(stored, REGIMEN_FIELDS), effectiveDate: null }
       : editedInput;
 
-  const cautions = stored ? listRemovals(input, stored) : [];
+  const cautions = stored
+    ? [...listClearedFields(input, stored), ...listChangeConflicts(input, stored)]
+    : [];
   if (!stored || !isSameRegimen({ ...input, ...pick(stored, ['name', 'strength']) }, stored)) {
     cautions.push(...(await summarizeSave(services, input, stored)).cautions);
   }

@@ -1,4 +1,5 @@
 import type { DataServices } from '../../shared/services/services';
+import type { CalendarDate } from '../../shared/time/calendarDate';
 import { addCalendarDays, getStartOfDate, toCalendarDate } from '../../shared/time/calendarDate';
 import { isRequired, type ProjectedDose } from '../doses/dose';
 import { projectDoses } from '../doses/projection/projectDoses';
@@ -7,6 +8,7 @@ import { findUncoveredDays, type CoverageCaution } from '../medications/form/fin
 import { getChangeDate } from '../medications/form/scheduleStart';
 import type { Medication } from '../medications/medication';
 import { generateOccurrences } from '../schedules/generateOccurrences';
+import { listOccurrences } from '../schedules/listOccurrences';
 import { getEndDate, type Schedule } from '../schedules/schedule';
 import { previewSave } from './previewSave';
 import { projectCourses, type CourseProjection } from './projectCourses';
@@ -44,6 +46,13 @@ const findContinuationAt = (schedule: Schedule, endAt: number, start: number): n
   return occurrence?.scheduledAt ?? nextDayAt;
 };
 
+const findFirstDoseDate = (schedules: Schedule[], start: number): CalendarDate | null => {
+  const instants = schedules
+    .flatMap(schedule => listOccurrences(schedule, { start, end: Infinity }, 1))
+    .map(occurrence => occurrence.scheduledAt);
+  return instants.length > 0 ? toCalendarDate(Math.min(...instants)) : null;
+};
+
 /** Returns what saving `input` over `stored` now would lead to. */
 export const summarizeSave = async (
   services: DataServices,
@@ -65,10 +74,6 @@ export const summarizeSave = async (
     start,
     getEndAt: (schedule: Schedule) => getEndAt(schedule, courseByScheduleId[schedule.id]),
   };
-  const isRunning = (stored?.schedules ?? []).some(
-    schedule =>
-      schedule.type !== 'prn' && schedule.startDate < changeDate && getEndAt(schedule) > start,
-  );
   const lastSchedule = schedules.at(-1);
   return {
     medication,
@@ -79,7 +84,11 @@ export const summarizeSave = async (
       ? findContinuationAt(lastSchedule, range.getEndAt(lastSchedule), start)
       : null,
     cautions: [
-      ...findUncoveredDays(schedules, range, isRunning),
+      ...findUncoveredDays(
+        schedules,
+        range,
+        findFirstDoseDate(stored?.schedules ?? [], effectiveFrom),
+      ),
       ...analyzeDosage({ ...input, schedules }, range),
     ],
   };

@@ -1,4 +1,3 @@
-import { MedicationNotices } from '../medications/MedicationNotices';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, FormProvider } from 'react-hook-form';
@@ -22,9 +21,10 @@ import { Gutter } from '../../shared/ui/layout/Gutter';
 import { Screen } from '../../shared/ui/layout/Screen';
 import { UnsavedChangesDialog } from '../../shared/ui/overlays/UnsavedChangesDialog';
 import { useUnsavedChangesGuard } from '../../shared/ui/overlays/useUnsavedChangesGuard';
+import { MedicationHistory } from '../medicationHistory/MedicationHistory';
+import { MedicationNotices } from '../medications/MedicationNotices';
 import { DraftProvider } from './DraftProvider';
 import { DetailCards, DoseChangeCards } from './EditorCards';
-import { findFirstError } from './findFirstError';
 import { NextDoseLine } from './save/NextDoseLine';
 import { SaveButton } from './save/SaveButton';
 import { StatusActions } from './StatusActions';
@@ -82,10 +82,7 @@ export const MedicationEditor = ({
             view !== 'history' && (
               <>
                 <NextDoseLine />
-                <SaveButton
-                  onInvalid={errors => scrollToField(findFirstError(errors))}
-                  onSaved={closeEditor}
-                />
+                <SaveButton onScrollToField={scrollToField} onSaved={closeEditor} />
               </>
             )
           }
@@ -101,6 +98,9 @@ export const MedicationEditor = ({
                     onChange={setView}
                   />
                 </Gutter>
+              )}
+              {medication && view === 'history' && (
+                <MedicationHistory medicationId={medication.id} />
               )}
               <View style={[styles.cards, view === 'history' && styles.hidden]}>
                 {medication && <MedicationNotices medicationId={medication.id} />}

@@ -38,7 +38,7 @@ export const useUnitChange = () => {
       for (const name of UNIT_DEPENDENT_FIELDS) {
         setValue(name, storedValues?.[name] ?? '', { shouldDirty: true });
       }
-      clearErrors(UNIT_DEPENDENT_FIELDS);
+      clearErrors([...UNIT_DEPENDENT_FIELDS, 'effectiveDate']);
     }
   };
 

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, sortBy, uniqBy } from 'es-toolkit';
 
 import {
   toCalendarDate,
@@ -13,8 +13,8 @@ import { roundAmount, sumAmounts } from '../amounts';
 import { getDoseAmount } from '../medication';
 import { getMinGapMs, type RegimenFields } from '../regimen';
 
-/** Bounds the work per keystroke. It covers a year of two doses a day. */
-const MAX_DOSES_PER_SCHEDULE = 2 * MAX_PERIOD_DAYS;
+/** Bounds the work per keystroke, for all schedules together. */
+const MAX_DOSE_COUNT = 4 * MAX_PERIOD_DAYS;
 
 export type DosageCaution =
   /** `scheduledAt` is the first instant at which two schedules both have a dose. */
@@ -35,9 +35,10 @@ const hasClockChange = (date: CalendarDate): boolean => {
 };
 
 const listDoses = (regimen: RegimenFields, { start, getEndAt }: AnalysisRange) => {
+  const maxCount = Math.ceil(MAX_DOSE_COUNT / regimen.schedules.length);
   const doses = regimen.schedules.flatMap(schedule => {
     const end = Math.min(getEndAt(schedule), start + MAX_PERIOD_DAYS * millisecondsInDay);
-    return listOccurrences(schedule, { start, end }, MAX_DOSES_PER_SCHEDULE).map(occurrence => ({
+    return listOccurrences(schedule, { start, end }, maxCount).map(occurrence => ({
       ...occurrence,
       schedule,
       amount: occurrence.amount ?? regimen.doseAmount,
@@ -71,13 +72,12 @@ const findGapConflict = (regimen: RegimenFields, doses: Doses): DosageCaution | 
     return { kind: 'shortGap', gapMs };
   }
   const { getDailyCount, getUsualGapMs } = createDoseFrequency(regimen.schedules, null);
-  const canAllWait = doses.every(
-    ({ schedule, wallTime }) =>
-      countsFromLastDose(schedule) ||
-      hasSlack(minGapMs, {
-        dailyCount: getDailyCount(wallTime),
-        usualGapMs: getUsualGapMs(schedule, wallTime),
-      }),
+  const fixedDoses = doses.filter(dose => !countsFromLastDose(dose.schedule));
+  const canAllWait = uniqBy(fixedDoses, dose => dose.scheduledAt).every(({ schedule, wallTime }) =>
+    hasSlack(minGapMs, {
+      dailyCount: getDailyCount(wallTime),
+      usualGapMs: getUsualGapMs(schedule, wallTime),
+    }),
   );
   return canAllWait ? undefined : { kind: 'noSlack' };
 };

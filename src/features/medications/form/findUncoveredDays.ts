@@ -6,6 +6,7 @@ import {
   listDates,
   toCalendarDate,
   toEpochDay,
+  type CalendarDate,
   type DateRange,
 } from '../../../shared/time/calendarDate';
 import { createDayPattern } from '../../schedules/dayPattern';
@@ -29,10 +30,10 @@ const wouldHaveDose = (schedule: Schedule, dates: DateRange): boolean => {
 const findUncoveredDates = (
   schedules: Schedule[],
   { start, getEndAt }: AnalysisRange,
-  isRunning: boolean,
+  expectedDate: CalendarDate | null,
 ): CoverageCaution[] => {
   const cautions: CoverageCaution[] = [];
-  let coveredUntil = isRunning ? start : null;
+  let coveredUntil = expectedDate === null ? null : getStartOfDate(expectedDate);
   for (const schedule of sortBy(schedules, ['startDate'])) {
     if (coveredUntil !== null && coveredUntil < getStartOfDate(schedule.startDate)) {
       const dates = {
@@ -62,19 +63,19 @@ const findUncoveredWeekdays = (schedules: Schedule[]): CoverageCaution[] => {
 };
 
 /**
- * Finds the days that fall between `schedules`. For a medication that `isRunning`, the days from
- * `range.start` until its first schedule count too.
+ * Finds the days that fall between `schedules`. `expectedDate` is the date of the next dose without
+ * the edit, if any. The days from then until the first schedule count too.
  */
 export const findUncoveredDays = (
   schedules: Schedule[],
   range: AnalysisRange,
-  isRunning: boolean,
+  expectedDate: CalendarDate | null,
 ): CoverageCaution[] => {
   const openSchedules = schedules.filter(
     schedule => schedule.type !== 'prn' && range.getEndAt(schedule) > range.start,
   );
   return [
-    ...findUncoveredDates(openSchedules, range, isRunning),
+    ...findUncoveredDates(openSchedules, range, expectedDate),
     ...findUncoveredWeekdays(openSchedules),
   ];
 };

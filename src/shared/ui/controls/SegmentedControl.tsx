@@ -53,7 +53,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
-    padding: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
   },
   thumb: { ...StyleSheet.absoluteFill, margin: spacing.xs, borderRadius: radii.surface },
 });

@@ -10,6 +10,7 @@ import type { LabelSuggestion } from '../../../shared/services/labelLookup';
 import { Banner } from '../../../shared/ui/feedback/Banner';
 import { Card } from '../../../shared/ui/layout/Card';
 import { EditorTextField } from '../EditorTextField';
+import { FieldPair } from '../FieldPair';
 import { useEditorForm, USER_EDIT_OPTIONS } from '../useEditorForm';
 import { LookupOffer } from './LookupOffer';
 import { NameSuggestions } from './NameSuggestions';
@@ -41,15 +42,18 @@ export const NameCard = () => {
 
   return (
     <Card>
-      <EditorTextField
-        name="name"
-        label={t('name.label')}
-        placeholder={t('name.placeholder')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        onChangeText={handleNameChange}
-      />
+      <FieldPair minWidths={[200, 120]}>
+        <EditorTextField
+          name="name"
+          label={t('name.label')}
+          placeholder={t('name.placeholder')}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          onChangeText={handleNameChange}
+        />
+        <StrengthField />
+      </FieldPair>
       {profile?.onlineLookup === 1 && nameSource !== 'initial' && (
         <NameSuggestions
           typedText={nameSource === 'typed' ? name : ''}
@@ -64,7 +68,6 @@ export const NameCard = () => {
           })}
         />
       )}
-      <StrengthField />
       {profile && <LookupOffer profile={profile} />}
     </Card>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../shared/ui/controls/Button';
-import { Dialog } from '../../../shared/ui/overlays/Dialog';
+import { QuestionDialog } from '../../dose/QuestionDialog';
 
 type LabelQuestionDialogProps = {
   oldName: string;
@@ -16,24 +16,19 @@ export const LabelQuestionDialog = ({
   onAnswer,
   onCancel,
 }: LabelQuestionDialogProps) => {
-  const { t } = useTranslation(['editor', 'common']);
+  const { t } = useTranslation('editor');
   return (
-    <Dialog
-      isOpen
+    <QuestionDialog
       title={t('labelQuestion.title')}
       text={t('labelQuestion.text', { oldName, newName })}
-      onClose={onCancel}
-      buttons={
-        <>
-          <Button label={t('labelQuestion.newPrescription')} onPress={() => onAnswer(false)} />
-          <Button
-            variant="tonal"
-            label={t('labelQuestion.correction')}
-            onPress={() => onAnswer(true)}
-          />
-          <Button variant="text" label={t('common:cancel')} onPress={onCancel} />
-        </>
-      }
-    />
+      onCancel={onCancel}
+    >
+      <Button label={t('labelQuestion.newPrescription')} onPress={() => onAnswer(false)} />
+      <Button
+        variant="tonal"
+        label={t('labelQuestion.correction')}
+        onPress={() => onAnswer(true)}
+      />
+    </QuestionDialog>
   );
 };

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { FieldErrors } from 'react-hook-form';
+import type { FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { MedicationValues } from '../../../features/medications/form/formValues';
@@ -16,18 +16,19 @@ import { useCommand } from '../../../shared/services/useCommand';
 import { useToday } from '../../../shared/time/useNow';
 import { Button } from '../../../shared/ui/controls/Button';
 import { useShowToast } from '../../../shared/ui/feedback/useShowToast';
+import { findFirstError } from '../findFirstError';
 import { useDraft } from '../useDraft';
 import { useEditorForm } from '../useEditorForm';
 import { CautionsDialog } from './CautionsDialog';
 import { LabelQuestionDialog } from './LabelQuestionDialog';
 
 type SaveButtonProps = {
-  onInvalid: (errors: FieldErrors<MedicationValues>) => void;
+  onScrollToField: (name: FieldPath<MedicationValues> | null) => void;
   onSaved: () => void;
 };
 
 /** Validates the form, shows the cautions and the question of its review, and then saves it. */
-export const SaveButton = ({ onInvalid, onSaved }: SaveButtonProps) => {
+export const SaveButton = ({ onScrollToField, onSaved }: SaveButtonProps) => {
   const { t } = useTranslation(['editor', 'common']);
   const services = useServices();
   const showToast = useShowToast();
@@ -56,7 +57,16 @@ export const SaveButton = ({ onInvalid, onSaved }: SaveButtonProps) => {
     onSuccess: continueReview,
     onError: () => showToast({ message: t('common:saveFailed'), tone: 'error' }),
   });
-  const submitForm = handleSubmit(input => reviewMutation.mutate(input), onInvalid);
+  const submitForm = handleSubmit(
+    input => reviewMutation.mutate(input),
+    errors => onScrollToField(findFirstError(errors)),
+  );
+
+  const handleKeepEditing = () => {
+    const caution = openReview?.cautions.find(item => item.kind === 'clearedField');
+    setOpenReview(null);
+    onScrollToField(caution?.field ?? null);
+  };
 
   return (
     <>
@@ -69,7 +79,7 @@ export const SaveButton = ({ onInvalid, onSaved }: SaveButtonProps) => {
         <CautionsDialog
           review={openReview}
           onConfirm={() => continueReview({ ...openReview, cautions: [] })}
-          onCancel={() => setOpenReview(null)}
+          onCancel={handleKeepEditing}
         />
       )}
       {storedMedication && openReview?.cautions.length === 0 && (

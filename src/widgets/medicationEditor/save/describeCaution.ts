@@ -48,8 +48,9 @@ export const describeCaution = (
       });
     case 'clearedField':
       return i18n.t(`editor:cautions.clearedField.${caution.field}`);
+    case 'keptChange':
     case 'replacedChange':
-      return i18n.t('editor:cautions.replacedChange', {
+      return i18n.t(`editor:cautions.${caution.kind}`, {
         date: formatRelativeDate(caution.date, today),
       });
   }
