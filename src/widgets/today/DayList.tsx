@@ -53,13 +53,13 @@ export const DayList = memo(
     const now = useNow();
     const [isScrolled, setIsScrolled] = useState(false);
     const { date, subject, isExpandedBySection, selectDate, setSectionExpanded } = dayNavigation;
-    const pinnedDoses = usePinnedDoses(overview?.doses ?? NO_DOSES, now, dayNavigation.visitId);
+    const pinnedDoses = usePinnedDoses(overview?.doses ?? NO_DOSES, now);
     const items = useMemo(() => {
       const subjectDoseIds = subject?.kind === 'doses' ? subject.doseIds : [];
       const view = { now, pinnedDoses, isExpandedBySection, subjectDoseIds };
       return overview ? buildDayItems(overview, view) : [];
     }, [overview, now, pinnedDoses, isExpandedBySection, subject]);
-    const { listRef, handleListLoad } = useDayScroll(items, dayNavigation);
+    const { listRef, handleListLoad } = useDayScroll(overview?.date === date ? items : [], subject);
 
     const renderItem = useCallback<ListRenderItem<DayItem>>(
       ({ item }) => (
@@ -89,7 +89,7 @@ export const DayList = memo(
                 pinnedDoses={pinnedDoses}
                 selectedDate={date}
                 onSelectDate={selectDate}
-                onShowAsNeeded={dayNavigation.showAsNeeded}
+                onOpenShortcut={dayNavigation.openShortcut}
               />
               {items.length > 0 && <WeekStrip selectedDate={date} onSelect={selectDate} />}
               <TodayBanners

@@ -1,18 +1,17 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useVisibilityChange } from './useVisibilityChange';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useNotificationPress } from '../../features/reminders/reminderHooks';
 import type { NotificationSubject } from '../../features/reminders/reminderStore';
-import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
-import { useServices } from '../../shared/services/ServicesContext';
-import { useIsForeground } from '../../shared/services/useIsForeground';
-import { MAX_DATE, MIN_DATE, type CalendarDate } from '../../shared/time/calendarDate';
+import { addCalendarDays, MAX_DATE, MIN_DATE, type CalendarDate } from '../../shared/time/calendarDate';
 import { useToday } from '../../shared/time/useNow';
 import type { DayView } from './buildDayItems';
 import type { Section } from './dayItems';
 
+export type DayShortcut = 'asNeeded' | 'missedYesterday';
+
 /** What the list scrolls to. */
-export type DaySubject = NotificationSubject | { kind: 'asNeeded' };
+export type DaySubject = NotificationSubject | { kind: DayShortcut };
 
 type NavigationState = Pick<DayView, 'isExpandedBySection'> & {
   /** Null follows today across midnight. */
@@ -30,31 +29,13 @@ export type DayNavigation = ReturnType<typeof useDayNavigation>;
  */
 export const useDayNavigation = () => {
   const today = useToday();
-  const { appLifecycle } = useServices();
-  const navigation = useAppNavigation();
-  const isFocused = useIsFocused();
-  const isVisible = useIsForeground() && isFocused;
   const [state, setState] = useState(INITIAL_STATE);
-  const [visitCount, setVisitCount] = useState(0);
-  /** Differs for each visit to the screen, and is null between two. */
-  const visitId = isVisible ? visitCount : null;
 
-  useEffect(() => {
-    const handleLeave = () => {
+  useVisibilityChange(isVisible => {
+    if (!isVisible) {
       setState(INITIAL_STATE);
-      setVisitCount(count => count + 1);
-    };
-    const unsubscribeFromBlur = navigation.addListener('blur', handleLeave);
-    const unsubscribeFromLifecycle = appLifecycle.onChange(() => {
-      if (!appLifecycle.isForeground()) {
-        handleLeave();
-      }
-    });
-    return () => {
-      unsubscribeFromBlur();
-      unsubscribeFromLifecycle();
-    };
-  }, [appLifecycle, navigation]);
+    }
+  });
 
   useNotificationPress(subject =>
     setState({
@@ -73,9 +54,12 @@ export const useDayNavigation = () => {
     [today],
   );
 
-  const showAsNeeded = useCallback(
-    () => setState({ ...INITIAL_STATE, subject: { kind: 'asNeeded' } }),
-    [],
+  const openShortcut = useCallback(
+    (kind: DayShortcut) => {
+      const otherDate = kind === 'missedYesterday' ? addCalendarDays(today, -1) : null;
+      setState({ ...INITIAL_STATE, otherDate, subject: { kind } });
+    },
+    [today],
   );
 
   const setSectionExpanded = useCallback(
@@ -91,11 +75,11 @@ export const useDayNavigation = () => {
     () => ({
       ...state,
       date: state.otherDate ?? today,
-      visitId,
+      
       selectDate,
-      showAsNeeded,
+      openShortcut,
       setSectionExpanded,
     }),
-    [state, today, visitId, selectDate, showAsNeeded, setSectionExpanded],
+    [state, today,  selectDate, openShortcut, setSectionExpanded],
   );
 };

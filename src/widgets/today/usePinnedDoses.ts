@@ -1,3 +1,4 @@
+import { useVisibilityChange } from './useVisibilityChange';
 import { keyBy } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
@@ -11,26 +12,24 @@ import {
 } from './pinnedDoses';
 
 /**
- * Pins each dose that is answered during the current visit, until its toast has gone and the rest
- * of its group is answered too.
+ * Pins each dose that is answered, until its toast has gone and the rest of its group is answered
+ * too, or until the user leaves the screen.
  */
-export const usePinnedDoses = (
-  doses: ProjectedDose[],
-  now: number,
-  visitId: number | null,
-): PinnedDoses => {
-  const [state, setState] = useState({ doses, now, visitId, pinnedDoses: NO_PINNED_DOSES });
+export const usePinnedDoses = (doses: ProjectedDose[], now: number): PinnedDoses => {
+  const [state, setState] = useState({ doses, now, pinnedDoses: NO_PINNED_DOSES });
   const pinnedIds = Object.keys(state.pinnedDoses).join();
 
   // Derived during render, so that no frame shows an answered dose in another position.
-  if (doses !== state.doses || now !== state.now || visitId !== state.visitId) {
+  if (doses !== state.doses || now !== state.now) {
     const candidates = { ...keyBy(state.doses, dose => dose.id), ...state.pinnedDoses };
-    const pinnedDoses =
-      visitId !== null && visitId === state.visitId
-        ? pinAnsweredDoses(candidates, doses, now)
-        : NO_PINNED_DOSES;
-    setState({ doses, now, visitId, pinnedDoses });
+    setState({ doses, now, pinnedDoses: pinAnsweredDoses(candidates, doses, now) });
   }
+
+  useVisibilityChange(() => {
+    if (pinnedIds !== '') {
+      setState(current => ({ ...current, pinnedDoses: NO_PINNED_DOSES }));
+    }
+  });
 
   useEffect(() => {
     if (pinnedIds === '') {

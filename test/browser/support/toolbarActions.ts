@@ -20,3 +20,10 @@ export const advanceClock = (
 /** Shortens a 30-second measurement to 3 seconds. */
 export const speedUpCamera = (page: Page): Promise<void> =>
   page.getByRole('slider', { name: 'Camera speed' }).fill('10');
+
+/** Sets the clock to a local time such as "2027-03-01T08:00", with the app in the background. */
+export const setClock = async (page: Page, dateTime: string): Promise<void> => {
+  const field = page.getByLabel('Clock date and time');
+  await field.fill(dateTime);
+  await field.press('Enter');
+};

@@ -1,3 +1,4 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { radii, sizes, spacing } from '../../../shared/theme/tokens';
 import { tones } from '../../../shared/theme/tones';
 import { useAppTheme } from '../../../shared/theme/useAppTheme';
-import type { CalendarDate } from '../../../shared/time/calendarDate';
+import type { DayShortcut } from '../useDayNavigation';
 import { Button } from '../../../shared/ui/controls/Button';
 import { WrappingRow } from '../../../shared/ui/layout/WrappingRow';
 import { AppPressable } from '../../../shared/ui/primitives/AppPressable';
@@ -14,28 +15,26 @@ import { AppText } from '../../../shared/ui/primitives/AppText';
 import { Icon } from '../../../shared/ui/primitives/Icon';
 
 type HeaderShortcutsProps = {
-  yesterday: CalendarDate;
   /** Null hides the shortcut to yesterday. */
   missedYesterdayCount: number | null;
-  onSelectDate: (date: CalendarDate) => void;
-  /** Absent without an as-needed medication. */
-  onShowAsNeeded?: () => void;
+  hasAsNeeded: boolean;
+  onOpen: (shortcut: DayShortcut) => void;
 };
 
 export const HeaderShortcuts = memo(
-  ({ yesterday, missedYesterdayCount, onSelectDate, onShowAsNeeded }: HeaderShortcutsProps) => {
+  ({ missedYesterdayCount, hasAsNeeded, onOpen }: HeaderShortcutsProps) => {
     const { t } = useTranslation('today');
     const { colors } = useAppTheme();
     const { foreground, container } = tones[missedYesterdayCount ? 'error' : 'success'];
 
-    if (missedYesterdayCount === null && !onShowAsNeeded) {
+    if (missedYesterdayCount === null && !hasAsNeeded) {
       return null;
     }
     return (
       <WrappingRow>
         {missedYesterdayCount !== null && (
           <AppPressable
-            onPress={() => onSelectDate(yesterday)}
+            onPress={() => onOpen('missedYesterday')}
             style={[styles.missed, { backgroundColor: colors[container] }]}
           >
             <AppText variant="name" color={foreground} style={styles.missedText}>
@@ -44,12 +43,14 @@ export const HeaderShortcuts = memo(
             <Icon icon={ChevronRight} color={foreground} size={sizes.smallIcon} />
           </AppPressable>
         )}
-        {onShowAsNeeded && (
+        {hasAsNeeded && (
           <Button
             variant="onGradient"
             isCompact
+            // Both shortcuts fit one line of a small phone only without this icon.
+            icon={missedYesterdayCount === null ? ArrowDown : undefined}
             label={t('headings.asNeeded')}
-            onPress={onShowAsNeeded}
+            onPress={() => onOpen('asNeeded')}
           />
         )}
       </WrappingRow>

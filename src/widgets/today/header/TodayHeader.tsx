@@ -11,6 +11,7 @@ import { useIsLargeText } from '../../../shared/ui/accessibility/useIsLargeText'
 import { GradientHeader } from '../../../shared/ui/layout/GradientHeader';
 import { AppText } from '../../../shared/ui/primitives/AppText';
 import type { PinnedDoses } from '../pinnedDoses';
+import type { DayShortcut } from '../useDayNavigation';
 import { DatePickerButton } from './DatePickerButton';
 import { describeDay } from './describeDay';
 import { HeaderRow } from './headerParts';
@@ -24,7 +25,7 @@ type TodayHeaderProps = {
   pinnedDoses: PinnedDoses;
   selectedDate: CalendarDate;
   onSelectDate: (date: CalendarDate) => void;
-  onShowAsNeeded: () => void;
+  onOpenShortcut: (shortcut: DayShortcut) => void;
 };
 
 /** Its height stays the same after an answer, so that the rows below it do not move. */
@@ -33,7 +34,7 @@ export const TodayHeader = ({
   pinnedDoses,
   selectedDate,
   onSelectDate,
-  onShowAsNeeded,
+  onOpenShortcut,
 }: TodayHeaderProps) => {
   const now = useNow();
   const today = toCalendarDate(now);
@@ -70,14 +71,13 @@ export const TodayHeader = ({
             <DatePickerButton selectedDate={selectedDate} onSelect={onSelectDate} />
           </HeaderRow>
           <HeaderShortcuts
-            yesterday={yesterday}
             missedYesterdayCount={
               overview.missedYesterdayCount > 0 || hasPinnedMiss
                 ? overview.missedYesterdayCount
                 : null
             }
-            onSelectDate={onSelectDate}
-            onShowAsNeeded={overview.asNeededSummaries.length > 0 ? onShowAsNeeded : undefined}
+hasAsNeeded={overview.asNeededSummaries.length > 0}
+onOpen={onOpenShortcut}
           />
         </>
       )}

@@ -57,5 +57,5 @@ export const WeekStrip = memo(({ selectedDate, onSelect }: WeekStripProps) => {
 });
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  strip: { flexDirection: 'row', padding: spacing.sm, paddingTop: spacing.xs },
 });
