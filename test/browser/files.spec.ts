@@ -42,7 +42,7 @@ test('a downloaded backup restores the data after Delete all data', async ({ pag
 
   await restoreBackup(page, await backup.path());
   await clickButton(page, 'Back');
-  await expect(getButton(page, 'Take Metformin, 8:00 AM')).toBeVisible();
+  await expect(getButton(page, 'Take Metformin 500 mg, 8:00 AM')).toBeVisible();
 });
 
 test('the restore dialog closes without an error', async ({ page }) => {

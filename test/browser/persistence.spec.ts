@@ -20,6 +20,7 @@ test('a medication and its taken dose survive a reload', async ({ page }) => {
 
   await page.reload();
 
+  await clickButton(page, /^Earlier today/);
   await expect(takenDose).toBeVisible();
 });
 

@@ -38,7 +38,9 @@ test.beforeEach(async ({ page }) => {
   await loadSampleData(page);
 });
 
-test('a miss and the first due dose are visible at every hour on a small screen', async ({ page }) => {
+test('a miss and the first due dose are visible at every hour on a small screen', async ({
+  page,
+}) => {
   for (let hour = 0; hour < 24; hour++) {
     await test.step(`hour ${hour}`, async () => {
       await setClock(page, `2027-03-01T${String(hour).padStart(2, '0')}:00`);
@@ -65,7 +67,9 @@ test('they are visible again after scrolling down and visiting the editor', asyn
   await expectVisibleAnswer(page, 18);
 });
 
-test('a Take moves no other button, and its group collapses once it is finished', async ({ page }) => {
+test('a Take moves no other button, and its group collapses once it is finished', async ({
+  page,
+}) => {
   await setClock(page, '2027-03-01T18:00');
   const secondTakeButton = getButton(page, 'Take Warfarin 5 mg, 6:00 PM');
   await expectVisibleAnswer(page, 18);

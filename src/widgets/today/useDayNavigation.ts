@@ -1,12 +1,17 @@
-import { useVisibilityChange } from './useVisibilityChange';
 import { useCallback, useMemo, useState } from 'react';
 
 import { useNotificationPress } from '../../features/reminders/reminderHooks';
 import type { NotificationSubject } from '../../features/reminders/reminderStore';
-import { addCalendarDays, MAX_DATE, MIN_DATE, type CalendarDate } from '../../shared/time/calendarDate';
+import {
+  addCalendarDays,
+  MAX_DATE,
+  MIN_DATE,
+  type CalendarDate,
+} from '../../shared/time/calendarDate';
 import { useToday } from '../../shared/time/useNow';
 import type { DayView } from './buildDayItems';
 import type { Section } from './dayItems';
+import { useVisibilityChange } from './useVisibilityChange';
 
 export type DayShortcut = 'asNeeded' | 'missedYesterday';
 
@@ -75,11 +80,11 @@ export const useDayNavigation = () => {
     () => ({
       ...state,
       date: state.otherDate ?? today,
-      
+
       selectDate,
       openShortcut,
       setSectionExpanded,
     }),
-    [state, today,  selectDate, openShortcut, setSectionExpanded],
+    [state, today, selectDate, openShortcut, setSectionExpanded],
   );
 };

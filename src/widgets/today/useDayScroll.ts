@@ -1,9 +1,9 @@
-import { useVisibilityChange } from './useVisibilityChange';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import type { DayItem } from './dayItems';
 import type { DaySubject } from './useDayNavigation';
+import { useVisibilityChange } from './useVisibilityChange';
 
 /** Fractions of the viewport's height. A row on the first screen leaves the header in view. */
 const ROW_POSITION = 0.7;

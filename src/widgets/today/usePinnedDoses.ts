@@ -1,4 +1,3 @@
-import { useVisibilityChange } from './useVisibilityChange';
 import { keyBy } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
@@ -10,6 +9,7 @@ import {
   unpinFinishedGroups,
   type PinnedDoses,
 } from './pinnedDoses';
+import { useVisibilityChange } from './useVisibilityChange';
 
 /**
  * Pins each dose that is answered, until its toast has gone and the rest of its group is answered

@@ -10,7 +10,9 @@ import { useServices } from '../../shared/services/ServicesContext';
 export const useVisibilityChange = (onChange: (isVisible: boolean) => void): void => {
   const { appLifecycle } = useServices();
   const navigation = useAppNavigation();
-  const handleChange = useEffectEvent(() => onChange(navigation.isFocused() && appLifecycle.isForeground()));
+  const handleChange = useEffectEvent(() =>
+    onChange(navigation.isFocused() && appLifecycle.isForeground()),
+  );
 
   useEffect(() => navigation.addListener('focus', () => handleChange()), [navigation]);
   useEffect(() => navigation.addListener('blur', () => handleChange()), [navigation]);

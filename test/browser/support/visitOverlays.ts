@@ -23,14 +23,15 @@ export async function* visitOverlays(page: Page): AsyncGenerator<string> {
   yield* visitOverlay(page, 'Delete all data?', 'Cancel');
   await clickButton(page, 'Back');
 
-  await clickButton(page, /^Metformin, 8:00 AM/);
-  yield* visitOverlay(page, 'Metformin', 'Close');
+  await clickButton(page, /^Metformin 500 mg, 8:00 AM/);
+  yield* visitOverlay(page, 'Metformin 500 mg', 'Log an extra dose');
+  yield* visitOverlay(page, 'Is this your next dose of Metformin 500 mg?', 'Cancel');
 
   await openTab(page, 'Medications');
-  await clickButton(page, 'More for Paracetamol');
+  await clickButton(page, 'More for Paracetamol 500 mg');
   yield* visitOverlay(page, 'Paracetamol 500 mg', 'Refill');
   yield* visitOverlay(page, 'Refill Paracetamol', 'Cancel');
-  await clickButton(page, 'More for Paracetamol');
+  await clickButton(page, 'More for Paracetamol 500 mg');
   await clickButton(page, 'Log an extra dose');
   await page.getByRole('textbox', { name: 'Amount' }).fill('9');
   yield* visitOverlay(page, 'Log a dose of Paracetamol', 'Save');

@@ -17,13 +17,13 @@ export async function* visitScreens(page: Page): AsyncGenerator<string> {
   yield waitForScreen('Onboarding', getHeading(page, 'Turn on reminders'));
 
   await loadSampleData(page);
-  yield waitForScreen('Today', getButton(page, 'Take Metformin, 8:00 AM'));
+  yield waitForScreen('Today', getButton(page, 'Take Metformin 500 mg, 8:00 AM'));
   await clickButton(page, 'Settings');
   yield waitForScreen('Settings', getButton(page, 'Send a test reminder'));
   await clickButton(page, 'Back');
 
   await openTab(page, 'Medications');
-  yield waitForScreen('Medications', getButton(page, 'More for Metformin'));
+  yield waitForScreen('Medications', getButton(page, 'More for Metformin 500 mg'));
   await clickButton(page, 'Add medication');
   await page.getByRole('textbox', { name: 'Name' }).fill('Amlodipine');
   yield waitForScreen('Medication Editor', page.getByText(/^Next dose: 1 tablet/));

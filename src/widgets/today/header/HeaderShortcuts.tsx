@@ -7,12 +7,12 @@ import { StyleSheet } from 'react-native';
 import { radii, sizes, spacing } from '../../../shared/theme/tokens';
 import { tones } from '../../../shared/theme/tones';
 import { useAppTheme } from '../../../shared/theme/useAppTheme';
-import type { DayShortcut } from '../useDayNavigation';
 import { Button } from '../../../shared/ui/controls/Button';
 import { WrappingRow } from '../../../shared/ui/layout/WrappingRow';
 import { AppPressable } from '../../../shared/ui/primitives/AppPressable';
 import { AppText } from '../../../shared/ui/primitives/AppText';
 import { Icon } from '../../../shared/ui/primitives/Icon';
+import type { DayShortcut } from '../useDayNavigation';
 
 type HeaderShortcutsProps = {
   /** Null hides the shortcut to yesterday. */

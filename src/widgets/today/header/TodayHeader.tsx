@@ -76,8 +76,8 @@ export const TodayHeader = ({
                 ? overview.missedYesterdayCount
                 : null
             }
-hasAsNeeded={overview.asNeededSummaries.length > 0}
-onOpen={onOpenShortcut}
+            hasAsNeeded={overview.asNeededSummaries.length > 0}
+            onOpen={onOpenShortcut}
           />
         </>
       )}
