@@ -29,6 +29,15 @@ test('the report downloads as a PDF that lists the medications', async ({ page }
   expect(firstPageText).toContain('Metformin');
 });
 
+test('the dose history downloads as a CSV file with a byte order mark', async ({ page }) => {
+  await openTab(page, 'Insights');
+  await clickButton(page, 'Report for your doctor');
+
+  const file = await downloadFile(page, 'Export CSV');
+
+  expect(await readFile(await file.path(), 'utf8')).toMatch(/^\ufeffDate,Medication,.*Metformin/s);
+});
+
 test('a downloaded backup restores the data after Delete all data', async ({ page }) => {
   await clickButton(page, 'Settings');
   const backup = await downloadFile(page, /^Back up/);

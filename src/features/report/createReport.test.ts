@@ -68,8 +68,8 @@ it('prints each strength of a changed medication with its own dates and counts',
   const { text } = await createAndReadReport({ range: getTrailingRange('2027-03-04', 30) });
 
   expect(text).toContain(
-    'Lisinopril 10 mg 1 tablet · Every day at 8:00 AM Mar 1, 2027 – Mar 2, 2027 2 0 0 100% ' +
-      'Lisinopril 40 mg 1 tablet · Every day at 8:00 AM Mar 3, 2027 – Mar 4, 2027 1 0 1 50%',
+    'Lisinopril 10 mg 1 tablet · Every day at 8:00 AM Mar 1 – Mar 2, 2027 2 0 0 100% ' +
+      'Lisinopril 40 mg 1 tablet · Every day at 8:00 AM Mar 3 – Mar 4, 2027 1 0 1 50%',
   );
 });
 

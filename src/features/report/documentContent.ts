@@ -14,6 +14,8 @@ export type Column = {
   width: number;
   isNumeric?: boolean;
   isBold?: boolean;
+  /** Indents wrapped lines, so that each paragraph of a cell can be told from the next. */
+  hasHangingIndent?: boolean;
 };
 
 export type Row = {
@@ -41,7 +43,7 @@ export type SectionContent = {
 
 export type DocumentContent = {
   title: string;
-  subtitle: string;
+  subtitle?: string;
   source: string;
   /** Identifies the document in each footer and in the file's metadata. */
   shortTitle: string;

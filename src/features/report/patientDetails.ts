@@ -4,10 +4,7 @@ import { i18n } from '../../shared/i18n/i18n';
 import type { DataServices } from '../../shared/services/services';
 import { updateProfile } from '../profile/profile';
 
-export const MAX_PATIENT_NAME_LENGTH = 80;
-export const MAX_ALLERGIES_LENGTH = 300;
-
-const MAX_LENGTHS = { patientName: MAX_PATIENT_NAME_LENGTH, allergies: MAX_ALLERGIES_LENGTH };
+const MAX_LENGTHS = { patientName: 80, allergies: 300 };
 
 export type PatientField = keyof typeof MAX_LENGTHS;
 

@@ -1,5 +1,5 @@
 import { i18n } from '../../../shared/i18n/i18n';
-import { formatFullDate } from '../../../shared/locale/formatDateTime';
+import { formatDate, formatFullDate } from '../../../shared/locale/formatDateTime';
 import { type DateRange } from '../../../shared/time/calendarDate';
 import { formatMedicationLabel } from '../../medications/medication';
 
@@ -7,17 +7,28 @@ const NO_BREAK_SPACE = '\u00a0';
 
 const preventLineBreaks = (text: string): string => text.replace(/ /g, NO_BREAK_SPACE);
 
-/** Keeps each number in `text` on the same line as the word after it, as in "10 mg". */
+/** Keeps each number in `text` on the same line as its unit or month: "10 mg", "Mar 1, 2027". */
 export const joinNumbersToUnits = (text: string): string =>
-  text.replace(/([\d¼½¾⅓⅔]) /g, `$1${NO_BREAK_SPACE}`);
+  text.replace(/[\d¼½¾] | \d\d?, (?=\d{4})/g, preventLineBreaks);
 
 export const formatMedicationCell = (name: string, strength: string | null): string =>
   formatMedicationLabel(name, strength && joinNumbersToUnits(strength));
 
+const joinDates = (firstText: string, lastText: string): string =>
+  i18n.t('report:pdf.dateRange', {
+    firstDate: preventLineBreaks(firstText),
+    lastDate: preventLineBreaks(lastText),
+  });
+
 export const formatDateRange = ({ firstDate, lastDate }: DateRange): string =>
   firstDate === lastDate
     ? formatFullDate(firstDate)
-    : i18n.t('report:pdf.dateRange', {
-        firstDate: preventLineBreaks(formatFullDate(firstDate)),
-        lastDate: preventLineBreaks(formatFullDate(lastDate)),
-      });
+    : joinDates(formatFullDate(firstDate), formatFullDate(lastDate));
+
+/** Like `formatDateRange`, with a shared year given once: "Jan 31 – Mar 1, 2027". */
+export const formatShortDateRange = (range: DateRange): string => {
+  const { firstDate, lastDate } = range;
+  return firstDate !== lastDate && firstDate.slice(0, 4) === lastDate.slice(0, 4)
+    ? joinDates(formatDate(firstDate, 'monthDay'), formatFullDate(lastDate))
+    : formatDateRange(range);
+};

@@ -17,7 +17,7 @@ import type { Cell, Row, SectionContent } from '../documentContent';
 import { selectDosesInRange } from '../doseQueries';
 import type { SectionInput } from '../reportOptions';
 import { countDosesByRegimen } from './countDosesByRegimen';
-import { formatDateRange, formatMedicationCell, joinNumbersToUnits } from './formatValues';
+import { formatShortDateRange, formatMedicationCell, joinNumbersToUnits } from './formatValues';
 import { describeSchedules, listRegimenLines, type RegimenLine } from './listRegimenLines';
 import { listCompletedCourses } from './schedulePeriods';
 
@@ -36,10 +36,10 @@ const countUnknownDoses = async (input: SectionInput): Promise<number> => {
   return doseCount;
 };
 
-const describeRegimenLine = (line: LineOf<'regimen'>): string => {
+const describeRegimenLine = (line: LineOf<'regimen'>): Cell => {
   const scheduleLines = describeSchedules(line, line.dates);
   if (scheduleLines.length > 0) {
-    return scheduleLines.map(joinNumbersToUnits).join('\n');
+    return scheduleLines.map(text => ({ text: joinNumbersToUnits(text) }));
   }
   if (line.counts.length === 0) {
     return i18n.t('report:pdf.adherence.noSchedule');
@@ -64,7 +64,7 @@ const describePauseLine = ({ pause, dates }: LineOf<'pause'>): string => {
 
 const buildCells = (line: RegimenLine): Cell[] => {
   const label = formatMedicationCell(line.regimen.name, line.regimen.strength);
-  const dates = formatDateRange(line.dates);
+  const dates = formatShortDateRange(line.dates);
   if (line.kind === 'pause') {
     return [label, describePauseLine(line), dates].map(text => [{ text, emphasis: 'muted' }]);
   }
@@ -126,9 +126,9 @@ export const getAdherenceSection = async (input: SectionInput): Promise<SectionC
     },
     table: {
       columns: [
-        { title: i18n.t('report:pdf.medication'), width: 22, isBold: true },
-        { title: i18n.t('report:pdf.regimen'), width: 33 },
-        { title: i18n.t('report:pdf.adherence.dates'), width: 24.5 },
+        { title: i18n.t('report:pdf.medication'), width: 23, isBold: true },
+        { title: i18n.t('report:pdf.regimen'), width: 40, hasHangingIndent: true },
+        { title: i18n.t('report:pdf.adherence.dates'), width: 23.5 },
         ...HISTORY_STATES.map(state => ({
           title: i18n.t(`insights:adherence.${state}`),
           width: 7,

@@ -106,19 +106,18 @@ export const getMedicationListContent = async (
 
   return {
     title: i18n.t('report:list.title'),
-    subtitle: formatFullDate(today),
     source: i18n.t('report:pdf.source', { date: formatFullDateTime(now) }),
     shortTitle: i18n.t('report:list.pdf.shortTitle', { date: formatFullDate(today) }),
     patientName,
     introduction: [describeAllergies(allergies)],
     sections: [
       {
-        title: i18n.t('report:list.pdf.sectionTitle'),
+        title: i18n.t('report:list.pdf.sectionTitle', { date: formatFullDate(today) }),
         emptyText: i18n.t('report:list.pdf.empty'),
         table: {
           columns: [
-            { title: i18n.t('report:list.pdf.medication'), width: 24, isBold: true },
-            { title: i18n.t('report:pdf.regimen'), width: 39 },
+            { title: i18n.t('report:list.pdf.medication'), width: 22, isBold: true },
+            { title: i18n.t('report:pdf.regimen'), width: 42, hasHangingIndent: true },
             { title: i18n.t('report:list.pdf.instructions'), width: 19 },
             { title: i18n.t('report:list.pdf.lastIntake'), width: 19 },
           ],

@@ -50,7 +50,7 @@ export const layOutSummary = (content: DocumentContent, typesetter: Typesetter):
   );
   return compact([
     layOutParagraph(title, TEXT_STYLES.title, typesetter),
-    layOutParagraph(subtitle, TEXT_STYLES.subtitle, typesetter),
+    subtitle !== undefined && layOutParagraph(subtitle, TEXT_STYLES.subtitle, typesetter),
     layOutParagraph(content.source, TEXT_STYLES.caption, typesetter),
     ...paragraphs.map(({ text, emphasis }) => ({
       ...layOutParagraph(text, applyEmphasis(TEXT_STYLES.introduction, emphasis), typesetter),

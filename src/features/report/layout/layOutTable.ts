@@ -7,12 +7,15 @@ import type { Paragraph, Row, Table } from '../documentContent';
 import { buildBackground, buildDivider, type Block } from './block';
 import type { Typesetter } from './createTypesetter';
 import { applyEmphasis, TEXT_STYLES, type TextStyle } from './pageStyle';
-import { CELL_PADDING, positionColumns, type PositionedColumn } from './positionColumns';
+import { CELL_PADDING_X, positionColumns, type PositionedColumn } from './positionColumns';
 
 const MARGIN_TOP = 4;
 const HEADER_PADDING = 4;
+/** Of the line height, above and below each row. */
+const ROW_PADDING_RATIO = 0.25;
 const MARKER_SIZE = 5.5;
 const MARKER_INDENT = 14;
+const HANGING_INDENT = 7;
 /** A taller row is divided into several blocks, so that it can continue on the next page. */
 const MAX_LINES_PER_BLOCK = 16;
 
@@ -38,37 +41,44 @@ const layOutHeader = ({ columns, typesetter }: TableContext): Block => {
 };
 
 const buildMarker = (context: ReadingContext, lineHeight: number): ChartShape => ({
-  x: CELL_PADDING.x + MARKER_SIZE,
-  y: CELL_PADDING.y + lineHeight / 2,
+  x: CELL_PADDING_X + MARKER_SIZE,
+  y: ROW_PADDING_RATIO * lineHeight + lineHeight / 2,
   path: buildMarkerPath(context, MARKER_SIZE),
   color: SERIES_COLORS[context],
 });
 
 /** Returns the lines of each cell of `row`. */
 const breakCells = (row: Row, { columns, textStyle, typesetter }: TableContext) =>
-  columns.map(({ x, anchor, isBold, textWidth }, index) => {
+  columns.map(({ x, anchor, isBold, hasHangingIndent, textWidth }, index) => {
     const indent = row.marker && index === 0 ? MARKER_INDENT : 0;
+    const wrapIndent = hasHangingIndent ? HANGING_INDENT : 0;
     const cell = row.cells[index] ?? '';
     const paragraphs: Paragraph[] = typeof cell === 'string' ? [{ text: cell }] : cell;
     return paragraphs.flatMap(({ text, emphasis = isBold ? 'bold' : 'regular' }) => {
       const style = applyEmphasis(textStyle, emphasis);
       return typesetter
-        .breakLines(text, style, textWidth - indent)
-        .map(line => ({ line, style, x: x + indent, anchor }));
+        .breakLines(text, style, textWidth - indent - wrapIndent)
+        .map((line, lineIndex) => ({
+          line,
+          style,
+          anchor,
+          x: x + indent + (lineIndex > 0 ? wrapIndent : 0),
+        }));
     });
   });
 
 const layOutRow = (row: Row, context: TableContext): Block[] => {
   const { lineHeight } = context.textStyle;
   const { positionLines } = context.typesetter;
+  const padding = ROW_PADDING_RATIO * lineHeight;
   const cells = breakCells(row, context);
   const lineCount = Math.max(...cells.map(lines => lines.length));
 
   return listIntegers(0, lineCount, MAX_LINES_PER_BLOCK).map(startIndex => {
     const endIndex = Math.min(startIndex + MAX_LINES_PER_BLOCK, lineCount);
     const isLastBlock = endIndex === lineCount;
-    const top = startIndex === 0 ? CELL_PADDING.y : 0;
-    const height = top + (endIndex - startIndex) * lineHeight + (isLastBlock ? CELL_PADDING.y : 0);
+    const top = startIndex === 0 ? padding : 0;
+    const height = top + (endIndex - startIndex) * lineHeight + (isLastBlock ? padding : 0);
     return {
       height,
       shapes: compact([

@@ -43,4 +43,5 @@ export const ONE_PAGE_TABLE_STYLES: TextStyle[] = [
   { ...TEXT_STYLES.body, size: 8.5, lineHeight: 10.5 },
   { ...TEXT_STYLES.body, size: 8, lineHeight: 9.5 },
   { ...TEXT_STYLES.body, size: 7.5, lineHeight: 8.75 },
+  { ...TEXT_STYLES.body, size: 7, lineHeight: 8.25 },
 ];

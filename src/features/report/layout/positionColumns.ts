@@ -4,7 +4,7 @@ import type { Column } from '../documentContent';
 import type { Typesetter } from './createTypesetter';
 import { getBodyWidth, TEXT_STYLES } from './pageStyle';
 
-export const CELL_PADDING = { x: 5, y: 3 };
+export const CELL_PADDING_X = 5;
 
 /** Keeps rounding errors from breaking a word that fits exactly. */
 const WIDTH_TOLERANCE = 0.01;
@@ -16,7 +16,7 @@ const computeWidths = (columns: Column[], { measureWidth }: Typesetter): number[
   const scale = getBodyWidth() / sumBy(columns, ({ width }) => width);
   const sizes = columns.map(({ title, width }) => {
     const wordWidths = title.split(' ').map(word => measureWidth(word, TEXT_STYLES.columnTitle));
-    const minWidth = Math.max(...wordWidths) + 2 * CELL_PADDING.x + WIDTH_TOLERANCE;
+    const minWidth = Math.max(...wordWidths) + 2 * CELL_PADDING_X + WIDTH_TOLERANCE;
     return { minWidth, spareWidth: Math.max(0, scale * width - minWidth) };
   });
   const spareScale =
@@ -27,8 +27,8 @@ const computeWidths = (columns: Column[], { measureWidth }: Typesetter): number[
 export const positionColumns = (columns: Column[], typesetter: Typesetter): PositionedColumn[] => {
   const widths = computeWidths(columns, typesetter);
   return columns.map((column, index) => {
-    const left = sum(widths.slice(0, index)) + CELL_PADDING.x;
-    const textWidth = (widths[index] ?? 0) - 2 * CELL_PADDING.x;
+    const left = sum(widths.slice(0, index)) + CELL_PADDING_X;
+    const textWidth = (widths[index] ?? 0) - 2 * CELL_PADDING_X;
     return column.isNumeric
       ? { ...column, textWidth, x: left + textWidth, anchor: 'end' }
       : { ...column, textWidth, x: left, anchor: 'start' };

@@ -1,14 +1,20 @@
 type MeasureWidth = (text: string) => number;
 
+/** Divides "Amoxicillin/Clavulanate" after its slash or hyphen, but not "875/125". */
+const COMPOUND_PARTS = /.*?\D[/-]|.+/g;
+
 const wrapParagraph = (
   paragraph: string,
   maxWidth: number,
   measureWidth: MeasureWidth,
 ): string[] => {
-  // A token is a word with its leading space, or one character of a word that is wider than a line.
+  const isTooWide = (token: string) => measureWidth(token.trimStart()) > maxWidth;
+  // A token is a word with its leading space, or a part of a word that is wider than a line.
   const tokens = paragraph
     .split(/ +/)
-    .flatMap(word => (measureWidth(word) > maxWidth ? Array.from(` ${word}`) : ` ${word}`));
+    .map(word => ` ${word}`)
+    .flatMap(word => (isTooWide(word) ? (word.match(COMPOUND_PARTS) ?? word) : word))
+    .flatMap(part => (isTooWide(part) ? Array.from(part) : part));
   const lines: string[] = [];
   let line = '';
   let lineWidth = 0;
