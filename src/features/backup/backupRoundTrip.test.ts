@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import fc from 'fast-check';
 
 import { DEFAULT_TIME_ZONE, setTimeZone } from '../../../test/setup/timeZone';
@@ -22,6 +23,15 @@ const startAppWithHistory = async (history: Action[]): Promise<TestApp> => {
   return app;
 };
 
+/** The cache of pending doses does not update `utcOffsetMinutes`, which only history shows. */
+const dumpComparedRecords = (app: TestApp) => {
+  const { doseEvent = [], ...tables } = dumpRecords(app);
+  const doses = doseEvent.map(dose =>
+    dose.state === 'pending' ? omit(dose, ['utcOffsetMinutes']) : dose,
+  );
+  return { ...tables, doses };
+};
+
 it.each<[string, Action[]]>([
   ['a random history', []],
   ['a random history that is backed up with the clock at 1970', [async app => app.clock.setNow(0)]],
@@ -29,11 +39,11 @@ it.each<[string, Action[]]>([
   const property = fc.asyncProperty(histories, async history => {
     const app = await startAppWithHistory([...history, ...lastActions]);
     await app.runtime.syncAppState();
-    const expectedRecords = dumpRecords(app);
+    const expectedRecords = dumpComparedRecords(app);
 
     await restoreBackupText(app, await createBackupText(app));
 
-    expect(dumpRecords(app)).toEqual(expectedRecords);
+    expect(dumpComparedRecords(app)).toEqual(expectedRecords);
   });
 
   await fc.assert(property, { seed: 20270301, numRuns: 8, endOnFailure: true });

@@ -41,7 +41,7 @@ const DOSE_STATEMENTS = [
   select
     id, medicationId, date, scheduledAt, actedAt, amount, scheduledAmount, state, overdoseFlag,
     deductedStock, isOptional, 0,
-    iif(scheduledAt is null, null, substr(id, 1, instr(id, '/') - 1)),
+    nullif(substr(id, 1, instr(id, '/') - 1), ''),
     ${selectOffset('coalesce(scheduledAt, actedAt)')},
     coalesce(
       (select id from regimen
