@@ -148,6 +148,25 @@ describe('the first launch after the update', () => {
     ]);
   });
 
+  describe('with a first dose that an edit moved across midnight into its course', () => {
+    beforeEach(async () => {
+      await startOnVersion1(
+        FIXTURE_TIME,
+        "update doseEvent set date = '2027-02-28' where id = 'amoxicillin/2027-03-01T20:00';",
+      );
+      await migrateDatabase(app.database);
+      await app.runtime.syncAppState();
+    });
+
+    it('keeps that dose as taken', async () => {
+      expect(await listTimes('amoxicillin', 'taken')).toHaveLength(11);
+    });
+
+    it('keeps the last dose of the course', async () => {
+      expect((await listTimes('amoxicillin', 'pending')).at(-1)).toBe('2027-03-07 20:00');
+    });
+  });
+
   it('leaves version 1 whole when the migration fails', async () => {
     await startOnVersion1(FIXTURE_TIME);
     const expectedTables = dumpTables(app);

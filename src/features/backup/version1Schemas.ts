@@ -65,7 +65,7 @@ const scheduleRecordSchema = z
     cycleOffDays: allowNull(z.int()),
     startDate: dateSchema,
     endDate: allowNull(dateSchema),
-    totalDoseCount: allowNull(z.int()),
+    totalDoseCount: allowNull(z.int().positive()),
     amount: allowNull(z.number()),
   })
   .refine(record => scheduleSchema.safeParse(convertSchedule(record)).success, {

@@ -1,5 +1,5 @@
 import { daysInWeek, millisecondsInHour } from 'date-fns/constants';
-import { differenceBy, dropRight } from 'es-toolkit';
+import { differenceBy, dropRight, intersectionBy } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import { addCalendarDays, getDateAtOffset, type CalendarDate } from '../../../time/calendarDate';
@@ -25,12 +25,12 @@ type CourseState = {
   utcOffsetMinutes: number | null;
 };
 
-/** Lists the doses of each counted course from its start date on, in date order. */
+/** Lists the doses of each counted course in date order. */
 export const listCourseDoses = async (transaction: Database): Promise<CourseDose[]> => {
   const { rows } = await sql<CourseDose>`
     select dose.id, schedule.id as scheduleId, date, state, isOptional
     from schedule join version1Dose as dose on dose.id between schedule.id || '/' and schedule.id || '/~'
-    where totalDoseCount is not null and date >= startDate
+    where totalDoseCount is not null
     order by date
   `.execute(transaction);
   return rows;
@@ -79,15 +79,15 @@ function* generateElapsedTimes(
 
 /**
  * Version 1 counted a course in dose times, and version 2 counts outcomes. Returns what leaves the
- * same doses to come: `unknownTimes` for elapsed times that were never asked for, or an
- * `addedDoseCount` for outcomes whose times an edit has removed.
+ * same doses to come: `unknownTimes` for elapsed times that were never asked for, and a
+ * `countChange` for outcomes whose times an edit has moved into or out of the course.
  */
 export const convertCourse = (
   row: Version1Schedule,
   { storedDoses, elapsedBefore, utcOffsetMinutes }: CourseState,
-): { unknownTimes: DoseTime[]; addedDoseCount: number } => {
+): { unknownTimes: DoseTime[]; countChange: number } => {
   if (row.totalDoseCount === null || row.type === 'prn') {
-    return { unknownTimes: [], addedDoseCount: 0 };
+    return { unknownTimes: [], countChange: 0 };
   }
 
   const lastStoredDate = storedDoses.at(-1)?.date ?? '';
@@ -104,10 +104,10 @@ export const convertCourse = (
 
   const askedDoses = storedDoses.filter(dose => dose.state !== 'pending' || !dose.isOptional);
   const outcomes = storedDoses.filter(dose => dose.state !== 'pending');
+  const countedOutcomes = outcomes.filter(dose => dose.date >= row.startDate);
   const unaskedTimes = differenceBy(courseTimes, askedDoses, ({ id }) => id);
-  const removedCount = differenceBy(outcomes, courseTimes, ({ id }) => id).length;
-  return {
-    unknownTimes: dropRight(unaskedTimes, removedCount),
-    addedDoseCount: Math.max(0, removedCount - unaskedTimes.length),
-  };
+  const excessCount =
+    countedOutcomes.length - intersectionBy(outcomes, courseTimes, ({ id }) => id).length;
+  const unknownTimes = dropRight(unaskedTimes, Math.max(0, excessCount));
+  return { unknownTimes, countChange: excessCount + unknownTimes.length - unaskedTimes.length };
 };

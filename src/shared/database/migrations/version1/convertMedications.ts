@@ -72,7 +72,7 @@ export const convertMedications = async (
       regimens: convertRegimens(
         medication,
         runsByMedicationId[medication.id] ?? [],
-        courses.map(({ schedule, addedDoseCount }) => convertSchedule(schedule, addedDoseCount)),
+        courses.map(({ schedule, countChange }) => convertSchedule(schedule, countChange)),
       ),
       unknownDoses: courses.flatMap(({ schedule, unknownTimes }) =>
         unknownTimes.map(time => toUnknownDose(time, schedule, medication.doseAmount)),

@@ -36,8 +36,9 @@ const convertRecurrence = (row: Version1Schedule) => {
 };
 
 /** Returns the element of `regimen.schedules` that has the dose times and dose ids of `row`. */
-export const convertSchedule = (row: Version1Schedule, addedDoseCount = 0) => ({
-  ...pick(row, ['id', 'amount', 'startDate', 'endDate', 'totalDoseCount']),
-  addedDoseCount,
+export const convertSchedule = (row: Version1Schedule, countChange = 0) => ({
+  ...pick(row, ['id', 'amount', 'startDate', 'endDate']),
+  totalDoseCount: row.totalDoseCount && Math.max(1, row.totalDoseCount + Math.min(0, countChange)),
+  addedDoseCount: Math.max(0, countChange),
   ...convertRecurrence(row),
 });
