@@ -105,7 +105,7 @@ describe('after a journey of six hours east', () => {
   it('gives the gap to the next dose', async () => {
     await renderInBerlin();
 
-    expect(screen.getByText('18 h after the last one')).toBeOnTheScreen();
+    expect(await screen.findByText('18 h after the last one')).toBeOnTheScreen();
   });
 
   it('restores the usual gap with Keep home time', async () => {

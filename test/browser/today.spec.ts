@@ -4,7 +4,8 @@ import { clickButton, getButton, openTab } from './support/appActions';
 import { test } from './support/fixtures';
 import { loadSampleData, setClock } from './support/toolbarActions';
 
-const SMALL_SCREEN_CSS = 'body { width: 360px; height: 640px; }';
+/** The body is the phone's screen. The system's notification banner would cover the header. */
+const SMALL_SCREEN_CSS = 'body { width: 360px; height: 640px } .banner { display: none }';
 const FULLY_VISIBLE = { ratio: 1 };
 
 /** The sample patient's first due dose at each full hour of a Monday on which one is due. */
