@@ -1,11 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useInsights } from '../features/insights/insightsHooks';
 import { DEFAULT_PERIOD_DAY_COUNT, PERIOD_DAY_COUNTS } from '../features/insights/periods';
 import { SegmentedControl } from '../shared/ui/controls/SegmentedControl';
-import { QueryContent } from '../shared/ui/feedback/QueryContent';
-import { Skeleton } from '../shared/ui/feedback/Skeleton';
 import { Gutter } from '../shared/ui/layout/Gutter';
 import { Screen } from '../shared/ui/layout/Screen';
 import { InsightCards } from '../widgets/insights/InsightCards';
@@ -14,7 +11,6 @@ import { ReportButton } from '../widgets/insights/ReportButton';
 export const InsightsScreen = () => {
   const { t } = useTranslation('insights');
   const [dayCount, setDayCount] = useState(DEFAULT_PERIOD_DAY_COUNT);
-  const insightsQuery = useInsights(dayCount);
 
   return (
     <Screen title={t('title')} action={<ReportButton />}>
@@ -26,9 +22,7 @@ export const InsightsScreen = () => {
           onChange={setDayCount}
         />
       </Gutter>
-      <QueryContent query={insightsQuery} skeleton={<Skeleton height={370} />}>
-        {insights => <InsightCards insights={insights} />}
-      </QueryContent>
+      <InsightCards dayCount={dayCount} />
     </Screen>
   );
 };

@@ -15,7 +15,17 @@ import { findUnevenStatistics, getTrend } from './trend';
 
 export type Insights = Awaited<ReturnType<typeof getInsights>>;
 
-/** Returns every figure of the Insights screen for the last `dayCount` days. */
+/** Counts the doses of the last `dayCount` days, in total and by day. */
+export const getAdherence = async ({ clock, database }: DataServices, dayCount: number) => {
+  const range = getTrailingRange(toCalendarDate(clock.getNow()), dayCount);
+  return {
+    range,
+    doseCounts: await countDoses(database, range),
+    days: await countDosesByDay(database, range),
+  };
+};
+
+/** Returns the other figures of the Insights screen for the last `dayCount` days. */
 export const getInsights = async ({ clock, database }: DataServices, dayCount: number) => {
   const now = clock.getNow();
   const today = toCalendarDate(now);
@@ -30,9 +40,6 @@ export const getInsights = async ({ clock, database }: DataServices, dayCount: n
     ),
   };
   return {
-    range,
-    doseCounts: await countDoses(database, range),
-    adherenceByDay: await countDosesByDay(database, range),
     adherenceByMedication: await countDosesByMedication(database, range),
     streak,
     needsStreakReading:

@@ -1,19 +1,33 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { DEFERRED_QUERY_META } from '../../shared/services/deferredQuery';
+import type { DataServices } from '../../shared/services/services';
 import { useServices } from '../../shared/services/ServicesContext';
-import { getInsights } from './getInsights';
+import { getAdherence, getInsights } from './getInsights';
 import { getStreak } from './streak';
 
-export const useInsights = (dayCount: number) => {
+/** The query is active only while `isVisible`, so that a tap on another tab does not refetch it. */
+const usePeriodQuery = <Data>(
+  name: string,
+  loadData: (services: DataServices, dayCount: number) => Promise<Data>,
+  dayCount: number,
+  isVisible: boolean,
+) => {
   const services = useServices();
   return useQuery({
-    queryKey: ['insights', dayCount],
-    queryFn: () => getInsights(services, dayCount),
+    queryKey: [name, dayCount],
+    queryFn: () => loadData(services, dayCount),
     placeholderData: keepPreviousData,
     meta: DEFERRED_QUERY_META,
+    subscribed: isVisible,
   });
 };
+
+export const useAdherence = (dayCount: number, isVisible: boolean) =>
+  usePeriodQuery('adherence', getAdherence, dayCount, isVisible);
+
+export const useInsights = (dayCount: number, isVisible: boolean) =>
+  usePeriodQuery('insights', getInsights, dayCount, isVisible);
 
 export const useStreak = () => {
   const { database } = useServices();

@@ -52,6 +52,9 @@ export type JournalNote = NamedNote & {
   readingBpm: number | null;
 };
 
+/** A taken dose whose `actedAt` is after the current time. */
+export type FutureIntake = NamedDose & { actedAt: number };
+
 export type JournalEntry = JournalCursor &
   (
     | { kind: 'dose'; dose: NamedDose }

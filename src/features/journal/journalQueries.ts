@@ -7,7 +7,7 @@ import { selectNamedDoses } from '../doses/doseRows';
 import { getZone } from '../heartRate/zones';
 import { selectNamedNotes } from '../notes/noteQueries';
 import { getAge } from '../profile/profile';
-import type { JournalEntry } from './journalEntry';
+import type { FutureIntake, JournalEntry } from './journalEntry';
 import { selectDoseIds, selectNoteIds, selectReadingIds, type PageRange } from './pageIds';
 
 /** Returns the entries of one kind in `range`, in any order. */
@@ -72,7 +72,10 @@ export const listNoteEntries: ListEntries = async (database, range) => {
 };
 
 /** Returns the first dose whose intake is after `now`, because it was logged with a wrong clock. */
-export const findFutureIntake = (database: Database, now: number) =>
+export const findFutureIntake = (
+  database: Database,
+  now: number,
+): Promise<FutureIntake | undefined> =>
   selectNamedDoses(database)
     .where(
       'doseEvent.id',

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HISTORY_STATES } from '../../features/doses/dose';
@@ -20,7 +21,7 @@ type AdherenceCardProps = {
   days: DayAdherence[];
 };
 
-export const AdherenceCard = ({ range, doseCounts, days }: AdherenceCardProps) => {
+const AdherenceCardContent = ({ range, doseCounts, days }: AdherenceCardProps) => {
   const { t } = useTranslation('insights');
   const count = sumDoseCounts(doseCounts);
   return (
@@ -51,3 +52,5 @@ export const AdherenceCard = ({ range, doseCounts, days }: AdherenceCardProps) =
     </InsightCard>
   );
 };
+
+export const AdherenceCard = memo(AdherenceCardContent);

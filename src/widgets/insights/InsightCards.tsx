@@ -1,53 +1,35 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 
-import type { Insights } from '../../features/insights/getInsights';
-import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
+import { useAdherence, useInsights } from '../../features/insights/insightsHooks';
+import { QueryContent } from '../../shared/ui/feedback/QueryContent';
+import { Skeleton } from '../../shared/ui/feedback/Skeleton';
 import { AdherenceCard } from './AdherenceCard';
-import { BiologicalAgeCard } from './BiologicalAgeCard';
-import { MeasureButton } from './MeasureButton';
-import { MedicationAdherenceCard } from './MedicationAdherenceCard';
-import { RestingAverageCard } from './RestingAverageCard';
-import { StreakCard } from './StreakCard';
-import { TrendCard } from './TrendCard';
+import { DetailCards } from './DetailCards';
+
+const ADHERENCE_SKELETON = <Skeleton height={370} />;
 
 type InsightCardsProps = {
-  insights: Insights;
+  dayCount: number;
 };
 
-export const InsightCards = ({ insights }: InsightCardsProps) => {
-  const navigation = useAppNavigation();
-  // The pulse cards are below the viewport, so the first frame does not wait for them.
-  const shouldRenderPulseCards = useDeferredValue(true, false);
-  const { adherenceByMedication, needsStreakReading, restingAverage, unevenReadingCount } =
-    insights;
+export const InsightCards = ({ dayCount }: InsightCardsProps) => {
+  const isFocused = useIsFocused();
+  const adherenceQuery = useAdherence(dayCount, isFocused);
+  // The first card fills most of the screen, so the first frame does not wait for the others.
+  const hasShownAdherence = useDeferredValue(!adherenceQuery.isPending);
+  const insightsQuery = useInsights(dayCount, isFocused && hasShownAdherence);
 
   return (
-    <>
-      <AdherenceCard
-        range={insights.range}
-        doseCounts={insights.doseCounts}
-        days={insights.adherenceByDay}
-      />
-      {adherenceByMedication.length > 0 && (
-        <MedicationAdherenceCard medications={adherenceByMedication} />
-      )}
-      <StreakCard streak={insights.streak} needsReading={needsStreakReading} />
-      {shouldRenderPulseCards && (
+    <QueryContent query={adherenceQuery} skeleton={ADHERENCE_SKELETON}>
+      {adherence => (
         <>
-          <TrendCard
-            trend={insights.bpmTrend}
-            unevenReadingCount={unevenReadingCount}
-            emptyAction={!needsStreakReading && <MeasureButton />}
-          />
-          <RestingAverageCard restingAverage={restingAverage} />
-          <TrendCard trend={insights.hrvTrend} unevenReadingCount={unevenReadingCount} />
-          <BiologicalAgeCard
-            inputs={insights.biologicalAgeInputs}
-            missingReadingCount={restingAverage.missingReadingCount}
-            onAddBirthYear={() => navigation.navigate('Settings')}
-          />
+          <AdherenceCard {...adherence} />
+          <QueryContent query={insightsQuery}>
+            {insights => <DetailCards {...insights} />}
+          </QueryContent>
         </>
       )}
-    </>
+    </QueryContent>
   );
 };

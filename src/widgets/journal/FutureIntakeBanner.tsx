@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { NamedDose } from '../../features/doses/dose';
+import type { FutureIntake } from '../../features/journal/journalEntry';
 import { formatMedicationLabel } from '../../features/medications/medication';
 import { formatFullDateTime } from '../../shared/locale/formatDateTime';
 import { spacing } from '../../shared/theme/tokens';
 import { Banner } from '../../shared/ui/feedback/Banner';
 
 type FutureIntakeBannerProps = {
-  dose: NamedDose & { actedAt: number };
+  dose: FutureIntake;
   onCorrect: () => void;
 };
 

@@ -1,42 +1,28 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 
-import type { JournalCriteria, JournalEntry } from '../../features/journal/journalEntry';
+import type { JournalCriteria } from '../../features/journal/journalEntry';
 import { useFutureIntake, useJournalPages } from '../../features/journal/journalHooks';
 import { useIsForeground } from '../../shared/services/useIsForeground';
-import { ADD_BUTTON_INSET } from '../../shared/ui/controls/AddButton';
 import { QueryContent } from '../../shared/ui/feedback/QueryContent';
-import { DayGroupHeader } from '../../shared/ui/lists/DayGroupHeader';
 import { buildJournalItems, type JournalItem } from './buildJournalItems';
-import { FutureIntakeBanner } from './FutureIntakeBanner';
-import { JournalEmptyState } from './JournalEmptyState';
-import { JournalRow } from './JournalRow';
+import { JournalItemList, type JournalListHandlers } from './JournalItemList';
 import { useScrollTarget, type ScrollTarget } from './useScrollTarget';
 
-type JournalListProps = {
+type JournalListProps = JournalListHandlers & {
   criteria: JournalCriteria;
   scrollTarget?: ScrollTarget;
-  onOpen: (entry: JournalEntry) => void;
-  onCorrectDose: (doseId: string) => void;
-  onResetCriteria: () => void;
 };
 
-export const JournalList = ({
-  criteria,
-  scrollTarget,
-  onOpen,
-  onCorrectDose,
-  onResetCriteria,
-}: JournalListProps) => {
+export const JournalList = ({ criteria, scrollTarget, ...handlers }: JournalListProps) => {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isVisible = isFocused && isForeground;
   const listRef = useRef<FlashListRef<JournalItem>>(null);
-  const { data: futureIntake } = useFutureIntake(isVisible);
+  const { data: futureIntake = null } = useFutureIntake(isVisible);
   const pagesQuery = useJournalPages(criteria, isVisible);
-  const { data, hasNextPage, isRefetching } = pagesQuery;
+  const { data, hasNextPage, isRefetching, refetch, fetchNextPage } = pagesQuery;
   const items = useMemo(
     () => buildJournalItems(data?.pages.flatMap(page => page.entries) ?? []),
     [data],
@@ -47,63 +33,26 @@ export const JournalList = ({
   }, [criteria]);
   useScrollTarget(scrollTarget, listRef, items, pagesQuery);
 
-  const loadNextPage = async () => {
+  const loadNextPage = useCallback(async () => {
     // A query runs one fetch at a time, and cancelling a refetch would leave its pages stale.
     if (isRefetching) {
-      await pagesQuery.refetch({ cancelRefetch: false });
+      await refetch({ cancelRefetch: false });
     }
-    await pagesQuery.fetchNextPage({ cancelRefetch: false });
-  };
+    await fetchNextPage({ cancelRefetch: false });
+  }, [isRefetching, refetch, fetchNextPage]);
 
   return (
     <QueryContent query={pagesQuery}>
       {({ pages }) => (
-        <FlashList
+        <JournalItemList
+          {...handlers}
           ref={listRef}
-          testID="journal-list"
-          data={items}
-          keyExtractor={item => item.key}
-          getItemType={item => item.kind}
-          renderItem={({ item }) =>
-            item.kind === 'dateHeader' ? (
-              <DayGroupHeader date={item.date} />
-            ) : (
-              <JournalRow
-                entry={item.entry}
-                isFirst={item.isFirst}
-                isLast={item.isLast}
-                futureIntakeAt={futureIntake?.actedAt}
-                onOpen={onOpen}
-              />
-            )
-          }
-          ListHeaderComponent={
-            futureIntake && (
-              <FutureIntakeBanner
-                dose={futureIntake}
-                onCorrect={() => onCorrectDose(futureIntake.id)}
-              />
-            )
-          }
-          ListEmptyComponent={
-            <JournalEmptyState
-              criteria={pages[0]?.criteria ?? criteria}
-              onResetCriteria={onResetCriteria}
-            />
-          }
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          // Scroll anchoring would leave a new entry hidden above the viewport.
-          maintainVisibleContentPosition={{ disabled: true }}
-          onEndReached={hasNextPage ? () => void loadNextPage() : undefined}
-          onEndReachedThreshold={2}
-          contentContainerStyle={styles.content}
+          items={items}
+          criteria={pages[0]?.criteria ?? criteria}
+          futureIntake={futureIntake}
+          loadNextPage={hasNextPage ? loadNextPage : undefined}
         />
       )}
     </QueryContent>
   );
 };
-
-const styles = StyleSheet.create({
-  content: { paddingBottom: ADD_BUTTON_INSET },
-});

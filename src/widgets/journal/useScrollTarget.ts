@@ -37,8 +37,9 @@ export const useScrollTarget = (
       void pagesQuery.fetchNextPage();
       return;
     }
-    if (index >= 0 && listRef.current) {
-      scrollIntoView(listRef.current, index);
+    if (index >= 0) {
+      // The list has measured new items by the next frame.
+      requestAnimationFrame(() => listRef.current && scrollIntoView(listRef.current, index));
     }
     target?.onSettled(index >= 0);
   });
