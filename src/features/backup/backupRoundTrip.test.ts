@@ -10,6 +10,8 @@ import {
   type TestApp,
 } from '../../../test/support/backupHelpers';
 import { histories, type Action } from '../../../test/support/historyArbitraries';
+import { takeUnscheduledDose } from '../doses/commands/takeCommands';
+import { cancelComingChange } from '../prescriptions/changeRegimen';
 
 const startAppWithHistory = async (history: Action[]): Promise<TestApp> => {
   setTimeZone(DEFAULT_TIME_ZONE);
@@ -32,19 +34,27 @@ const dumpComparedRecords = (app: TestApp) => {
   return { ...tables, doses };
 };
 
-it.each<[string, Action[]]>([
-  ['a random history', []],
-  ['a random history that is backed up with the clock at 1970', [async app => app.clock.setNow(0)]],
-])('reproduces every record of %s', async (_, lastActions) => {
-  const property = fc.asyncProperty(histories, async history => {
-    const app = await startAppWithHistory([...history, ...lastActions]);
-    await app.runtime.syncAppState();
-    const expectedRecords = dumpComparedRecords(app);
+const expectRoundTrip = async (history: Action[]) => {
+  const app = await startAppWithHistory(history);
+  await app.runtime.syncAppState();
+  const expectedRecords = dumpComparedRecords(app);
 
-    await restoreBackupText(app, await createBackupText(app));
+  await restoreBackupText(app, await createBackupText(app));
 
-    expect(dumpComparedRecords(app)).toEqual(expectedRecords);
-  });
+  expect(dumpComparedRecords(app)).toEqual(expectedRecords);
+};
 
-  await fc.assert(property, { seed: 20270301, numRuns: 8, endOnFailure: true });
-});
+it('reproduces every record of a random history', () =>
+  fc.assert(fc.asyncProperty(histories, expectRoundTrip), {
+    seed: 20270301,
+    numRuns: 10,
+    endOnFailure: true,
+  }));
+
+it('reproduces every record that is written with the clock at 1970', () =>
+  expectRoundTrip([
+    app => cancelComingChange(app, 'metformin'),
+    async app => app.clock.setNow(0),
+    app => app.addMedication(),
+    app => takeUnscheduledDose(app, { medicationId: 'metformin', isWarningAccepted: true }),
+  ]));
