@@ -26,7 +26,9 @@ it('re-renders only the row of the dose that is taken', async () => {
   await pressControl('Take Medication 0, 8:00 AM');
 
   expect(mountedTitles.length).toBeGreaterThan(3);
-  expect(listRenderedTitles().filter(title => mountedTitles.includes(title))).toEqual(['Medication 0']);
+  expect(listRenderedTitles().filter(title => mountedTitles.includes(title))).toEqual([
+    'Medication 0',
+  ]);
 });
 
 it('renders only the first rows of 200 medications', async () => {

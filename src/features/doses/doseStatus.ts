@@ -36,3 +36,6 @@ export const getDoseStatus = (dose: ProjectedDose, now: number): DoseStatus => {
   }
   return dose.dueAt === dose.snoozedUntil ? 'snoozed' : 'upcoming';
 };
+
+export const isPostponed = (status: DoseStatus): boolean =>
+  status === 'snoozed' || status === 'waiting';

@@ -1,8 +1,8 @@
 import { getISODay } from 'date-fns/getISODay';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Minus from 'lucide-react-native/icons/minus';
-import Pause from 'lucide-react-native/icons/pause';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,7 +27,7 @@ const MARK_STYLES = {
   taken: { tone: 'success', icon: Check },
   missed: { tone: 'error', icon: CircleAlert },
   skipped: { tone: 'neutral', icon: Minus },
-  paused: { tone: 'secondary', icon: Pause },
+  paused: { tone: 'secondary', icon: CirclePause },
   pending: { tone: 'primary', icon: null },
 } as const;
 

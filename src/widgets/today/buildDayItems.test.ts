@@ -117,9 +117,24 @@ describe('an answered dose', () => {
     });
     const pinnedDoses = await app.pinAfter(() => app.takeDose('08:00', app.medication));
 
-    const remainingDoses = unpinFinishedGroups(pinnedDoses, (await app.getOverview()).doses);
+    const remainingDoses = unpinFinishedGroups(
+      pinnedDoses,
+      (await app.getOverview()).doses,
+      app.clock.getNow(),
+    );
 
     expect(Object.keys(remainingDoses)).toHaveLength(expectedCount);
+  });
+
+  it('is unpinned when the other dose of its time is snoozed', async () => {
+    const app = await startDay(['08:00']);
+    const aspirin = await app.addMedication({ name: 'Aspirin' });
+    await app.advanceClock('08:00');
+    await app.runCommand(snoozeDoses, { doseIds: [(await app.getDose('08:00', aspirin)).id] });
+    const pinnedDoses = await app.pinAfter(() => app.takeDose('08:00', app.medication));
+    const { doses } = await app.getOverview();
+
+    expect(unpinFinishedGroups(pinnedDoses, doses, app.clock.getNow())).toEqual({});
   });
 
   it('is unpinned by Undo', async () => {

@@ -2,7 +2,7 @@ import { groupBy, sortBy } from 'es-toolkit';
 
 import { describeDoseCaution } from '../../features/doses/describeDose';
 import { canTake, isLogged, type ProjectedDose } from '../../features/doses/dose';
-import { getDoseStatus, type DoseStatus } from '../../features/doses/doseStatus';
+import { getDoseStatus, isPostponed, type DoseStatus } from '../../features/doses/doseStatus';
 import type { CalendarDate } from '../../shared/time/calendarDate';
 import type { CardRow } from './dayItems';
 
@@ -29,9 +29,7 @@ export const toListedDose = (
 
 /** A postponed dose is listed at the time at which it falls due, below the doses that are due. */
 const getListedAt = ({ layoutDose, layoutStatus }: ListedDose): number =>
-  layoutStatus === 'snoozed' || layoutStatus === 'waiting'
-    ? layoutDose.dueAt
-    : layoutDose.scheduledAt;
+  isPostponed(layoutStatus) ? layoutDose.dueAt : layoutDose.scheduledAt;
 
 const getGroupKey = (listedDose: ListedDose): string => {
   const { layoutDose, layoutStatus } = listedDose;

@@ -1,7 +1,7 @@
 import { keyBy } from 'es-toolkit';
 
 import { isLogged, type ProjectedDose } from '../../features/doses/dose';
-import { getDoseStatus } from '../../features/doses/doseStatus';
+import { getDoseStatus, isPostponed } from '../../features/doses/doseStatus';
 
 /**
  * The doses that were just answered, by id, as they were before. The list lays them out in that
@@ -30,14 +30,15 @@ export const pinAnsweredDoses = (
     dose => dose.id,
   );
 
-/** Keeps only the pinned doses that share their time with one that is still unanswered. */
+/** Keeps only the pinned doses that share their time with one that still needs an answer. */
 export const unpinFinishedGroups = (
   pinnedDoses: PinnedDoses,
   doses: ProjectedDose[],
+  now: number,
 ): PinnedDoses => {
-  const openTimes = new Set(
-    doses.filter(dose => !isLogged(dose) && !pinnedDoses[dose.id]).map(dose => dose.scheduledAt),
-  );
+  const needsAnswer = (dose: ProjectedDose) =>
+    !isLogged(dose) && !isPostponed(getDoseStatus(dose, now));
+  const openTimes = new Set(doses.filter(needsAnswer).map(dose => dose.scheduledAt));
   return keyBy(
     Object.values(pinnedDoses).filter(dose => openTimes.has(dose.scheduledAt)),
     dose => dose.id,

@@ -38,7 +38,7 @@ export const usePinnedDoses = (doses: ProjectedDose[], now: number): PinnedDoses
     const timeoutId = setTimeout(() => {
       setState(current => ({
         ...current,
-        pinnedDoses: unpinFinishedGroups(current.pinnedDoses, current.doses),
+        pinnedDoses: unpinFinishedGroups(current.pinnedDoses, current.doses, current.now),
       }));
     }, TOAST_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);

@@ -6,12 +6,10 @@ import { spacing } from '../../theme/tokens';
 import { tones, type Tone } from '../../theme/tones';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { useIsLargeText } from '../accessibility/useIsLargeText';
-import { WrappingRow } from '../layout/WrappingRow';
 import { AppPressable } from '../primitives/AppPressable';
 import { AppText } from '../primitives/AppText';
 import { Icon } from '../primitives/Icon';
 import type { IconComponent } from '../primitives/types';
-import { RowNote } from './RowNote';
 import { RowTitle } from './RowTitle';
 
 /** Fits "12:00 PM" at a font scale of 1. */
@@ -27,11 +25,8 @@ type TimelineRowProps = {
   titleSuffix?: string | null;
   titleLineLimit?: number;
   detail?: string;
-  note?: string;
   avatar: ReactNode;
   onPress: () => void;
-  /** Buttons in a wrapping row below the pressable area. */
-  footer?: ReactNode;
 };
 
 export const TimelineRow = ({
@@ -43,10 +38,8 @@ export const TimelineRow = ({
   titleSuffix,
   titleLineLimit,
   detail,
-  note,
   avatar,
   onPress,
-  footer,
 }: TimelineRowProps) => {
   const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
@@ -60,39 +53,34 @@ export const TimelineRow = ({
   );
 
   return (
-    <View>
-      <AppPressable
-        aria-label={compact([title, time, stateLabel, spokenDetail]).join(', ')}
-        accessibilityHint={note}
-        onPress={onPress}
-        style={styles.row}
-      >
-        {hasTimeColumn && (
-          <>
-            <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>{timeText}</View>
-            <View style={[styles.hairline, { backgroundColor: colors.outlineVariant }]} />
-          </>
-        )}
-        <View style={styles.texts}>
-          {!hasTimeColumn && timeText}
-          <View style={styles.state}>
-            {stateIcon && <Icon icon={stateIcon} color={stateColor} size={STATE_ICON_SIZE} />}
-            <AppText variant="label" color={stateColor} style={styles.texts}>
-              {stateLabel}
-            </AppText>
-          </View>
-          <RowTitle title={title} suffix={titleSuffix} lineLimit={titleLineLimit} />
-          {Boolean(detail) && (
-            <AppText variant="caption" color="onSurfaceVariant">
-              {detail}
-            </AppText>
-          )}
-          <RowNote text={note} />
+    <AppPressable
+      aria-label={compact([title, time, stateLabel, spokenDetail]).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {hasTimeColumn && (
+        <>
+          <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>{timeText}</View>
+          <View style={[styles.hairline, { backgroundColor: colors.outlineVariant }]} />
+        </>
+      )}
+      <View style={styles.texts}>
+        {!hasTimeColumn && timeText}
+        <View style={styles.state}>
+          {stateIcon && <Icon icon={stateIcon} color={stateColor} size={STATE_ICON_SIZE} />}
+          <AppText variant="label" color={stateColor} style={styles.texts}>
+            {stateLabel}
+          </AppText>
         </View>
-        {avatar}
-      </AppPressable>
-      {Boolean(footer) && <WrappingRow style={styles.footer}>{footer}</WrappingRow>}
-    </View>
+        <RowTitle title={title} suffix={titleSuffix} lineLimit={titleLineLimit} />
+        {Boolean(detail) && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {avatar}
+    </AppPressable>
   );
 };
 
@@ -101,5 +89,4 @@ const styles = StyleSheet.create({
   hairline: { alignSelf: 'stretch', width: 1, marginRight: spacing.xs },
   texts: { flex: 1 },
   state: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  footer: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });
