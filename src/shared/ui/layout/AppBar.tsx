@@ -44,7 +44,7 @@ export const AppBar = ({ title, color, onBack, action }: AppBarProps) => {
 
 const styles = StyleSheet.create({
   bar: {
-    height: undefined,
+    height: 'auto',
     minHeight: sizes.touchTarget + spacing.sm,
     backgroundColor: 'transparent',
   },
