@@ -17,7 +17,9 @@ const TEMPLATE_EXPRESSION = /\$\{[^}]*\}/g;
 const getTexts = (language: Language): Record<string, string> =>
   flattenObject(i18n.getDataByLanguage(language));
 
-const listPlaceholders = (text: string): string[] => text.match(/\{\{.*?\}\}/g) ?? [];
+/** Returns the name in each "{{name}}" and "{{name, format}}" of `text`. */
+const listPlaceholders = (text: string): string[] =>
+  text.match(/(?<=\{\{).*?(?=(, \w+)?\}\})/g) ?? [];
 
 const englishTexts = getTexts('en');
 
@@ -38,7 +40,7 @@ describe.each(LANGUAGES)('the %s catalogue', language => {
       listPlaceholders(text),
       listPlaceholders(englishTexts[englishKey] ?? ''),
     );
-    return mismatches.every(placeholder => isOnlySingular && placeholder === '{{count}}');
+    return mismatches.every(placeholder => isOnlySingular && placeholder === 'count');
   };
 
   beforeAll(() => loadCatalogue(language));
@@ -60,6 +62,12 @@ describe.each(LANGUAGES)('the %s catalogue', language => {
   it('has no empty text', () => {
     expect(Object.entries(getTexts(language)).filter(([, text]) => !text.trim())).toEqual([]);
   });
+});
+
+it('has no Spanish text with a fixed article before a time', async () => {
+  await loadCatalogue('es');
+
+  expect(Object.values(getTexts('es')).filter(text => /\blas? \{\{time/.test(text))).toEqual([]);
 });
 
 /** Returns a pattern for each literal in the source, where `${...}` matches within one segment. */

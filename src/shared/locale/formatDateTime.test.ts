@@ -30,6 +30,17 @@ it.each([
   expect(styles.map(style => formatDate('2027-05-02', style))).toEqual(expected);
 });
 
+it.each([
+  ['es-ES', '01:00', 'a la 01:00'],
+  ['es-ES', '13:30', 'a las 13:30'],
+  ['es-US', '13:30', 'a la 1:30 PM'],
+  ['es-US', '11:00', 'a las 11:00 AM'],
+])('selects the article of the hour in %s at %s', async (languageTag, time, expected) => {
+  await applyTestLocale(languageTag);
+
+  expect(formatFullDateTime(Date.parse(`2027-05-02T${time}Z`), 0)).toBe(`2 may 2027 ${expected}`);
+});
+
 it('gives English the date order and clock of a German device', async () => {
   await applyTestLocale('de-DE', 'en');
 
