@@ -10,10 +10,24 @@ import { countsFromLastDose, type Schedule, type ScheduleOf } from './schedule';
 
 const formatTimes = (times: ClockTime[]): string => formatList(times.map(formatClockTime));
 
-const describeDayInterval = (dayCount: number, times: ClockTime[]): string =>
-  dayCount % daysInWeek === 0
-    ? i18n.t('schedules:everyWeeks', { count: dayCount / daysInWeek, times: formatTimes(times) })
-    : i18n.t('schedules:everyDays', { count: dayCount, times: formatTimes(times) });
+// An interval of 1 has its own keys, because the Russian singular also serves 21.
+const describeHourInterval = (hourCount: number): string =>
+  hourCount === 1
+    ? i18n.t('schedules:hourly')
+    : i18n.t('schedules:everyHours', { count: hourCount });
+
+const describeDayInterval = ({ intervalDays, time }: ScheduleOf<'dayInterval'>): string => {
+  const times = formatClockTime(time);
+  if (intervalDays === 1) {
+    return i18n.t('schedules:daily', { times });
+  }
+  if (intervalDays === daysInWeek) {
+    return i18n.t('schedules:weekly', { times });
+  }
+  return intervalDays % daysInWeek === 0
+    ? i18n.t('schedules:everyWeeks', { count: intervalDays / daysInWeek, times })
+    : i18n.t('schedules:everyDays', { count: intervalDays, times });
+};
 
 const describeWeekdays = ({ weekdays, times }: ScheduleOf<'weekdays'>): string => {
   const names = listWeekdays()
@@ -24,12 +38,17 @@ const describeWeekdays = ({ weekdays, times }: ScheduleOf<'weekdays'>): string =
     : i18n.t('schedules:weekdays', { weekdays: formatList(names), times: formatTimes(times) });
 };
 
-const describeMonthDays = ({ monthDays, intervalMonths, times }: ScheduleOf<'monthly'>): string =>
-  i18n.t(monthDays.length === 1 ? 'schedules:monthlyOnDay' : 'schedules:monthlyOnDays', {
+const describeMonthDays = ({ monthDays, intervalMonths, times }: ScheduleOf<'monthly'>): string => {
+  const isSingleDay = monthDays.length === 1;
+  const values = { monthDays: formatList(monthDays.map(formatNumber)), times: formatTimes(times) };
+  if (intervalMonths === 1) {
+    return i18n.t(isSingleDay ? 'schedules:everyMonthOnDay' : 'schedules:everyMonthOnDays', values);
+  }
+  return i18n.t(isSingleDay ? 'schedules:monthlyOnDay' : 'schedules:monthlyOnDays', {
+    ...values,
     count: intervalMonths,
-    monthDays: formatList(monthDays.map(formatNumber)),
-    times: formatTimes(times),
   });
+};
 
 const describeRecurrence = (schedule: Schedule): string => {
   switch (schedule.type) {
@@ -38,9 +57,9 @@ const describeRecurrence = (schedule: Schedule): string => {
     case 'weekdays':
       return describeWeekdays(schedule);
     case 'hourInterval':
-      return i18n.t('schedules:everyHours', { count: schedule.intervalHours });
+      return describeHourInterval(schedule.intervalHours);
     case 'dayInterval':
-      return describeDayInterval(schedule.intervalDays, [schedule.time]);
+      return describeDayInterval(schedule);
     case 'cycle':
       return i18n.t('schedules:cycle', {
         count: schedule.cycleOnDays,
