@@ -18,8 +18,7 @@ const getTexts = (language: Language): Record<string, string> =>
   flattenObject(i18n.getDataByLanguage(language));
 
 /** Returns the name in each "{{name}}" and "{{name, format}}" of `text`. */
-const listPlaceholders = (text: string): string[] =>
-  text.match(/(?<=\{\{).*?(?=(, \w+)?\}\})/g) ?? [];
+const listPlaceholders = (text: string): string[] => text.match(/(?<=\{\{)[^,}]*/g) ?? [];
 
 const englishTexts = getTexts('en');
 
@@ -64,10 +63,13 @@ describe.each(LANGUAGES)('the %s catalogue', language => {
   });
 });
 
-it('has no Spanish text with a fixed article before a time', async () => {
-  await loadCatalogue('es');
+it.each([
+  ['es', / las? \{\{time/],
+  ['pt-BR', / às? \{\{time/],
+] as const)('has no %s text with a fixed article before a time', async (language, pattern) => {
+  await loadCatalogue(language);
 
-  expect(Object.values(getTexts('es')).filter(text => /\blas? \{\{time/.test(text))).toEqual([]);
+  expect(Object.values(getTexts(language)).filter(text => pattern.test(text))).toEqual([]);
 });
 
 /** Returns a pattern for each literal in the source, where `${...}` matches within one segment. */

@@ -5,7 +5,7 @@ import { noop } from 'es-toolkit';
 import { createInstance, type FormatterModule } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { addSpanishTimeArticle } from '../locale/addSpanishTimeArticle';
+import { addTimeArticle } from '../locale/addTimeArticle';
 import { formatNumber } from '../locale/formatNumber';
 import { catalogue as englishCatalogue } from './locales/en';
 
@@ -17,19 +17,19 @@ declare module 'i18next' {
 }
 
 /**
- * Gives every interpolated number, `count` included, the separators of the device, and implements
- * the `{{time, withArticle}}` format of the Spanish catalogue.
+ * Gives every interpolated number, `count` included, the separators of the device. The only format
+ * that a placeholder can have is the article forms of a time: `{{time, la|las}}`.
  */
 const valueFormatter: FormatterModule = {
   type: 'formatter',
   init: noop,
   add: noop,
   addCached: noop,
-  format: (value: number | string, formatName) => {
+  format: (value: number | string, articleForms) => {
     if (typeof value === 'number') {
       return formatNumber(value);
     }
-    return formatName === 'withArticle' ? addSpanishTimeArticle(value) : value;
+    return articleForms ? addTimeArticle(value, articleForms) : value;
   },
 };
 

@@ -31,14 +31,16 @@ it.each([
 });
 
 it.each([
-  ['es-ES', '01:00', 'a la 01:00'],
-  ['es-ES', '13:30', 'a las 13:30'],
-  ['es-US', '13:30', 'a la 1:30 PM'],
-  ['es-US', '11:00', 'a las 11:00 AM'],
+  ['es-ES', '01:00', '2 may 2027 a la 01:00'],
+  ['es-ES', '13:30', '2 may 2027 a las 13:30'],
+  ['es-US', '13:30', '2 may 2027 a la 1:30 PM'],
+  ['es-US', '11:00', '2 may 2027 a las 11:00 AM'],
+  ['pt-BR', '01:00', '2 de mai. de 2027 à 01:00'],
+  ['pt-BR', '21:00', '2 de mai. de 2027 às 21:00'],
 ])('selects the article of the hour in %s at %s', async (languageTag, time, expected) => {
   await applyTestLocale(languageTag);
 
-  expect(formatFullDateTime(Date.parse(`2027-05-02T${time}Z`), 0)).toBe(`2 may 2027 ${expected}`);
+  expect(formatFullDateTime(Date.parse(`2027-05-02T${time}Z`), 0)).toBe(expected);
 });
 
 it('gives English the date order and clock of a German device', async () => {
