@@ -10,8 +10,8 @@ import {
 import { startTestApp } from '../../../test/support/startTestApp';
 import { recordPlanSteps } from '../../../test/support/statementHooks';
 import { saveReading } from '../heartRate/readingCommands';
-import { saveMedication } from '../prescriptions/saveMedication';
 import { saveNote } from '../notes/noteCommands';
+import { saveMedication } from '../prescriptions/saveMedication';
 import { updateProfile } from '../profile/profile';
 import { getJournalPage } from './getJournalPage';
 import type { JournalFilter } from './journalEntry';

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, type Ref } from 'react';
+import { memo, startTransition, useState, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type {
@@ -16,6 +16,8 @@ import { JournalRow } from './JournalRow';
 
 /** About one screen of items. With the default of 2, the first frame takes several layout passes. */
 const INITIAL_DRAW_BATCH_SIZE = 8;
+/** How far beyond the viewport items are rendered, once the first frame is painted. */
+const DRAW_DISTANCE = 250;
 
 export type JournalListHandlers = {
   onOpen: (entry: JournalEntry) => void;
@@ -42,42 +44,53 @@ const JournalItemListContent = ({
   onOpen,
   onCorrectDose,
   onResetCriteria,
-}: JournalItemListProps) => (
-  <FlashList
-    ref={ref}
-    testID="journal-list"
-    data={items}
-    keyExtractor={item => item.key}
-    getItemType={item => item.kind}
-    renderItem={({ item }) =>
-      item.kind === 'dateHeader' ? (
-        <DayGroupHeader date={item.date} />
-      ) : (
-        <JournalRow
-          entry={item.entry}
-          isFirst={item.isFirst}
-          isLast={item.isLast}
-          futureIntakeAt={futureIntake?.actedAt}
-          onOpen={onOpen}
-        />
-      )
-    }
-    ListHeaderComponent={
-      futureIntake && (
-        <FutureIntakeBanner dose={futureIntake} onCorrect={() => onCorrectDose(futureIntake.id)} />
-      )
-    }
-    ListEmptyComponent={<JournalEmptyState criteria={criteria} onResetCriteria={onResetCriteria} />}
-    keyboardDismissMode="on-drag"
-    keyboardShouldPersistTaps="handled"
-    // Scroll anchoring would leave a new entry hidden above the viewport.
-    maintainVisibleContentPosition={{ disabled: true }}
-    overrideProps={{ initialDrawBatchSize: INITIAL_DRAW_BATCH_SIZE }}
-    onEndReached={() => void loadNextPage?.()}
-    onEndReachedThreshold={2}
-    contentContainerStyle={styles.content}
-  />
-);
+}: JournalItemListProps) => {
+  const [drawDistance, setDrawDistance] = useState(0);
+
+  return (
+    <FlashList
+      ref={ref}
+      testID="journal-list"
+      data={items}
+      keyExtractor={item => item.key}
+      getItemType={item => item.kind}
+      renderItem={({ item }) =>
+        item.kind === 'dateHeader' ? (
+          <DayGroupHeader date={item.date} />
+        ) : (
+          <JournalRow
+            entry={item.entry}
+            isFirst={item.isFirst}
+            isLast={item.isLast}
+            futureIntakeAt={futureIntake?.actedAt}
+            onOpen={onOpen}
+          />
+        )
+      }
+      ListHeaderComponent={
+        futureIntake && (
+          <FutureIntakeBanner
+            dose={futureIntake}
+            onCorrect={() => onCorrectDose(futureIntake.id)}
+          />
+        )
+      }
+      ListEmptyComponent={
+        <JournalEmptyState criteria={criteria} onResetCriteria={onResetCriteria} />
+      }
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // Scroll anchoring would leave a new entry hidden above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      overrideProps={{ initialDrawBatchSize: INITIAL_DRAW_BATCH_SIZE }}
+      drawDistance={drawDistance}
+      onLoad={() => startTransition(() => setDrawDistance(DRAW_DISTANCE))}
+      onEndReached={() => void loadNextPage?.()}
+      onEndReachedThreshold={2}
+      contentContainerStyle={styles.content}
+    />
+  );
+};
 
 /** Each render of a FlashList forces a layout, so a change of tab must not cause one. */
 export const JournalItemList = memo(JournalItemListContent);
