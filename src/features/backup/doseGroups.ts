@@ -1,5 +1,5 @@
 import { groupBy, sumBy, zip } from 'es-toolkit';
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
 import { z } from 'zod';
 
 import type { SqlValue } from '../../shared/database/createDatabase';
@@ -23,10 +23,10 @@ export type DoseGroup = {
 
 /** Checks the length first, so that an oversized column produces one issue instead of millions. */
 const createColumnSchema = <Value>(valueSchema: z.ZodType<Value>) =>
-  z.array(z.unknown()).max(MAX_DOSES_PER_GROUP).pipe(z.array(valueSchema));
+  z.array(z.unknown()).min(1).max(MAX_DOSES_PER_GROUP).pipe(z.array(valueSchema));
 
 export const doseColumnsSchema = z.object({
-  id: createColumnSchema(idSchema),
+  id: createColumnSchema(z.string().regex(/^[\w:@.+-]{1,200}$/)),
   date: createColumnSchema(dateSchema),
   scheduledAt: createColumnSchema(instantSchema.nullable()),
   actedAt: createColumnSchema(instantSchema.nullable()),
@@ -69,23 +69,29 @@ export const encodeDoseGroups = (doses: z.output<typeof doseSchema>[]): DoseGrou
   }));
 };
 
-/** Inserts a group with one statement. SQLite expands the columns from a single JSON parameter. */
+const buildPlaceholders = (count: number): string => Array(count).fill('?').join();
+
+/** Uses raw SQL, because the query builder takes longer for each value than SQLite does. */
 export const insertDoseGroup = async (
   transaction: Database,
   { idPrefix, shared, columns }: DoseGroup,
 ): Promise<void> => {
-  const columnNames = Object.keys(columns);
-  const names = [...columnNames, ...Object.keys(shared)].map(name => sql.ref(name));
-  const columnValues = columnNames.map((name, index) =>
-    name === 'id'
-      ? sql`${idPrefix} || (value ->> ${sql.lit(index)})`
-      : sql`value ->> ${sql.lit(index)}`,
+  const { id: idSuffixes, ...otherColumns } = columns;
+  const names = [...Object.keys(shared), 'id', ...Object.keys(otherColumns)];
+  const sharedValues = Object.values(shared);
+  const rows = zip(
+    idSuffixes.map(suffix => idPrefix + suffix),
+    ...Object.values(otherColumns),
   );
-  await sql`
-    insert into doseEvent (${sql.join(names)})
-    select ${sql.join([...columnValues, ...Object.values(shared)])}
-    from json_each(${JSON.stringify(zip(...Object.values(columns)))})
-  `.execute(transaction);
+  const rowPlaceholders = `(${buildPlaceholders(Object.keys(columns).length)})`;
+  await transaction.executeQuery(
+    CompiledQuery.raw(
+      `insert into doseEvent (${names.join()})
+      select ${buildPlaceholders(sharedValues.length)}, *
+      from (values ${rows.map(() => rowPlaceholders).join()})`,
+      [...sharedValues, ...rows.flat()],
+    ),
+  );
 };
 
 export const countDoses = (groups: DoseGroup[]): number =>

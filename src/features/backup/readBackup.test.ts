@@ -33,6 +33,7 @@ describe.each(['backup-v1.json', 'backup-v2.json'])('%s', fileName => {
     ['taken.shared.amount', -1],
     ['missed.columns.actedAt', [null, null]],
     ['missed.columns.scheduledAt', [9e15]],
+    ['missed.columns.id', ['2027-03-02 00:00']],
   ])('rejects %s = %j as an invalid value', (path, value) =>
     expectRejection(editBackupFixture(fileName, { [path]: value }), 'invalidValue'),
   );

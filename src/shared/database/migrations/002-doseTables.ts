@@ -97,7 +97,6 @@ export const DOSE_INDEXES = [
   'create index snoozeByMedication on snooze (medicationId, snoozedUntil)',
   'create index doseEventByDate on doseEvent (date, state, scheduledAt)',
   'create index doseEventByMedication on doseEvent (medicationId, scheduledAt)',
-  'create index doseEventByIntakeTime on doseEvent (medicationId, state, actedAt)',
-  'create index doseEventByState on doseEvent (state, scheduledAt)',
+  'create index doseEventByIntakeTime on doseEvent (state, medicationId, actedAt)',
   'create index doseEventByRegimen on doseEvent (regimenId, date)',
 ];
