@@ -9,10 +9,8 @@ import {
   takeUnscheduledDose,
 } from '../../src/features/doses/commands/takeCommands';
 import { deleteReading } from '../../src/features/heartRate/readingCommands';
-import {
-  deleteMedication,
-  saveMedication,
-} from '../../src/features/medications/medicationCommands';
+import { deleteMedication } from '../../src/features/medications/medicationCommands';
+import { saveMedication } from '../../src/features/prescriptions/saveMedication';
 import { saveThemePreference } from '../../src/features/profile/themePreference';
 import { startPopulatedApp } from '../support/addEveryRecordKind';
 import { dumpTables, readBackupText, readFixture, type TestApp } from '../support/backupHelpers';
@@ -21,22 +19,29 @@ import { buildMedication } from '../support/builders';
 type Command = (app: TestApp) => Promise<unknown>;
 
 const DISK_FULL_MESSAGE = 'database or disk is full';
-const TRACKED_DOSE_ID = 'daily/2027-03-03T08:00';
-const SNOOZED_DOSE_ID = 'weekdays/2027-03-02T08:00';
+
+const getDoseId = async (app: TestApp, medicationId: string, date: string) =>
+  (await app.getDose(`${date} 08:00`, { id: medicationId })).id;
 
 const COMMANDS: Record<string, Command> = {
-  takeDose: app => takeDose(app, { doseId: TRACKED_DOSE_ID }),
-  takeDoses: app => takeDoses(app, [TRACKED_DOSE_ID, SNOOZED_DOSE_ID]),
+  takeDose: async app =>
+    takeDose(app, {
+      doseId: await getDoseId(app, 'metformin', '2027-03-03'),
+      isCloseIntakeAccepted: true,
+    }),
+  takeDoses: async app =>
+    takeDoses(app, { doseIds: [await getDoseId(app, 'warfarin', '2027-03-02')] }),
   takeUnscheduledDose: app => takeUnscheduledDose(app, { medicationId: 'metformin' }),
   'saveMedication (new)': app => saveMedication(app, buildMedication({ stockCount: 10 })),
   'saveMedication (edit)': app =>
     saveMedication(app, buildMedication({ id: 'warfarin', stockCount: 10 })),
-  deleteDoseEntry: app => deleteDoseEntry(app, 'daily/2027-03-02T08:00'),
+  deleteDoseEntry: async app =>
+    deleteDoseEntry(app, await getDoseId(app, 'metformin', '2027-03-02')),
   deleteMedication: app => deleteMedication(app, 'metformin'),
   deleteReading: app => deleteReading(app, 'reading'),
   deleteAllData: app => deleteAllData(app.services),
   restoreBackup: async app =>
-    restoreBackup(app, { backup: await readBackupText(app, readFixture('backup-v1.json')) }),
+    restoreBackup(app, { backup: await readBackupText(readFixture('backup-v1.json')) }),
 };
 
 const getDeviceState = async (app: TestApp) => ({
@@ -52,7 +57,8 @@ const countStatements = async (runCommand: Command): Promise<number> => {
   const statementHook = jest.fn();
   app.setStatementHook(statementHook);
   await runCommand(app);
-  return statementHook.mock.calls.length;
+  // This pragma follows a commit. It sets a flag in memory, so no storage failure can reach it.
+  return statementHook.mock.calls.filter(([sql]) => sql !== 'pragma foreign_keys = on').length;
 };
 
 const injectFailure = (app: TestApp, failingIndex: number): void => {
@@ -86,7 +92,7 @@ it.each(Object.entries(COMMANDS))(
 it('restoreBackup changes nothing when SQLite runs out of pages', async () => {
   const app = await startPopulatedApp();
   const text = readFixture('backup-v1.json').replace('Nausea', 'x'.repeat(90_000));
-  const backup = await readBackupText(app, text);
+  const backup = await readBackupText(text);
   const initialState = await getDeviceState(app);
   // SQLite raises the limit to the current page count.
   app.sqlJsHandle.run('pragma max_page_count = 1');

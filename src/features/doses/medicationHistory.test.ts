@@ -42,8 +42,8 @@ it('reads doses only through a time range or a regimen', async () => {
 
   expect(planSteps.filter(step => step.includes('doseEvent'))).toEqual([
     expect.stringContaining('(regimenId=?)'),
-    expect.stringContaining('(medicationId=? AND state=? AND actedAt<?)'),
+    expect.stringContaining('(state=? AND medicationId=? AND actedAt<?)'),
     expect.stringContaining('(medicationId=? AND scheduledAt>? AND scheduledAt<?)'),
-    expect.stringContaining('(medicationId=? AND state=? AND actedAt>? AND actedAt<?)'),
+    expect.stringContaining('(state=? AND medicationId=? AND actedAt>? AND actedAt<?)'),
   ]);
 });
