@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../shared/theme/tokens';
 
-const MIN_COLUMN_WIDTH = 134;
+export const MIN_COLUMN_WIDTH = 134;
 
 type FieldPairProps = {
   /** The width that each field needs at the default text size. */

@@ -10,8 +10,8 @@ import { MedicationFormIcon } from '../../../shared/ui/avatars/MedicationFormIco
 import { AppPressable } from '../../../shared/ui/primitives/AppPressable';
 import { AppText } from '../../../shared/ui/primitives/AppText';
 
-/** Fits the longest label, "Suppository", on one line at the default text size. */
-const MIN_CELL_WIDTH = 80;
+/** Fits the longest label, the German "Augentropfen", on one line at the default text size. */
+const MIN_CELL_WIDTH = 92;
 const MAX_COLUMN_COUNT = 6;
 const ICON_SIZE = 28;
 
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
   cell: {
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.xs / 2,
     paddingVertical: spacing.sm,
     borderRadius: radii.cell,
   },

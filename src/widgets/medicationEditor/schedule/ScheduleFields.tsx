@@ -6,12 +6,20 @@ import { DOSE_UNITS } from '../../../shared/database/enums';
 import { Banner } from '../../../shared/ui/feedback/Banner';
 import { PickerField } from '../../../shared/ui/fields/PickerField';
 import { EditorTextField } from '../EditorTextField';
-import { FieldPair } from '../FieldPair';
+import { FieldPair, MIN_COLUMN_WIDTH } from '../FieldPair';
 import { useHasNewUnit, useUnitChange } from '../unitHooks';
 import { useEditorForm } from '../useEditorForm';
 import { KindField } from './KindField';
 import { RecurrenceFields } from './RecurrenceFields';
 import { StartDateField } from './StartDateField';
+
+const AVERAGE_CHARACTER_WIDTH = 8.5;
+/** The picker's margins and arrow. */
+const PICKER_INSET = 56;
+
+/** A picker cannot wrap its text, so its minimum width depends on `valueText`. */
+const estimatePickerWidth = (valueText: string): number =>
+  Math.max(MIN_COLUMN_WIDTH, PICKER_INSET + valueText.length * AVERAGE_CHARACTER_WIDTH);
 
 type ScheduleFieldsProps = {
   index: number;
@@ -25,6 +33,7 @@ export const ScheduleFields = ({ index, showsUnitField }: ScheduleFieldsProps) =
   const { changeUnit } = useUnitChange();
   const hasNewUnit = useHasNewUnit();
   const [kind, doseUnit] = useWatch({ control, name: [`schedules.${index}.kind`, 'doseUnit'] });
+  const unitName = formatUnitName(doseUnit);
 
   const firstField =
     kind === 'taper' ? (
@@ -34,7 +43,7 @@ export const ScheduleFields = ({ index, showsUnitField }: ScheduleFieldsProps) =
         name={`schedules.${index}.amount`}
         kind="amount"
         label={t('dose.amount')}
-        suffix={showsUnitField ? undefined : formatUnitName(doseUnit)}
+        suffix={showsUnitField ? undefined : unitName}
       />
     );
 
@@ -42,7 +51,7 @@ export const ScheduleFields = ({ index, showsUnitField }: ScheduleFieldsProps) =
     <>
       <KindField index={index} />
       {showsUnitField ? (
-        <FieldPair>
+        <FieldPair minWidths={[MIN_COLUMN_WIDTH, estimatePickerWidth(unitName)]}>
           {firstField}
           <PickerField
             label={t('dose.unit')}
