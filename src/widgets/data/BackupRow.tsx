@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useBackupExport } from '../../features/backup/backupHooks';
 import { useProfile } from '../../features/profile/profileHooks';
-import { toCalendarDate } from '../../shared/time/calendarDate';
 import { formatFullDate } from '../../shared/locale/formatDateTime';
+import { toCalendarDate } from '../../shared/time/calendarDate';
 import { SettingRow } from '../../shared/ui/lists/SettingRow';
 import { BackupExportDialog } from './BackupExportDialog';
 
