@@ -17,11 +17,11 @@ export const useDayOverview = (date: CalendarDate) => {
   });
 };
 
-export const useDayCounts = (range: DateRange, medicationId?: string) => {
+export const useDayCounts = (range: DateRange) => {
   const services = useServices();
   return useQuery({
-    queryKey: ['dayCounts', range, medicationId],
-    queryFn: () => countDosesByDate(services, range, medicationId),
+    queryKey: ['dayCounts', range],
+    queryFn: () => countDosesByDate(services, range),
     meta: DEFERRED_QUERY_META,
   });
 };

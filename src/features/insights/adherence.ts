@@ -4,6 +4,7 @@ import type { Database, RegimenRow } from '../../shared/database/schema';
 import { i18n } from '../../shared/i18n/i18n';
 import { formatPercent } from '../../shared/locale/formatPercent';
 import type { CalendarDate, DateRange } from '../../shared/time/calendarDate';
+import { selectDoseCounts } from '../doses/day/dayCounts';
 import { HISTORY_STATES } from '../doses/dose';
 
 export type DoseCounts = Record<(typeof HISTORY_STATES)[number], number>;
@@ -13,15 +14,6 @@ export type DayAdherence = DoseCounts & { date: CalendarDate };
 export type MedicationAdherence = DoseCounts &
   Pick<RegimenRow, 'medicationId' | 'name' | 'strength'>;
 
-const selectDoseCounts = (database: Database, { firstDate, lastDate }: DateRange) =>
-  database
-    .selectFrom('doseEvent')
-    .select(HISTORY_STATES.map(state => sql<number>`total(state = ${state})`.as(state)))
-    .where('date', '>=', firstDate)
-    .where('date', '<=', lastDate)
-    .where('scheduledAt', 'is not', null);
-
-/** Filters the groups. A condition on `state` would make SQLite scan its index instead of the dates. */
 const HAS_COUNTED_DOSE = sql<boolean>`taken + skipped + missed > 0`;
 
 /** Counts the scheduled doses whose date is in `range`. Pending and unknown doses count nowhere. */

@@ -1,3 +1,7 @@
+import { countBy, keyBy } from 'es-toolkit';
+import { sql } from 'kysely';
+
+import type { Database } from '../../../shared/database/schema';
 import type { DataServices } from '../../../shared/services/services';
 import {
   listDates,
@@ -21,39 +25,36 @@ const MARKS_BY_PRIORITY: DayMark[] = ['missed', 'pending', 'skipped', 'taken'];
 export const getDayMark = (counts: DayCounts | undefined): DayMark | null =>
   MARKS_BY_PRIORITY.find(mark => counts?.[mark]) ?? null;
 
-/** Counts the doses of each date in `range`, for `medicationId` or for every medication. */
+/**
+ * Counts the scheduled doses of `range`, with one column for each of `HISTORY_STATES`. A condition
+ * on `state` would make SQLite read the whole history through the index of that column.
+ */
+export const selectDoseCounts = (database: Database, { firstDate, lastDate }: DateRange) =>
+  database
+    .selectFrom('doseEvent')
+    .select(HISTORY_STATES.map(state => sql<number>`total(state = ${state})`.as(state)))
+    .where('date', '>=', firstDate)
+    .where('date', '<=', lastDate)
+    .where('scheduledAt', 'is not', null);
+
+/** Counts the doses of each date in `range`. */
 export const countDosesByDate = async (
   { clock, database }: DataServices,
   range: DateRange,
-  medicationId?: string,
 ): Promise<Record<CalendarDate, DayCounts>> => {
   const now = clock.getNow();
-  const query = database
-    .selectFrom('doseEvent')
-    .select(({ fn }) => ['date', 'state', fn.countAll<number>().as('count')])
-    .where('date', '>=', range.firstDate)
-    .where('date', '<=', range.lastDate)
-    .where('scheduledAt', 'is not', null)
-    .where('state', 'in', HISTORY_STATES)
-    .groupBy(['date', 'state'])
-    .$narrowType<{ state: keyof DayCounts }>();
-  const historyCounts = await (
-    medicationId ? query.where('medicationId', '=', medicationId) : query
-  ).execute();
-  const allFacts = await loadDoseFacts(database, now, medicationId ? [medicationId] : undefined);
-  const pendingCounts = allFacts
-    .flatMap(facts => projectDoses(facts, now, { end: toInstantRange(range).end }))
-    .filter(isRequired)
-    .map(({ date }) => ({ date, state: 'pending', count: 1 }) as const);
+  const history = await selectDoseCounts(database, range).select('date').groupBy('date').execute();
+  const historyByDate = keyBy(history, ({ date }) => date);
+  const { end } = toInstantRange(range);
+  const pendingDoses = (await loadDoseFacts(database, now))
+    .flatMap(facts => projectDoses(facts, now, { end }))
+    .filter(isRequired);
+  const pendingCountByDate = countBy(pendingDoses, ({ date }) => date);
 
-  const countsByDate: Record<CalendarDate, DayCounts> = Object.fromEntries(
-    listDates(range).map(date => [date, { taken: 0, skipped: 0, missed: 0, pending: 0 }]),
+  return Object.fromEntries(
+    listDates(range).map(date => {
+      const { taken = 0, skipped = 0, missed = 0 } = historyByDate[date] ?? {};
+      return [date, { taken, skipped, missed, pending: pendingCountByDate[date] ?? 0 }];
+    }),
   );
-  for (const { date, state, count } of [...historyCounts, ...pendingCounts]) {
-    const counts = countsByDate[date];
-    if (counts) {
-      counts[state] += count;
-    }
-  }
-  return countsByDate;
 };

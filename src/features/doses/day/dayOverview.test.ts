@@ -1,6 +1,7 @@
 import { buildSchedule } from '../../../../test/support/builders';
 import { formatLocalTime } from '../../../../test/support/startTestApp';
 import { startWithSchedules } from '../../../../test/support/startWithSchedules';
+import { recordPlanSteps } from '../../../../test/support/statementHooks';
 import { countDosesByDate, getDayMark } from './dayCounts';
 import { getDayOverview } from './dayOverview';
 
@@ -49,6 +50,13 @@ it('counts the doses of a date by state', async () => {
   expect(
     await countDosesByDate(app.services, { firstDate: '2027-03-01', lastDate: '2027-03-01' }),
   ).toEqual({ '2027-03-01': { taken: 1, skipped: 0, missed: 1, pending: 1 } });
+});
+
+it('counts the stored doses through the index of their dates', async () => {
+  const app = await startWithSchedules([buildSchedule()]);
+  const planSteps = recordPlanSteps(app);
+  await countDosesByDate(app.services, { firstDate: '2027-03-01', lastDate: '2027-03-07' });
+  expect(planSteps[0]).toContain('doseEventByDate (date>? AND date<?)');
 });
 
 it.each([
