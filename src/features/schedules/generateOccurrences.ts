@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { memoize } from 'es-toolkit';
 
 import { fromWallTime, toWallTime, type WallTime } from '../../shared/time/wallTime';
 import { createDayPattern, getModulus, toTimeOfDay } from './dayPattern';
@@ -16,11 +17,16 @@ export const compareByScheduledAt = (
   second: { scheduledAt: number },
 ): number => first.scheduledAt - second.scheduledAt;
 
+/** Memoized, because every projection formats the same few times again. */
+const formatWallTime = memoize((wallTime: WallTime) =>
+  new Date(wallTime).toISOString().slice(0, 16),
+);
+
 /** Returns the text that tells `occurrence` from the others of `schedule`. */
 export const getOccurrenceKey = (schedule: Schedule, occurrence: Occurrence): string =>
   schedule.type === 'hourInterval'
     ? String(occurrence.scheduledAt)
-    : new Date(occurrence.wallTime).toISOString().slice(0, 16);
+    : formatWallTime(occurrence.wallTime);
 
 /**
  * Returns the occurrence `intervalCount` intervals after the instant `doseAt`. An interval in days

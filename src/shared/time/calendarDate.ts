@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { range as listIntegers } from 'es-toolkit';
+import { memoize, range as listIntegers } from 'es-toolkit';
 
 import { fromWallTime, toWallTime } from './wallTime';
 
@@ -20,8 +20,10 @@ export type DateRange = {
 /** Returns the number of days from 1970-01-01 to `date`. */
 export const toEpochDay = (date: CalendarDate): number => Date.parse(date) / millisecondsInDay;
 
-export const fromEpochDay = (epochDay: number): CalendarDate =>
-  new Date(epochDay * millisecondsInDay).toISOString().slice(0, 10);
+/** Memoized, because a sync dates thousands of doses on the same few days. */
+export const fromEpochDay = memoize((epochDay: number): CalendarDate =>
+  new Date(epochDay * millisecondsInDay).toISOString().slice(0, 10),
+);
 
 /** Returns the date of `instant` at `utcOffsetMinutes`, or in the device's time zone for null. */
 export const getDateAtOffset = (instant: number, utcOffsetMinutes: number | null): CalendarDate =>

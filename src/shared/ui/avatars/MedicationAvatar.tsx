@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import type { MedicationColor, MedicationForm } from '../../database/enums';
 import { AvatarShape, type AvatarSize } from './Avatar';
 import { MedicationFormIcon } from './MedicationFormIcon';
@@ -9,10 +11,10 @@ type MedicationAvatarProps = {
   size?: AvatarSize;
 };
 
-export const MedicationAvatar = ({ form, color, size }: MedicationAvatarProps) => (
+export const MedicationAvatar = memo(({ form, color, size }: MedicationAvatarProps) => (
   <AvatarShape
     color={color ?? 'neutral'}
     size={size}
     renderIcon={iconProps => <MedicationFormIcon form={form} {...iconProps} />}
   />
-);
+));
