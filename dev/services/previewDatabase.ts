@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
@@ -20,6 +21,9 @@ export const openPreviewConnection = async (): Promise<ExecuteSql> => {
   const connectionPragmas: Statement[] = [];
   let unsavedWrites: Statement[] = [];
   let isInTransaction = false;
+  // On a phone every statement returns in a later task, so the screen is drawn between a command
+  // and its sync. Here only the statement after a commit does, which keeps bulk work fast.
+  let nextTask = Promise.resolve();
   let logCharacterCount = JSON.stringify(statements).length;
 
   const runStatement = ({ sql, parameters }: Statement) => handle.run(sql, parameters);
@@ -48,6 +52,7 @@ export const openPreviewConnection = async (): Promise<ExecuteSql> => {
   statements.forEach(runStatement);
 
   return async (sql, parameters) => {
+    await nextTask;
     if (sql === 'rollback') {
       unsavedWrites = [];
       isInTransaction = false;
@@ -66,6 +71,9 @@ export const openPreviewConnection = async (): Promise<ExecuteSql> => {
     // A transaction that only reads is not stored.
     if (committedWrites.some(write => WRITE_PATTERN.test(write.sql))) {
       await saveWrites(committedWrites);
+    }
+    if (sql === 'commit') {
+      nextTask = delay(0);
     }
     return rows;
   };

@@ -1,4 +1,5 @@
-import { range, uniq } from 'es-toolkit';
+import { screen } from '@testing-library/react-native';
+import { noop, range, uniq } from 'es-toolkit';
 
 import { buildMedication } from '../../test/support/builders';
 import { pressControl, renderApp, runAndRender } from '../../test/support/renderApp';
@@ -16,6 +17,7 @@ const renderMedications = async (count: number) => {
   }
   RowTitle.mockClear();
   await runAndRender(() => app.advanceClock('08:00'));
+  return app;
 };
 
 it('re-renders only the row of the dose that is taken', async () => {
@@ -30,6 +32,18 @@ it('re-renders only the row of the dose that is taken', async () => {
     'Medication 0',
   ]);
 });
+
+it.each(['Take Medication 0, 8:00 AM', /^Take all/])(
+  'shows the intake of "%s" before the queries are refreshed',
+  async buttonName => {
+    const app = await renderMedications(2);
+    jest.spyOn(app.runtime.queryClient, 'invalidateQueries').mockReturnValue(new Promise(noop));
+
+    await pressControl(buttonName);
+
+    expect(screen.getByLabelText(/^Medication 0.*Taken at 8:00 AM/)).toBeOnTheScreen();
+  },
+);
 
 it('renders only the first rows of 200 medications', async () => {
   await renderMedications(200);

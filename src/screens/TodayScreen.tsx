@@ -32,7 +32,7 @@ export const TodayScreen = () => {
   const [notifiedDoseId, setNotifiedDoseId] = useState<string>();
   const [refillMedicationId, setRefillMedicationId] = useState<string>();
   const intakeFlow = useIntakeFlow();
-  const actions = useDayActions(intakeFlow, {
+  const { actions, unsyncedChanges } = useDayActions(intakeFlow, {
     openDose: setOpenDoseId,
     openRefill: setRefillMedicationId,
   });
@@ -59,6 +59,7 @@ export const TodayScreen = () => {
       <ScreenStatusBar barStyle="light-content" />
       <DayList
         overview={overview}
+        unsyncedChanges={unsyncedChanges}
         isError={isError}
         dayNavigation={dayNavigation}
         actions={actions}

@@ -4,8 +4,8 @@ import type { DoseChange } from '../../features/doses/commands/changeDoses';
 import type { IntakeQuestion } from '../../features/doses/commands/reviewIntake';
 import { needsIntakeTime, type ProjectedDose } from '../../features/doses/dose';
 import { useServices } from '../../shared/services/ServicesContext';
-import { useCommand } from '../../shared/services/useCommand';
 import { createTakeRequest, submitIntakeRequest, type IntakeRequest } from './intakeRequest';
+import { useIntakeCommand } from './useIntakeCommand';
 import { useUndoToast, type DoseAction } from './useUndoToast';
 
 export type IntakeStep =
@@ -41,19 +41,20 @@ export const useIntakeFlow = (onFinish?: () => void, initialStep: IntakeStep | n
     onFinish?.();
   };
 
-  const { mutate: submitRequest, isPending: isSaving } = useCommand(
-    submitIntakeRequest,
-    (result, request) => {
-      if (result.status === 'warning' || result.status === 'tooClose') {
-        setStep({ ...result, request });
-        return;
-      }
-      if (result.status === 'recorded') {
-        showUndoToast(getRecordedAction(request, result.changes), result.changes);
-      }
-      finishFlow();
-    },
-  );
+  const {
+    mutate: submitRequest,
+    isPending: isSaving,
+    unsyncedChanges,
+  } = useIntakeCommand(submitIntakeRequest, (result, request) => {
+    if (result.status === 'warning' || result.status === 'tooClose') {
+      setStep({ ...result, request });
+      return;
+    }
+    if (result.status === 'recorded') {
+      showUndoToast(getRecordedAction(request, result.changes), result.changes);
+    }
+    finishFlow();
+  });
 
   const openForm = useCallback(
     (request: IntakeRequest) => setStep({ status: 'form', request }),
@@ -72,5 +73,5 @@ export const useIntakeFlow = (onFinish?: () => void, initialStep: IntakeStep | n
     [clock, submitRequest],
   );
 
-  return { step, isSaving, finishFlow, submitRequest, openForm, takeDose };
+  return { step, isSaving, unsyncedChanges, finishFlow, submitRequest, openForm, takeDose };
 };

@@ -5,8 +5,9 @@ import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { DoseChange } from '../../features/doses/commands/changeDoses';
+import { applyIntakes } from '../../features/doses/day/applyIntakes';
 import type { DayOverview } from '../../features/doses/day/dayOverview';
-import type { ProjectedDose } from '../../features/doses/dose';
 import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
 import { spacing } from '../../shared/theme/tokens';
 import { useNow, useToday } from '../../shared/time/useNow';
@@ -26,8 +27,6 @@ import type { DayNavigation } from './useDayNavigation';
 import { useDayScroll } from './useDayScroll';
 import { usePinnedDoses } from './usePinnedDoses';
 
-const NO_DOSES: ProjectedDose[] = [];
-
 /** By default, a card that appears above the first row would scroll the header out of view. */
 const CONTENT_POSITION_OPTIONS = { disabled: true };
 
@@ -39,6 +38,8 @@ const ListFooter = () => (
 
 type DayListProps = {
   overview: DayOverview | undefined;
+  /** The changes that are stored, and that `overview` may not have yet. */
+  unsyncedChanges: DoseChange[];
   isError: boolean;
   dayNavigation: DayNavigation;
   actions: DayActions;
@@ -46,19 +47,23 @@ type DayListProps = {
 };
 
 export const DayList = memo(
-  ({ overview, isError, dayNavigation, actions, onRetry }: DayListProps) => {
+  ({ overview, unsyncedChanges, isError, dayNavigation, actions, onRetry }: DayListProps) => {
     const { t } = useTranslation('today');
     const navigation = useAppNavigation();
     const today = useToday();
     const now = useNow();
     const [isScrolled, setIsScrolled] = useState(false);
     const { date, subject, isExpandedBySection, selectDate, setSectionExpanded } = dayNavigation;
-    const pinnedDoses = usePinnedDoses(overview?.doses ?? NO_DOSES, now);
+    const doses = useMemo(
+      () => applyIntakes(overview?.doses ?? [], unsyncedChanges),
+      [overview, unsyncedChanges],
+    );
+    const pinnedDoses = usePinnedDoses(doses, now);
     const items = useMemo(() => {
       const subjectDoseIds = subject?.kind === 'doses' ? subject.doseIds : [];
       const view = { now, pinnedDoses, isExpandedBySection, subjectDoseIds };
-      return overview ? buildDayItems(overview, view) : [];
-    }, [overview, now, pinnedDoses, isExpandedBySection, subject]);
+      return overview ? buildDayItems({ ...overview, doses }, view) : [];
+    }, [overview, doses, now, pinnedDoses, isExpandedBySection, subject]);
     const { listRef, handleListLoad } = useDayScroll(overview?.date === date ? items : [], subject);
 
     const renderItem = useCallback<ListRenderItem<DayItem>>(

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { takeDoses } from '../../features/doses/commands/takeCommands';
 import { useReminderStore } from '../../features/reminders/reminderHooks';
 import { enqueueReviews } from '../../features/reminders/reminderStore';
-import { useCommand } from '../../shared/services/useCommand';
 import { useDoseStateActions } from '../dose/useDoseStateActions';
+import { useIntakeCommand } from '../dose/useIntakeCommand';
 import type { IntakeFlow } from '../dose/useIntakeFlow';
 import { useUndoToast } from '../dose/useUndoToast';
 
@@ -13,22 +13,25 @@ type OverlayActions = {
   openRefill: (medicationId: string) => void;
 };
 
-export type DayActions = ReturnType<typeof useDayActions>;
+export type DayActions = ReturnType<typeof useDayActions>['actions'];
 
-/** Returns what the rows can do, as one stable object, so that a command re-renders none of them. */
+/** `actions` is one stable object, so that a command re-renders none of the rows. */
 export const useDayActions = (
-  { takeDose, submitRequest, openForm }: IntakeFlow,
+  { takeDose, submitRequest, openForm, unsyncedChanges: intakeChanges }: IntakeFlow,
   { openDose, openRefill }: OverlayActions,
 ) => {
   const reminderStore = useReminderStore();
   const showUndoToast = useUndoToast();
   const { skipDoses, snoozeDoses } = useDoseStateActions();
-  const { mutate: takeGroup } = useCommand(takeDoses, ({ changes, unloggedDoseIds }) => {
-    showUndoToast('take', changes);
-    enqueueReviews(reminderStore, unloggedDoseIds);
-  });
+  const { mutate: takeGroup, unsyncedChanges: groupChanges } = useIntakeCommand(
+    takeDoses,
+    ({ changes, unloggedDoseIds }) => {
+      showUndoToast('take', changes);
+      enqueueReviews(reminderStore, unloggedDoseIds);
+    },
+  );
 
-  return useMemo(
+  const actions = useMemo(
     () => ({
       openDose,
       openRefill,
@@ -41,4 +44,9 @@ export const useDayActions = (
     }),
     [openDose, openRefill, takeDose, takeGroup, skipDoses, snoozeDoses, submitRequest, openForm],
   );
+  const unsyncedChanges = useMemo(
+    () => [...intakeChanges, ...groupChanges],
+    [intakeChanges, groupChanges],
+  );
+  return { actions, unsyncedChanges };
 };
