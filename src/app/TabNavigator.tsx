@@ -9,15 +9,20 @@ import { localeStore } from '../shared/locale/locale';
 import type { TabRoutes } from '../shared/navigation/routes';
 import { TabBar } from '../widgets/tabBar/TabBar';
 import { TabTransition } from '../widgets/tabBar/TabTransition';
+import { usePreloadedTabs } from './usePreloadedTabs';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export const TabNavigator = () => {
   // Tabs stay mounted and memoize their rows, so a locale change remounts their content.
   const localeKey = useStore(localeStore, locale => JSON.stringify(locale));
+  const preloadedTabs = usePreloadedTabs();
   return (
     <Tab.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        lazy: !preloadedTabs.includes(route.name),
+      })}
       screenLayout={({ children }) => <TabTransition key={localeKey}>{children}</TabTransition>}
       tabBar={props => <TabBar {...props} />}
     >

@@ -1,12 +1,12 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { DEFERRED_QUERY_META } from '../../shared/services/deferredQuery';
+import { enableWhileVisible } from '../../shared/services/enableWhileVisible';
 import type { DataServices } from '../../shared/services/services';
 import { useServices } from '../../shared/services/ServicesContext';
 import { getAdherence, getInsights } from './getInsights';
 import { getStreak } from './streak';
 
-/** The query is active only while `isVisible`, so that a tap on another tab does not refetch it. */
 const usePeriodQuery = <Data>(
   name: string,
   loadData: (services: DataServices, dayCount: number) => Promise<Data>,
@@ -19,7 +19,7 @@ const usePeriodQuery = <Data>(
     queryFn: () => loadData(services, dayCount),
     placeholderData: keepPreviousData,
     meta: DEFERRED_QUERY_META,
-    subscribed: isVisible,
+    enabled: enableWhileVisible(isVisible),
   });
 };
 

@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
+import { enableWhileVisible } from '../../shared/services/enableWhileVisible';
 import { useServices } from '../../shared/services/ServicesContext';
 import { getJournalPage } from './getJournalPage';
 import { isSearch, type JournalCriteria, type JournalCursor } from './journalEntry';
@@ -8,10 +9,6 @@ import { findMatches, loadSearchIndex } from './journalSearch';
 
 export type JournalPagesQuery = ReturnType<typeof useJournalPages>;
 
-/**
- * A refetch reads every loaded page, and each command waits for the active queries. This query is
- * therefore active only while `isVisible`, and refetches when it becomes visible again.
- */
 export const useJournalPages = (criteria: JournalCriteria, isVisible: boolean) => {
   const { database } = useServices();
   // The index is cached until the next sync, so typing does not load it again.
@@ -32,7 +29,7 @@ export const useJournalPages = (criteria: JournalCriteria, isVisible: boolean) =
     initialPageParam: null as JournalCursor | null,
     getNextPageParam: page => page.nextCursor,
     placeholderData: keepPreviousData,
-    subscribed: isVisible,
+    enabled: enableWhileVisible(isVisible),
   });
 };
 
@@ -41,6 +38,6 @@ export const useFutureIntake = (isVisible: boolean) => {
   return useQuery({
     queryKey: ['futureIntake'],
     queryFn: async () => (await findFutureIntake(database, clock.getNow())) ?? null,
-    subscribed: isVisible,
+    enabled: enableWhileVisible(isVisible),
   });
 };

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
+import { enableWhileVisible } from '../../shared/services/enableWhileVisible';
 import { useServices } from '../../shared/services/ServicesContext';
 import type { Medication } from './medication';
 import { findMedication, listMedications } from './medicationQueries';
@@ -12,8 +13,7 @@ export const useMedications = () => {
   return useQuery({
     queryKey: ['medications'],
     queryFn: () => listMedications(services),
-    subscribed: useIsFocused(),
-    gcTime: Infinity,
+    enabled: enableWhileVisible(useIsFocused()),
   });
 };
 

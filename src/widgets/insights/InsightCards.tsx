@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 
 import { useAdherence, useInsights } from '../../features/insights/insightsHooks';
 import { QueryContent } from '../../shared/ui/feedback/QueryContent';
@@ -16,9 +15,7 @@ type InsightCardsProps = {
 export const InsightCards = ({ dayCount }: InsightCardsProps) => {
   const isFocused = useIsFocused();
   const adherenceQuery = useAdherence(dayCount, isFocused);
-  // The first card fills most of the screen, so the first frame does not wait for the others.
-  const hasShownAdherence = useDeferredValue(!adherenceQuery.isPending);
-  const insightsQuery = useInsights(dayCount, isFocused && hasShownAdherence);
+  const insightsQuery = useInsights(dayCount, isFocused);
 
   return (
     <QueryContent query={adherenceQuery} skeleton={ADHERENCE_SKELETON}>
