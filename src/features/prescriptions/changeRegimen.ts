@@ -7,7 +7,7 @@ import { getDoseFacts } from '../doses/projection/loadDoseFacts';
 import type { Medication } from '../medications/medication';
 import { isSameRegimen, REGIMEN_FIELDS, type RegimenFields } from '../medications/regimen';
 import { scheduleSchema, type Schedule } from '../schedules/schedule';
-import { continueSchedules, type Change } from './continueSchedules';
+import { continueSchedule, type Change } from './continueSchedule';
 
 const toColumns = (fields: RegimenFields) => ({
   ...pick(fields, REGIMEN_FIELDS),
@@ -103,7 +103,9 @@ export const changeRegimen = async (
   }
 
   const facts = await getDoseFacts(transaction, now, medicationId);
-  const schedules = continueSchedules(facts, editedFields.schedules, change);
+  const schedules = await Promise.all(
+    editedFields.schedules.map(schedule => continueSchedule(transaction, facts, schedule, change)),
+  );
   const fields = { ...editedFields, schedules };
   if (isSameRegimen(fields, stored)) {
     return;

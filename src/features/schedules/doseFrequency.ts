@@ -48,9 +48,8 @@ export const createDoseFrequency = (
       for (const pattern of listActivePatterns(Math.floor(wallTime / millisecondsInDay))) {
         const { schedule } = pattern;
         if (countsFromLastDose(schedule)) {
-          continue;
-        }
-        if (schedule.type !== 'hourInterval') {
+          gapMs = Math.min(gapMs, getPeriodMs(schedule));
+        } else if (schedule.type !== 'hourInterval') {
           gapMs = getClockTimeGapMs(pattern, wallTime, gapMs);
         } else if (schedule !== ownSchedule) {
           const anchor = toWallTime(schedule.anchorAt ?? schedule.firstDoseAt, utcOffsetMinutes);
@@ -80,4 +79,5 @@ export const createDoseFrequency = (
 export const hasSlack = (
   minGapMs: number,
   { dailyCount, usualGapMs }: { dailyCount: number; usualGapMs: number },
-): boolean => (dailyCount > 1 ? minGapMs * dailyCount < millisecondsInDay : minGapMs < usualGapMs);
+): boolean =>
+  minGapMs * dailyCount < millisecondsInDay || (dailyCount <= 1 && minGapMs < usualGapMs);

@@ -8,6 +8,7 @@ import { selectNamedDoses } from '../doseRows';
 
 export const INTAKE_COLUMNS = [
   'id',
+  'scheduleId',
   'date',
   'utcOffsetMinutes',
   'scheduledAt',

@@ -3,13 +3,22 @@ import { difference, partition, unionBy } from 'es-toolkit';
 import { getDateAtOffset, type CalendarDate } from '../../../shared/time/calendarDate';
 import { truncateToMinute } from '../../../shared/time/wallTime';
 import { compareByScheduledAt } from '../../schedules/generateOccurrences';
+
 import { getMissedAt, isTooClose } from '../dose';
-import { isAnswered, wasAnsweredBy, wasAnsweredOrDue, type DoseSlot } from './doseSlot';
-import { findCounterparts } from './findCounterparts';
+import { listPausesAt, type DoseFacts } from './doseFacts';
+import {
+  findPause,
+  getDayOffset,
+  isAnswered,
+  wasAnsweredBy,
+  wasAnsweredOrDue,
+  type DoseSlot,
+} from './doseSlot';
+import { findCounterparts, findUnchangedSlots } from './findCounterparts';
 import { findLastDose, omitCloseSlots, omitExcessSlots } from './lastDose';
 import type { Segment } from './segments';
 
-type Change = { previousSegment: Segment; segment: Segment; now: number };
+type Change = { facts: DoseFacts; previousSegment: Segment; segment: Segment };
 
 /** Returns true when the new first or last day of its schedule excludes `slot`. */
 const isOutsidePeriod = (slot: DoseSlot, segment: Segment, changeDate: CalendarDate): boolean => {
@@ -37,12 +46,12 @@ const applyRegimen = (slot: DoseSlot, successor: DoseSlot | undefined): DoseSlot
   if (!wasPending || wasAnsweredBy(slot, segment.startAt)) {
     return slot;
   }
-  return successor.id === slot.id && successor.scheduledAt > segment.startAt
+  return successor.scheduledAt === slot.scheduledAt && slot.scheduledAt > segment.savedAt
     ? { ...successor, wasAddedOnDate: slot.wasAddedOnDate }
     : { ...slot, segment, amount, ...(schedule.id === slot.schedule.id && { schedule }) };
 };
 
-/** Returns the latest of `passedSlots`, due at the change, unless `nextSlot` would be too close. */
+/** Returns `passedSlots`, due at the change, unless `nextSlot` would be too close. */
 const listCatchUpSlots = (
   passedSlots: DoseSlot[],
   nextSlot: DoseSlot | undefined,
@@ -50,9 +59,7 @@ const listCatchUpSlots = (
 ): DoseSlot[] =>
   nextSlot && isTooClose(due.scheduledAt, nextSlot.scheduledAt, nextSlot.usualGapMs)
     ? []
-    : passedSlots
-        .filter(slot => slot.scheduledAt === passedSlots.at(-1)?.scheduledAt)
-        .map(slot => ({ ...slot, ...due }));
+    : passedSlots.map(slot => ({ ...slot, ...due, dueAt: Math.max(slot.dueAt, due.scheduledAt) }));
 
 /**
  * Joins the doses before a change, `previousSlots`, with `generatedSlots`, the times of the new
@@ -61,41 +68,43 @@ const listCatchUpSlots = (
 export const continueDoses = (
   previousSlots: DoseSlot[],
   generatedSlots: DoseSlot[],
-  { previousSegment, segment, now }: Change,
+  { facts, previousSegment, segment }: Change,
 ): DoseSlot[] => {
   const { cause, startAt } = segment;
   const changeMinute = truncateToMinute(startAt);
   const changeDate = getDateAtOffset(startAt, segment.displayOffsetMinutes);
-  const wasAskedFor = (slot: DoseSlot) => wasAnsweredOrDue(slot, startAt, now);
+  const isOnChangeDay = (slot: DoseSlot) => getDayOffset(slot, segment) === 0;
+  const wasAskedFor = (slot: DoseSlot) => wasAnsweredOrDue(slot, segment);
 
   // 1. Sort the times into kept, gone and new. One that an earlier edit of this day added is new
   // again, so that several saves have the result of one.
-  const generatedById = new Map(generatedSlots.map(slot => [slot.id, slot]));
   const oldSlots = previousSlots.filter(slot => !isOutsidePeriod(slot, segment, changeDate));
-  const [sharedSlots, goneSlots] = partition(oldSlots, slot => generatedById.has(slot.id));
+  const unchangedSlotById = findUnchangedSlots(oldSlots, generatedSlots, segment);
+  const [sharedSlots, goneSlots] = partition(oldSlots, slot => unchangedSlotById.has(slot.id));
   const isNewAgain = (slot: DoseSlot) =>
     cause === 'edit' &&
     slot.wasAddedOnDate &&
     (slot.isOptional || slot.scheduledAt > startAt) &&
     !wasAskedFor(slot);
-  const keptSlots = sharedSlots
-    .filter(slot => !isNewAgain(slot))
-    .map(slot => applyRegimen(slot, generatedById.get(slot.id)));
-  const keptIds = new Set(keptSlots.map(slot => slot.id));
-  const newSlots = generatedSlots.filter(slot => !keptIds.has(slot.id));
+  const untouchedSlots = sharedSlots.filter(slot => !isNewAgain(slot));
+  const keptSlots = untouchedSlots.map(slot => applyRegimen(slot, unchangedSlotById.get(slot.id)));
+  const newSlots = difference(
+    generatedSlots,
+    untouchedSlots.flatMap(slot => unchangedSlotById.get(slot.id) ?? []),
+  );
 
   // 2. On the day of an edit, answered and due doses whose time is gone stand for the earliest
   // new times.
-  const substitutes = goneSlots.filter(slot => slot.date === changeDate && wasAskedFor(slot));
+  const substitutes = goneSlots.filter(slot => isOnChangeDay(slot) && wasAskedFor(slot));
   const substitutedSlots = newSlots
-    .filter(slot => slot.date === changeDate && slot.schedule.type !== 'hourInterval')
+    .filter(slot => isOnChangeDay(slot) && slot.schedule.type !== 'hourInterval')
     .slice(0, cause === 'zoneChange' ? 0 : substitutes.length);
 
   // 3. Gone times stay up to the last dose. The later ones are open: a new time can continue them.
-  const lastDose = findLastDose(oldSlots, startAt, now);
+  const lastDose = findLastDose(oldSlots, facts.intakes, segment);
   const [settledSlots, openSlots] = partition(
     goneSlots.filter(slot => !slot.isOptional || wasAskedFor(slot)),
-    slot => wasAskedFor(slot) || slot.scheduledAt <= (lastDose?.slot.scheduledAt ?? -Infinity),
+    slot => wasAskedFor(slot) || slot.scheduledAt <= lastDose.scheduledAt,
   );
   const findSuccessor = (slot: DoseSlot) =>
     substitutedSlots[substitutes.indexOf(slot)] ??
@@ -111,39 +120,50 @@ export const continueDoses = (
 
   // 4. New times keep their distance from the last dose.
   const candidates = difference(newSlots, substitutedSlots);
-  const counterpartById = findCounterparts(candidates, { oldSlots, openSlots, changeDate });
+  const counterpartById = findCounterparts(candidates, { oldSlots, openSlots, segment });
   const isMoved = (slot: DoseSlot) => counterpartById.has(slot.id);
+  const isRepeatedByTravel = (slot: DoseSlot) =>
+    !isMoved(slot) &&
+    settledSlots.some(
+      ({ schedule, wallTime }) => schedule.id === slot.schedule.id && wallTime === slot.wallTime,
+    );
+  const distantSlots = omitCloseSlots(candidates, lastDose, isMoved);
   const [passedSlots, comingSlots] = partition(
-    lastDose ? omitCloseSlots(candidates, lastDose, isMoved) : candidates,
+    distantSlots.filter(slot => !isRepeatedByTravel(slot)),
     slot => slot.scheduledAt < changeMinute,
   );
 
-  // 5. Of the times that have passed, the latest moved one is due, and added ones are optional.
+  // 5. Of the times that have passed, the latest is due if it has moved, and added ones are optional.
   const [movedSlots, addedSlots] = partition(cause === 'plannedEdit' ? [] : passedSlots, isMoved);
   const nextSlot = [...existingSlots, ...comingSlots]
     .sort(compareByScheduledAt)
     .find(slot => slot.scheduledAt >= changeMinute);
-  const catchUpSlots = listCatchUpSlots(movedSlots, nextSlot, {
-    scheduledAt: changeMinute,
-    date: changeDate,
-  });
+  const lastPassedAt = newSlots.findLast(slot => slot.scheduledAt < changeMinute)?.scheduledAt;
+  const catchUpSlots = listCatchUpSlots(
+    movedSlots.filter(slot => slot.scheduledAt === lastPassedAt),
+    nextSlot,
+    {
+      scheduledAt: changeMinute,
+      date: changeDate,
+    },
+  ).filter(slot => !findPause(listPausesAt(facts, startAt), slot));
   const optionalSlots = addedSlots
     .filter(slot => cause === 'edit' && slot.date === changeDate)
     .map(slot => ({ ...slot, isOptional: true }));
   const requiredSlots = omitExcessSlots(
     [...catchUpSlots, ...comingSlots],
     existingSlots.filter(slot => wasAskedFor(slot) || slot.scheduledAt > startAt),
-    previousSegment,
+    { previousSegment, lastDose },
   );
 
   // 6. A missed dose stays unless a new time continues it. An answered dose always stays.
   const missedSlots = difference(
-    openSlots.filter(slot => slot.scheduledAt <= startAt),
+    openSlots.filter(slot => slot.scheduledAt < startAt),
     requiredSlots.flatMap(slot => counterpartById.get(slot.id) ?? []),
   );
   const acceptedSlots = [...requiredSlots, ...optionalSlots].map(slot => ({
     ...slot,
-    wasAddedOnDate: cause === 'edit' && slot.date === changeDate,
+    wasAddedOnDate: cause === 'edit' && isOnChangeDay(slot),
   }));
   return unionBy(
     [...existingSlots, ...missedSlots, ...acceptedSlots],

@@ -17,7 +17,7 @@ export type DoseFacts = {
   medication: Medication;
   /** The projection replays the changes from this instant on. */
   replayStart: number;
-  /** Before this instant, the stored outcomes are the history and the projection adds nothing. */
+  /** The outcomes up to this instant are final, and the projection adds no dose before it. */
   settledBefore: number;
   /** The regimen at `replayStart` and all later ones, in the order in which they apply. */
   regimens: RegimenFacts[];
@@ -34,6 +34,13 @@ export type DoseFacts = {
 /** Returns true for a miss that is recent enough for a change to replace it. */
 export const isRevisableMiss = (outcome: Outcome, facts: DoseFacts): boolean => {
   const regimen = facts.regimens.find(({ id }) => id === outcome.regimenId);
-  const revisableFrom = Math.max(facts.settledBefore, regimen?.trackedFrom ?? -Infinity);
-  return outcome.state === 'missed' && outcome.scheduledAt >= revisableFrom;
+  return (
+    outcome.state === 'missed' &&
+    outcome.scheduledAt > facts.settledBefore &&
+    outcome.scheduledAt >= (regimen?.trackedFrom ?? -Infinity)
+  );
 };
+
+/** Returns the pauses that the user had saved by `instant`. */
+export const listPausesAt = ({ pauses }: DoseFacts, instant: number): PauseRow[] =>
+  pauses.filter(({ savedAt }) => savedAt <= instant);

@@ -1,5 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import type { PauseRow } from '../../../shared/database/schema';
 import type { CalendarDate } from '../../../shared/time/calendarDate';
-import type { WallTime } from '../../../shared/time/wallTime';
+import { toWallTime, type WallTime } from '../../../shared/time/wallTime';
+import { coversDose } from '../../medications/pause';
 import { countsFromLastDose, type Schedule } from '../../schedules/schedule';
 import { getMissedAt, type DoseTiming } from '../dose';
 import type { Outcome } from './doseFacts';
@@ -24,19 +28,45 @@ export type DoseSlot = DoseTiming & {
 export const isAnswered = ({ outcome }: DoseSlot): boolean =>
   outcome !== undefined && outcome.state !== 'missed';
 
+/** Returns the pause that removes `slot`. */
+export const findPause = (pauses: PauseRow[], slot: DoseSlot): PauseRow | undefined =>
+  pauses.find(
+    pause =>
+      !isAnswered(slot) && coversDose(pause, { date: slot.date, missedAt: getMissedAt(slot) }),
+  );
+
 export const wasAnsweredBy = (slot: DoseSlot, instant: number): boolean =>
   isAnswered(slot) && (slot.outcome?.actedAt ?? slot.scheduledAt) <= instant;
 
 /**
- * Returns true when `slot` was answered or due at `instant`. For an `instant` after `now`, the
- * pending doses until then are assumed to be taken.
+ * Returns true when `slot` was answered or due at a change. A change for a later day assumes that
+ * the doses from its save on are taken, so that a miss cannot bring a dose that has no reminder.
  */
-export const wasAnsweredOrDue = (slot: DoseSlot, instant: number, now: number): boolean =>
-  wasAnsweredBy(slot, instant) ||
-  (!slot.isOptional && slot.scheduledAt <= instant && getMissedAt(slot) > Math.min(instant, now));
+export const wasAnsweredOrDue = (
+  slot: DoseSlot,
+  { savedAt, startAt }: Pick<Segment, 'savedAt' | 'startAt'>,
+): boolean => {
+  const wasDue = slot.scheduledAt < startAt || slot.scheduledAt <= savedAt;
+  return (
+    wasAnsweredBy(slot, startAt) || (!slot.isOptional && wasDue && getMissedAt(slot) > savedAt)
+  );
+};
+
+/** Returns the number of days from the start of `segment` to `slot`, where its clock times apply. */
+export const getDayOffset = (
+  slot: DoseSlot,
+  { startAt, scheduleOffsetMinutes }: Segment,
+): number => {
+  const getEpochDay = (instant: number) =>
+    Math.floor(toWallTime(instant, scheduleOffsetMinutes) / millisecondsInDay);
+  return getEpochDay(slot.scheduledAt) - getEpochDay(startAt);
+};
 
 /** Returns the time from which a change at `instant` continues when `slot` is the last dose. */
-export const getContinuationTime = (slot: DoseSlot, instant: number): number => {
+export const getContinuationTime = (
+  slot: Pick<DoseSlot, 'outcome' | 'schedule' | 'scheduledAt'>,
+  instant: number,
+): number => {
   const intakeAt = slot.outcome?.state === 'taken' ? slot.outcome.actedAt : null;
   if (intakeAt === null || intakeAt > instant) {
     return slot.scheduledAt;

@@ -1,14 +1,41 @@
-import { minBy, partition, zip } from 'es-toolkit';
+import { groupBy, inRange, minBy, partition, zip } from 'es-toolkit';
 
-import type { CalendarDate } from '../../../shared/time/calendarDate';
-import type { DoseSlot } from './doseSlot';
+import { getPeriodMs, isInterval } from '../../schedules/schedule';
+import { getDayOffset, type DoseSlot } from './doseSlot';
+import { MAX_ZONE_SHIFT_MS } from './lastDose';
+import type { Segment } from './segments';
 
 type CounterpartInput = {
   /** All doses before the change. */
   oldSlots: DoseSlot[];
   /** Those of `oldSlots` whose time is gone, and that were missed or still ahead. */
   openSlots: DoseSlot[];
-  changeDate: CalendarDate;
+  segment: Segment;
+};
+
+/**
+ * Maps the id of each of `oldSlots` whose time the change leaves alone to that time in
+ * `generatedSlots`. An edit can hand a time to another schedule, which gives it another id.
+ */
+export const findUnchangedSlots = (
+  oldSlots: DoseSlot[],
+  generatedSlots: DoseSlot[],
+  { cause }: Segment,
+): Map<string, DoseSlot> => {
+  const oldIds = new Set(oldSlots.map(slot => slot.id));
+  const [sameSlots, otherSlots] = partition(generatedSlots, slot => oldIds.has(slot.id));
+  const unchangedSlotById = new Map(sameSlots.map(slot => [slot.id, slot]));
+  const otherSlotsByTime = groupBy(
+    cause === 'zoneChange' ? [] : otherSlots,
+    slot => slot.scheduledAt,
+  );
+  for (const { id, scheduledAt } of oldSlots.filter(slot => !unchangedSlotById.has(slot.id))) {
+    const slot = otherSlotsByTime[scheduledAt]?.shift();
+    if (slot) {
+      unchangedSlotById.set(id, slot);
+    }
+  }
+  return unchangedSlotById;
 };
 
 /** A zone change, or another interval, shifts every dose. Each continues the nearest old one. */
@@ -23,9 +50,12 @@ const pairByDistance = (
     if (!nearest || !openSlots.includes(nearest)) {
       return [];
     }
-    const isDistantMiss =
-      nearest.scheduledAt <= slot.segment.startAt && getDistanceMs(nearest) > slot.usualGapMs / 2;
-    return isDistantMiss ? [] : [[slot, nearest]];
+    const { startAt } = slot.segment;
+    const isLongPast =
+      Math.min(slot.scheduledAt, nearest.scheduledAt) < startAt - MAX_ZONE_SHIFT_MS;
+    const gapMs = isInterval(slot.schedule) ? getPeriodMs(slot.schedule) : slot.usualGapMs;
+    const isDistantMiss = nearest.scheduledAt <= startAt && getDistanceMs(nearest) > gapMs / 2;
+    return isLongPast || isDistantMiss ? [] : [[slot, nearest]];
   });
 
 /**
@@ -34,16 +64,15 @@ const pairByDistance = (
  */
 const pairInOrder = (
   newSlots: DoseSlot[],
-  { oldSlots, openSlots, changeDate }: CounterpartInput,
+  { oldSlots, openSlots, segment }: CounterpartInput,
 ): [DoseSlot, DoseSlot][] => {
-  const nextDate = newSlots.find(slot => slot.date > changeDate)?.date;
-  const sources = openSlots.filter(
-    ({ date }) => date === changeDate || (date > changeDate && nextDate && date < nextDate),
-  );
-  const lastOldDate = oldSlots.findLast(({ date }) => date < changeDate)?.date ?? changeDate;
-  const targets = newSlots.filter(
-    ({ date }) => date === changeDate || (date < changeDate && date > lastOldDate),
-  );
+  const getDay = (slot: DoseSlot) => getDayOffset(slot, segment);
+  const nextNewSlot = newSlots.find(slot => getDay(slot) > 0);
+  const sourcesEnd = nextNewSlot ? getDay(nextNewSlot) : 1;
+  const sources = openSlots.filter(slot => inRange(getDay(slot), 0, sourcesEnd));
+  const lastOldSlot = oldSlots.findLast(slot => getDay(slot) < 0);
+  const targetsStart = lastOldSlot ? getDay(lastOldSlot) + 1 : 0;
+  const targets = newSlots.filter(slot => inRange(getDay(slot), targetsStart, 1));
   const pairCount = Math.min(sources.length, targets.length);
   return zip(targets.slice(targets.length - pairCount), sources.slice(0, pairCount));
 };

@@ -1,36 +1,60 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { remove } from 'es-toolkit';
+import { remove, unionBy } from 'es-toolkit';
 
 import { toWallTime, truncateToMinute } from '../../../shared/time/wallTime';
 import { createDayPattern } from '../../schedules/dayPattern';
 import {
   addIntervals,
+  compareByScheduledAt,
   generateOccurrences,
   type Occurrence,
 } from '../../schedules/generateOccurrences';
 import { getPeriodMs, hasSameStart, type IntervalSchedule } from '../../schedules/schedule';
-import type { DoseFacts, Outcome } from './doseFacts';
-import type { DoseSlot } from './doseSlot';
+import { getMissedAt } from '../dose';
+import { isRevisableMiss, type DoseFacts } from './doseFacts';
+import { isAnswered, wasAnsweredOrDue, type DoseSlot } from './doseSlot';
 import type { Segment } from './segments';
 
 type SeriesInput = { schedule: IntervalSchedule; previousSlots: DoseSlot[]; now: number };
 
-/** Returns the time of the dose at which the series resumes, or undefined for its first dose. */
-const findResumeTime = (
+type FixedDose = { id: string; scheduledAt: number };
+
+/**
+ * Returns, in time order, the doses that keep their id and time. The misses since the last change
+ * are not among them while they are recent, because a corrected intake moves the doses after it.
+ */
+const listFixedDoses = (
   facts: DoseFacts,
-  segment: Segment,
-  { schedule, previousSlots }: SeriesInput,
-  outcomes: Outcome[],
-): number | undefined => {
-  const lastSlot = previousSlots.findLast(
-    slot =>
-      slot.schedule.id === schedule.id && !slot.isOptional && slot.scheduledAt <= segment.startAt,
+  scheduleId: string,
+  { pastSlots, endAt }: { pastSlots: DoseSlot[]; endAt: number },
+): FixedDose[] => {
+  const outcomes = [...facts.outcomeById.values()].filter(
+    outcome =>
+      outcome.scheduleId === scheduleId &&
+      !isRevisableMiss(outcome, facts) &&
+      (outcome.scheduledAt < truncateToMinute(endAt) || (outcome.actedAt ?? Infinity) < endAt),
   );
-  if (lastSlot) {
-    return hasSameStart(lastSlot.schedule, schedule) ? lastSlot.scheduledAt : undefined;
-  }
-  return outcomes.findLast(outcome => outcome.scheduledAt <= facts.replayStart)?.scheduledAt;
+  return unionBy<FixedDose, string>(outcomes, pastSlots, dose => dose.id).sort(
+    compareByScheduledAt,
+  );
 };
+
+/** Returns the minutes of the intakes of a schedule by dose id, in time order. */
+const listIntakeTimes = ({ outcomeById, intakes }: DoseFacts, scheduleId: string, now: number) => {
+  const takenDoses = [...outcomeById.values()].filter(outcome => outcome.state === 'taken');
+  const entries = [...takenDoses, ...intakes]
+    .filter(dose => dose.scheduleId === scheduleId && Number(dose.actedAt) <= now)
+    .map(dose => [dose.id, truncateToMinute(Number(dose.actedAt))] as const);
+  return new Map(entries.sort(([, firstAt], [, secondAt]) => firstAt - secondAt));
+};
+
+/** Returns true when `slot` was missed, and the change gives its schedule another time of day. */
+const isMovedMiss = (slot: DoseSlot, segment: Segment, schedule: IntervalSchedule): boolean =>
+  !isAnswered(slot) &&
+  !wasAnsweredOrDue(slot, segment) &&
+  schedule.type === 'dayInterval' &&
+  slot.schedule.type === 'dayInterval' &&
+  (segment.cause === 'zoneChange' || slot.schedule.time !== schedule.time);
 
 /**
  * Yields the doses of an interval in which each one follows the last intake. A dose that was not
@@ -39,48 +63,62 @@ const findResumeTime = (
 export function* generateFromLastDose(
   facts: DoseFacts,
   segment: Segment,
-  input: SeriesInput,
+  { schedule, previousSlots, now }: SeriesInput,
 ): Iterable<Occurrence & { id?: string }> {
-  const { schedule, now } = input;
-  const offsetMinutes = segment.scheduleOffsetMinutes;
+  const { startAt, endAt, scheduleOffsetMinutes: offsetMinutes } = segment;
   const halfIntervalMs = getPeriodMs(schedule) / 2;
   const endWallTime = (createDayPattern(schedule).lastDay + 1) * millisecondsInDay;
-  // Recent misses are left out, because a corrected intake moves the doses after it.
-  const outcomes = [...facts.outcomeById.values()].filter(
-    ({ scheduleId, state, scheduledAt }) =>
-      scheduleId === schedule.id && (state !== 'missed' || scheduledAt <= facts.settledBefore),
-  );
-
   const [firstOccurrence] = generateOccurrences(schedule, 0, offsetMinutes);
   if (!firstOccurrence) {
     return;
   }
-  const resumeAt = findResumeTime(facts, segment, input, outcomes) ?? -Infinity;
-  let occurrence =
-    resumeAt > firstOccurrence.scheduledAt
-      ? addIntervals(schedule, resumeAt, 0, offsetMinutes)
-      : firstOccurrence;
-  remove(outcomes, outcome => outcome.scheduledAt < occurrence.scheduledAt - halfIntervalMs);
 
+  const pastSlots = previousSlots
+    .filter(slot => slot.schedule.id === schedule.id && hasSameStart(slot.schedule, schedule))
+    .filter(
+      slot => wasAnsweredOrDue(slot, segment) || (!slot.isOptional && slot.scheduledAt < startAt),
+    );
+  const movedMiss = pastSlots.slice(-1).find(slot => isMovedMiss(slot, segment, schedule));
+  const fixedDoses = listFixedDoses(facts, schedule.id, { pastSlots, endAt }).filter(
+    dose => dose.scheduledAt >= firstOccurrence.scheduledAt - halfIntervalMs,
+  );
+  const intakeAtByDoseId = listIntakeTimes(facts, schedule.id, Math.min(now, endAt));
+
+  let occurrence = firstOccurrence;
   let lastDoseAt = -Infinity;
+  const getOccurrenceAfter = (intervalCount: number) =>
+    addIntervals(schedule, lastDoseAt, intervalCount, offsetMinutes);
   while (occurrence.wallTime < endWallTime) {
-    // An outcome keeps its id and time when the intake before it is corrected.
-    const matchEnd = occurrence.scheduledAt + halfIntervalMs;
-    const matches = remove(outcomes, outcome => outcome.scheduledAt < matchEnd);
-    for (const { id, scheduledAt, state, actedAt } of matches) {
-      yield { ...occurrence, id, scheduledAt, wallTime: toWallTime(scheduledAt, offsetMinutes) };
-      const isIntake = state === 'taken' && actedAt !== null && actedAt <= now;
-      lastDoseAt = Math.max(lastDoseAt, isIntake ? truncateToMinute(actedAt) : scheduledAt);
+    const matchEnd = Math.max(occurrence.scheduledAt + halfIntervalMs, startAt + 1);
+    const matches = remove(fixedDoses, dose => dose.scheduledAt < matchEnd);
+    for (const { id, scheduledAt } of matches) {
+      if (id !== movedMiss?.id) {
+        yield { ...occurrence, id, scheduledAt, wallTime: toWallTime(scheduledAt, offsetMinutes) };
+      }
+      lastDoseAt = Math.max(
+        lastDoseAt,
+        Math.min(scheduledAt, intakeAtByDoseId.get(id) ?? Infinity),
+      );
     }
     if (matches.length === 0) {
       yield occurrence;
       lastDoseAt = occurrence.scheduledAt;
     }
+    const lastScheduledAt = matches.at(-1)?.scheduledAt ?? lastDoseAt;
 
-    occurrence = addIntervals(schedule, lastDoseAt, 1, offsetMinutes);
-    // After an intake a whole interval early, the next time is that of the dose just taken.
-    if (matches.some(outcome => outcome.scheduledAt >= occurrence.scheduledAt)) {
-      occurrence = addIntervals(schedule, lastDoseAt, 2, offsetMinutes);
+    occurrence = getOccurrenceAfter(1);
+    // A late intake moves the next dose, unless that one was missed before it.
+    for (const intakeAt of intakeAtByDoseId.values()) {
+      if (intakeAt > lastDoseAt && intakeAt < getMissedAt({ dueAt: occurrence.scheduledAt })) {
+        lastDoseAt = intakeAt;
+        occurrence = getOccurrenceAfter(1);
+      }
+    }
+    if (occurrence.scheduledAt <= lastScheduledAt) {
+      // After an intake a whole interval early, this is the time of the dose just taken.
+      occurrence = getOccurrenceAfter(2);
+    } else if (matches.length > 0 && lastDoseAt === movedMiss?.scheduledAt) {
+      occurrence = getOccurrenceAfter(0);
     }
   }
 }

@@ -1,5 +1,7 @@
+import { millisecondsInWeek } from 'date-fns/constants';
+
 import { getDateAtOffset } from '../../../shared/time/calendarDate';
-import { coversDose, isPauseEndless } from '../../medications/pause';
+import { isPauseEndless } from '../../medications/pause';
 import {
   compareByScheduledAt,
   generateOccurrences,
@@ -7,9 +9,9 @@ import {
   type Occurrence,
 } from '../../schedules/generateOccurrences';
 import { isInterval, type Schedule } from '../../schedules/schedule';
-import { getMissedAt } from '../dose';
-import type { DoseFacts } from './doseFacts';
-import { isAnswered, type DoseSlot } from './doseSlot';
+
+import { listPausesAt, type DoseFacts } from './doseFacts';
+import { findPause, isAnswered, type DoseSlot } from './doseSlot';
 import { generateFromLastDose } from './generateFromLastDose';
 import type { Segment } from './segments';
 
@@ -58,7 +60,7 @@ const createSlot = (
 };
 
 /**
- * Returns the dose times of `segment` that no pause covers, in time order. `previousSlots` are the
+ * Returns the dose times of `segment` in time order. `previousSlots` are the
  * doses before the change that started `segment`.
  */
 export const generateSlots = (
@@ -67,6 +69,7 @@ export const generateSlots = (
   { range, previousSlots, now }: { range: SlotRange; previousSlots: DoseSlot[]; now: number },
 ): DoseSlot[] => {
   const slots: DoseSlot[] = [];
+  const earlierPauses = listPausesAt(facts, segment.startAt);
   for (const schedule of segment.regimen.schedules) {
     const occurrences =
       isInterval(schedule) && schedule.countsFromLastDose
@@ -76,16 +79,20 @@ export const generateSlots = (
     let extraCount = 0;
     for (const occurrence of occurrences) {
       const slot = createSlot(facts, segment, schedule, occurrence);
-      const pause = facts.pauses.find(
-        candidate =>
-          !isAnswered(slot) &&
-          coversDose(candidate, { date: slot.date, missedAt: getMissedAt(slot) }),
-      );
-      if (!pause && slot.scheduledAt >= range.start) {
+      const pause = findPause(facts.pauses, slot);
+      const isExtra = slot.scheduledAt >= range.end;
+      // A pause that was saved later does not alter how the doses continue after the change.
+      const isIncluded =
+        !pause ||
+        (slot.scheduledAt < segment.startAt + millisecondsInWeek &&
+          !isExtra &&
+          !findPause(earlierPauses, slot));
+      if (isIncluded && slot.scheduledAt >= range.start) {
         slots.push(slot);
-        extraCount += slot.scheduledAt >= range.end && !isAnswered(slot) ? 1 : 0;
+        extraCount += isExtra && !isAnswered(slot) ? 1 : 0;
       }
-      if (extraCount >= range.extraCount || (pause && isPauseEndless(pause))) {
+      const hasEnded = pause && isPauseEndless(pause) && !isIncluded;
+      if (extraCount >= range.extraCount || hasEnded) {
         break;
       }
     }

@@ -3,34 +3,37 @@ import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { uniq } from 'es-toolkit';
 
 import { isTooClose } from '../dose';
+import type { Intake } from '../limits/intake';
 import { getContinuationTime, wasAnsweredOrDue, type DoseSlot } from './doseSlot';
 import type { Segment } from './segments';
 
 /** The largest difference between two time zones. */
-const MAX_ZONE_SHIFT_MS = hoursToMilliseconds(26);
+export const MAX_ZONE_SHIFT_MS = hoursToMilliseconds(26);
 
 /** The last dose that was answered or due at a change. The new times continue from it. */
 export type LastDose = {
-  slot: DoseSlot;
+  scheduledAt: number;
   /** Its scheduled time or the last intake, whichever is later. */
   continuesFrom: number;
 };
 
-/** `slots` is in time order. Returns undefined after more than a day of missed doses. */
-export const findLastDose = (
-  slots: DoseSlot[],
-  changedAt: number,
-  now: number,
-): LastDose | undefined => {
-  const lastPassedAt = slots.findLast(slot => slot.scheduledAt <= changedAt)?.scheduledAt ?? 0;
+/** `slots` is in time order. After more than a day of missed doses, only the last intake counts. */
+export const findLastDose = (slots: DoseSlot[], intakes: Intake[], segment: Segment): LastDose => {
+  const { startAt } = segment;
+  const lastPassedAt = slots.findLast(slot => slot.scheduledAt <= startAt)?.scheduledAt ?? 0;
   const recentSlots = slots.filter(
     slot =>
-      slot.scheduledAt >= lastPassedAt - MAX_ZONE_SHIFT_MS &&
-      wasAnsweredOrDue(slot, changedAt, now),
+      getContinuationTime(slot, startAt) >= lastPassedAt - MAX_ZONE_SHIFT_MS &&
+      wasAnsweredOrDue(slot, segment),
   );
-  const slot = recentSlots.at(-1);
-  const times = recentSlots.map(recentSlot => getContinuationTime(recentSlot, changedAt));
-  return slot && { slot, continuesFrom: Math.max(...times) };
+  const lastIntake = intakes.findLast(
+    intake => intake.scheduledAt !== null && intake.actedAt <= startAt,
+  );
+  const times = recentSlots.map(slot => getContinuationTime(slot, startAt));
+  return {
+    scheduledAt: recentSlots.at(-1)?.scheduledAt ?? lastIntake?.scheduledAt ?? -Infinity,
+    continuesFrom: Math.max(lastIntake?.actedAt ?? -Infinity, ...times),
+  };
 };
 
 /**
@@ -39,18 +42,11 @@ export const findLastDose = (
  */
 export const omitCloseSlots = (
   newSlots: DoseSlot[],
-  { slot: lastSlot, continuesFrom }: LastDose,
+  { scheduledAt, continuesFrom }: LastDose,
   continuesUnansweredDose: (slot: DoseSlot) => boolean,
 ): DoseSlot[] => {
-  const firstSlot = newSlots.find(slot => slot.scheduledAt >= lastSlot.scheduledAt);
-  const shiftEnd = lastSlot.scheduledAt + MAX_ZONE_SHIFT_MS;
-  const precedesDaysOff = (lastSlot.nextDoseAt ?? Infinity) > shiftEnd;
-
+  const firstSlot = newSlots.find(slot => slot.scheduledAt >= scheduledAt);
   return newSlots.filter(slot => {
-    // Travel west must not repeat the doses of a day that days without doses follow.
-    if (slot.segment.cause === 'zoneChange' && precedesDaysOff && slot.scheduledAt <= shiftEnd) {
-      return continuesUnansweredDose(slot);
-    }
     const { usualGapMs } = continuesUnansweredDose(slot) ? slot : (firstSlot ?? slot);
     return !isTooClose(continuesFrom, slot.scheduledAt, usualGapMs);
   });
@@ -63,23 +59,26 @@ export const omitCloseSlots = (
 export const omitExcessSlots = (
   newSlots: DoseSlot[],
   existingSlots: DoseSlot[],
-  previousSegment: Segment,
+  { previousSegment, lastDose }: { previousSegment: Segment; lastDose: LastDose },
 ): DoseSlot[] => {
   let acceptedTimes = uniq(existingSlots.map(slot => slot.scheduledAt));
 
   return newSlots.filter(({ scheduledAt, wallTime, segment }) => {
-    if (scheduledAt >= segment.startAt + 2 * millisecondsInDay) {
+    // Any later 24 hours hold only times of the new regimen.
+    const limitEnd = Math.max(segment.startAt, lastDose.scheduledAt) + millisecondsInDay;
+    if (scheduledAt >= limitEnd) {
       return true;
     }
     const dailyCounts = [previousSegment, segment].flatMap(({ frequency }) => [
       frequency.getDailyCount(wallTime - millisecondsInDay),
       frequency.getDailyCount(wallTime),
+      frequency.getDailyCount(wallTime + millisecondsInDay),
     ]);
     const maxCount = Math.ceil(Math.max(...dailyCounts)) + 1;
     const times = uniq([...acceptedTimes, scheduledAt]);
     const isInWindow = (time: number, end: number) => time <= end && time > end - millisecondsInDay;
     const isExcess = times
-      .filter(end => isInWindow(scheduledAt, end))
+      .filter(end => end < limitEnd && isInWindow(scheduledAt, end))
       .some(end => times.filter(time => isInWindow(time, end)).length > maxCount);
     acceptedTimes = isExcess ? acceptedTimes : times;
     return !isExcess;

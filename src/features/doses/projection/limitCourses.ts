@@ -1,8 +1,27 @@
+import { countBy } from 'es-toolkit';
+
+import { truncateToMinute } from '../../../shared/time/wallTime';
 import { isRevisableMiss, type DoseFacts } from './doseFacts';
 import type { DoseSlot } from './doseSlot';
 
-/** Removes the doses that lie beyond the count of their course. `slots` is in time order. */
-export const limitCourses = (slots: DoseSlot[], facts: DoseFacts): DoseSlot[] => {
+/** Counts, by schedule, the final outcomes of the doses that the change at `endAt` brought. */
+const countLaterOutcomes = (slots: DoseSlot[], facts: DoseFacts, endAt: number) =>
+  countBy(
+    [...facts.outcomeById.values()].filter(
+      outcome =>
+        outcome.scheduledAt >= truncateToMinute(endAt) &&
+        !isRevisableMiss(outcome, facts) &&
+        !slots.some(({ id }) => id === outcome.id),
+    ),
+    outcome => String(outcome.scheduleId),
+  );
+
+/**
+ * Removes the doses that lie beyond the count of their course. `slots` is in time order, and holds
+ * the doses as they were planned until the change at `endAt`.
+ */
+export const limitCourses = (slots: DoseSlot[], facts: DoseFacts, endAt: number): DoseSlot[] => {
+  const laterCountByScheduleId = countLaterOutcomes(slots, facts, endAt);
   const unansweredDatesByScheduleId = new Map<string, string[]>();
 
   return slots.filter(slot => {
@@ -21,7 +40,9 @@ export const limitCourses = (slots: DoseSlot[], facts: DoseFacts): DoseSlot[] =>
     }
 
     const usedCount =
-      (slot.segment.regimen.outcomeCountByScheduleId[id] ?? 0) + unansweredDates.length;
+      (slot.segment.regimen.outcomeCountByScheduleId[id] ?? 0) -
+      (laterCountByScheduleId[id] ?? 0) +
+      unansweredDates.length;
     const isInCourse =
       slot.outcome !== undefined || usedCount < (totalDoseCount ?? Infinity) + addedDoseCount;
     if (isInCourse && !slot.isOptional) {

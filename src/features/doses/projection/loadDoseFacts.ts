@@ -57,7 +57,7 @@ const REGIMENS = sql`
        where medicationId = medication.id and scheduleId = schedule.value ->> 'id'
          and scheduledAt > unixepoch(schedule.value ->> 'startDate') * 1000 - ${2 * MARGIN_MS}
          and date >= schedule.value ->> 'startDate'
-         and state != 'pending' and (state != 'missed' or scheduledAt < settledBefore
+         and state != 'pending' and (state != 'missed' or scheduledAt <= settledBefore
            or scheduledAt < (select trackedFrom from regimen where id = regimenId))))
      from json_each(schedules) as schedule
      where schedule.value ->> 'totalDoseCount' is not null) || '' as outcomeCounts

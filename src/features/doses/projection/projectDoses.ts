@@ -30,7 +30,8 @@ const toProjectedDose = (facts: DoseFacts, slot: DoseSlot, now: number): Project
     gapEndsAt: slot.gapEndsAt,
     isReminded: slot.isReminded && !isOptional,
     dueAt: slot.dueAt,
-    nextDoseAt: slot.nextDoseAt,
+    // Archiving closes a missed dose, as the next dose would. A snooze would erase it.
+    nextDoseAt: medication.status === 'archived' ? scheduledAt : slot.nextDoseAt,
     usualGapMs: slot.usualGapMs,
     isNext: false,
     recentIntakeAt: findCloseIntake(slot, slot.dueAt, facts.intakes)?.actedAt ?? null,

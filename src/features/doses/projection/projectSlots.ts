@@ -1,20 +1,62 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { truncateToMinute } from '../../../shared/time/wallTime';
-import { getPeriodMs } from '../../schedules/schedule';
+import { compareByScheduledAt } from '../../schedules/generateOccurrences';
+import { countsFromLastDose, getPeriodMs } from '../../schedules/schedule';
 import { applyMinimumGap } from './applyMinimumGap';
 import { continueDoses } from './continueDoses';
-import type { DoseFacts } from './doseFacts';
-import type { DoseSlot } from './doseSlot';
+import { listPausesAt, type DoseFacts } from './doseFacts';
+import { findPause, type DoseSlot } from './doseSlot';
 import { generateSlots, type SlotRange } from './generateSlots';
 import { limitCourses } from './limitCourses';
-import { listSegments } from './segments';
+import { listSegments, type Segment } from './segments';
+
+type RequestedRange = Omit<SlotRange, 'start'>;
+
+/** Limits the doses that are generated before a change which is years away. */
+const MAX_LOOKAHEAD_MS = 100 * millisecondsInDay;
 
 /** Returns the time before and after a change within which it can affect a dose. */
 const getChangeRadiusMs = ({ regimens }: DoseFacts): number => {
   const periodsMs = regimens.flatMap(({ schedules }) => schedules.map(getPeriodMs));
   // The last dose can be taken a period early, and the next must be half a period after it.
   return 1.5 * Math.max(0, ...periodsMs) + 2 * millisecondsInDay;
+};
+
+const getSlotRange = (
+  facts: DoseFacts,
+  segment: Segment,
+  { end, extraCount }: RequestedRange,
+): SlotRange => {
+  const radiusMs = getChangeRadiusMs(facts);
+  const start = Math.max(facts.replayStart, segment.startAt - radiusMs);
+  const requestedEnd = Math.max(end, segment.startAt + radiusMs);
+  return segment.endAt < requestedEnd + MAX_LOOKAHEAD_MS
+    ? { start, end: segment.endAt + radiusMs, extraCount: 1 }
+    : { start, end: requestedEnd, extraCount };
+};
+
+/** Makes each interval from the last dose count from a dose that the change has made due. */
+const restartIntervals = (
+  slots: DoseSlot[],
+  segment: Segment,
+  generateAfter: (previousSlots: DoseSlot[]) => DoseSlot[],
+): DoseSlot[] => {
+  const { startAt } = segment;
+  const scheduleIds = slots
+    .filter(slot => segment.regimen.schedules.includes(slot.schedule))
+    .filter(
+      slot => slot.scheduledAt === truncateToMinute(startAt) && countsFromLastDose(slot.schedule),
+    )
+    .map(slot => slot.schedule.id);
+  if (scheduleIds.length === 0) {
+    return slots;
+  }
+  const isMoved = (slot: DoseSlot) =>
+    slot.scheduledAt > startAt && scheduleIds.includes(slot.schedule.id);
+  return [...slots.filter(slot => !isMoved(slot)), ...generateAfter(slots).filter(isMoved)].sort(
+    compareByScheduledAt,
+  );
 };
 
 /**
@@ -24,28 +66,32 @@ const getChangeRadiusMs = ({ regimens }: DoseFacts): number => {
 export const projectSlots = (
   facts: DoseFacts,
   now: number,
-  { end, extraCount }: Omit<SlotRange, 'start'>,
+  requestedRange: RequestedRange,
 ): DoseSlot[] => {
   const segments = listSegments(facts);
-  const radiusMs = getChangeRadiusMs(facts);
 
   let slots: DoseSlot[] = [];
   for (const [index, segment] of segments.entries()) {
     const previousSegment = segments[index - 1];
-    const nextSegment = segments[index + 1];
-    const start = Math.max(facts.replayStart, segment.startAt - radiusMs);
-    const range = nextSegment
-      ? { start, end: nextSegment.startAt + radiusMs, extraCount: 1 }
-      : { start, end: Math.max(end, segment.startAt + radiusMs), extraCount };
-    const generatedSlots = generateSlots(facts, segment, { range, previousSlots: slots, now });
+
+    const range = getSlotRange(facts, segment, requestedRange);
+    const pauses = listPausesAt(facts, segment.endAt);
+    const generateAfter = (previousSlots: DoseSlot[]) =>
+      generateSlots(facts, segment, { range, previousSlots, now });
+    const generatedSlots = generateAfter(slots);
 
     const createdAt = truncateToMinute(segment.regimen.effectiveFrom);
     const joinedSlots: DoseSlot[] = previousSegment
-      ? continueDoses(slots, generatedSlots, { previousSegment, segment, now })
+      ? restartIntervals(
+          continueDoses(slots, generatedSlots, { facts, previousSegment, segment }),
+          segment,
+          generateAfter,
+        )
       : generatedSlots.map(slot =>
           slot.scheduledAt < createdAt ? { ...slot, isOptional: true } : slot,
         );
-    slots = applyMinimumGap(limitCourses(joinedSlots, facts), facts.intakes);
+    const activeSlots = joinedSlots.filter(slot => !findPause(pauses, slot));
+    slots = applyMinimumGap(limitCourses(activeSlots, facts, segment.endAt), facts.intakes);
   }
   return slots;
 };

@@ -7,7 +7,11 @@ import type { DoseFacts, RegimenFacts } from './doseFacts';
 export type Segment = {
   /** A `plannedEdit` was saved for a later day. */
   cause: 'edit' | 'plannedEdit' | 'zoneChange';
+  /** Precedes `startAt` only for a `plannedEdit`. */
+  savedAt: number;
   startAt: number;
+  /** The start of the next segment, or `Infinity`. */
+  endAt: number;
   regimen: RegimenFacts;
   /** The last zone change before the segment, or null when the medication has had none. */
   zoneChangeId: number | null;
@@ -29,11 +33,12 @@ export const listSegments = (facts: DoseFacts): Segment[] => {
   let regimen = firstRegimen;
   let zoneChangeCount = zoneChanges.filter(({ changedAt }) => changedAt < firstStartAt).length;
 
-  const createSegment = (cause: Segment['cause'], startAt: number): Segment => {
+  const createSegment = (cause: Segment['cause'], startAt: number) => {
     const pastOffsetMinutes = zoneChanges[zoneChangeCount]?.previousUtcOffsetMinutes ?? null;
     const scheduleOffsetMinutes = pastOffsetMinutes ?? medication.homeUtcOffsetMinutes;
     return {
       cause,
+      savedAt: cause === 'plannedEdit' ? regimen.savedAt : startAt,
       startAt,
       regimen,
       zoneChangeId: zoneChanges[zoneChangeCount - 1]?.id ?? null,
@@ -57,5 +62,8 @@ export const listSegments = (facts: DoseFacts): Segment[] => {
       segments.push(createSegment('zoneChange', at));
     }
   }
-  return segments;
+  return segments.map((segment, index) => ({
+    ...segment,
+    endAt: segments[index + 1]?.startAt ?? Infinity,
+  }));
 };

@@ -1,9 +1,11 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { ClockRollbackRow, Database } from '../../../shared/database/schema';
 import { LOGGED_STATES, MISSED_TIMEOUT_MS, type Dose } from '../dose';
 import { insertNewDoses } from '../doseRows';
+import { MAX_ZONE_SHIFT_MS } from '../projection/lastDose';
 
 // When the clock goes back, either the old or the new time is wrong. The sync trusts the new one,
 // and records what that changes. If the clock later jumps to the old time again, it was the new
@@ -12,47 +14,22 @@ import { insertNewDoses } from '../doseRows';
 /** A user who sets the clock by hand can miss the right time by this much. */
 const CORRECTION_TOLERANCE_MS = millisecondsInHour;
 
-/**
- * The instants that date a user's action. `actionColumn` holds the time of that action, so a
- * change that was saved earlier for a later day keeps its date.
- */
+/** The instants that date a user's action. */
 export const ACTION_INSTANTS = [
-  { table: 'regimen', column: 'effectiveFrom', actionColumn: 'savedAt' },
-  { table: 'regimen', column: 'savedAt', actionColumn: 'savedAt' },
-  { table: 'regimen', column: 'trackedFrom', actionColumn: 'trackedFrom' },
-  { table: 'pause', column: 'savedAt', actionColumn: 'savedAt' },
-  { table: 'pause', column: 'resumedAt', actionColumn: 'resumedAt' },
-  { table: 'zoneChange', column: 'changedAt', actionColumn: 'changedAt' },
-  { table: 'medication', column: 'createdAt', actionColumn: 'createdAt' },
-  { table: 'medication', column: 'stockCountedAt', actionColumn: 'stockCountedAt' },
+  { table: 'regimen', column: 'effectiveFrom' },
+  { table: 'regimen', column: 'savedAt' },
+  { table: 'regimen', column: 'trackedFrom' },
+  { table: 'pause', column: 'savedAt' },
+  { table: 'pause', column: 'resumedAt' },
+  { table: 'zoneChange', column: 'changedAt' },
+  { table: 'medication', column: 'createdAt' },
+  { table: 'medication', column: 'stockCountedAt' },
 ] as const;
 
 /** The value that a column had before it was shifted. */
 export type ShiftedInstant = { table: string; column: string; id: string | number; value: number };
 
-/** Sets the instants of the actions from `start` through `end` to `target`. */
-const shiftInstants = async (
-  transaction: Database,
-  { start, end, target }: { start: number; end: number; target: number },
-): Promise<ShiftedInstant[]> => {
-  const shiftedInstants: ShiftedInstant[] = [];
-  for (const { table, column, actionColumn } of ACTION_INSTANTS) {
-    const condition = sql`${sql.ref(actionColumn)} >= ${start} and ${sql.ref(column)} <= ${end}`;
-    const { rows } = await sql<Pick<ShiftedInstant, 'id' | 'value'>>`
-      select id, ${sql.ref(column)} as value from ${sql.table(table)} where ${condition}
-    `.execute(transaction);
-    await sql`
-      update ${sql.table(table)} set ${sql.ref(column)} = ${target} where ${condition}
-    `.execute(transaction);
-    shiftedInstants.push(...rows.map(row => ({ table, column, ...row })));
-  }
-  return shiftedInstants;
-};
-
-const restoreInstants = async (
-  transaction: Database,
-  instants: ShiftedInstant[],
-): Promise<void> => {
+const writeInstants = async (transaction: Database, instants: ShiftedInstant[]): Promise<void> => {
   for (const { table, column } of ACTION_INSTANTS) {
     const columnInstants = instants.filter(item => item.table === table && item.column === column);
     for (const { id, value } of columnInstants) {
@@ -63,13 +40,43 @@ const restoreInstants = async (
   }
 };
 
-/** Deletes and returns the missed doses that are not missed yet at `instant`. */
-const deleteLaterMisses = (transaction: Database, instant: number): Promise<Dose[]> =>
+/**
+ * Moves the actions from `start` through `end` to the last milliseconds until `target`, in their
+ * order. Returns their old instants.
+ */
+const shiftInstants = async (
+  transaction: Database,
+  { start, end, target }: { start: number; end: number; target: number },
+): Promise<ShiftedInstant[]> => {
+  // A change that was saved earlier for a later day keeps that day, unless another one follows it.
+  const isRegimenShifted = sql`savedAt >= ${start} or exists (
+    select 1 from regimen as later
+    where later.medicationId = regimen.medicationId and later.effectiveFrom > regimen.effectiveFrom)`;
+  const instants: ShiftedInstant[] = [];
+  for (const { table, column } of ACTION_INSTANTS) {
+    const { rows } = await sql<Pick<ShiftedInstant, 'id' | 'value'>>`
+      select id, ${sql.ref(column)} as value from ${sql.table(table)}
+      where ${sql.ref(column)} between ${start} and ${end}
+        and (${column === 'effectiveFrom' ? isRegimenShifted : sql`true`})
+    `.execute(transaction);
+    instants.push(...rows.map(row => ({ table, column, ...row })));
+  }
+  const latestFirst = uniq(instants.map(({ value }) => value)).sort(
+    (first, second) => second - first,
+  );
+  await writeInstants(
+    transaction,
+    instants.map(instant => ({ ...instant, value: target - latestFirst.indexOf(instant.value) })),
+  );
+  return instants;
+};
+
+/** Deletes the missed doses that are not missed yet at `instant`. */
+const deleteLaterMisses = (transaction: Database, instant: number): Promise<unknown> =>
   transaction
     .deleteFrom('doseEvent')
     .where('state', '=', 'missed')
     .where('scheduledAt', '>', instant - MISSED_TIMEOUT_MS)
-    .returningAll()
     .execute();
 
 /** Applies the actions dated after `toAt` at once, and drops the misses dated after it. */
@@ -83,7 +90,14 @@ const applyRollback = async (
     end: fromAt,
     target: toAt,
   });
-  const missedDoses = await deleteLaterMisses(transaction, toAt);
+  // An edit or a journey under the wrong clock can also replace a miss from before `toAt`.
+  const missedDoses = await transaction
+    .selectFrom('doseEvent')
+    .selectAll()
+    .where('state', '=', 'missed')
+    .where('scheduledAt', '>', toAt - MAX_ZONE_SHIFT_MS)
+    .execute();
+  await deleteLaterMisses(transaction, toAt);
   const laterAnswer = await transaction
     .selectFrom('doseEvent')
     .select('id')
@@ -111,7 +125,7 @@ const applyRollback = async (
 const revertRollback = async (transaction: Database, rollback: ClockRollbackRow): Promise<void> => {
   const { fromAt, toAt } = rollback;
   await shiftInstants(transaction, { start: toAt, end: fromAt, target: fromAt });
-  await restoreInstants(transaction, JSON.parse(rollback.shiftedInstants) as ShiftedInstant[]);
+  await writeInstants(transaction, JSON.parse(rollback.shiftedInstants) as ShiftedInstant[]);
 
   await deleteLaterMisses(transaction, toAt);
   await transaction.deleteFrom('doseEvent').where('state', '=', 'pending').execute();
