@@ -1,42 +1,64 @@
+import { groupBy, sortBy } from 'es-toolkit';
+
 import { listDoses } from './appAdapter';
-import type { ScheduledDose } from './oracle/model';
-import { checkHistory } from './properties/history';
-import { checkScheduledDoses } from './properties/scheduledDoses';
+import { matchDoses } from './oracle/expectedDoses';
+import { recordJourney } from './oracle/journeys';
+import { getStartOfMinute } from './oracle/localTime';
+import type { ObservedMedication } from './oracle/model';
+import { recordClockChange } from './oracle/wrongClocks';
+import { checkLoggedDoses, checkMissedDoses, checkSnoozes } from './properties/history';
+import { checkScheduledDoses, STORED_DURATION_MS } from './properties/scheduledDoses';
 import { checkIntakeSpacing, checkLongestGap } from './properties/spacing';
 import { checkStockBalance } from './properties/stockBalance';
-import { createUserActions, type SimulationState } from './simulationState';
+import { checkForecast } from './properties/stableForecast';
+import { createUserActions, type Observation, type SimulationState } from './simulationState';
 
-/** A journey counts from the first sync in the new time zone. */
-const recordJourney = ({ medications, timeZone: zone, clock }: SimulationState) => {
-  for (const medication of medications) {
-    const [segment] = medication.segments.slice(-1);
-    if (segment.zone !== zone) {
-      const start = clock.getNow();
-      medication.segments = [...medication.segments, { ...segment, start, cause: 'journey', zone }];
-    }
-  }
+/** Reads the app's doses, and matches them with the oracle's from `start` on. */
+const createObservation = async (state: SimulationState, start: number): Promise<Observation> => {
+  const { clock, knownDoseById, timeZone } = state;
+  const now = clock.getNow();
+  const period = { start: getStartOfMinute(Math.min(start, now)), end: now + STORED_DURATION_MS };
+  const doses = (await listDoses(state)).map(row => {
+    const { listedSince = now, isMisdated = false } = knownDoseById.get(row.id) ?? {};
+    const dose = Object.assign(row, {
+      listedSince,
+      isMisdated: isMisdated || Number(row.actedAt) > now,
+    });
+    knownDoseById.set(dose.id, dose);
+    return dose;
+  });
+  const dosesByMedicationId = groupBy(doses, dose => dose.medicationId);
+  const medications = state.medications
+    .filter(({ isDeleted }) => !isDeleted)
+    .map(model => {
+      const ownDoses = dosesByMedicationId[model.id] ?? [];
+      const takenDoses = ownDoses.filter(
+        dose => dose.state === 'taken' && Number(dose.actedAt) <= now,
+      );
+      const medication = {
+        ...model,
+        deviceZone: timeZone,
+        doses: ownDoses.filter(dose => dose.scheduledAt !== null && !dose.isOptional),
+        intakes: sortBy(takenDoses, ['actedAt']),
+      } as ObservedMedication;
+      return { ...medication, ...matchDoses(medication, period) };
+    });
+  return { at: now, timeZone, doses, medications };
 };
 
-/** Reads the app's doses after a sync, and checks them against the previous observation. */
+/** Observes the app's doses after a sync, and checks them against the previous observation. */
 export const observeDoses = async (state: SimulationState) => {
-  recordJourney(state);
   const previous = state.observation;
-  const doses = await listDoses(state);
-  const scheduledDoses = doses.filter(
-    (dose): dose is ScheduledDose => dose.scheduledAt !== null && !dose.isOptional,
-  );
-  state.observation = {
-    at: state.clock.getNow(),
-    doses,
-    medications: state.medications
-      .filter(({ status }) => status !== 'deleted')
-      .map(medication => ({
-        ...medication,
-        doses: scheduledDoses.filter(dose => dose.medicationId === medication.id),
-      })),
-  };
+  const lastTrusted = recordClockChange(state)?.before ?? previous;
+  if (previous.timeZone !== state.timeZone) {
+    recordJourney(state);
+  }
+  state.observation = await createObservation(state, lastTrusted.at);
   checkScheduledDoses(state, previous);
-  checkHistory(state, previous);
+  checkLoggedDoses(state, previous);
+  checkMissedDoses(state, previous, lastTrusted);
+  checkSnoozes(state, previous);
+  checkForecast(state, previous);
   checkIntakeSpacing(state, previous);
   checkLongestGap(state);
   await checkStockBalance(state);

@@ -37,6 +37,8 @@ it('changes history only by a correction', () => expectNoViolation('history'));
 it('shows the same after an extra sync or the deletion of the pending rows', () =>
   expectNoViolation('syncIndependence'));
 
+it('brings back the same doses and snoozes on Undo', () => expectNoViolation('undo'));
+
 it('reminds of every dose that falls due', () => expectNoViolation('reminderDelivery'));
 
 it('schedules at most 64 notifications, none for a logged dose or an inactive medication', () =>

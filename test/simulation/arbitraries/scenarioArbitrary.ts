@@ -6,7 +6,12 @@ import {
   medicationArbitrary,
   type ValueOf,
 } from './medicationArbitraries';
-import { stepSequenceArbitrary, timeZoneArbitrary } from './stepArbitraries';
+import {
+  repeatMinutesArbitrary,
+  stepSequenceArbitrary,
+  timeZoneArbitrary,
+  type Step,
+} from './stepArbitraries';
 
 /** Each is shortly before a daylight saving change or the end of a year. */
 const startDate = fc.constantFrom(
@@ -28,12 +33,17 @@ export const denseScenarioArbitrary = fc.record({
     .map(sequences => sequences.flat()),
   medications: fc.array(medicationArbitrary, { minLength: 1, maxLength: 3 }),
   platform: fc.constantFrom('ios', 'android'),
+  repeatMinutes: repeatMinutesArbitrary,
   ...start,
 });
 
 const stepsBeforeAbsence = fc
   .tuple(stepSequenceArbitrary, fc.integer({ min: 7, max: 20 }))
-  .map(([steps, days]): Step[] => [...steps, { type: 'stayClosed', days }, { type: 'launch' }]);
+  .map(([steps, days]): Step[] => [
+    ...steps,
+    { type: 'waitWhileTerminated', days },
+    { type: 'launchApp' },
+  ]);
 
 /** A long medication list over months on iOS, where only a launch refills the queue. */
 const longTermScenarioArbitrary: fc.Arbitrary<Scenario> = fc.record({
@@ -42,6 +52,7 @@ const longTermScenarioArbitrary: fc.Arbitrary<Scenario> = fc.record({
     .map(sequences => sequences.flat()),
   medications: fc.array(dailyMedicationArbitrary, { minLength: 8, maxLength: 16 }),
   platform: fc.constant('ios'),
+  repeatMinutes: fc.constant(30),
   ...start,
 });
 

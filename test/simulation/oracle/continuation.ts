@@ -1,134 +1,279 @@
-// Decides which doses follow an edit or a journey. Where the product rules leave a choice, a dose
+// Decides which doses follow an edit or a journey. Where the product's rules leave a choice, a dose
 // is `allowed`, and only the properties about spacing and gaps restrict it.
 import { millisecondsInDay } from 'date-fns/constants';
-import { sortBy, sumBy, uniq } from 'es-toolkit';
+import { minBy, sortBy, uniq } from 'es-toolkit';
 
-import { MISSED_TIMEOUT_MS } from './dueTimes';
-import { getDayNumber, getStartOfDay } from './localTime';
-import { getLatestTime, isInPeriod, isLogged } from './model';
-import type { Period, ScheduledDose, Segment } from './model';
-import { isHourInterval, listOccurrences, type Occurrence } from './occurrences';
+import { getDueTime, MISSED_TIMEOUT_MS } from './dueTimes';
+import { getDayPeriod, getStartOfMinute, getUtcOffsetMs } from './localTime';
+import { countsFromLastDose, getLatestTime, isInPeriod, isLogged } from './model';
+import type { ObservedMedication, Period, ScheduledDose, Segment } from './model';
+import { listOccurrences, type Occurrence } from './occurrences';
 import { pairByInstant } from './pairByInstant';
-import { getGapBounds } from './usualGaps';
+import { isHourInterval } from './recurrence';
+import { getVersionAt } from './timeline';
+import { getDailyCount, getGapBounds } from './usualGaps';
 
-export type Verdict = {
-  status: 'required' | 'allowed' | 'forbidden';
+export type DoseStatus = 'required' | 'allowed' | 'forbidden';
+
+export type JudgedDose = Occurrence & {
+  status: DoseStatus;
   reason: 'regimen' | 'continuation' | 'course' | 'pause';
 };
 
-export type ExpectedDose = Occurrence & Verdict;
+type Change = { medication: ObservedMedication; previous: Segment; segment: Segment };
 
-type Change = { previous: Segment; segment: Segment; doses: ScheduledDose[] };
-
-const toVerdict = (status: Verdict['status']): Verdict => ({ status, reason: 'continuation' });
-
-/** Returns the last dose that was answered, or due and not missed, at the instant of the change. */
-const findLastDose = ({ segment: { start }, doses }: Change) =>
-  doses.findLast(
-    dose =>
-      (isLogged(dose) && Number(dose.actedAt) < start) ||
-      (dose.scheduledAt < start &&
-        start < (dose.snoozedUntil ?? dose.scheduledAt) + MISSED_TIMEOUT_MS),
-  );
-
-const getMaxDailyCount = ({ regimen }: Segment) =>
-  sumBy(regimen.schedules, schedule =>
-    isHourInterval(schedule) ? Math.ceil(24 / schedule.intervalHours) : schedule.times.length,
-  );
-
-/** Compares the old and the new times on the day of the change. */
-const compareDay = ({ previous, segment, doses }: Change) => {
-  const dayNumber = getDayNumber(segment.start, segment.zone);
-  const day = {
-    start: getStartOfDay(dayNumber, segment.zone),
-    end: getStartOfDay(dayNumber + 1, segment.zone),
+/** Returns the doses that were answered, or due and not missed, at the start of a change. */
+export const listAskedDoses = (
+  medication: ObservedMedication,
+  { savedAt, start }: Pick<Segment, 'savedAt' | 'start'>,
+) => {
+  const isMissed = (dose: ScheduledDose) => {
+    const segment = getVersionAt(medication.segments, dose.scheduledAt);
+    const { dueAt } = getDueTime(medication, { at: dose.scheduledAt, segment }, dose);
+    return dueAt + MISSED_TIMEOUT_MS <= savedAt;
   };
-  const newTimes = listOccurrences(segment, day);
-  const { onlyFirst: removedTimes, onlySecond: addedTimes } = pairByInstant(
-    listOccurrences(previous, day),
+  // The doses of a change for a later day are announced before it is known which will be missed.
+  return medication.doses.filter(
+    dose =>
+      (isLogged(dose) && Number(dose.actedAt) <= start) ||
+      ((dose.scheduledAt < start || dose.scheduledAt === savedAt) && !isMissed(dose)),
+  );
+};
+
+/** An interval from the last dose continues from the intake, also from an early one. */
+export const getContinuationTime = (
+  { regimen }: Pick<Segment, 'regimen'>,
+  dose: ScheduledDose,
+  changedAt: number,
+) => {
+  const countsFromIntake =
+    dose.state === 'taken' &&
+    Number(dose.actedAt) <= changedAt &&
+    regimen.schedules.some(
+      schedule => schedule.id === dose.scheduleId && countsFromLastDose(schedule),
+    );
+  return countsFromIntake ? Number(dose.actedAt) : getLatestTime(dose, changedAt);
+};
+
+/** Compares the old and the new times on the day of an edit. */
+const compareDay = ({ medication, previous, segment }: Change, askedDoses: ScheduledDose[]) => {
+  const day = getDayPeriod(segment.start, segment.zone);
+  const newTimes = listOccurrences(medication, segment, day);
+  const oldTimes = listOccurrences(medication, previous, day);
+  const { onlySecond: addedTimes } = pairByInstant(oldTimes, newTimes);
+  const { onlyFirst: dosesWithoutTime } = pairByInstant(
+    askedDoses.map(dose => ({ at: dose.scheduledAt })).filter(({ at }) => isInPeriod(at, day)),
     newTimes,
   );
-  const dosesWithoutTime = doses.filter(
-    dose =>
-      isInPeriod(dose.scheduledAt, day) && !newTimes.some(({ at }) => at === dose.scheduledAt),
-  );
-  const loggedCount = dosesWithoutTime.filter(
-    dose => isLogged(dose) && removedTimes.some(({ at }) => at === dose.scheduledAt),
-  ).length;
-  const isEdit = segment.cause === 'edit';
+  const isEdit = segment.cause !== 'journey';
+  const isFirstChangeOfDay = previous.start < day.start || previous === medication.segments[0];
+  const coveredTimes = addedTimes
+    .filter(({ schedule }) => isEdit && isFirstChangeOfDay && !isHourInterval(schedule))
+    .slice(0, pairByInstant(dosesWithoutTime, oldTimes).pairs.length);
   return {
     /** Logged doses whose time is gone stand for the earliest new times. */
-    isCovered: (at: number) =>
-      isEdit && addedTimes.slice(0, loggedCount).some(time => time.at === at),
-    mayBeCovered: (at: number) =>
-      isEdit && at < day.end && dosesWithoutTime.some(dose => dose.state !== 'missed'),
+    isCovered: ({ at, schedule }: Occurrence) =>
+      coveredTimes.some(time => time.at === at && time.schedule === schedule),
+    mayBeCovered: ({ at }: Occurrence) => isEdit && at < day.end && dosesWithoutTime.length > 0,
   };
 };
 
-const createAddedTimeJudge = (change: Change, lastDoseAt: number) => {
-  const { previous, segment, doses } = change;
+/** Returns the time by which `change` delays the local time of `instant`. */
+const getZoneShiftMs = ({ previous, segment }: Change, instant: number) =>
+  getUtcOffsetMs(instant, previous.zone) - getUtcOffsetMs(instant, segment.zone);
+
+/** Returns true when travel west brings back a local time whose dose is still the nearest one. */
+const repeatsDose = (change: Change, { at, schedule }: Occurrence, lastDoseAt: number) => {
+  const { medication, previous } = change;
+  const shiftMs = getZoneShiftMs(change, at);
+  if (at - shiftMs > lastDoseAt || shiftMs <= 0 || isHourInterval(schedule)) {
+    return false;
+  }
+  const oldTimes = listOccurrences(medication, previous, {
+    start: at - shiftMs,
+    end: at + shiftMs,
+  });
+  const nearest = minBy(
+    oldTimes.filter(time => time.schedule === schedule),
+    time => Math.abs(time.at - at),
+  );
+  return (
+    Number(nearest?.at) <= lastDoseAt &&
+    medication.doses.some(
+      dose => dose.scheduledAt === at - shiftMs && dose.scheduleId === schedule.id,
+    )
+  );
+};
+
+/** Returns the function that judges a time which `change` adds or moves. */
+const createJudge = (change: Change, askedDoses: ScheduledDose[]) => {
+  const { medication, previous, segment } = change;
   const { shortestMs, longestMs } = getGapBounds(segment);
-  const { isCovered, mayBeCovered } = compareDay(change);
-  const maxDailyCount = Math.max(getMaxDailyCount(previous), getMaxDailyCount(segment));
-  return (at: number): Verdict => {
-    const lastDay = { start: at - millisecondsInDay + 1, end: at };
-    const earlierCount = uniq(
-      doses.map(dose => dose.scheduledAt).filter(instant => isInPeriod(instant, lastDay)),
-    ).length;
-    if (at - lastDoseAt < shortestMs / 2 || isCovered(at) || earlierCount > maxDailyCount) {
-      return toVerdict('forbidden');
+  const { isCovered } = compareDay(change, askedDoses);
+  const possiblyAskedDoses = listAskedDoses(medication, segment);
+  const { mayBeCovered } = compareDay(change, possiblyAskedDoses);
+  const lastDose = askedDoses.at(-1);
+  const lastDoseAt = lastDose ? getContinuationTime(previous, lastDose, segment.start) : -Infinity;
+  const lastIntakeAt = Math.max(
+    ...possiblyAskedDoses.map(dose => getLatestTime(dose, segment.start)),
+  );
+  const isLongSkipped =
+    lastDose?.state === 'skipped' && lastDoseAt < segment.start - millisecondsInDay;
+  // A later pause can have removed the dose from which the change continued.
+  const mayLackLastDose = medication.pauses.some(({ savedAt }) => savedAt > segment.start);
+  const countTimes = (doses: ScheduledDose[], period: Period) =>
+    uniq(doses.map(dose => dose.scheduledAt).filter(at => isInPeriod(at, period))).length;
+
+  return (time: Occurrence): DoseStatus => {
+    const { at, schedule } = time;
+    if (at > Math.max(segment.start, lastIntakeAt) + longestMs + 3 * millisecondsInDay) {
+      return 'required';
     }
-    const usualCount = uniq(listOccurrences(segment, lastDay).map(time => time.at)).length;
-    const mayBeLeftOut =
-      at - lastDoseAt < longestMs / 2 || mayBeCovered(at) || earlierCount > usualCount + 1;
-    return toVerdict(mayBeLeftOut ? 'allowed' : 'required');
+
+    const lastDay = { start: at - millisecondsInDay + 1, end: at };
+    const dailyCount = Math.max(
+      1,
+      ...[previous, segment].flatMap(each =>
+        [lastDay.start, at, at + millisecondsInDay].map(instant => getDailyCount(each, instant)),
+      ),
+    );
+    const newTimes = listOccurrences(medication, segment, {
+      ...lastDay,
+      start: Math.max(lastDay.start, segment.start),
+    });
+    const unmissedDoses = [
+      ...askedDoses,
+      ...medication.doses.filter(
+        dose => dose.state !== 'missed' && newTimes.some(each => each.at === dose.scheduledAt),
+      ),
+    ];
+    const isExcess =
+      lastDay.start < segment.start && countTimes(unmissedDoses, lastDay) > Math.ceil(dailyCount);
+    const isTooClose =
+      at - lastDoseAt < shortestMs / 2 && !countsFromLastDose(schedule) && !isLongSkipped;
+    if (
+      isTooClose ||
+      isCovered(time) ||
+      repeatsDose(change, time, lastDose?.scheduledAt ?? -Infinity) ||
+      isExcess
+    ) {
+      return 'forbidden';
+    }
+    const mayBeExcess = medication.doses.some(({ scheduledAt }) => {
+      const window = { start: scheduledAt, end: scheduledAt + millisecondsInDay };
+      return isInPeriod(at, window) && countTimes(medication.doses, window) > dailyCount;
+    });
+    return at - lastIntakeAt < longestMs / 2 ||
+      mayBeCovered(time) ||
+      mayLackLastDose ||
+      at - getZoneShiftMs(change, at) <= lastIntakeAt ||
+      mayBeExcess
+      ? 'allowed'
+      : 'required';
   };
+};
+
+/** Returns true when `time`, and the old time nearest to it, are less than a day old and were asked for. */
+const continuesRecentDose = (
+  { medication, previous, segment }: Change,
+  { at, schedule }: Occurrence,
+) => {
+  const oldTimes = listOccurrences(medication, previous, {
+    start: at - millisecondsInDay,
+    end: at + millisecondsInDay,
+  });
+  const nearest = minBy(
+    oldTimes.filter(time => time.schedule === schedule),
+    time => Math.abs(time.at - at),
+  );
+  const isNear =
+    nearest !== undefined && Math.abs(nearest.at - at) <= getGapBounds(segment).shortestMs / 2;
+  return (
+    isNear && Math.min(at, nearest.at) > Math.max(previous.start, segment.start - millisecondsInDay)
+  );
 };
 
 /** Of the moved times that have passed, the latest is due at the change. */
-const findCatchUpDose = (change: Change, judgeAddedTime: (at: number) => Verdict) => {
-  const { previous, segment } = change;
-  const { start, cause } = segment;
+const listCatchUpDoses = (change: Change, judge: (time: Occurrence) => DoseStatus) => {
+  const { medication, previous, segment } = change;
+  const at = getStartOfMinute(segment.start);
   const { longestMs } = getGapBounds(segment);
-  const past = { start: start - longestMs, end: start };
-  const { onlySecond: passedTimes } = pairByInstant(
-    listOccurrences(previous, past),
-    listOccurrences(segment, past),
+  const listTimes = (start: number, end: number) =>
+    listOccurrences(medication, segment, { start, end });
+  const passedTimes = listTimes(at - longestMs - millisecondsInDay, at).filter(
+    ({ schedule }) =>
+      segment.cause === 'edit' || (segment.cause === 'journey' && !isHourInterval(schedule)),
   );
-  const isNextFar = listOccurrences(segment, { start, end: start + longestMs / 2 }).length === 0;
-  return passedTimes
-    .filter(({ at }) => at === passedTimes.at(-1)?.at)
-    .map((time): ExpectedDose => {
-      const { status } = judgeAddedTime(time.at);
-      const isCertain = cause === 'journey' && isNextFar && time.at > previous.start;
-      return {
+  const isNextFar = listTimes(at, at + longestMs / 2).length === 0;
+  return segment.regimen.schedules.flatMap((schedule): JudgedDose[] => {
+    const time = passedTimes.findLast(each => each.schedule === schedule);
+    if (!time) {
+      return [];
+    }
+    const isRequired =
+      segment.cause === 'journey' &&
+      isNextFar &&
+      !countsFromLastDose(schedule) &&
+      time === passedTimes.at(-1) &&
+      continuesRecentDose(change, time) &&
+      judge(time) === 'required';
+    const status = judge({ ...time, at });
+    return [
+      {
         ...time,
-        at: start,
-        ...toVerdict(status === 'required' && !isCertain ? 'allowed' : status),
-      };
-    });
+        at,
+        status: status === 'required' && !isRequired ? 'allowed' : status,
+        reason: 'continuation',
+      },
+    ];
+  });
 };
 
-/** Returns the expected doses in `period` after `change`, given the `oldDoses` without it. */
-export const applyChange = (oldDoses: ExpectedDose[], change: Change, period: Period) => {
-  const { start } = change.segment;
-  const lastDose = findLastDose(change);
-  const judgeAddedTime = createAddedTimeJudge(
-    change,
-    lastDose ? getLatestTime(lastDose) : -Infinity,
+/** Returns the doses in `period` after `change`, given the `oldDoses` without it. */
+export const applyChange = (oldDoses: JudgedDose[], change: Change, period: Period) => {
+  const { medication, previous, segment } = change;
+  const changedAt = getStartOfMinute(segment.start);
+  const isOldTime =
+    listOccurrences(medication, previous, { start: changedAt, end: changedAt + 1 }).length > 0;
+  // The change itself can make a dose due in its minute.
+  const askedDoses = listAskedDoses(medication, segment).filter(
+    dose => dose.scheduledAt !== changedAt || dose.listedSince < segment.start || isOldTime,
   );
+  const judge = createJudge(change, askedDoses);
   const { pairs, onlyFirst, onlySecond } = pairByInstant(
     oldDoses,
-    listOccurrences(change.segment, period),
+    listOccurrences(medication, segment, period),
+    (oldDose, { schedule }) =>
+      segment.cause !== 'journey' ||
+      (isHourInterval(schedule) && oldDose.schedule.id === schedule.id),
   );
-  const keptDoses = pairs.map(([oldDose, occurrence]) => ({ ...oldDose, ...occurrence }));
-  const carriedDoses = onlyFirst.filter(
-    ({ at }) => at < start || at <= (lastDose?.scheduledAt ?? -Infinity),
+  const hasSameTimes = segment.regimen.schedules === previous.regimen.schedules;
+  const keptDoses = pairs.map(([oldDose, time]): JudgedDose => {
+    const { status, reason } = oldDose;
+    if (time.at < segment.start) {
+      return segment.cause === 'edit' ? { ...oldDose, segment, amount: time.amount } : oldDose;
+    }
+    // Several saves have the result of one, so a time that an earlier one moved may be judged anew.
+    const isLeftAlone = hasSameTimes || reason === 'regimen';
+    return { ...time, reason, status: isLeftAlone || judge(time) === status ? status : 'allowed' };
+  });
+  const lastDoseAt = askedDoses.at(-1)?.scheduledAt ?? -Infinity;
+  const replaceableAfter = Math.max(
+    lastDoseAt,
+    segment.start - getGapBounds(segment).longestMs - millisecondsInDay,
   );
-  const addedDoses = onlySecond.map(time => ({
+  const carriedDoses = onlyFirst
+    .filter(({ at }) => at < segment.start || at <= lastDoseAt)
+    .map((dose): JudgedDose =>
+      dose.at > replaceableAfter && dose.status === 'required'
+        ? { ...dose, status: 'allowed' }
+        : dose,
+    );
+  const addedDoses = onlySecond.map((time): JudgedDose => ({
     ...time,
-    ...(time.at < start ? toVerdict('forbidden') : judgeAddedTime(time.at)),
+    status: time.at < changedAt ? 'forbidden' : judge(time),
+    reason: 'continuation',
   }));
-  const catchUpDoses = isInPeriod(start, period) ? findCatchUpDose(change, judgeAddedTime) : [];
+  const catchUpDoses = isInPeriod(changedAt, period) ? listCatchUpDoses(change, judge) : [];
   return sortBy([...keptDoses, ...carriedDoses, ...addedDoses, ...catchUpDoses], ['at']);
 };

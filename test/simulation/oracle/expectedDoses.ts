@@ -1,78 +1,143 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { sortBy } from 'es-toolkit';
+import { countBy, sortBy } from 'es-toolkit';
 
-import { applyChange, type ExpectedDose } from './continuation';
-import { getSegmentAt, isInPeriod, isLogged } from './model';
+import { applyChange, type DoseStatus, type JudgedDose } from './continuation';
+import { getDueTime, MISSED_TIMEOUT_MS, type DueTime } from './dueTimes';
+import { getDayNumber, getStartOfMinute } from './localTime';
+import { isInPeriod, isLogged } from './model';
 import type { ObservedMedication, Period, ScheduledDose } from './model';
 import { listOccurrences } from './occurrences';
 import { pairByInstant } from './pairByInstant';
+import { getVersionAt } from './timeline';
 import { getGapBounds } from './usualGaps';
 
-/** An expected dose, with the dose that the app lists at its instant. */
-export type MatchedDose = ExpectedDose & { listedDose?: ScheduledDose };
+/** A dose of the oracle, with the dose that the app lists at its instant. */
+export type ExpectedDose = JudgedDose & DueTime & { listedDose?: ScheduledDose };
 
-const STATUS_ORDER = ['required', 'allowed', 'forbidden'];
+const STATUS_ORDER: DoseStatus[] = ['required', 'allowed', 'forbidden'];
 
 /** Returns the segments whose start can still affect a dose in `period`, and the one before. */
 const listRecentSegments = ({ segments }: ObservedMedication, period: Period) => {
+  const longestGapMs = Math.max(...segments.map(segment => getGapBounds(segment).longestMs));
   const index = segments.findIndex(
-    segment =>
-      segment.start + getGapBounds(segment).longestMs + 2 * millisecondsInDay > period.start,
+    ({ start }) => start + 2 * (longestGapMs + millisecondsInDay) > period.start,
   );
   return segments.slice(index === -1 ? -1 : Math.max(0, index - 1));
 };
 
 const listRegimenDoses = (medication: ObservedMedication, period: Period) => {
   const segments = listRecentSegments(medication, period);
-  let expectedDoses = listOccurrences(segments[0], period).map((time): ExpectedDose => ({
+  const createdAt = getStartOfMinute(medication.segments[0].start);
+  let doses = listOccurrences(medication, segments[0], period).map((time): JudgedDose => ({
     ...time,
-    status: time.at < segments[0].start ? 'forbidden' : 'required',
+    status: time.at < createdAt ? 'forbidden' : 'required',
     reason: 'regimen',
   }));
   for (const [index, segment] of segments.slice(1).entries()) {
-    const change = { previous: segments[index], segment, doses: medication.doses };
-    expectedDoses = applyChange(expectedDoses, change, period);
+    doses = applyChange(doses, { medication, previous: segments[index], segment }, period);
   }
-  return expectedDoses.map((dose): ExpectedDose =>
-    medication.pauses.some(pause => isInPeriod(dose.at, pause))
-      ? { ...dose, status: 'forbidden', reason: 'pause' }
-      : dose,
-  );
+  return doses;
+};
+
+/** Returns `allowed` when the date of the dose, and so its pause, differs between two zones. */
+export const getPauseStatus = (
+  { pauses, segments, deviceZone }: ObservedMedication,
+  { at, dueAt }: { at: number; dueAt: number },
+): DoseStatus => {
+  const missedAt = dueAt + MISSED_TIMEOUT_MS;
+  const isPausedOn = (dayNumber: number) =>
+    pauses.some(
+      ({ isArchive, savedAt, firstDay, lastDay, resumedAt }) =>
+        missedAt <= resumedAt &&
+        (isArchive ? missedAt > savedAt : dayNumber >= firstDay && dayNumber <= lastDay),
+    );
+  const days = [getVersionAt(segments, at).zone, deviceZone].map(zone => getDayNumber(at, zone));
+  if (days.every(isPausedOn)) {
+    return 'forbidden';
+  }
+  return days.some(isPausedOn) ? 'allowed' : 'required';
+};
+
+const applyPauses = (medication: ObservedMedication, dose: ExpectedDose): ExpectedDose => {
+  const status = getPauseStatus(medication, dose);
+  return status === 'required' || dose.status === 'forbidden'
+    ? dose
+    : { ...dose, status, reason: 'pause' };
+};
+
+/** After a change, an answer from under another clock may or may not stand for a nearby dose. */
+const applyMisdatedAnswers = (
+  { doses, segments }: ObservedMedication,
+  dose: ExpectedDose,
+): ExpectedDose => {
+  const mayBeAnswered =
+    dose.status === 'required' &&
+    !dose.listedDose &&
+    segments.length > 1 &&
+    doses.some(
+      each => each.isMisdated && Math.abs(each.scheduledAt - dose.at) < 2 * millisecondsInDay,
+    );
+  return mayBeAnswered ? { ...dose, status: 'allowed' } : dose;
 };
 
 /** Forbids the doses after the count of their course. */
-const limitCourses = (medication: ObservedMedication, doses: MatchedDose[], period: Period) => {
-  const countedIds = medication.doses
-    .filter(dose => isLogged(dose) || dose.scheduledAt < period.start)
-    .map(dose => dose.scheduleId);
-  return doses.map((dose): MatchedDose => {
-    const { scheduleId, listedDose, status } = dose;
-    const { schedules } = getSegmentAt(medication, dose.at).regimen;
-    const totalDoseCount = schedules.find(({ id }) => id === scheduleId)?.totalDoseCount;
-    if (!totalDoseCount || status === 'forbidden' || (listedDose && isLogged(listedDose))) {
+const limitCourses = (medication: ObservedMedication, doses: ExpectedDose[], period: Period) => {
+  const usedCounts: Record<string, number | undefined> = countBy(
+    medication.doses.filter(dose => isLogged(dose) || dose.scheduledAt < period.start),
+    dose => String(dose.scheduleId),
+  );
+  return doses.map((dose): ExpectedDose => {
+    const { schedule, listedDose, status } = dose;
+    const usedCount = usedCounts[schedule.id] ?? 0;
+    if (
+      !schedule.totalDoseCount ||
+      status === 'forbidden' ||
+      (listedDose && isLogged(listedDose))
+    ) {
       return dose;
     }
-    if (countedIds.filter(id => id === scheduleId).length >= totalDoseCount) {
+    if (usedCount >= schedule.totalDoseCount) {
       return { ...dose, status: 'forbidden', reason: 'course' };
     }
     if (listedDose || status === 'required') {
-      countedIds.push(scheduleId);
+      usedCounts[schedule.id] = usedCount + 1;
     }
     return { ...dose, reason: 'course' };
   });
 };
 
-/** Compares the doses that the app lists in `period` with those that the user's entries ask for. */
+/**
+ * Compares the doses that the app lists with those that the user's entries ask for in `period`.
+ * Pending doses before `period` are compared too, but none is required there.
+ */
 export const matchDoses = (medication: ObservedMedication, period: Period) => {
+  const firstPendingAt = medication.doses.find(({ state }) => state === 'pending')?.scheduledAt;
+  const fullPeriod = { ...period, start: Math.min(period.start, firstPendingAt ?? Infinity) };
   const { pairs, onlyFirst, onlySecond } = pairByInstant(
-    sortBy(listRegimenDoses(medication, period), [({ status }) => STATUS_ORDER.indexOf(status)]),
-    medication.doses
-      .filter(dose => isInPeriod(dose.scheduledAt, period))
-      .map(listedDose => ({ at: listedDose.scheduledAt, listedDose })),
+    sortBy(listRegimenDoses(medication, fullPeriod), [
+      ({ status }) => STATUS_ORDER.indexOf(status),
+    ]),
+    sortBy(
+      medication.doses.filter(dose => isInPeriod(dose.scheduledAt, fullPeriod)),
+      ['isMisdated'],
+    ).map(listedDose => ({
+      at: listedDose.scheduledAt,
+      schedule: { id: listedDose.scheduleId },
+      listedDose,
+    })),
   );
-  const doses = [...pairs.map(([dose, { listedDose }]) => ({ ...dose, listedDose })), ...onlyFirst];
+  const doses = [
+    ...pairs.map(([dose, { listedDose }]) => ({ ...dose, listedDose })),
+    ...onlyFirst
+      .filter(({ at }) => at >= period.start)
+      .map(dose => ({ ...dose, listedDose: undefined })),
+  ]
+    .map(dose =>
+      applyPauses(medication, { ...dose, ...getDueTime(medication, dose, dose.listedDose) }),
+    )
+    .map(dose => applyMisdatedAnswers(medication, dose));
   return {
-    expectedDoses: limitCourses(medication, sortBy(doses, ['at']), period),
+    expectedDoses: limitCourses(medication, sortBy(doses, ['at']), fullPeriod),
     unexpectedDoses: onlySecond.map(({ listedDose }) => listedDose),
   };
 };

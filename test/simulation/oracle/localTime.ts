@@ -14,6 +14,8 @@ const getOffsetReader = memoize((timeZone: string) => {
 
 export const roundDown = (instant: number, unitMs: number) => instant - (instant % unitMs);
 
+export const getStartOfMinute = (instant: number) => roundDown(instant, millisecondsInMinute);
+
 export const getUtcOffsetMs = (instant: number, zone: Zone): number => {
   if (typeof zone === 'number') {
     return zone;
@@ -22,7 +24,7 @@ export const getUtcOffsetMs = (instant: number, zone: Zone): number => {
   const dayStart = roundDown(instant, millisecondsInDay);
   return readOffset(dayStart) === readOffset(dayStart + millisecondsInDay)
     ? readOffset(dayStart)
-    : readOffset(roundDown(instant, millisecondsInMinute));
+    : readOffset(getStartOfMinute(instant));
 };
 
 /** Returns the local date of `instant` as the number of days since 1970-01-01. */
@@ -51,3 +53,9 @@ export const toInstant = (dayNumber: number, time: string, zone: Zone): number =
 };
 
 export const getStartOfDay = (dayNumber: number, zone: Zone) => toInstant(dayNumber, '00:00', zone);
+
+/** Returns the local day that contains `instant`. */
+export const getDayPeriod = (instant: number, zone: Zone) => {
+  const dayNumber = getDayNumber(instant, zone);
+  return { start: getStartOfDay(dayNumber, zone), end: getStartOfDay(dayNumber + 1, zone) };
+};

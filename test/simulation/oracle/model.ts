@@ -3,11 +3,23 @@ import type { Zone } from './localTime';
 /** The instants in `[start, end)`. */
 export type Period = { start: number; end: number };
 
-export type Recurrence =
+type IntervalRecurrence = {
+  type: 'interval';
+  /** A multiple of 24 counts calendar days. */
+  intervalHours: number;
+  firstDoseAt: number;
+  /** A dose of the series: an instant, or a day number for an interval in days. */
+  anchor: number;
+  countsFromLastDose: boolean;
+};
+
+type Recurrence =
   | { type: 'daily' }
   | { type: 'weekdays'; weekdays: number[] }
   | { type: 'cycle'; cycleOnDays: number; cycleOffDays: number }
-  | { type: 'interval'; intervalHours: number; intervalStartAt: number }
+  | { type: 'monthly'; monthDays: number[]; intervalMonths: number }
+  | { type: 'taper'; steps: { amount: number; times: string[]; dayCount: number | null }[] }
+  | IntervalRecurrence
   | { type: 'prn' };
 
 export type ScheduleModel = Recurrence & {
@@ -20,6 +32,8 @@ export type ScheduleModel = Recurrence & {
   amount: number | null;
 };
 
+export type IntervalSchedule = ScheduleModel & IntervalRecurrence;
+
 export type RegimenModel = {
   name: string;
   doseAmount: number;
@@ -28,20 +42,48 @@ export type RegimenModel = {
   schedules: ScheduleModel[];
 };
 
+/** One save. `plannedDay` is set for a change from a later day. */
+export type RegimenVersion = {
+  id: number;
+  savedAt: number;
+  start: number;
+  plannedDay?: number;
+  regimen: RegimenModel;
+};
+
+/** From `start` on, clock times apply in `zone`, which is or was that of `timeZone`. */
+export type ZoneVersion = { id: number; start: number; zone: Zone; timeZone: string };
+
 /** The time from one edit or journey to the next. */
 export type Segment = {
+  savedAt: number;
   start: number;
-  cause: 'edit' | 'journey';
+  cause: 'edit' | 'plannedEdit' | 'journey';
   regimen: RegimenModel;
   zone: Zone;
+};
+
+/** Archiving is a pause from `savedAt` on, with no first and no last day. */
+export type PauseModel = {
+  id: string;
+  isArchive: boolean;
+  firstDay: number;
+  lastDay: number;
+  savedAt: number;
+  resumedAt: number;
 };
 
 /** What the user entered for a medication. It is never read back from the database. */
 export type MedicationModel = {
   id: string;
-  status: 'active' | 'archived' | 'deleted';
+  isDeleted: boolean;
+  regimens: readonly RegimenVersion[];
+  zones: readonly ZoneVersion[];
+  /** Derived from `regimens` and `zones`. */
   segments: readonly Segment[];
-  pauses: readonly Period[];
+  pauses: readonly PauseModel[];
+  keepsHomeTime: boolean;
+  alwaysKeepsHomeTime: boolean;
   initialStockCount: number | null;
   refillThreshold: number | null;
   refilledAmount: number;
@@ -56,26 +98,46 @@ export type ListedDose = {
   scheduledAt: number | null;
   actedAt: number | null;
   snoozedUntil: number | null;
+  utcOffsetMinutes: number;
   name: string;
   amount: number;
   deductedStock: number;
-  /** A time that had passed when it was added. It is neither reminded nor missed. */
-  isOptional: boolean;
+  /** The time had passed when it was added, so the dose is neither reminded nor missed. */
+  isOptional: 0 | 1;
+  /** The instant of the first observation that had the dose. */
+  listedSince: number;
+  /** The clock has gone back to before the answer. */
+  isMisdated: boolean;
 };
 
 export type ScheduledDose = ListedDose & { scheduledAt: number };
 
-/** A medication with the scheduled doses that the app shows for it, in time order. */
-export type ObservedMedication = MedicationModel & { doses: ScheduledDose[] };
+export type ObservedMedication = MedicationModel & {
+  /** The scheduled doses that the app shows, in time order, without the optional ones. */
+  doses: ScheduledDose[];
+  /** The taken doses in the order of their intakes, without those dated after now. */
+  intakes: (ListedDose & { actedAt: number })[];
+  deviceZone: Zone;
+};
 
 export const isLogged = ({ state }: ListedDose) => state === 'taken' || state === 'skipped';
 
 export const isInPeriod = (instant: number, { start, end }: Period) =>
   instant >= start && instant < end;
 
-export const getSegmentAt = ({ segments }: MedicationModel, instant: number) =>
-  segments.findLast(({ start }) => start <= instant) ?? segments[0];
+export const getStatus = ({ isDeleted, pauses }: MedicationModel) => {
+  if (isDeleted) {
+    return 'deleted';
+  }
+  const isArchived = pauses.some(pause => pause.isArchive && pause.resumedAt === Infinity);
+  return isArchived ? 'archived' : 'active';
+};
 
-/** Returns the later of the scheduled time and the intake of `dose`. */
-export const getLatestTime = ({ state, scheduledAt, actedAt }: ScheduledDose) =>
-  state === 'taken' ? Math.max(scheduledAt, Number(actedAt)) : scheduledAt;
+export const countsFromLastDose = (schedule: ScheduleModel): schedule is IntervalSchedule =>
+  schedule.type === 'interval' && schedule.countsFromLastDose;
+
+/** Returns the later of the scheduled time of `dose` and its intake, if that precedes `instant`. */
+export const getLatestTime = ({ state, scheduledAt, actedAt }: ScheduledDose, instant: number) =>
+  state === 'taken' && Number(actedAt) <= instant
+    ? Math.max(scheduledAt, Number(actedAt))
+    : scheduledAt;

@@ -1,70 +1,102 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { range, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
-import { getDayNumber, toInstant, type Zone } from './localTime';
-import { isInPeriod, type Period, type ScheduleModel, type Segment } from './model';
+import { MISSED_TIMEOUT_MS } from './dueTimes';
+import {
+  getDayNumber,
+  getStartOfMinute,
+  getUtcOffsetMs,
+  parseTime,
+  toInstant,
+  type Zone,
+} from './localTime';
+import { countsFromLastDose, isInPeriod, isLogged } from './model';
+import type { IntervalSchedule, ObservedMedication, Period, ScheduleModel, Segment } from './model';
+import { getDosage, isHourInterval, isRunningAt, listRecurringInstants } from './recurrence';
 
-export type Occurrence = { scheduleId: string; at: number; amount: number };
+export type Occurrence = {
+  schedule: ScheduleModel;
+  segment: Segment;
+  at: number;
+  amount: number;
+};
 
-const getModulo = (dividend: number, divisor: number) => ((dividend % divisor) + divisor) % divisor;
+/** Returns the day of the occurrence of `time` that is nearest to `instant`. */
+export const getNearestDay = (time: string, instant: number, zone: Zone) =>
+  Math.round((instant + getUtcOffsetMs(instant, zone) - parseTime(time)) / millisecondsInDay);
 
-export const isHourInterval = (
-  schedule: ScheduleModel,
-): schedule is ScheduleModel & { type: 'interval' } =>
-  schedule.type === 'interval' && schedule.intervalHours % 24 !== 0;
+const addInterval = (schedule: IntervalSchedule, instant: number, zone: Zone) => {
+  const { intervalHours, times } = schedule;
+  return isHourInterval(schedule)
+    ? instant + intervalHours * millisecondsInHour
+    : toInstant(getNearestDay(times[0], instant, zone) + intervalHours / 24, times[0], zone);
+};
 
-const isDoseDay = (schedule: ScheduleModel, dayNumber: number): boolean => {
-  const dayIndex = dayNumber - schedule.firstDay;
-  switch (schedule.type) {
-    case 'daily':
-      return true;
-    case 'weekdays':
-      return schedule.weekdays.includes(new Date(dayNumber * millisecondsInDay).getUTCDay() || 7);
-    case 'cycle':
-      return (
-        getModulo(dayIndex, schedule.cycleOnDays + schedule.cycleOffDays) < schedule.cycleOnDays
+/** Each dose follows the intake of the one before, or its time when it was not taken. */
+const listInstantsFromLastDose = (
+  { doses, intakes }: ObservedMedication,
+  schedule: IntervalSchedule,
+  { start, zone }: Segment,
+  period: Period,
+) => {
+  const { id, firstDay, firstDoseAt, intervalHours, times } = schedule;
+  const fixedBefore = Math.max(period.start, start);
+  const halfIntervalMs = (intervalHours * millisecondsInHour) / 2;
+  const firstAt = isHourInterval(schedule) ? firstDoseAt : toInstant(firstDay, times[0], zone);
+  const fixedDoses = doses
+    .filter(dose => dose.scheduleId === id && dose.scheduledAt >= firstAt - halfIntervalMs)
+    .filter(dose => isLogged(dose) || dose.scheduledAt < fixedBefore);
+  const ownIntakes = intakes.filter(intake => intake.scheduleId === id);
+  const instants = [];
+  let nextAt = firstAt;
+  let lastDoseAt = -Infinity;
+  while (nextAt < period.end || fixedDoses.length > 0) {
+    const [dose] = fixedDoses;
+
+    if (dose && dose.scheduledAt < Math.max(fixedBefore, nextAt + halfIntervalMs)) {
+      const intakeAt = intakes.findLast(intake => intake.id === dose.id)?.actedAt;
+      lastDoseAt = Math.max(
+        lastDoseAt,
+        getStartOfMinute(Math.min(intakeAt ?? Infinity, dose.scheduledAt)),
       );
-    case 'interval':
-      return dayIndex % (schedule.intervalHours / 24) === 0;
-    case 'prn':
-      return false;
+      instants.push(dose.scheduledAt);
+      fixedDoses.shift();
+    } else {
+      lastDoseAt = nextAt;
+      instants.push(nextAt);
+    }
+    nextAt = addInterval(schedule, lastDoseAt, zone);
+    for (const { actedAt } of ownIntakes) {
+      if (actedAt > lastDoseAt && actedAt < nextAt + MISSED_TIMEOUT_MS) {
+        lastDoseAt = getStartOfMinute(actedAt);
+        nextAt = addInterval(schedule, lastDoseAt, zone);
+      }
+    }
+    // A dose that was taken a whole interval early is not asked for again.
+    if (nextAt <= instants[instants.length - 1]) {
+      nextAt = addInterval(schedule, nextAt, zone);
+    }
   }
+  return instants.filter(at => isInPeriod(at, period));
 };
 
-/** Returns the instants of `schedule` in `period`, as if it had no first and no last day. */
-export const listRecurringInstants = (schedule: ScheduleModel, zone: Zone, period: Period) => {
-  if (isHourInterval(schedule)) {
-    const intervalMs = schedule.intervalHours * millisecondsInHour;
-    const getIndex = (at: number) => Math.ceil((at - schedule.intervalStartAt) / intervalMs);
-    return range(getIndex(period.start), getIndex(period.end)).map(
-      index => schedule.intervalStartAt + index * intervalMs,
-    );
-  }
-  return range(getDayNumber(period.start, zone), getDayNumber(period.end, zone) + 1)
-    .filter(dayNumber => isDoseDay(schedule, dayNumber))
-    .flatMap(dayNumber => schedule.times.map(time => toInstant(dayNumber, time, zone)))
-    .filter(at => isInPeriod(at, period));
+/** Returns the doses of the regimen of `segment` in `period`, as if no change had started it. */
+export const listOccurrences = (
+  medication: ObservedMedication,
+  segment: Segment,
+  period: Period,
+): Occurrence[] => {
+  const { regimen, zone } = segment;
+  const occurrences = regimen.schedules.flatMap(schedule => {
+    const instants = countsFromLastDose(schedule)
+      ? listInstantsFromLastDose(medication, schedule, segment, period)
+      : listRecurringInstants(schedule, zone, period);
+    return instants
+      .filter(at => isRunningAt(schedule, at, zone))
+      .map(at => {
+        const amount = getDosage(schedule, getDayNumber(at, zone)).amount ?? regimen.doseAmount;
+        return { schedule, segment, at, amount };
+      });
+  });
+  return sortBy(occurrences, ['at']);
 };
-
-export const isRunningAt = (schedule: ScheduleModel, instant: number, zone: Zone) => {
-  const dayNumber = getDayNumber(instant, zone);
-  const hasStarted = isHourInterval(schedule)
-    ? instant >= schedule.intervalStartAt
-    : dayNumber >= schedule.firstDay;
-  return hasStarted && dayNumber <= schedule.lastDay;
-};
-
-/** Returns the doses of the regimen of `segment` in `period`, without regard to any history. */
-export const listOccurrences = ({ regimen, zone }: Segment, period: Period): Occurrence[] =>
-  sortBy(
-    regimen.schedules.flatMap(schedule =>
-      listRecurringInstants(schedule, zone, period)
-        .filter(at => isRunningAt(schedule, at, zone))
-        .map(at => ({
-          scheduleId: schedule.id,
-          at,
-          amount: schedule.amount ?? regimen.doseAmount,
-        })),
-    ),
-    ['at'],
-  );

@@ -1,42 +1,72 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { memoize, uniq, windowed } from 'es-toolkit';
+import { memoize, partition, sumBy, uniq, windowed } from 'es-toolkit';
 
-import type { ScheduleModel, Segment } from './model';
-import { listRecurringInstants } from './occurrences';
+import { getDayNumber, getDayPeriod, type Zone } from './localTime';
+import { countsFromLastDose, type ScheduleModel, type Segment } from './model';
+import { isHourInterval, isRunningOn, listRecurringInstants } from './recurrence';
 
-/** Holds two doses of the least frequent schedule that a scenario can have. */
-const SAMPLE_DURATION_MS = 30 * millisecondsInDay;
+/** Returns a number of days that holds at least one dose of `schedule`. */
+const getRecurrenceDays = (schedule: ScheduleModel) => {
+  switch (schedule.type) {
+    case 'cycle':
+      return schedule.cycleOffDays + 1;
+    case 'interval':
+      return schedule.intervalHours / 24;
+    case 'monthly':
+      return schedule.intervalMonths * 31;
+    case 'weekdays':
+      return 7;
+    default:
+      return 1;
+  }
+};
 
-/** Returns the gaps between the distinct times of `schedules` up to and including `lastAt`. */
-export const listGaps = (schedules: ScheduleModel[], { zone }: Segment, lastAt: number) => {
-  const period = { start: lastAt - SAMPLE_DURATION_MS, end: lastAt + 1 };
+/** Returns the gaps between the distinct times of `schedules` around `instant`. */
+export const listGaps = (schedules: ScheduleModel[], zone: Zone, instant: number) => {
+  const radiusMs = (Math.max(0, ...schedules.map(getRecurrenceDays)) + 2) * millisecondsInDay;
+  const period = { start: instant - radiusMs, end: instant + radiusMs };
   const instants = uniq(schedules.flatMap(each => listRecurringInstants(each, zone, period)));
-  return windowed(
-    instants.sort((first, second) => first - second),
-    2,
-  ).map(([previousAt, at]) => ({ at, gapMs: at - previousAt }));
+  instants.sort((first, second) => first - second);
+  return windowed(instants, 2).map(([previousAt, at]) => ({ at, gapMs: at - previousAt }));
 };
 
 /** In a cycle with several days on, the days off do not count toward a usual gap. */
 const removeDaysOff = (schedule: ScheduleModel): ScheduleModel =>
   schedule.type === 'cycle' && schedule.cycleOnDays > 1 ? { ...schedule, type: 'daily' } : schedule;
 
-/** Returns the usual gap of the dose at `at`, or undefined when `segment` has no such time. */
-export const findUsualGap = (segment: Segment, at: number) => {
-  const lastGap = listGaps(segment.regimen.schedules.map(removeDaysOff), segment, at).at(-1);
-  return lastGap?.at === at ? lastGap.gapMs : undefined;
-};
+/** The doses of an interval from the last dose can come arbitrarily close to another schedule's. */
+const hasDriftingTimes = (schedules: ScheduleModel[]) =>
+  schedules.length > 1 && schedules.some(countsFromLastDose);
 
 /** Returns bounds for the usual gap of any dose near the start of `segment`. */
 export const getGapBounds = memoize(
-  (segment: Segment) => {
-    const schedules = segment.regimen.schedules.map(removeDaysOff);
+  ({ regimen, zone, start }: Segment) => {
+    const schedules = regimen.schedules.map(removeDaysOff);
     const listLengths = (group: ScheduleModel[]) =>
-      listGaps(group, segment, segment.start + SAMPLE_DURATION_MS / 2).map(({ gapMs }) => gapMs);
+      listGaps(group, zone, start).map(({ gapMs }) => gapMs);
     return {
-      shortestMs: Math.min(...listLengths(schedules)),
+      shortestMs: hasDriftingTimes(schedules) ? 0 : Math.min(...listLengths(schedules)),
       longestMs: Math.max(0, ...schedules.flatMap(schedule => listLengths([schedule]))),
     };
   },
   { cache: new WeakMap() as never },
 );
+
+/** Returns the usual gap of the dose at `at`, or undefined when `segment` has no such time. */
+export const findUsualGap = ({ regimen, zone }: Segment, at: number) =>
+  hasDriftingTimes(regimen.schedules)
+    ? undefined
+    : listGaps(regimen.schedules.map(removeDaysOff), zone, at).find(gap => gap.at === at)?.gapMs;
+
+/** Returns the number of dose times on the day of `instant`. It is 4.8 for every 5 hours. */
+export const getDailyCount = ({ regimen, zone }: Segment, instant: number) => {
+  const [intervals, otherSchedules] = partition(
+    regimen.schedules.filter(schedule => isRunningOn(schedule, getDayNumber(instant, zone))),
+    isHourInterval,
+  );
+  const day = getDayPeriod(instant, zone);
+  return (
+    uniq(otherSchedules.flatMap(schedule => listRecurringInstants(schedule, zone, day))).length +
+    sumBy(intervals, ({ intervalHours }) => 24 / intervalHours)
+  );
+};

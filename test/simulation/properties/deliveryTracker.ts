@@ -1,107 +1,141 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
-import { QUEUE_EXHAUSTED_ID } from '../appAdapter';
-import type { SyncOutcome } from '../device/createDevice';
-import { matchDoses } from '../oracle/expectedDoses';
+import { getNotificationKind } from '../appAdapter';
+import type { SyncOutcome } from '../createDevice';
+import { matchDoses, type ExpectedDose } from '../oracle/expectedDoses';
+import { getStartOfMinute } from '../oracle/localTime';
 import { isInPeriod, type Period } from '../oracle/model';
 import { formatInstant, type Observation, type SimulationState } from '../simulationState';
-import { MAX_SCHEDULED_COUNT } from './currentNotifications';
+import {
+  isReminderOrRepeat,
+  listRemindedDoses,
+  MAX_SCHEDULED_COUNT,
+  needsReminder,
+} from './currentNotifications';
+import { STORED_DURATION_MS } from './scheduledDoses';
 
-/** `lost` violates the property. Every other value but `reminded` is an exemption from it. */
-export type ReminderOutcome =
-  'reminded' | 'lost' | 'queueFull' | 'alarmLost' | 'permissionDenied' | 'syncInterrupted';
+/** A reason why no app could have reminded. Each ends with the next completed sync. */
+type Exemption =
+  /** The dose lies beyond a full queue, whose last notifications ask the user to open the app. */
+  | 'queueFull'
+  /** A force stop or a clock change has removed the alarm, or the phone was off. */
+  | 'alarmLost'
+  /** Notifications were denied at the time of the dose, or at the last sync before it. */
+  | 'permissionDenied'
+  /** The sync that should have scheduled this reminder failed, crashed or is frozen. */
+  | 'syncInterrupted';
 
-type AwaitedReminder = { scheduleId: string; doseId?: string; dueAt: number };
+export type ReminderOutcome = 'reminded' | 'lost' | Exemption;
 
-export type DeliveryTracker = ReturnType<typeof createDeliveryTracker>;
+/** Returns the doses that fall due in `period`, if nothing changes after `observation`. */
+const listDueDoses = (observation: Observation, period: Period) => {
+  const { at, medications } = observation;
+  const doses =
+    period.end <= at + STORED_DURATION_MS
+      ? listRemindedDoses(observation)
+      : medications
+          .flatMap(
+            each => matchDoses(each, { ...period, start: getStartOfMinute(at) }).expectedDoses,
+          )
+          .filter(needsReminder);
+  return doses.filter(({ dueAt }) => isInPeriod(dueAt, period));
+};
 
-/** Slots that a full queue leaves free, for repeats and the test reminder. */
-const MAX_FREE_SLOT_COUNT = 5;
-
-const listReminders = (state: SimulationState, { medications }: Observation, period: Period) =>
-  medications
-    .flatMap(
-      medication =>
-        matchDoses(medication, { ...period, start: period.start - 30 * millisecondsInDay })
-          .expectedDoses,
-    )
-    .filter(({ status, listedDose }) =>
-      listedDose ? listedDose.state === 'pending' : status === 'required',
-    )
-    .map(({ scheduleId, listedDose, at }): AwaitedReminder => ({
-      scheduleId,
-      doseId: listedDose?.id,
-      dueAt: Math.max(at, state.snoozeEndByDoseId.get(listedDose?.id ?? '') ?? at),
-    }))
-    .filter(({ dueAt }) => isInPeriod(dueAt, period));
+const expectsDose = (observation: Observation, { schedule, dueAt }: ExpectedDose) =>
+  listDueDoses(observation, { start: dueAt, end: dueAt + 1 }).some(
+    dose => dose.schedule.id === schedule.id,
+  );
 
 /** Follows each dose that falls due until its reminder has an outcome. */
 export const createDeliveryTracker = (state: SimulationState) => {
   const { clock, notifier } = state;
-  const outcomes: ReminderOutcome[] = [];
-  let awaitedReminders: AwaitedReminder[] = [];
-  let observation = state.observation;
+  const outcomeByDose = new Map<string, ReminderOutcome>();
+  /** The observations of the last completed sync and of the interrupted ones after it. */
+  let observations = [state.observation];
+  let awaitedDoses: ExpectedDose[] = [];
   let checkedUntil = clock.getNow();
-  let exemption: ReminderOutcome | null = null;
+  let exemption: Exemption | null = null;
   let queueEndAt = Infinity;
 
-  const findOutcome = ({ scheduleId, doseId, dueAt }: AwaitedReminder): ReminderOutcome | null => {
+  /** Returns null while the reminder of `dose` can still arrive in time. */
+  const findOutcome = (dose: ExpectedDose): ReminderOutcome | null => {
+    const { schedule, listedDose, dueAt } = dose;
     const window = { start: dueAt, end: dueAt + state.alarmDelayMs + 1 };
-    const isDelivered = notifier.deliveries.some(
-      ({ at, payload }) =>
-        isInPeriod(at, window) && payload.doseIds.some(id => id.startsWith(doseId ?? scheduleId)),
+    // After an interrupted sync, a reminder can still have the id that its dose had before.
+    const idPrefix = (observations.length === 1 && listedDose?.id) || `${schedule.id}/`;
+    const delivery = notifier.deliveries.findLast(
+      each =>
+        isInPeriod(each.at, window) &&
+        isReminderOrRepeat(each) &&
+        each.payload.doseIds.some(id => id.startsWith(idPrefix)),
     );
-    if (isDelivered) {
+    if (delivery) {
       return 'reminded';
     }
     if (!notifier.getSnapshot().status.isPermissionGranted) {
       return 'permissionDenied';
     }
+    if (exemption) {
+      return exemption;
+    }
     if (dueAt >= queueEndAt) {
       return 'queueFull';
     }
-    return exemption ?? (clock.getNow() >= window.end ? 'lost' : null);
+    if (!observations.every(observation => expectsDose(observation, dose))) {
+      return 'syncInterrupted';
+    }
+    return clock.getNow() >= window.end ? 'lost' : null;
   };
 
-  const recordSync = (syncOutcome: SyncOutcome) => {
-    const { status, scheduled } = notifier.getSnapshot();
-    observation = state.observation;
-    if (!status.isPermissionGranted) {
-      exemption = 'permissionDenied';
-    } else if (syncOutcome === 'interrupted') {
-      exemption = 'syncInterrupted';
-    } else {
-      const isFull = scheduled.length >= MAX_SCHEDULED_COUNT - MAX_FREE_SLOT_COUNT;
-      exemption = null;
-      queueEndAt = scheduled.find(({ id }) => isFull && id === QUEUE_EXHAUSTED_ID)?.at ?? Infinity;
+  const recordOutcome = ({ schedule, at, dueAt }: ExpectedDose, outcome: ReminderOutcome) => {
+    const key = `${schedule.id} ${at}`;
+    outcomeByDose.set(key, outcomeByDose.get(key) ?? outcome);
+    if (outcome === 'lost') {
+      const message = `The dose of ${schedule.id} got no reminder at ${formatInstant(dueAt)}`;
+      state.reportViolation('reminderDelivery', message);
+    }
+  };
+
+  /** Call it after time has passed, before anything else changes. */
+  const checkDeliveries = () => {
+    const period = { start: checkedUntil + 1, end: clock.getNow() + 1 };
+    const doses = [...awaitedDoses, ...listDueDoses(observations[observations.length - 1], period)];
+    checkedUntil = clock.getNow();
+    awaitedDoses = [];
+    for (const dose of doses.filter(({ dueAt }) => dueAt <= checkedUntil)) {
+      const outcome = findOutcome(dose);
+      if (outcome) {
+        recordOutcome(dose, outcome);
+      } else {
+        awaitedDoses.push(dose);
+      }
     }
   };
 
   return {
-    outcomes,
+    checkDeliveries,
+    listOutcomes: () => [...outcomeByDose.values()],
+
+    /** Returns the function to call when the system restores the alarms without a sync. */
     recordLostAlarms: () => {
+      const previousExemption = exemption;
       exemption = 'alarmLost';
+      return () => {
+        exemption = previousExemption;
+      };
     },
-    /** Call it whenever the app becomes idle. */
-    update: (syncOutcome: SyncOutcome) => {
-      const period = { start: checkedUntil + 1, end: clock.getNow() + 1 };
-      checkedUntil = clock.getNow();
-      awaitedReminders = [...awaitedReminders, ...listReminders(state, observation, period)].filter(
-        reminder => {
-          const outcome = findOutcome(reminder);
-          if (outcome === 'lost') {
-            const time = formatInstant(reminder.dueAt);
-            state.reportViolation(
-              'reminderDelivery',
-              `${reminder.scheduleId} got no reminder at ${time}`,
-            );
-          }
-          outcomes.push(...(outcome ? [outcome] : []));
-          return !outcome;
-        },
-      );
-      if (syncOutcome !== 'none') {
-        recordSync(syncOutcome);
+
+    recordSync: (syncOutcome: SyncOutcome) => {
+      const { status, scheduled } = notifier.getSnapshot();
+      checkDeliveries();
+      observations.push(state.observation);
+      // The user can answer a dose while its alarm is late.
+      awaitedDoses = awaitedDoses.filter(dose => expectsDose(state.observation, dose));
+      if (!status.isPermissionGranted) {
+        exemption = 'permissionDenied';
+      } else if (syncOutcome === 'completed') {
+        const queueEnd = scheduled.find(({ id }) => getNotificationKind(id) === 'queueExhausted');
+        queueEndAt = queueEnd && scheduled.length === MAX_SCHEDULED_COUNT ? queueEnd.at : Infinity;
+        observations = [state.observation];
+        exemption = null;
       }
     },
   };

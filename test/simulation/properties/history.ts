@@ -1,31 +1,98 @@
-import { isEqual, keyBy } from 'es-toolkit';
+import { millisecondsInDay } from 'date-fns/constants';
+import { isEqual } from 'es-toolkit';
 
-import { isLogged } from '../oracle/model';
+import { MISSED_TIMEOUT_MS } from '../oracle/dueTimes';
+import { getPauseStatus } from '../oracle/expectedDoses';
+import { getStatus, isLogged, type ListedDose, type ScheduledDose } from '../oracle/model';
+import { getGapBounds } from '../oracle/usualGaps';
 import type { Observation, SimulationState } from '../simulationState';
+import { canForecastChange } from './stableForecast';
 
-/** Taken and skipped doses change only by a correction, and no sync invents a missed dose. */
-export const checkHistory = (state: SimulationState, previous: Observation) => {
-  const { at: now, doses, medications } = state.observation;
+const indexDoses = ({ doses }: Observation) => new Map(doses.map(dose => [dose.id, dose]));
+
+const isSameEntry = (first: ListedDose, second?: ListedDose) =>
+  isEqual(first, { ...second, snoozedUntil: first.snoozedUntil, isMisdated: first.isMisdated });
+
+/** Taken and skipped doses come from the user's answers, and change only by a correction. */
+export const checkLoggedDoses = (state: SimulationState, previous: Observation) => {
+  const { doses, medications } = state.observation;
   const { loggedDoseIds, correctedDoseIds } = state.userActions;
-  const doseById = keyBy(doses, ({ id }) => id);
-  const previousDoseById = keyBy(previous.doses, ({ id }) => id);
-  for (const dose of previous.doses.filter(isLogged)) {
-    const isKept = medications.some(({ id }) => id === dose.medicationId);
-    if (isKept && !correctedDoseIds.has(dose.id) && !isEqual(dose, doseById[dose.id])) {
+  const isUncorrectedEntry = (dose: ListedDose) => isLogged(dose) && !correctedDoseIds.has(dose.id);
+  const doseById = indexDoses(state.observation);
+  const previousDoseById = indexDoses(previous);
+  for (const dose of previous.doses.filter(isUncorrectedEntry)) {
+    const isDeleted = !medications.some(({ id }) => id === dose.medicationId);
+    if (!isDeleted && !isSameEntry(dose, doseById.get(dose.id))) {
       state.reportViolation('history', `Logged dose ${dose.id} changed without a correction`);
     }
   }
-  for (const dose of doses.filter(({ id }) => !correctedDoseIds.has(id))) {
-    const previousDose = previousDoseById[dose.id];
-    if (isLogged(dose) && previousDose?.state !== dose.state && !loggedDoseIds.has(dose.id)) {
-      state.reportViolation('history', `Dose ${dose.id} is ${dose.state} without the user`);
+  for (const dose of doses.filter(isUncorrectedEntry)) {
+    if (previousDoseById.get(dose.id)?.state !== dose.state && !loggedDoseIds.has(dose.id)) {
+      state.reportViolation('history', `Dose ${dose.id} is ${dose.state} without an answer`);
     }
-    const scheduledAt = Number(dose.scheduledAt);
-    if (
-      dose.state === 'missed' &&
-      (scheduledAt > now || (!previousDose && scheduledAt < previous.at))
-    ) {
-      state.reportViolation('history', `Missed dose ${dose.id} was never due`);
+  }
+};
+
+/**
+ * No missed dose is invented or lost. `lastTrusted` is `previous`, or the last observation before
+ * a clock that turned out to be behind.
+ */
+export const checkMissedDoses = (
+  state: SimulationState,
+  previous: Observation,
+  lastTrusted: Observation,
+) => {
+  const { at: now, medications } = state.observation;
+  const doseById = indexDoses(state.observation);
+  const knownIds = new Set(
+    [...lastTrusted.doses, ...previous.doses.filter(isLogged)].map(({ id }) => id),
+  );
+  const isMissed = (dose: ScheduledDose) => dose.state === 'missed';
+  for (const medication of medications) {
+    const canChange = canForecastChange(state, medication, lastTrusted);
+    const longestGapMs = Math.max(...medication.segments.map(each => getGapBounds(each).longestMs));
+    /** A new time can continue a recent missed dose, and a correction can take that back. */
+    const isReplaceable = ({ scheduledAt }: ScheduledDose) =>
+      canChange && scheduledAt > Math.min(now, lastTrusted.at) - longestGapMs - millisecondsInDay;
+    for (const dose of medication.doses.filter(isMissed)) {
+      const isRestoredByUndo = lastTrusted === previous && dose.listedSince < now;
+      const isNew =
+        !knownIds.has(dose.id) && !isRestoredByUndo && dose.scheduledAt < lastTrusted.at;
+      if (dose.scheduledAt > now || (isNew && !isReplaceable(dose))) {
+        state.reportViolation('history', `Missed dose ${dose.id} was never due`);
+      }
+    }
+    const oldDoses = lastTrusted.medications.find(({ id }) => id === medication.id)?.doses ?? [];
+    for (const dose of oldDoses.filter(each => isMissed(each) && !doseById.has(each.id))) {
+      const at = dose.scheduledAt;
+      const isPaused = getPauseStatus(medication, { at, dueAt: at }) !== 'required';
+      if (at + MISSED_TIMEOUT_MS <= now && !isPaused && !isReplaceable(dose)) {
+        state.reportViolation('history', `Missed dose ${dose.id} has disappeared`);
+      }
+    }
+  }
+};
+
+/** A dose is snoozed until the time that the user chose, and only then. */
+export const checkSnoozes = (state: SimulationState, previous: Observation) => {
+  const { at: now, medications } = state.observation;
+  const { snoozeEndByDoseId, correctedDoseIds } = state.userActions;
+  const previousDoseById = indexDoses(previous);
+  const isClockSteady = now >= previous.at && state.rollbacks.length === 0;
+  for (const { doses } of medications.filter(each => getStatus(each) === 'active')) {
+    for (const dose of doses.filter(each => !isLogged(each) && !correctedDoseIds.has(each.id))) {
+      const requestedEnd = snoozeEndByDoseId.get(dose.id);
+      const expectedEnd = requestedEnd ?? previousDoseById.get(dose.id)?.snoozedUntil;
+      // A missed dose cannot be snoozed past the next one.
+      const isRefused =
+        requestedEnd !== undefined &&
+        dose.state === 'missed' &&
+        doses.some(
+          ({ scheduledAt }) => scheduledAt > dose.scheduledAt && scheduledAt <= requestedEnd,
+        );
+      if (expectedEnd && dose.snoozedUntil !== expectedEnd && !isRefused && isClockSteady) {
+        state.reportViolation('history', `Dose ${dose.id} must be snoozed until ${expectedEnd}`);
+      }
     }
   }
 };

@@ -1,26 +1,45 @@
-import { windowed } from 'es-toolkit';
-
-import { getLatestTime, getSegmentAt, type Period, type Segment } from '../oracle/model';
-import { isRunningAt } from '../oracle/occurrences';
+import {
+  getLatestTime,
+  type ObservedMedication,
+  type Period,
+  type ScheduledDose,
+  type Segment,
+} from '../oracle/model';
+import { isRunningAt } from '../oracle/recurrence';
+import { getVersionAt } from '../oracle/timeline';
 import { findUsualGap, getGapBounds, listGaps } from '../oracle/usualGaps';
 import type { Observation, SimulationState } from '../simulationState';
+
+/** A dose near a change has a usual gap in each of the regimens. This returns the shortest. */
+const getUsualGap = ({ segments }: ObservedMedication, { scheduledAt, actedAt }: ScheduledDose) => {
+  const ownIndex = segments.findLastIndex(
+    each => each.start <= scheduledAt && findUsualGap(each, scheduledAt),
+  );
+  const firstIndex =
+    ownIndex === -1 ? segments.indexOf(getVersionAt(segments, scheduledAt)) : ownIndex;
+  return Math.min(
+    ...segments
+      .slice(firstIndex)
+      .filter(({ start }, index) => index === 0 || start <= Math.max(scheduledAt, Number(actedAt)))
+      .map(segment => findUsualGap(segment, scheduledAt) ?? getGapBounds(segment).shortestMs),
+  );
+};
 
 /** Take asks first when less than half the usual gap has passed since the last intake. */
 export const checkIntakeSpacing = (state: SimulationState, previous: Observation) => {
   const { loggedDoseIds, questionedDoseIds } = state.userActions;
+  const isNewIntake = ({ id }: ScheduledDose) =>
+    loggedDoseIds.has(id) && !previous.doses.some(dose => dose.id === id && dose.state === 'taken');
   for (const medication of state.observation.medications) {
-    const takenDoses = medication.doses.filter(dose => dose.state === 'taken');
-    const unquestionedDoses = takenDoses.filter(
-      ({ id, actedAt }) =>
-        loggedDoseIds.has(id) && !questionedDoseIds.has(id) && Number(actedAt) >= previous.at,
+    const unquestionedDoses = medication.doses.filter(
+      dose => dose.state === 'taken' && isNewIntake(dose) && !questionedDoseIds.has(dose.id),
     );
     for (const dose of unquestionedDoses) {
-      const segment = getSegmentAt(medication, dose.scheduledAt);
-      const usualGapMs =
-        findUsualGap(segment, dose.scheduledAt) ?? getGapBounds(segment).shortestMs;
-      const closeDose = takenDoses.find(({ scheduledAt, actedAt }) => {
-        const gapMs = Number(dose.actedAt) - Number(actedAt);
-        return scheduledAt !== dose.scheduledAt && gapMs >= 0 && gapMs < usualGapMs / 2;
+      const halfGapMs = getUsualGap(medication, dose) / 2;
+      const closeDose = medication.intakes.find(({ id, scheduledAt, actedAt }) => {
+        const gapMs = Number(dose.actedAt) - actedAt;
+        const isOtherDose = scheduledAt !== null && scheduledAt !== dose.scheduledAt;
+        return isOtherDose && gapMs >= 0 && gapMs < halfGapMs && !questionedDoseIds.has(id);
       });
       if (closeDose) {
         state.reportViolation('intakeSpacing', `${dose.id} is too close to ${closeDose.id}`);
@@ -30,30 +49,40 @@ export const checkIntakeSpacing = (state: SimulationState, previous: Observation
 };
 
 /** Returns `Infinity` unless a schedule of `segment` runs throughout `period`. */
-const getLongestGap = (segment: Segment, { start, end }: Period) =>
+const getLongestGap = ({ regimen, zone }: Segment, { start, end }: Period) =>
   Math.min(
-    ...segment.regimen.schedules
+    ...regimen.schedules
       .filter(({ type, totalDoseCount }) => type !== 'prn' && totalDoseCount === null)
-      .filter(schedule => [start, end].every(at => isRunningAt(schedule, at, segment.zone)))
-      .map(schedule => Math.max(...listGaps([schedule], segment, end).map(({ gapMs }) => gapMs))),
+      .filter(schedule => [start, end].every(at => isRunningAt(schedule, at, zone)))
+      .map(schedule => Math.max(...listGaps([schedule], zone, start).map(({ gapMs }) => gapMs))),
   );
 
-/** No edit or journey leaves a gap over twice the longest usual one, old or new. */
+/** No edit or journey leaves a gap over twice the longest usual one, old or new. Each further change within one gap can add another. */
 export const checkLongestGap = (state: SimulationState) => {
-  for (const medication of state.observation.medications) {
-    for (const [dose, nextDose] of windowed(medication.doses, 2)) {
-      const gap = { start: getLatestTime(dose), end: nextDose.scheduledAt };
-      const changes = medication.segments.filter(
-        ({ start }) => start > gap.start && start <= gap.end,
+  for (const { doses, segments, pauses } of state.observation.medications) {
+    for (const change of segments.slice(1)) {
+      const index = doses.findIndex(
+        dose => dose.scheduledAt > change.start && dose.actedAt === null,
       );
-      const isPaused = medication.pauses.some(
-        ({ start, end }) => start < gap.end && end > gap.start,
-      );
-      if (nextDose.state !== 'pending' || changes.length === 0 || isPaused) {
+      const [dose, nextDose] = [doses[index - 1], doses[index]];
+      if (!dose || nextDose.state !== 'pending') {
         continue;
       }
-      const segments = [getSegmentAt(medication, gap.start), ...changes];
-      if (gap.end - gap.start > 2 * Math.max(...segments.map(each => getLongestGap(each, gap)))) {
+      const gap = {
+        start: Math.max(...doses.slice(0, index).map(each => getLatestTime(each, Infinity))),
+        end: nextDose.scheduledAt,
+      };
+      const gapSegments = [
+        getVersionAt(segments, Math.min(dose.scheduledAt, change.start - 1)),
+        ...segments.filter(
+          ({ start }) => start >= Math.min(dose.scheduledAt, change.start) && start < gap.end,
+        ),
+      ];
+      const longestMs = Math.max(...gapSegments.map(segment => getLongestGap(segment, gap)));
+      const isPaused = pauses.some(
+        ({ resumedAt, lastDay }) => Math.min(resumedAt, (lastDay + 2) * 86_400_000) > gap.start,
+      );
+      if (gap.end - gap.start > gapSegments.length * longestMs && !isPaused) {
         state.reportViolation('longestGap', `No dose lies between ${dose.id} and ${nextDose.id}`);
       }
     }

@@ -1,7 +1,7 @@
 import { isEqual, sumBy } from 'es-toolkit';
 
 import { deletePendingRows } from '../appAdapter';
-import { WRITE_METHODS } from '../device/interceptNotifier';
+import { WRITE_METHODS } from '../../fakes/fakeNotifier';
 import { syncApp, type Simulation } from '../steps/appControl';
 
 const takeSnapshot = ({ notifier, observation }: Simulation) => ({
@@ -10,10 +10,7 @@ const takeSnapshot = ({ notifier, observation }: Simulation) => ({
 });
 
 /** A sync that directly follows a completed one changes no dose and no notification. */
-export const checkSecondSync = async (
-  simulation: Simulation,
-  { deletesPendingRows = false } = {},
-) => {
+export const checkSecondSync = async (simulation: Simulation, { deletesPendingRows = false }) => {
   const snapshot = takeSnapshot(simulation);
   if (deletesPendingRows) {
     await deletePendingRows(simulation);

@@ -1,31 +1,52 @@
 import type { DataServices } from '../../../src/shared/services/services';
-import { ignoreInjectedError } from '../device/createDevice';
+import { ignoreInjectedError } from '../createDevice';
 import { observeDoses } from '../observeDoses';
-import type { DeliveryTracker } from '../properties/deliveryTracker';
+import { getStatus } from '../oracle/model';
+import { checkCurrentNotifications } from '../properties/currentNotifications';
+import type { createDeliveryTracker } from '../properties/deliveryTracker';
+import type { createDueReminderCheck } from '../properties/dueReminders';
 import type { SimulationState } from '../simulationState';
 
-export type Simulation = SimulationState & { deliveryTracker: DeliveryTracker };
+export type Simulation = SimulationState &
+  ReturnType<typeof createDeliveryTracker> &
+  ReturnType<typeof createDueReminderCheck>;
 
-export const selectByIndex = <Item>(items: Item[], index: number): Item | undefined =>
+/** The time between two taps. It is no whole second, so that instants rarely coincide. */
+export const TAP_INTERVAL_MS = 2003;
+
+export const selectByIndex = <Item>(items: readonly Item[], index: number): Item | undefined =>
   items[index % items.length];
+
+export const selectMedication = ({ medications }: Simulation, index: number, status = 'active') =>
+  selectByIndex(
+    medications.filter(medication => getStatus(medication) === status),
+    index,
+  );
 
 /** Returns true when a sync has completed and nothing has happened since. */
 export const isSynced = ({ syncedAt, clock }: Simulation) => syncedAt === clock.getNow();
 
-export const waitUntilIdle = async (simulation: Simulation) => {
+/** Waits until the app has no work left. When it has synced, checks every property. */
+export const waitUntilIdle = async (simulation: Simulation, { isPlanCurrent = true } = {}) => {
   const syncOutcome = await simulation.device.waitUntilIdle();
-  if (syncOutcome !== 'none') {
-    simulation.syncedAt = syncOutcome === 'completed' ? simulation.clock.getNow() : null;
-    await observeDoses(simulation);
+  if (syncOutcome === 'none') {
+    return;
   }
-  simulation.deliveryTracker.update(syncOutcome);
+  const isComplete = syncOutcome === 'completed' && isPlanCurrent;
+  simulation.syncedAt = isComplete ? simulation.clock.getNow() : null;
+  await observeDoses(simulation);
+  simulation.recordSync(syncOutcome);
+  if (isComplete) {
+    checkCurrentNotifications(simulation);
+    simulation.checkDueReminders();
+  }
 };
 
-/** Lets time pass until `target`. Alarms and the app's timers fire on the way. */
-export const waitUntil = async (simulation: Simulation, target: number) => {
+/** Lets time pass. Alarms and the app's timers fire on the way. */
+export const advanceClock = async (simulation: Simulation, durationMs: number) => {
   const { clock } = simulation;
-  await clock.stepTo(Math.max(target, clock.getNow()), () => waitUntilIdle(simulation));
-  await waitUntilIdle(simulation);
+  await clock.stepTo(clock.getNow() + Math.max(0, durationMs), () => waitUntilIdle(simulation));
+  simulation.checkDeliveries();
 };
 
 export const syncApp = async (simulation: Simulation) => {
@@ -37,19 +58,20 @@ export const syncApp = async (simulation: Simulation) => {
 export const openApp = async (simulation: Simulation) => {
   while (!simulation.appLifecycle.isForeground()) {
     simulation.appLifecycle.setForeground(true);
-    simulation.undoableChanges = [];
+    simulation.undo = null;
     await syncApp(simulation);
+    await advanceClock(simulation, TAP_INTERVAL_MS);
   }
 };
 
 /** Runs `command` and then the sync, as a screen does. The app must be open. */
-export const runCommand = async <Result>(
+export const startCommand = async <Result>(
   simulation: Simulation,
   command: (services: DataServices) => Promise<Result>,
 ): Promise<Result | undefined> => {
+  simulation.undo = null;
   const result = await command(simulation).catch(ignoreInjectedError);
   simulation.syncedAt = null;
-  simulation.undoableChanges = [];
   if (simulation.crashesAfterCommand) {
     simulation.crashesAfterCommand = false;
     simulation.device.crashProcess();
@@ -58,9 +80,10 @@ export const runCommand = async <Result>(
   return result;
 };
 
-export const openAppAndRun: typeof runCommand = async (simulation, command) => {
+/** Opens the app, runs `command`, and checks the properties. */
+export const runCommand: typeof startCommand = async (simulation, command) => {
   await openApp(simulation);
-  const result = await runCommand(simulation, command);
+  const result = await startCommand(simulation, command);
   await waitUntilIdle(simulation);
   return result;
 };

@@ -1,43 +1,49 @@
 import { hoursToMilliseconds, minutesToMilliseconds } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { updateProfile } from '../../../src/features/profile/profile';
-import { sendTestReminder } from '../../../src/features/reminders/reminderStatus';
-import { toSqlBoolean } from '../../../src/shared/database/schema';
 import { setTimeZone } from '../../setup/timeZone';
+import { getNotificationKind, sendTestReminder, updateProfile } from '../appAdapter';
 import type { StepOf } from '../arbitraries/stepArbitraries';
-import { openApp, openAppAndRun, waitUntil, type Simulation } from './appControl';
+import { advanceClock, openApp, runCommand, waitUntilIdle, type Simulation } from './appControl';
+
+const MAX_FOREGROUND_WAIT_MS = hoursToMilliseconds(3);
 
 /** Leaving the app or waiting also closes the toast with its undo button. */
 export const leaveApp = (simulation: Simulation) => {
   simulation.appLifecycle.setForeground(false);
-  simulation.undoableChanges = [];
+  simulation.undo = null;
 };
 
 export const waitFor = (simulation: Simulation, durationMs: number) => {
-  simulation.undoableChanges = [];
-  return waitUntil(simulation, simulation.clock.getNow() + durationMs);
+  if (durationMs > MAX_FOREGROUND_WAIT_MS) {
+    leaveApp(simulation);
+  }
+  simulation.undo = null;
+  return advanceClock(simulation, durationMs);
 };
 
-/** Returns 0 when nothing is scheduled. */
-export const getTimeToNextAlarm = ({ clock, notifier }: Simulation) => {
+/** Returns 0 when no reminder is scheduled. */
+export const getTimeToNextReminder = ({ clock, notifier }: Simulation) => {
   const now = clock.getNow();
-  return (notifier.getSnapshot().scheduled.find(({ at }) => at > now)?.at ?? now) - now;
+  const reminder = notifier
+    .getSnapshot()
+    .scheduled.find(({ id, at }) => at > now && getNotificationKind(id) === 'reminder');
+  return (reminder?.at ?? now) - now;
 };
 
 export const deviceSteps = {
   wait: (simulation: Simulation, { minutes }: StepOf<'wait'>) =>
     waitFor(simulation, minutesToMilliseconds(minutes)),
 
-  waitForAlarm: (simulation: Simulation, { minutes }: StepOf<'waitForAlarm'>) =>
-    waitFor(simulation, getTimeToNextAlarm(simulation) + minutesToMilliseconds(minutes)),
+  waitForReminder: (simulation: Simulation, { minutes }: StepOf<'waitForReminder'>) =>
+    waitFor(simulation, getTimeToNextReminder(simulation) + minutesToMilliseconds(minutes)),
 
-  stayClosed: (simulation: Simulation, { days }: StepOf<'stayClosed'>) => {
+  waitWhileTerminated: (simulation: Simulation, { days }: StepOf<'waitWhileTerminated'>) => {
     simulation.device.killProcess();
     return waitFor(simulation, days * millisecondsInDay);
   },
 
-  launch: (simulation: Simulation) => {
+  launchApp: (simulation: Simulation) => {
     simulation.device.killProcess();
     return openApp(simulation);
   },
@@ -49,28 +55,35 @@ export const deviceSteps = {
     }
   },
 
-  // The system tells a closed app of neither change, and keeps its alarms at their instants.
   changeTimeZone: (simulation: Simulation, { timeZone }: StepOf<'changeTimeZone'>) => {
     leaveApp(simulation);
     setTimeZone(timeZone);
     simulation.timeZone = timeZone;
+    return simulation.notifier.emitSystemEvent('timeZoneChange');
   },
 
-  changeClock: (simulation: Simulation, { hours }: StepOf<'changeClock'>) => {
+  changeClock: async (simulation: Simulation, { hours }: StepOf<'changeClock'>) => {
     leaveApp(simulation);
     simulation.clock.advanceBy(hoursToMilliseconds(hours));
+    simulation.checkDeliveries();
     if (hours < 0) {
       // An alarm that has fired does not fire again.
-      simulation.deliveryTracker.recordLostAlarms();
+      simulation.recordLostAlarms();
     }
+    await simulation.notifier.emitSystemEvent('clockChange');
+    await waitUntilIdle(simulation);
   },
 
-  changeSettings: (simulation: Simulation, step: StepOf<'changeSettings'>) =>
-    openAppAndRun(simulation, async services => {
+  changeSettings: (
+    simulation: Simulation,
+    { repeatMinutes, showsNames }: StepOf<'changeSettings'>,
+  ) =>
+    runCommand(simulation, async services => {
+      simulation.repeatMinutes = repeatMinutes;
       await updateProfile(services, {
-        repeatMinutes: step.repeatsReminders ? 30 : null,
-        showsNamesInNotifications: toSqlBoolean(step.showsNames),
+        repeatMinutes,
+        showsNamesInNotifications: showsNames ? 1 : 0,
       });
-      await sendTestReminder(simulation.device.getRuntime().services);
+      await sendTestReminder(simulation.device.getRuntime().services, { isAlarm: false });
     }),
 };

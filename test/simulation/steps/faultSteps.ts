@@ -1,18 +1,21 @@
 import { minutesToMilliseconds } from 'date-fns';
 
 import type { StepOf } from '../arbitraries/stepArbitraries';
-import { InjectedError } from '../device/createDevice';
-import { getDayNumber, getStartOfDay } from '../oracle/localTime';
-import { checkCurrentNotifications } from '../properties/currentNotifications';
+import { InjectedError } from '../createDevice';
+import { getDayPeriod } from '../oracle/localTime';
 import { checkSecondSync } from '../properties/syncIndependence';
-import { isSynced, openApp, syncApp, waitUntilIdle, type Simulation } from './appControl';
-import { getTimeToNextAlarm, leaveApp, waitFor } from './deviceSteps';
+import {
+  isSynced,
+  openApp,
+  syncApp,
+  TAP_INTERVAL_MS,
+  waitUntilIdle,
+  type Simulation,
+} from './appControl';
+import { getTimeToNextReminder, leaveApp, waitFor } from './deviceSteps';
 import { performAction, prepareAction } from './doseSteps';
 
 const BOUNDARY_MARGIN_MS = 100;
-
-const getTimeToMidnight = ({ clock, timeZone }: Simulation) =>
-  getStartOfDay(getDayNumber(clock.getNow(), timeZone) + 1, timeZone) - clock.getNow();
 
 export const faultSteps = {
   delayAlarms: async (simulation: Simulation, { minutes }: StepOf<'delayAlarms'>) => {
@@ -24,28 +27,40 @@ export const faultSteps = {
     simulation.alarmDelayMs = delayMs;
   },
 
-  /** A force stop, or revoking the exact alarm permission, deletes alarms and ends the process. */
-  loseAlarms: ({ device, notifier, deliveryTracker }: Simulation) => {
-    device.killProcess();
-    notifier.loseAlarms();
-    deliveryTracker.recordLostAlarms();
+  forceStop: (simulation: Simulation) => {
+    simulation.device.killProcess();
+    simulation.notifier.forceStop();
+    if (simulation.platform === 'android') {
+      simulation.recordLostAlarms();
+      simulation.recordClearedDisplay();
+    }
+  },
+
+  reboot: (simulation: Simulation, { minutes }: StepOf<'reboot'>) => {
+    simulation.device.killProcess();
+    return simulation.notifier.reboot(async () => {
+      const recordRestoredAlarms = simulation.recordLostAlarms();
+      await waitFor(simulation, minutesToMilliseconds(minutes));
+      recordRestoredAlarms();
+      simulation.recordClearedDisplay();
+    });
   },
 
   /** The user turns notifications off, may use the app, and turns them on in the system settings. */
   revokePermission: async (simulation: Simulation, step: StepOf<'revokePermission'>) => {
-    leaveApp(simulation);
-    simulation.notifier.setStatus({ isPermissionGranted: false });
+    const setPermission = (isPermissionGranted: boolean) => {
+      leaveApp(simulation);
+      simulation.syncedAt = null;
+      simulation.notifier.setStatus({ isPermissionGranted });
+      return waitUntilIdle(simulation);
+    };
+    await setPermission(false);
+    simulation.recordClearedDisplay();
     await waitFor(simulation, minutesToMilliseconds(step.minutes));
     if (step.action) {
       await performAction(simulation, step.action);
-      await waitUntilIdle(simulation);
     }
-    if (isSynced(simulation)) {
-      checkCurrentNotifications(simulation);
-    }
-    leaveApp(simulation);
-    simulation.notifier.setStatus({ isPermissionGranted: true });
-    simulation.syncedAt = null;
+    await setPermission(true);
   },
 
   failNotifier: ({ device }: Simulation, { callIndex }: StepOf<'failNotifier'>) =>
@@ -57,33 +72,51 @@ export const faultSteps = {
   crashDuringSync: ({ device }: Simulation, { callIndex }: StepOf<'crashDuringSync'>) =>
     device.interruptCall(callIndex, device.crashProcess),
 
-  deletePendingRows: async (simulation: Simulation) => {
-    await openApp(simulation);
-    await syncApp(simulation);
-    if (isSynced(simulation)) {
-      await checkSecondSync(simulation, { deletesPendingRows: true });
-    }
-  },
-
   crashAfterCommand: (simulation: Simulation) => {
     simulation.crashesAfterCommand = true;
   },
 
+  /** A background task stops at the call `callIndex`, until the next event or the process's end. */
+  freezeTask: (
+    { appLifecycle, device, notifier }: Simulation,
+    { callIndex }: StepOf<'freezeTask'>,
+  ) =>
+    device.interruptCall(callIndex, () => {
+      if (!appLifecycle.isForeground()) {
+        notifier.freezeTask(0);
+      }
+    }),
+
+  syncTwice: async (simulation: Simulation, step: StepOf<'syncTwice'>) => {
+    await openApp(simulation);
+    await syncApp(simulation);
+    if (isSynced(simulation)) {
+      await checkSecondSync(simulation, step);
+    }
+  },
+
   /** An alarm fires, or the date changes, while a sync is running. */
   syncAcrossBoundary: async (simulation: Simulation, step: StepOf<'syncAcrossBoundary'>) => {
-    const getTimeToBoundary = step.boundary === 'alarm' ? getTimeToNextAlarm : getTimeToMidnight;
-    await waitFor(simulation, getTimeToBoundary(simulation) - BOUNDARY_MARGIN_MS);
-    const runAction = step.action && (await prepareAction(simulation, step.action));
-    const cancelInterruption = simulation.device.interruptCall(step.callIndex, () =>
-      simulation.clock.advanceBy(BOUNDARY_MARGIN_MS),
-    );
-    await (runAction ? runAction() : syncApp(simulation));
-    await waitUntilIdle(simulation);
-    cancelInterruption();
-    if (isSynced(simulation)) {
-      checkCurrentNotifications(simulation);
+    const { appLifecycle, clock, device, timeZone } = simulation;
+    const boundaryAt =
+      step.boundary === 'alarm'
+        ? clock.getNow() + getTimeToNextReminder(simulation)
+        : getDayPeriod(clock.getNow(), timeZone).end;
+    await waitFor(simulation, boundaryAt - clock.getNow() - 2 * TAP_INTERVAL_MS);
+    await openApp(simulation);
+    await waitFor(simulation, boundaryAt - clock.getNow() - BOUNDARY_MARGIN_MS);
+    if (!appLifecycle.isForeground()) {
+      return;
     }
+    const runAction = step.action
+      ? await prepareAction(simulation, step.action)
+      : device.getRuntime().syncAppState;
+    const cancelInterruption = device.interruptCall(step.callIndex, () =>
+      clock.advanceBy(BOUNDARY_MARGIN_MS),
+    );
+    await runAction();
+    cancelInterruption();
     // The sync started before the boundary, so the next one may have work to do.
-    simulation.syncedAt = null;
+    await waitUntilIdle(simulation, { isPlanCurrent: false });
   },
 };

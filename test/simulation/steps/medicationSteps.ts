@@ -1,164 +1,149 @@
-import { minutesToMilliseconds } from 'date-fns';
-import { uniq, without } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 
 import * as app from '../appAdapter';
-import type { MedicationTemplate, ScheduleTemplate } from '../arbitraries/medicationArbitraries';
 import type { StepOf } from '../arbitraries/stepArbitraries';
-import { formatTime, getDayNumber, parseTime, toInstant } from '../oracle/localTime';
-import { getSegmentAt } from '../oracle/model';
-import type { MedicationModel, RegimenModel, ScheduleModel } from '../oracle/model';
-import { isSynced, openAppAndRun, selectByIndex, type Simulation } from './appControl';
+import { MISSED_TIMEOUT_MS } from '../oracle/dueTimes';
+import { moveToZone } from '../oracle/journeys';
+import { getDayNumber } from '../oracle/localTime';
+import type { MedicationModel, PauseModel } from '../oracle/model';
+import { updateTimeline } from '../oracle/timeline';
+import { checkUndo } from '../properties/stableForecast';
+import { isSynced, runCommand, selectMedication, type Simulation } from './appControl';
 
-const buildSchedule = ({ clock, timeZone }: Simulation, id: string, template: ScheduleTemplate) => {
-  const { recurrence, startDayOffset, durationDays, totalDoseCount, amount } = template;
-  const firstDay = getDayNumber(clock.getNow(), timeZone) + startDayOffset;
-  const [firstTime] = template.times;
-  return {
-    ...recurrence,
-    id,
-    times: recurrence.type === 'prn' ? [] : [...template.times].sort(),
-    firstDay,
-    lastDay: firstDay + (durationDays ?? Infinity),
-    totalDoseCount,
-    amount,
-    ...(recurrence.type === 'interval' && {
-      times: [firstTime],
-      intervalStartAt: toInstant(firstDay, firstTime, timeZone),
-    }),
-  } as ScheduleModel;
-};
+type MedicationCommand = (medication: MedicationModel, now: number) => Promise<unknown> | undefined;
 
-export const selectMedication = (simulation: Simulation, index: number, status = 'active') =>
-  selectByIndex(
-    simulation.medications.filter(medication => medication.status === status),
-    index,
-  );
-
-const getRegimen = ({ clock }: Simulation, medication: MedicationModel) =>
-  getSegmentAt(medication, clock.getNow()).regimen;
-
-/** Saves `regimen`, and checks that the editor announced the dose that then comes next. */
-const saveRegimen = async (
+/** Runs `command` on the medication `index` of those that have `status`, if there is any. */
+const runMedicationCommand = async (
   simulation: Simulation,
-  medication: MedicationModel,
-  regimen: RegimenModel,
+  { index, status }: { index: number; status?: string },
+  command: MedicationCommand,
 ) => {
-  const { clock, timeZone: zone } = simulation;
-  let dueDoseIds: string[] = [];
-  const announcedAt = await openAppAndRun(simulation, async services => {
-    const start = clock.getNow();
-    const nextDoseAt = await app.previewRegimen(services, medication, regimen);
-    dueDoseIds = simulation.observation.doses
-      .filter(dose => Number(dose.scheduledAt) < start)
-      .map(({ id }) => id);
-    medication.segments = [...medication.segments, { start, cause: 'edit', regimen, zone }];
-    simulation.medications = uniq([...simulation.medications, medication]);
-    await app.saveRegimen(services, medication, regimen);
-    return nextDoseAt;
-  });
-  const nextDose = simulation.observation.medications
-    .find(({ id }) => id === medication.id)
-    ?.doses.find(dose => dose.state === 'pending' && !dueDoseIds.includes(dose.id));
-  if (isSynced(simulation) && nextDose && nextDose.scheduledAt !== announcedAt) {
-    simulation.reportViolation(
-      'nextDosePreview',
-      `The editor announced ${announcedAt}, not ${nextDose.id}`,
-    );
+  const medication = selectMedication(simulation, index, status);
+  if (medication) {
+    await runCommand(simulation, async ({ clock }) => command(medication, clock.getNow()));
   }
 };
 
+/** Sets the pauses of `medication`, and offers to undo the app's `change`. */
+const changePauses = (
+  simulation: Simulation,
+  medication: MedicationModel,
+  { pauses, change }: { pauses: PauseModel[]; change: app.PauseChange | null },
+) => {
+  const oldPauses = medication.pauses;
+  medication.pauses = pauses;
+  simulation.undo = change && {
+    before: simulation.observation,
+    run: () => {
+      medication.pauses = oldPauses;
+      return app.undoPauseChange(simulation, change);
+    },
+  };
+};
+
+const endPause = ({ pauses }: MedicationModel, id: string | undefined, resumedAt: number) =>
+  pauses.map(pause => (pause.id === id ? { ...pause, resumedAt } : pause));
+
+const keepHomeTime = (simulation: Simulation, medication: MedicationModel, now: number) => {
+  const [home, current] = medication.zones.slice(-2);
+  if (now - current.start >= MISSED_TIMEOUT_MS) {
+    moveToZone(simulation, medication, pick(home, ['zone', 'timeZone']));
+  } else if (simulation.observation.doses.some(({ actedAt }) => Number(actedAt) >= current.start)) {
+    // The rules do not say whether this undoes the journey or is a second one.
+    return undefined;
+  } else {
+    updateTimeline(medication, { zones: medication.zones.slice(0, -1) });
+  }
+  medication.keepsHomeTime = true;
+  return app.keepHomeTime(simulation, medication.id);
+};
+
 export const medicationSteps = {
-  addMedication: (simulation: Simulation, { template }: { template: MedicationTemplate }) => {
-    const { stockCount, refillThreshold, minGapHours, maxPerDay } = template;
-    const id = `medication${simulation.medications.length}`;
-    const schedules = template.schedules.map((scheduleTemplate, index) =>
-      buildSchedule(simulation, `${id}-${index}`, scheduleTemplate),
-    );
-    return saveRegimen(
-      simulation,
-      {
-        id,
-        status: 'active',
-        segments: [],
-        pauses: [],
-        initialStockCount: stockCount,
-        refillThreshold,
-        refilledAmount: 0,
-      },
-      { name: id, doseAmount: 1, minGapHours, maxPerDay, schedules },
-    );
-  },
+  pauseMedication: (simulation: Simulation, step: StepOf<'pauseMedication'>) =>
+    runMedicationCommand(simulation, step, async (medication, savedAt) => {
+      const firstDay = getDayNumber(savedAt, simulation.timeZone) + step.dayOffset;
+      const lastDay = firstDay + (step.dayCount ?? Infinity) - 1;
+      const change = await app.pauseDays(simulation, medication.id, { firstDay, lastDay });
+      const pause = {
+        id: change.pauseId,
+        isArchive: false,
+        firstDay,
+        lastDay,
+        savedAt,
+        resumedAt: Infinity,
+      };
+      changePauses(simulation, medication, { pauses: [...medication.pauses, pause], change });
+    }),
 
-  /** Keeps the first `keptCount` schedules, and replaces or removes the others. */
-  editSchedules: async (simulation: Simulation, step: StepOf<'editSchedules'>) => {
-    const medication = selectMedication(simulation, step.index);
-    if (medication && step.keptCount + step.templates.length > 0) {
-      const regimen = getRegimen(simulation, medication);
-      const newSchedules = step.templates.map((template, index) =>
-        buildSchedule(
-          simulation,
-          `${medication.id}-${medication.segments.length}.${index}`,
-          template,
-        ),
+  /** Ends the current pause, or cancels a coming one. */
+  resumeMedication: (simulation: Simulation, step: StepOf<'resumeMedication'>) =>
+    runMedicationCommand(simulation, step, async (medication, now) => {
+      const today = getDayNumber(now, simulation.timeZone);
+      const pause = medication.pauses.find(
+        each => each.resumedAt === Infinity && each.lastDay >= today,
       );
-      const schedules = [...regimen.schedules.slice(0, step.keptCount), ...newSchedules];
-      await saveRegimen(simulation, medication, { ...regimen, schedules });
-    }
-  },
+      if (pause) {
+        const change = await app.resumeMedication(simulation, pause.id);
+        const pauses = endPause(medication, pause.id, pause.firstDay > today ? -Infinity : now);
+        changePauses(simulation, medication, { pauses, change });
+      }
+    }),
 
-  rename: async (simulation: Simulation, { index }: StepOf<'rename'>) => {
-    const medication = selectMedication(simulation, index);
-    if (medication) {
-      const regimen = getRegimen(simulation, medication);
-      await saveRegimen(simulation, medication, { ...regimen, name: `${regimen.name}+` });
-    }
-  },
+  archiveMedication: (simulation: Simulation, step: StepOf<'archiveMedication'>) =>
+    runMedicationCommand(simulation, step, async (medication, savedAt) => {
+      const change = await app.archiveMedication(simulation, medication.id);
+      const pause = {
+        id: String(change?.pauseId),
+        isArchive: true,
+        firstDay: -Infinity,
+        lastDay: Infinity,
+        savedAt,
+        resumedAt: Infinity,
+      };
+      changePauses(simulation, medication, { pauses: [...medication.pauses, pause], change });
+    }),
 
-  /** Moves one time of the first schedule. */
-  moveTime: async (simulation: Simulation, { index, minutes }: StepOf<'moveTime'>) => {
-    const medication = selectMedication(simulation, index);
-    if (!medication) {
-      return;
-    }
-    const regimen = getRegimen(simulation, medication);
-    const [schedule, ...otherSchedules] = regimen.schedules;
-    const oldTime = selectByIndex(schedule.times, index);
-    if (oldTime && schedule.type !== 'interval') {
-      const newTime = formatTime(parseTime(oldTime) + minutesToMilliseconds(minutes));
-      const times = uniq([...without(schedule.times, oldTime), newTime]).sort();
-      const schedules = [{ ...schedule, times }, ...otherSchedules];
-      await saveRegimen(simulation, medication, { ...regimen, schedules });
-    }
-  },
-
-  setStatus: async (simulation: Simulation, { index, status }: StepOf<'setStatus'>) => {
-    const medication = selectMedication(
-      simulation,
-      index,
-      status === 'active' ? 'archived' : 'active',
-    );
-    if (medication) {
-      await openAppAndRun(simulation, services => {
-        const now = services.clock.getNow();
-        medication.status = status;
-        medication.pauses =
-          status === 'active'
-            ? medication.pauses.map(({ start, end }) => ({ start, end: Math.min(end, now) }))
-            : [...medication.pauses, { start: now, end: Infinity }];
-        return status === 'deleted'
-          ? app.deleteMedication(services, medication.id)
-          : app.setMedicationStatus(services, { medicationId: medication.id, status });
+  restoreMedication: (simulation: Simulation, { index }: StepOf<'restoreMedication'>) =>
+    runMedicationCommand(simulation, { index, status: 'archived' }, async (medication, now) => {
+      const change = await app.restoreMedication(simulation, medication.id);
+      changePauses(simulation, medication, {
+        pauses: endPause(medication, change?.pauseId, now),
+        change,
       });
-    }
-  },
+    }),
 
-  refill: async (simulation: Simulation, { index, amount }: StepOf<'refill'>) => {
-    const medication = selectMedication(simulation, index);
-    if (medication && medication.initialStockCount !== null) {
-      await openAppAndRun(simulation, services => {
+  deleteMedication: (simulation: Simulation, step: StepOf<'deleteMedication'>) =>
+    runMedicationCommand(simulation, step, medication => {
+      medication.isDeleted = true;
+      return app.deleteMedication(simulation, medication.id);
+    }),
+
+  refillStock: (simulation: Simulation, { index, amount }: StepOf<'refillStock'>) =>
+    runMedicationCommand(simulation, { index }, async medication => {
+      if (medication.initialStockCount !== null) {
         medication.refilledAmount += amount;
-        return app.refillStock(services, { medicationId: medication.id, amount });
-      });
+        await app.refillStock(simulation, { medicationId: medication.id, amount });
+      }
+    }),
+
+  toggleHomeTime: (simulation: Simulation, step: StepOf<'toggleHomeTime'>) =>
+    runMedicationCommand(simulation, step, (medication, now) => {
+      if (!medication.keepsHomeTime) {
+        return medication.zones.length > 1 ? keepHomeTime(simulation, medication, now) : undefined;
+      }
+      const { timeZone } = simulation;
+      medication.keepsHomeTime = false;
+      moveToZone(simulation, medication, { zone: timeZone, timeZone });
+      return app.followLocalTime(simulation, medication.id);
+    }),
+
+  undo: async (simulation: Simulation) => {
+    const { undo, appLifecycle } = simulation;
+    if (undo && appLifecycle.isForeground()) {
+      await runCommand(simulation, undo.run);
+      if (isSynced(simulation)) {
+        checkUndo(simulation, undo.before);
+      }
     }
   },
 };

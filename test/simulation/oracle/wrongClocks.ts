@@ -1,0 +1,108 @@
+// Neither the app nor the oracle knows which of two clock readings is right. Both trust the later
+// reading, until the clock jumps over most of the time that it had gone back.
+import { millisecondsInHour } from 'date-fns/constants';
+
+import type { Observation, SimulationState } from '../simulationState';
+import type { MedicationModel } from './model';
+import { updateTimeline } from './timeline';
+
+/** The clock went back to `toAt` after the observation `before`. */
+export type Rollback = { before: Observation; toAt: number };
+
+const listEntryInstants = ({ regimens, zones, pauses }: MedicationModel) => [
+  ...regimens.map(({ savedAt }) => savedAt),
+  ...zones.map(({ start }) => start),
+  ...pauses.flatMap(({ savedAt, resumedAt }) => [savedAt, resumedAt]),
+];
+
+/** Dates the entries of the time that `rollback` repeats just before `target`, in their order. */
+const redateEntries = (medication: MedicationModel, { before, toAt }: Rollback, target: number) => {
+  const latestFirst = uniq([
+    ...listEntryInstants(medication),
+    ...medication.regimens.map(({ start }) => start),
+  ])
+    .filter(instant => instant >= toAt && instant <= before.at)
+    .sort((first, second) => second - first);
+  const redate = (instant: number) =>
+    latestFirst.includes(instant) ? target - latestFirst.indexOf(instant) : instant;
+  medication.pauses = medication.pauses.map(pause => ({
+    ...pause,
+    savedAt: redate(pause.savedAt),
+    resumedAt: redate(pause.resumedAt),
+  }));
+  updateTimeline(medication, {
+    zones: medication.zones.map(version => ({ ...version, start: redate(version.start) })),
+    // A change that was saved earlier for a later day keeps that day, unless an edit followed it.
+    regimens: medication.regimens.map((version, index, versions) =>
+      version.savedAt < toAt && index === versions.length - 1
+        ? version
+        : { ...version, start: redate(version.start), savedAt: redate(version.savedAt) },
+    ),
+  });
+};
+
+/** Gives the entries of `medication` that `original` also has their dates there. */
+const restoreDates = (medication: MedicationModel, original: MedicationModel) => {
+  const findById = <Entry extends { id: unknown }>(entries: readonly Entry[], entry: Entry) =>
+    entries.find(({ id }) => id === entry.id) ?? entry;
+  medication.pauses = medication.pauses.map(pause => {
+    const { savedAt, resumedAt } = findById(original.pauses, pause);
+    return { ...pause, savedAt, resumedAt: Math.min(resumedAt, pause.resumedAt) };
+  });
+  updateTimeline(medication, {
+    zones: medication.zones.map(version => ({
+      ...version,
+      start: findById(original.zones, version).start,
+    })),
+    regimens: medication.regimens.map(version => {
+      const { start, savedAt } = findById(original.regimens, version);
+      return { ...version, start, savedAt };
+    }),
+  });
+};
+
+const hasEntryAfter = ({ medications, observation }: SimulationState, { before, toAt }: Rollback) =>
+  [
+    ...medications
+      .filter(({ isDeleted }) => !isDeleted)
+      .flatMap(listEntryInstants)
+      .filter(instant => instant <= before.at),
+    ...observation.doses.map(({ scheduledAt, actedAt }) => Number(scheduledAt && actedAt)),
+  ].some(instant => instant > toAt);
+
+/** Updates the model for the current clock reading. Returns the rollback that it undoes, if any. */
+export const recordClockChange = (state: SimulationState) => {
+  const { clock, medications, rollbacks } = state;
+  const now = clock.getNow();
+  let before = state.observation;
+  let undoneRollback: Rollback | undefined;
+  for (const rollback of rollbacks.toReversed()) {
+    const fromAt = rollback.before.at;
+    const isUndone =
+      now >= fromAt - millisecondsInHour &&
+      Math.min(now, fromAt) - before.at > (fromAt - rollback.toAt) / 2;
+    if (isUndone) {
+      undoneRollback = rollback;
+      before = rollback.before;
+      for (const medication of medications) {
+        redateEntries(medication, rollback, fromAt);
+        restoreDates(
+          medication,
+          before.medications.find(({ id }) => id === medication.id) ?? medication,
+        );
+      }
+    }
+    if (isUndone || now >= fromAt) {
+      rollbacks.splice(rollbacks.indexOf(rollback), 1);
+    }
+  }
+  if (now < before.at) {
+    const rollback = { before, toAt: now };
+    // Without an entry of the user, nothing shows that the time after `now` has really passed.
+    if (hasEntryAfter(state, rollback)) {
+      rollbacks.push(rollback);
+    }
+    medications.forEach(medication => redateEntries(medication, rollback, now));
+  }
+  return undoneRollback;
+};
