@@ -40,3 +40,16 @@ it('follows the clock format and the first weekday of the region', async () => {
 
   expect(describeSchedule(schedule)).toBe('Mon, Sun at 20:30');
 });
+
+it.each([
+  [1, 'Каждый час'],
+  [21, 'Каждый 21 час'],
+  [24, 'Ежедневно в 08:00'],
+  [31 * 24, 'Раз в 31 день в 08:00'],
+  [7 * 24, 'Раз в неделю в 08:00'],
+  [21 * 7 * 24, 'Раз в 21 неделю в 08:00'],
+])('describes an interval of %i h in Russian as "%s"', async (intervalHours, expected) => {
+  await applyTestLocale('ru-RU');
+
+  expect(describeSchedule(buildIntervalSchedule(intervalHours, FIRST_DOSE))).toBe(expected);
+});
