@@ -20,7 +20,7 @@ import { SearchField } from '../shared/ui/fields/SearchField';
 import { Gutter } from '../shared/ui/layout/Gutter';
 import { Screen } from '../shared/ui/layout/Screen';
 import { DoseSheet } from '../widgets/dose/DoseSheet';
-import { JournalFilterChips } from '../widgets/journal/JournalFilterChips';
+import { JournalFilterControl } from '../widgets/journal/JournalFilterControl';
 import { JournalList } from '../widgets/journal/JournalList';
 import { MedicationFilter } from '../widgets/journal/MedicationFilter';
 import { ReadingSheet } from '../widgets/journal/ReadingSheet';
@@ -105,7 +105,10 @@ export const JournalScreen = ({
           />
         </Gutter>
       )}
-      <JournalFilterChips value={criteria.filter} onChange={filter => updateCriteria({ filter })} />
+      <JournalFilterControl
+        value={criteria.filter}
+        onChange={filter => updateCriteria({ filter })}
+      />
       {(isMedicationSheetOpen || criteria.medicationId !== null) && (
         <MedicationFilter
           medicationId={criteria.medicationId}

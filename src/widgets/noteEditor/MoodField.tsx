@@ -26,7 +26,7 @@ export const MoodField = () => {
 
   return (
     <Field label={t('mood.label')} hint={field.value === null ? undefined : t('mood.clearHint')}>
-      <WrappingRow role="radiogroup" aria-label={t('mood.label')}>
+      <WrappingRow role="radiogroup" aria-label={t('mood.label')} style={styles.row}>
         {MOOD_RATINGS.map(rating => {
           const isSelected = rating === field.value;
           const word = t(`moods.rating${rating}`);
@@ -58,6 +58,7 @@ export const MoodField = () => {
 };
 
 const styles = StyleSheet.create({
+  row: { gap: spacing.xs },
   cell: {
     flexGrow: 1,
     alignItems: 'center',

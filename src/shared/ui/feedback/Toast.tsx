@@ -17,6 +17,9 @@ import { Icon } from '../primitives/Icon';
 import { TONE_ICONS } from '../primitives/toneIcons';
 import type { ToastOptions } from './useShowToast';
 
+/** Fits the longest translated word. With less room, Undo wraps below the message. */
+const MIN_MESSAGE_WIDTH = 144;
+
 type ToastProps = ToastOptions & {
   onClose: () => void;
 };
@@ -43,7 +46,7 @@ export const Toast = ({ message, tone = 'success', onUndo, onClose }: ToastProps
       <View role="status" style={[styles.toast, { backgroundColor: colors[foreground] }]}>
         <Icon icon={TONE_ICONS[tone]} color={onSolid} />
         <View style={isLargeText ? styles.stackedContent : styles.content}>
-          <AppText color={onSolid} style={styles.message}>
+          <AppText color={onSolid} style={[styles.message, !isLargeText && styles.inlineMessage]}>
             {message}
           </AppText>
           {onUndo && (
@@ -69,9 +72,10 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     borderRadius: radii.card,
   },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   stackedContent: { flex: 1 },
   message: { flexShrink: 1, paddingLeft: spacing.md, paddingVertical: spacing.sm },
+  inlineMessage: { flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH },
   undoButton: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { describeDoseStatus } from '../../../features/doses/describeDose';
 import { formatAmount } from '../../../features/medications/amounts';
 import { formatMedicationLabel } from '../../../features/medications/medication';
+import { spacing } from '../../../shared/theme/tokens';
 import type { CalendarDate } from '../../../shared/time/calendarDate';
 import { Button } from '../../../shared/ui/controls/Button';
 import { AppText } from '../../../shared/ui/primitives/AppText';
@@ -30,6 +32,7 @@ export const ActionDoseRow = ({ row, today, actions }: ActionDoseRowProps) => {
 
   const getButtonProps = (action: 'take' | 'snooze' | 'skip') => ({
     isCompact: action !== 'take',
+    style: hasSnooze && (action === 'take' ? styles.flexibleButton : styles.flexibleTextButton),
     isDisabled: isAnswered,
     label: t(`actions.${action}`),
     accessibilityLabel: t(`actions.${action}Label`, labelValues),
@@ -82,3 +85,9 @@ export const ActionDoseRow = ({ row, today, actions }: ActionDoseRowProps) => {
     </>
   );
 };
+
+// Three buttons share the free width, so that translated labels fit in one row.
+const styles = StyleSheet.create({
+  flexibleButton: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  flexibleTextButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});

@@ -13,25 +13,34 @@ type LineActionsProps = {
   replacement?: ReactNode;
 };
 
-/** The buttons below a `MedicationLine`. */
+/** The buttons below a `MedicationLine`. Their indent shrinks before they wrap. */
 export const LineActions = ({ children, replacement }: LineActionsProps) => {
   const isReplaced = Boolean(replacement);
+  const indent = useIsLargeText() ? 0 : TEXT_INSET - spacing.lg;
   return (
-    <View style={[styles.container, useIsLargeText() && styles.fullWidth]}>
+    <View style={styles.container}>
+      <View style={[styles.indent, { width: indent }]} />
       <WrappingRow aria-hidden={isReplaced} style={[styles.buttons, isReplaced && styles.hidden]}>
         {children}
       </WrappingRow>
       {isReplaced && (
-        <View style={[StyleSheet.absoluteFill, styles.replacement]}>{replacement}</View>
+        <View style={[StyleSheet.absoluteFill, styles.replacement, { left: indent }]}>
+          {replacement}
+        </View>
       )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  container: { marginLeft: TEXT_INSET, marginRight: spacing.sm, marginBottom: spacing.sm },
-  fullWidth: { marginLeft: spacing.lg },
-  buttons: { gap: 0 },
+  container: {
+    flexDirection: 'row',
+    marginLeft: spacing.lg,
+    marginRight: spacing.sm,
+    marginBottom: spacing.sm,
+  },
+  indent: { flexShrink: 1 },
+  buttons: { flexGrow: 1, gap: 0, maxWidth: '100%' },
   hidden: { opacity: 0 },
   replacement: { justifyContent: 'center' },
 });

@@ -11,6 +11,7 @@ import { Icon } from '../../../shared/ui/primitives/Icon';
 import type { IconComponent } from '../../../shared/ui/primitives/types';
 
 const SEPARATOR = ' · ';
+const LINE_COUNT = 2;
 const LARGE_TEXT_LINE_COUNT = 3;
 
 type SummaryLineProps = Pick<ViewProps, 'style'> & {
@@ -22,7 +23,7 @@ type SummaryLineProps = Pick<ViewProps, 'style'> & {
   onPress: () => void;
 };
 
-/** The one line to which a section or a banner collapses. */
+/** The row to which a section or a banner collapses. */
 export const SummaryLine = ({
   tone,
   icon,
@@ -33,7 +34,7 @@ export const SummaryLine = ({
   style,
 }: SummaryLineProps) => {
   const color = tones[tone].foreground;
-  const lineCount = useIsLargeText() ? LARGE_TEXT_LINE_COUNT : 1;
+  const lineCount = useIsLargeText() ? LARGE_TEXT_LINE_COUNT : LINE_COUNT;
   return (
     <AppPressable aria-expanded={isExpanded} onPress={onPress} style={[styles.line, style]}>
       <Icon icon={icon} color={color} />
@@ -53,7 +54,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   text: { flex: 1 },
 });

@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, type ScrollViewInstance } from 'react-native';
 
 import { JOURNAL_FILTERS, type JournalFilter } from '../../features/journal/journalEntry';
-import { ChoiceChips } from '../../shared/ui/controls/ChoiceChips';
-import { Gutter } from '../../shared/ui/layout/Gutter';
+import { spacing } from '../../shared/theme/tokens';
+import { SegmentedControl } from '../../shared/ui/controls/SegmentedControl';
 
-type JournalFilterChipsProps = {
+type JournalFilterControlProps = {
   value: JournalFilter;
   onChange: (filter: JournalFilter) => void;
 };
 
 /** Scrolls instead of wrapping, so that large text leaves the screen's height to the list. */
-export const JournalFilterChips = ({ value, onChange }: JournalFilterChipsProps) => {
+export const JournalFilterControl = ({ value, onChange }: JournalFilterControlProps) => {
   const { t } = useTranslation('journal');
   const scrollViewRef = useRef<ScrollViewInstance>(null);
 
-  // Saving a note can select the last chip while it is outside the viewport.
+  // Saving a note can select the last segment while it is outside the viewport.
   useEffect(() => {
     if (value === JOURNAL_FILTERS.at(-1)) {
       scrollViewRef.current?.scrollToEnd();
@@ -30,22 +30,22 @@ export const JournalFilterChips = ({ value, onChange }: JournalFilterChipsProps)
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
+      contentContainerStyle={styles.content}
     >
-      <Gutter>
-        <ChoiceChips
-          accessibilityLabel={t('filterLabel')}
-          options={JOURNAL_FILTERS.map(filter => ({
-            value: filter,
-            label: t(`filters.${filter}`),
-          }))}
-          value={value}
-          onChange={onChange}
-        />
-      </Gutter>
+      <SegmentedControl
+        accessibilityLabel={t('filterLabel')}
+        options={JOURNAL_FILTERS.map(filter => ({
+          value: filter,
+          label: t(`filters.${filter}`),
+        }))}
+        value={value}
+        onChange={onChange}
+      />
     </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
+  content: { flexGrow: 1, flexDirection: 'column', paddingHorizontal: spacing.md },
 });
