@@ -1,9 +1,12 @@
 import { differenceBy } from 'es-toolkit';
+import { sql } from 'kysely';
 
 import type { Database } from '../../../shared/database/schema';
+import { selectJsonArray } from '../../../shared/database/selectJsonArray';
 import type { DataServices } from '../../../shared/services/services';
 import { addCalendarDays, getStartOfDate, toCalendarDate } from '../../../shared/time/calendarDate';
 import { getUtcOffsetMinutes } from '../../../shared/time/utcOffset';
+import { roundAmount } from '../../medications/amounts';
 import type { Dose } from '../dose';
 import { deleteDoses, insertNewDoses } from '../doseRows';
 import { isRevisableMiss, type DoseFacts } from '../projection/doseFacts';
@@ -24,14 +27,34 @@ const COMPARED_COLUMNS = [
   'isOptional',
 ] as const;
 
+type ComparedRow = Pick<Dose, (typeof COMPARED_COLUMNS)[number]>;
+
 /** Returns the range of the stored pending doses: a week, and the first dose after it. */
 export const getStoredRange = (now: number): ProjectionRange => ({
   end: getStartOfDate(addCalendarDays(toCalendarDate(now), STORED_DAY_COUNT + 1)),
   extraCount: 1,
 });
 
-const getComparisonKey = (dose: Pick<Dose, (typeof COMPARED_COLUMNS)[number]>): string =>
-  COMPARED_COLUMNS.map(column => dose[column]).join();
+/** Reads the rows as one JSON text, which is several times as fast as reading them one by one. */
+const listPendingRows = async (transaction: Database): Promise<ComparedRow[]> => {
+  const query = sql`select * from doseEvent where state = 'pending'`;
+  const { rows } = await transaction
+    .selectNoFrom(selectJsonArray<ComparedRow>(COMPARED_COLUMNS, query).as('rows'))
+    .executeTakeFirstOrThrow();
+  return (JSON.parse(rows) as ComparedRow[]).map(row => ({
+    ...row,
+    amount: roundAmount(row.amount),
+  }));
+};
+
+/** Returns those of `rows` that `otherRows` lack, or hold with other values. */
+const subtractRows = <Row extends ComparedRow>(rows: Row[], otherRows: ComparedRow[]): Row[] => {
+  const otherRowById = new Map(otherRows.map(row => [row.id, row]));
+  return rows.filter(row => {
+    const otherRow = otherRowById.get(row.id);
+    return COMPARED_COLUMNS.some(column => row[column] !== otherRow?.[column]);
+  });
+};
 
 const listRevisableMisses = (facts: DoseFacts): Dose[] =>
   [...facts.outcomeById.values()].filter(outcome => isRevisableMiss(outcome, facts));
@@ -42,11 +65,7 @@ const storeProjection = async (
   now: number,
   elapsedState: 'missed' | 'unknown',
 ): Promise<void> => {
-  const pendingRows = await transaction
-    .selectFrom('doseEvent')
-    .select(COMPARED_COLUMNS)
-    .where('state', '=', 'pending')
-    .execute();
+  const pendingRows = await listPendingRows(transaction);
 
   const expectedDoses: Dose[] = [];
   const replacedMisses: Dose[] = [];
@@ -58,9 +77,9 @@ const storeProjection = async (
     }
   }
 
-  const obsoleteRows = differenceBy(pendingRows, expectedDoses, getComparisonKey);
+  const obsoleteRows = subtractRows(pendingRows, expectedDoses);
   await deleteDoses(transaction, [...obsoleteRows, ...replacedMisses]);
-  await insertNewDoses(transaction, differenceBy(expectedDoses, pendingRows, getComparisonKey));
+  await insertNewDoses(transaction, subtractRows(expectedDoses, pendingRows));
 };
 
 /** Records changes of the clock and the time zone, then the missed and the pending doses. */
