@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { DEFERRED_QUERY_META } from '../../shared/services/deferredQuery';
-import { enableWhileVisible } from '../../shared/services/enableWhileVisible';
+import { useEnabledWhileVisible } from '../../shared/navigation/useEnabledWhileVisible';
 import type { DataServices } from '../../shared/services/services';
 import { useServices } from '../../shared/services/ServicesContext';
 import { getAdherence, getInsights } from './getInsights';
@@ -11,7 +11,6 @@ const usePeriodQuery = <Data>(
   name: string,
   loadData: (services: DataServices, dayCount: number) => Promise<Data>,
   dayCount: number,
-  isVisible: boolean,
 ) => {
   const services = useServices();
   return useQuery({
@@ -19,15 +18,14 @@ const usePeriodQuery = <Data>(
     queryFn: () => loadData(services, dayCount),
     placeholderData: keepPreviousData,
     meta: DEFERRED_QUERY_META,
-    enabled: enableWhileVisible(isVisible),
+    enabled: useEnabledWhileVisible(),
   });
 };
 
-export const useAdherence = (dayCount: number, isVisible: boolean) =>
-  usePeriodQuery('adherence', getAdherence, dayCount, isVisible);
+export const useAdherence = (dayCount: number) =>
+  usePeriodQuery('adherence', getAdherence, dayCount);
 
-export const useInsights = (dayCount: number, isVisible: boolean) =>
-  usePeriodQuery('insights', getInsights, dayCount, isVisible);
+export const useInsights = (dayCount: number) => usePeriodQuery('insights', getInsights, dayCount);
 
 export const useStreak = () => {
   const { database } = useServices();

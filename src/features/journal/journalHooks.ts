@@ -1,6 +1,6 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { enableWhileVisible } from '../../shared/services/enableWhileVisible';
+import { useEnabledWhileVisible } from '../../shared/navigation/useEnabledWhileVisible';
 import { useServices } from '../../shared/services/ServicesContext';
 import { getJournalPage } from './getJournalPage';
 import { isSearch, type JournalCriteria, type JournalCursor } from './journalEntry';
@@ -9,7 +9,7 @@ import { findMatches, loadSearchIndex } from './journalSearch';
 
 export type JournalPagesQuery = ReturnType<typeof useJournalPages>;
 
-export const useJournalPages = (criteria: JournalCriteria, isVisible: boolean) => {
+export const useJournalPages = (criteria: JournalCriteria) => {
   const { database } = useServices();
   // The index is cached until the next sync, so typing does not load it again.
   const indexQuery = {
@@ -29,15 +29,15 @@ export const useJournalPages = (criteria: JournalCriteria, isVisible: boolean) =
     initialPageParam: null as JournalCursor | null,
     getNextPageParam: page => page.nextCursor,
     placeholderData: keepPreviousData,
-    enabled: enableWhileVisible(isVisible),
+    enabled: useEnabledWhileVisible(),
   });
 };
 
-export const useFutureIntake = (isVisible: boolean) => {
+export const useFutureIntake = () => {
   const { clock, database } = useServices();
   return useQuery({
     queryKey: ['futureIntake'],
     queryFn: async () => (await findFutureIntake(database, clock.getNow())) ?? null,
-    enabled: enableWhileVisible(isVisible),
+    enabled: useEnabledWhileVisible(),
   });
 };

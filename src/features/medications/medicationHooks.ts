@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
-import { enableWhileVisible } from '../../shared/services/enableWhileVisible';
+import { useEnabledWhileVisible } from '../../shared/navigation/useEnabledWhileVisible';
 import { useServices } from '../../shared/services/ServicesContext';
 import type { Medication } from './medication';
 import { findMedication, listMedications } from './medicationQueries';
@@ -13,7 +12,7 @@ export const useMedications = () => {
   return useQuery({
     queryKey: ['medications'],
     queryFn: () => listMedications(services),
-    enabled: enableWhileVisible(useIsFocused()),
+    enabled: useEnabledWhileVisible(),
   });
 };
 

@@ -1,20 +1,19 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useDeferredValue, useId } from 'react';
 
+import { useEnabledWhileVisible } from '../../shared/navigation/useEnabledWhileVisible';
 import { useServices } from '../../shared/services/ServicesContext';
 import { loadCourseStates, type CourseState } from './courseStates';
 import type { PauseInput } from './pauseCommands';
 import { previewPause, proposePause } from './previewPause';
 
-/** Loads and renders at low priority, after the list that shows the states has been drawn. */
+/** Renders at low priority, after the list that shows the states has been drawn. */
 export const useCourseStates = (): Map<string, CourseState> | undefined => {
   const services = useServices();
   const { data } = useQuery({
     queryKey: ['courseStates'],
     queryFn: () => loadCourseStates(services),
-    subscribed: useDeferredValue(useIsFocused(), false),
-    gcTime: Infinity,
+    enabled: useEnabledWhileVisible(),
   });
   return useDeferredValue(data);
 };

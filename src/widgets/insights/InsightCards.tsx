@@ -1,5 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
-
 import { useAdherence, useInsights } from '../../features/insights/insightsHooks';
 import { QueryContent } from '../../shared/ui/feedback/QueryContent';
 import { Skeleton } from '../../shared/ui/feedback/Skeleton';
@@ -13,9 +11,8 @@ type InsightCardsProps = {
 };
 
 export const InsightCards = ({ dayCount }: InsightCardsProps) => {
-  const isFocused = useIsFocused();
-  const adherenceQuery = useAdherence(dayCount, isFocused);
-  const insightsQuery = useInsights(dayCount, isFocused);
+  const adherenceQuery = useAdherence(dayCount);
+  const insightsQuery = useInsights(dayCount);
 
   return (
     <QueryContent query={adherenceQuery} skeleton={ADHERENCE_SKELETON}>

@@ -1,10 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 
 import type { JournalCriteria } from '../../features/journal/journalEntry';
 import { useFutureIntake, useJournalPages } from '../../features/journal/journalHooks';
-import { useIsForeground } from '../../shared/services/useIsForeground';
 import { QueryContent } from '../../shared/ui/feedback/QueryContent';
 import { buildJournalItems, type JournalItem } from './buildJournalItems';
 import { JournalItemList, type JournalListHandlers } from './JournalItemList';
@@ -16,12 +14,9 @@ type JournalListProps = JournalListHandlers & {
 };
 
 export const JournalList = ({ criteria, scrollTarget, ...handlers }: JournalListProps) => {
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const isVisible = isFocused && isForeground;
   const listRef = useRef<FlashListRef<JournalItem>>(null);
-  const { data: futureIntake = null } = useFutureIntake(isVisible);
-  const pagesQuery = useJournalPages(criteria, isVisible);
+  const { data: futureIntake = null } = useFutureIntake();
+  const pagesQuery = useJournalPages(criteria);
   const { data, hasNextPage, isRefetching, refetch, fetchNextPage } = pagesQuery;
   const items = useMemo(
     () => buildJournalItems(data?.pages.flatMap(page => page.entries) ?? []),
