@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import {
   addMedication,
@@ -6,6 +6,8 @@ import {
   completeOnboarding,
   enterMedication,
   getButton,
+  getField,
+  selectScheduleKind,
 } from './support/appActions';
 import { test } from './support/fixtures';
 
@@ -13,8 +15,6 @@ import { test } from './support/fixtures';
 test.use({ viewport: { width: 390, height: 844 - 47 - 34 } });
 
 test.beforeEach(({ page }) => completeOnboarding(page));
-
-const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 test('the name, strength, amount and time fit one screen', async ({ page }) => {
   await enterMedication(page, 'Lisinopril');
@@ -27,8 +27,7 @@ test('the name, strength, amount and time fit one screen', async ({ page }) => {
 
 test('a taper of four steps fits one screen', async ({ page }) => {
   await enterMedication(page, 'Prednisone');
-  await clickButton(page, /^How often/);
-  await page.getByRole('radio', { name: /^Taper/ }).click();
+  await selectScheduleKind(page, 'Taper in steps');
 
   for (const number of [2, 3, 4]) {
     await clickButton(page, 'Add a step');

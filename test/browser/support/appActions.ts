@@ -3,6 +3,9 @@ import { expect, type Download, type Locator, type Page } from '@playwright/test
 export const getButton = (scope: Page | Locator, name: string | RegExp): Locator =>
   scope.getByRole('button', { name, exact: true });
 
+export const getField = (page: Page, name: string): Locator =>
+  page.getByRole('textbox', { name, exact: true });
+
 export const getHeading = (page: Page, name: string): Locator =>
   page.getByRole('heading', { name, exact: true });
 
@@ -31,6 +34,12 @@ export const enterMedication = async (page: Page, name: string): Promise<void> =
   await openTab(page, 'Medications');
   await clickButton(page, 'Add medication');
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
+};
+
+export const selectScheduleKind = async (page: Page, label: string): Promise<void> => {
+  await clickButton(page, /^How often/);
+  await page.getByRole('radio', { name: label }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 };
 
 export const addMedication = async (page: Page, name: string): Promise<void> => {
