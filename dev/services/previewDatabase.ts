@@ -1,4 +1,3 @@
-import { delay } from 'es-toolkit';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
@@ -13,6 +12,9 @@ const ERASURE_PATTERN = /^(drop|vacuum)\b/;
 // The limit keeps the replay short and the log well inside the localStorage quota.
 const MAX_LOG_CHARACTER_COUNT = 500_000;
 
+const waitForPaint = () =>
+  new Promise<void>(resolve => requestAnimationFrame(() => setTimeout(resolve)));
+
 /** Opens a sql.js connection that stores each commit in the browser before it resolves. */
 export const openPreviewConnection = async (): Promise<ExecuteSql> => {
   const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
@@ -21,9 +23,7 @@ export const openPreviewConnection = async (): Promise<ExecuteSql> => {
   const connectionPragmas: Statement[] = [];
   let unsavedWrites: Statement[] = [];
   let isInTransaction = false;
-  // On a phone every statement returns in a later task, so the screen is drawn between a command
-  // and its sync. Here only the statement after a commit does, which keeps bulk work fast.
-  let nextTask = Promise.resolve();
+  let pendingPaint = Promise.resolve();
   let logCharacterCount = JSON.stringify(statements).length;
 
   const runStatement = ({ sql, parameters }: Statement) => handle.run(sql, parameters);
@@ -52,7 +52,7 @@ export const openPreviewConnection = async (): Promise<ExecuteSql> => {
   statements.forEach(runStatement);
 
   return async (sql, parameters) => {
-    await nextTask;
+    await pendingPaint;
     if (sql === 'rollback') {
       unsavedWrites = [];
       isInTransaction = false;
@@ -72,8 +72,9 @@ export const openPreviewConnection = async (): Promise<ExecuteSql> => {
     if (committedWrites.some(write => WRITE_PATTERN.test(write.sql))) {
       await saveWrites(committedWrites);
     }
-    if (sql === 'commit') {
-      nextTask = delay(0);
+    // A phone draws the result of a tap while the sync runs. A browser has one thread for both.
+    if (sql === 'commit' && window.event instanceof UIEvent) {
+      pendingPaint = waitForPaint();
     }
     return rows;
   };
