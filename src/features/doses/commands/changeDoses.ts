@@ -1,9 +1,9 @@
 import { keyBy, partition } from 'es-toolkit';
+import { sql } from 'kysely';
 
 import { insertRows } from '../../../shared/database/insertRows';
 import type { Database } from '../../../shared/database/schema';
 import type { Medication } from '../../medications/medication';
-import { updateMedicationRow } from '../../medications/medicationCommands';
 import type { NamedDose } from '../dose';
 import { deleteDoses, writeDoses } from '../doseRows';
 import { adjustStock } from './adjustStock';
@@ -42,6 +42,18 @@ const writeSnoozes = async (transaction: Database, changes: DoseChange[], now: n
   }
 };
 
+/** Writes `stockCount` and `limitReminderAt` of all `medications` in one statement. */
+const writeMedicationStates = async (transaction: Database, medications: Medication[]) => {
+  const rows = medications.map(
+    ({ id, stockCount, limitReminderAt }) => sql`(${id}, ${stockCount}, ${limitReminderAt})`,
+  );
+  if (rows.length > 0) {
+    await sql`
+      update medication set stockCount = column2, limitReminderAt = column3
+      from (values ${sql.join(rows)}) where id = column1`.execute(transaction);
+  }
+};
+
 /**
  * Writes `changes` of doses of `medications`, with their snoozes and their effect on the stock.
  * Every action of the user on a dose ends here.
@@ -52,6 +64,7 @@ export const changeDoses = async (
   { medications, now }: { medications: Medication[]; now: number },
 ): Promise<void> => {
   const writtenDoses: NamedDose[] = [];
+  const changedMedications: Medication[] = [];
   for (const medication of Object.values(keyBy(medications, ({ id }) => id))) {
     let { stockCount, limitReminderAt } = medication;
     for (const change of changes.filter(
@@ -68,10 +81,11 @@ export const changeDoses = async (
       }
     }
     if (stockCount !== medication.stockCount || limitReminderAt !== medication.limitReminderAt) {
-      await updateMedicationRow(transaction, medication.id, { stockCount, limitReminderAt });
+      changedMedications.push({ ...medication, stockCount, limitReminderAt });
     }
   }
 
+  await writeMedicationStates(transaction, changedMedications);
   await deleteDoses(transaction, changes.filter(change => !change.after).map(getChangedDose));
   await writeDoses(transaction, writtenDoses);
   await writeSnoozes(transaction, changes, now);
