@@ -2,6 +2,7 @@ import './DateTimePicker.css';
 
 import { format, parse, set } from 'date-fns';
 import { useState, type SyntheticEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 
 import type { DateTimePickerProps } from '../../src/shared/services/nativeComponents';
@@ -20,6 +21,7 @@ export const DateTimePicker = ({
   onConfirm,
   onDismiss,
 }: DateTimePickerProps) => {
+  const { t } = useTranslation();
   const formatValue = (date: Date) => format(date, INPUT_FORMATS[mode]);
   const [text, setText] = useState(formatValue(value));
   // Android's time picker ignores the limits, so they apply to dates only.
@@ -50,9 +52,9 @@ export const DateTimePicker = ({
           />
           <div>
             <button type="button" onClick={onDismiss}>
-              Cancel
+              {t('cancel')}
             </button>
-            <button type="submit">Done</button>
+            <button type="submit">{t('done')}</button>
           </div>
         </form>
       </div>
