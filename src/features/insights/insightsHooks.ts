@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { DEFERRED_QUERY_META } from '../../shared/services/deferredQuery';
 import { useEnabledWhileVisible } from '../../shared/navigation/useEnabledWhileVisible';
+import { DEFERRED_QUERY_META } from '../../shared/services/deferredQuery';
 import type { DataServices } from '../../shared/services/services';
 import { useServices } from '../../shared/services/ServicesContext';
 import { getAdherence, getInsights } from './getInsights';
