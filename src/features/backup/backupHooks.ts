@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { COMMAND_META } from '../../shared/services/commandMutation';
@@ -54,6 +54,13 @@ export const useBackupPicker = () => {
   return { pickBackup, percent, backup: data, error, reset };
 };
 
+/** A hidden screen would keep the data of a removed query for good, so its queries are reset. */
+const clearInactiveQueries = (queryClient: QueryClient): void => {
+  queryClient.removeQueries({ predicate: query => query.getObserversCount() === 0 });
+  const hiddenQueries = queryClient.getQueryCache().findAll({ type: 'inactive' });
+  void queryClient.resetQueries({ predicate: query => hiddenQueries.includes(query) });
+};
+
 /**
  * Wraps a command that replaces all data; the caller shows its error. The sync refetches only the
  * queries on screen, so this drops the other cached results and the inputs of earlier commands.
@@ -68,7 +75,7 @@ export const useReplaceDataCommand = <Input = void>(
     mutationFn: (input: Input) => command(services, input),
     meta: COMMAND_META,
     onSuccess: () => {
-      queryClient.removeQueries({ type: 'inactive' });
+      clearInactiveQueries(queryClient);
       queryClient.getMutationCache().clear();
       onSuccess();
     },

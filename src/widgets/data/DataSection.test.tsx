@@ -105,6 +105,23 @@ describe('Restore', () => {
     expect(await listMedicationNames()).toEqual(['Lisinopril']);
   });
 
+  it('shows the restored medications on a tab that was visited before', async () => {
+    await pressControl('Back');
+    await pressControl('Medications', 'tab');
+    await screen.findByRole('button', { name: 'More for Lisinopril' });
+    await pressControl('Today', 'tab');
+    await pressControl('Settings');
+    await pickFile(BACKUP_TEXT);
+    await findText('Restore this backup?');
+
+    await pressControl('Replace my data');
+
+    await findText('Your backup was restored.');
+    await pressControl('Back');
+    await pressControl('Medications', 'tab');
+    expect(await screen.findByRole('button', { name: /^More for Warfarin/ })).toBeOnTheScreen();
+  });
+
   it('says when the file could not be opened', async () => {
     jest.spyOn(app.fileSystem, 'pickFile').mockRejectedValue(new Error('EIO'));
 
