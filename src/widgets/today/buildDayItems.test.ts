@@ -137,6 +137,16 @@ describe('an answered dose', () => {
     expect(unpinFinishedGroups(pinnedDoses, doses, app.clock.getNow())).toEqual({});
   });
 
+  it('is listed as logged once the other dose of its time is missed', async () => {
+    const app = await startDay(['08:00']);
+    await app.addMedication({ name: 'Aspirin' });
+    const takenDoses = await app.pinAfter(() => app.takeDose('08:00', app.medication));
+
+    const pinnedDoses = await app.pinAfter(() => app.advanceClock('10:01'), takenDoses);
+
+    expect(await app.listRows({ pinnedDoses })).toEqual(['logged', 'actionDose 08:00']);
+  });
+
   it('is unpinned by Undo', async () => {
     const app = await startDay(['08:00']);
     const { changes } = await app.takeDose('08:00');

@@ -16,6 +16,10 @@ const isAnswered = (before: ProjectedDose, dose: ProjectedDose, now: number): bo
   (isLogged(dose) ||
     (dose.snoozedUntil !== before.snoozedUntil && getDoseStatus(dose, now) === 'snoozed'));
 
+/** The layout of such a dose would count it as missed although it was answered. */
+const isExpired = (before: ProjectedDose, now: number): boolean =>
+  before.state === 'pending' && getDoseStatus(before, now) === 'missed';
+
 /** Returns those of `candidates` that `doses` show as taken, skipped or snoozed since. */
 export const pinAnsweredDoses = (
   candidates: PinnedDoses,
@@ -25,7 +29,7 @@ export const pinAnsweredDoses = (
   keyBy(
     doses.flatMap(dose => {
       const before = candidates[dose.id];
-      return before && isAnswered(before, dose, now) ? before : [];
+      return before && isAnswered(before, dose, now) && !isExpired(before, now) ? before : [];
     }),
     dose => dose.id,
   );
