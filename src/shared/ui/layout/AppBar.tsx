@@ -10,6 +10,9 @@ import { useIsLargeText } from '../accessibility/useIsLargeText';
 import { IconButton } from '../controls/IconButton';
 import { AppText } from '../primitives/AppText';
 
+/** The bar does not scroll, so a long title must leave room for the content. */
+const MAX_TITLE_LINE_COUNT = 3;
+
 type AppBarProps = {
   title: string;
   color: ColorName;
@@ -22,7 +25,12 @@ export const AppBar = ({ title, color, onBack, action }: AppBarProps) => {
   const isLargeText = useIsLargeText();
   // Paper truncates a string title to one line.
   const wrappingTitle = (
-    <AppText role="heading" variant={onBack || isLargeText ? 'title' : 'headline'} color={color}>
+    <AppText
+      role="heading"
+      numberOfLines={MAX_TITLE_LINE_COUNT}
+      variant={onBack || isLargeText ? 'title' : 'headline'}
+      color={color}
+    >
       {title}
     </AppText>
   );
