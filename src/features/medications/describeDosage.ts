@@ -7,7 +7,7 @@ import { describeCourse, formatDateForTarget, type TextTarget } from '../schedul
 import type { Schedule, ScheduleOf } from '../schedules/schedule';
 import { formatAmount } from './amounts';
 import { formatMedicationLabel, getDoseAmount, type Medication } from './medication';
-import { getEffectiveDate, getMinGapMs, type RegimenFields } from './regimen';
+import { getEffectiveDate, getMinGapMs, type Limits, type RegimenFields } from './regimen';
 
 /** A line can contain commas. */
 const LINE_SEPARATOR = '; ';
@@ -79,9 +79,7 @@ export const summarizeDosage = (dosage: Dosage, today: CalendarDate): string[] =
   );
 
 /** Returns a line for the minimum gap and one for the daily maximum, where they are set. */
-export const describeLimits = (
-  limits: Pick<RegimenFields, 'minGapHours' | 'maxPerDay' | 'doseUnit'>,
-): string[] =>
+export const describeLimits = (limits: Limits): string[] =>
   compact([
     limits.minGapHours !== null &&
       i18n.t('schedules:limits.minGap', { duration: formatDuration(getMinGapMs(limits)) }),

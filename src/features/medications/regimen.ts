@@ -21,6 +21,10 @@ export const REGIMEN_FIELDS = [
 
 export type RegimenFields = Pick<Regimen, (typeof REGIMEN_FIELDS)[number]>;
 
+export const LIMIT_FIELDS = ['minGapHours', 'maxPerDay', 'doseUnit'] as const;
+
+export type Limits = Pick<Regimen, (typeof LIMIT_FIELDS)[number]>;
+
 export const REGIMEN_COLUMNS = [
   ...REGIMEN_FIELDS,
   'id',

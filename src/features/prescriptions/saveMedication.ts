@@ -3,10 +3,11 @@ import { pick } from 'es-toolkit';
 import type { Database, MedicationRow } from '../../shared/database/schema';
 import type { DataServices } from '../../shared/services/services';
 import { getStartOfDate, type CalendarDate } from '../../shared/time/calendarDate';
+import { postponeLimitReminder } from '../doses/commands/limitReminder';
 import { findDoseFacts } from '../doses/projection/loadDoseFacts';
 import type { Medication } from '../medications/medication';
 import { updateMedicationRow } from '../medications/medicationCommands';
-import { REGIMEN_FIELDS, type RegimenFields } from '../medications/regimen';
+import { LIMIT_FIELDS, REGIMEN_FIELDS, type RegimenFields } from '../medications/regimen';
 import { changeRegimen, insertRegimen } from './changeRegimen';
 
 const DETAIL_FIELDS = [
@@ -91,6 +92,11 @@ export const writeMedication = async (
     await correctLabel(transaction, stored, input);
   }
   await changeRegimen(transaction, input.id, pick(input, REGIMEN_FIELDS), { now, effectiveFrom });
+
+  const hasNewLimits = LIMIT_FIELDS.some(field => input[field] !== stored[field]);
+  if (hasNewLimits && stored.limitReminderAt !== null && stored.limitReminderAt > now) {
+    await postponeLimitReminder(transaction, input.id, stored.limitReminderAt);
+  }
 };
 
 /**

@@ -1,4 +1,4 @@
-import { setLimitReminder } from '../../../src/features/doses/commands/stateCommands';
+import { setLimitReminder } from '../../../src/features/doses/commands/limitReminder';
 import { editIntake, takeUnscheduledDose } from '../../../src/features/doses/commands/takeCommands';
 import { updateProfile } from '../../../src/features/profile/profile';
 import { buildSchedule, parseLocalTime } from '../../support/builders';

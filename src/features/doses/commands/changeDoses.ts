@@ -11,7 +11,12 @@ import { adjustStock } from './adjustStock';
 type ChangedDose = NamedDose & { snoozedUntil?: number | null };
 
 /** `before` is absent for a dose that is created, and `after` for one that is deleted. */
-export type DoseChange = { before?: ChangedDose; after?: ChangedDose };
+export type DoseChange = {
+  before?: ChangedDose;
+  after?: ChangedDose;
+  /** The medication's `limitReminderAt` before an intake, which clears it. Undo restores it. */
+  limitReminderAt?: number | null;
+};
 
 export const getChangedDose = ({ before, after }: DoseChange): ChangedDose => {
   const dose = after ?? before;

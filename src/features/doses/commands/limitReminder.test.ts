@@ -1,6 +1,7 @@
 import { buildSchedule, parseLocalTime } from '../../../../test/support/builders';
 import { startWithSchedules } from '../../../../test/support/startWithSchedules';
 import { requestLimitReminder, undoLimitReminder } from './limitReminder';
+import { undoDoseChanges } from './stateCommands';
 import { takeUnscheduledDose } from './takeCommands';
 
 /** Takes a dose at 07:00 with a gap of 4 hours, and at `time` asks for a reminder at its end. */
@@ -16,6 +17,9 @@ const requestReminderAt = async (time: string, type: 'prn' | 'daily') => {
     reminder: await app.runCommand(requestLimitReminder, { medicationId, doseId, remindAt }),
   };
 };
+
+const takeAnyway = app =>
+  app.runCommand(takeUnscheduledDose, { medicationId: app.medication.id, isWarningAccepted: true });
 
 it.each([
   ['an as-needed dose', '08:30', 'prn'],
@@ -36,6 +40,37 @@ it('does not sound after Undo', async () => {
   await app.advanceClock('11:10');
 
   expect(app.listDeliveryTimes()).toEqual([]);
+});
+
+it('does not sound after another intake', async () => {
+  const { app } = await requestReminderAt('08:30', 'prn');
+
+  await takeAnyway(app);
+  await app.advanceClock('13:00');
+
+  expect(app.listDeliveryTimes()).toEqual([]);
+});
+
+it('sounds when the intake that cancelled it is undone', async () => {
+  const { app } = await requestReminderAt('08:30', 'prn');
+  const { changes } = await takeAnyway(app);
+
+  await app.runCommand(undoDoseChanges, changes);
+  await app.advanceClock('11:10');
+
+  expect(app.listDeliveryTimes()).toEqual(['2027-03-01 11:00']);
+});
+
+it.each([
+  ['a longer minimum gap', { minGapHours: 6 }, '2027-03-01 13:00'],
+  ['a new daily maximum', { maxPerDay: 1 }, '2027-03-02 07:00'],
+])('waits for %s', async (_, limits, expectedTime) => {
+  const { app } = await requestReminderAt('08:30', 'prn');
+
+  await app.editMedication(app.medication, limits);
+  await app.advanceClock('2027-03-02 08:00');
+
+  expect(app.listDeliveryTimes()).toEqual([expectedTime]);
 });
 
 it('makes a dose without a reminder due at that time', async () => {

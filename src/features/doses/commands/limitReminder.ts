@@ -1,11 +1,22 @@
+import type { Database } from '../../../shared/database/schema';
 import type { DataServices } from '../../../shared/services/services';
+import { updateMedicationRow } from '../../medications/medicationCommands';
 import { isRequired } from '../dose';
 import { findDoseDetails } from '../doseQueries';
+import { findNextAllowedTime } from '../limits/findNextAllowedTime';
+import { getDoseFacts } from '../projection/loadDoseFacts';
 import type { DoseChange } from './changeDoses';
-import { setLimitReminder, snoozeDoses, undoDoseChanges } from './stateCommands';
+import { snoozeDoses, undoDoseChanges } from './stateCommands';
+import { createUnscheduledDose } from './takeCommands';
 
 type LimitReminder =
   { kind: 'snooze'; changes: DoseChange[] } | { kind: 'notification'; medicationId: string };
+
+/** Asks for a notification at `remindAt` that the limits allow a dose again. Null cancels it. */
+export const setLimitReminder = (
+  { database }: DataServices,
+  { medicationId, remindAt }: { medicationId: string; remindAt: number | null },
+): Promise<void> => updateMedicationRow(database, medicationId, { limitReminderAt: remindAt });
 
 const isRemindedAt = async ({ clock, database }: DataServices, doseId: string, instant: number) => {
   const dose = (await findDoseDetails(database, doseId, clock.getNow()))?.dose;
@@ -40,3 +51,15 @@ export const undoLimitReminder = (
   reminder.kind === 'snooze'
     ? undoDoseChanges(services, reminder.changes)
     : setLimitReminder(services, { medicationId: reminder.medicationId, remindAt: null });
+
+/** Moves a reminder from `remindAt` to the first instant that the stored limits allow. */
+export const postponeLimitReminder = async (
+  transaction: Database,
+  medicationId: string,
+  remindAt: number,
+): Promise<void> => {
+  const { medication, intakes } = await getDoseFacts(transaction, remindAt, medicationId);
+  const intake = { ...createUnscheduledDose(medication, remindAt), actedAt: remindAt };
+  const limitReminderAt = findNextAllowedTime(medication, intake, intakes);
+  await updateMedicationRow(transaction, medicationId, { limitReminderAt });
+};

@@ -90,12 +90,6 @@ export const cancelSnooze = (services: DataServices, doseId: string): Promise<Do
       dose.state === 'pending' && dose.snoozedUntil !== null && { ...dose, snoozedUntil: null },
   );
 
-/** Asks for a notification at `remindAt` that the limits allow a dose again. Null cancels it. */
-export const setLimitReminder = (
-  { database }: DataServices,
-  { medicationId, remindAt }: { medicationId: string; remindAt: number | null },
-): Promise<void> => updateMedicationRow(database, medicationId, { limitReminderAt: remindAt });
-
 /**
  * Deletes the entry of a logged dose. An unscheduled dose is removed, and a scheduled one becomes
  * pending or missed.
@@ -146,13 +140,17 @@ export const undoDoseChanges = (
       now,
     );
     const detailsByDoseId = keyBy(allDetails, ({ dose }) => dose.id);
-    const reversals = changes.flatMap((change): DoseChange[] => {
-      const currentDose = detailsByDoseId[getChangedDose(change).id]?.dose;
+    const findCurrentDose = (change: DoseChange) =>
+      detailsByDoseId[getChangedDose(change).id]?.dose;
+    const revertibleChanges = changes.filter(change => {
+      const currentDose = findCurrentDose(change);
       const isUnchanged = (currentDose?.actedAt ?? null) === (change.after?.actedAt ?? null);
-      return isUnchanged && (currentDose || change.before)
-        ? [{ before: currentDose, after: change.before }]
-        : [];
+      return isUnchanged && (currentDose || change.before);
     });
+    const reversals = revertibleChanges.map(change => ({
+      before: findCurrentDose(change),
+      after: change.before,
+    }));
     const allFacts = await loadDoseFacts(
       transaction,
       now,
@@ -160,4 +158,10 @@ export const undoDoseChanges = (
     );
     const medications = allFacts.map(facts => facts.medication);
     await correctDoses(transaction, reversals, { medications, now });
+    for (const { limitReminderAt, ...change } of revertibleChanges) {
+      if (limitReminderAt && limitReminderAt > now) {
+        const { medicationId } = getChangedDose(change);
+        await updateMedicationRow(transaction, medicationId, { limitReminderAt });
+      }
+    }
   });

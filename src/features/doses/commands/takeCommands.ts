@@ -74,7 +74,11 @@ const recordIntake = async (
     return review;
   }
   const isNewDose = dose.scheduledAt === null && dose.state === 'pending';
-  const change = { before: isNewDose ? undefined : dose, after: review.takenDose };
+  const change = {
+    before: isNewDose ? undefined : dose,
+    after: review.takenDose,
+    limitReminderAt: medication.limitReminderAt,
+  };
   const changes = await correctDoses(transaction, [change, ...otherChanges], {
     medications: [medication],
     now,
@@ -189,7 +193,8 @@ export const takeDoses = (
       const review = reviewIntake(details, { nearbyIntakes, now }, { intakeAt });
       const isTimeCertain = canTake(dose, now) && (isOnTime || !isSuperseded(dose, now));
       if (review.status === 'accepted' && isTimeCertain) {
-        result.changes.push({ before: dose, after: review.takenDose });
+        const { limitReminderAt } = details.medication;
+        result.changes.push({ before: dose, after: review.takenDose, limitReminderAt });
         nearbyIntakes.push(review.takenDose);
       } else {
         result.unloggedDoseIds.push(dose.id);

@@ -6,14 +6,12 @@ import { maxBy, minBy } from 'es-toolkit';
 import { getDateAtOffset, type CalendarDate } from '../../../shared/time/calendarDate';
 import { truncateToMinute } from '../../../shared/time/wallTime';
 import { roundAmount, sumAmounts } from '../../medications/amounts';
-import { getMinGapMs, type RegimenFields } from '../../medications/regimen';
+import { getMinGapMs, type Limits } from '../../medications/regimen';
 import type { Intake } from './intake';
 
 const ON_TIME_WINDOW_MS = hoursToMilliseconds(2);
 /** Offsets this far apart show a date that travel has repeated. */
 const REPEATED_DATE_OFFSET_MINUTES = hoursToMinutes(12);
-
-export type Limits = Pick<RegimenFields, 'minGapHours' | 'maxPerDay' | 'doseUnit'>;
 
 type GapViolation = {
   /** The time of the nearest other intake, which follows a back-dated one. */

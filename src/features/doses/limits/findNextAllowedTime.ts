@@ -2,8 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { addCalendarDays, getStartOfDate, toCalendarDate } from '../../../shared/time/calendarDate';
 import { truncateToMinute } from '../../../shared/time/wallTime';
-import { getMinGapMs } from '../../medications/regimen';
-import { checkOverdose, type Limits } from './checkOverdose';
+import { getMinGapMs, type Limits } from '../../medications/regimen';
+import { checkOverdose } from './checkOverdose';
 import type { Intake } from './intake';
 
 /**
