@@ -11,6 +11,6 @@ import type { NativeComponents } from '../../src/shared/services/nativeComponent
  */
 export const fakeComponents: NativeComponents = {
   DateTimePicker: props => <View testID="date-time-picker" {...props} />,
-  LinearGradient: ({ style, children }) => <View style={style}>{children}</View>,
+  LinearGradient: ({ style }) => <View style={style} />,
   PulseCamera: props => <View testID="pulse-camera" {...props} />,
 };

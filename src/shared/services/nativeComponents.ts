@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 /** The mean of each colour channel of one camera frame, from 0 to 255. */
@@ -35,7 +35,6 @@ export type LinearGradientProps = {
   start: { x: number; y: number };
   end: { x: number; y: number };
   style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
 };
 
 export type NativeComponents = {

@@ -8,7 +8,7 @@ import type {
   JournalEntry,
 } from '../../features/journal/journalEntry';
 import { ADD_BUTTON_INSET } from '../../shared/ui/controls/AddButton';
-import { DayGroupHeader } from '../../shared/ui/lists/DayGroupHeader';
+import { DayGroupHeader } from '../../shared/ui/lists/DayGroup';
 import type { JournalItem } from './buildJournalItems';
 import { FutureIntakeBanner } from './FutureIntakeBanner';
 import { JournalEmptyState } from './JournalEmptyState';

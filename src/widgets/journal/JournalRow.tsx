@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { JournalEntry } from '../../features/journal/journalEntry';
 import { i18n } from '../../shared/i18n/i18n';
 import { spacing } from '../../shared/theme/tokens';
-import { DayGroupSegment } from '../../shared/ui/lists/DayGroupSegment';
+import { DayGroupSegment } from '../../shared/ui/lists/DayGroup';
 import { Divider } from '../../shared/ui/lists/Divider';
 import { DoseRow } from '../dose/DoseRow';
 import { JournalNoteRow } from './JournalNoteRow';

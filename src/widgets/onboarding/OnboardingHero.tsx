@@ -13,8 +13,8 @@ import { GradientBackground } from '../../shared/ui/layout/GradientBackground';
 import { useAndroidBack } from '../../shared/ui/overlays/useAndroidBack';
 import { AppText } from '../../shared/ui/primitives/AppText';
 import { Icon } from '../../shared/ui/primitives/Icon';
-import { Logo } from '../../shared/ui/primitives/Logo';
-import { DriftingGlows } from './DriftingGlows';
+import { AnimatedBackground } from './AnimatedBackground';
+import { Logo } from './Logo';
 
 const LOGO_SIZE = 72;
 
@@ -56,7 +56,7 @@ export const OnboardingHero = ({ step, onBack }: OnboardingHeroProps) => {
       <GradientBackground />
       <View style={styles.content}>
         <View style={styles.illustration}>
-          <DriftingGlows />
+          <AnimatedBackground />
           <View>
             {isFirstStep ? (
               <Logo size={LOGO_SIZE} />

@@ -7,8 +7,8 @@ import { useAppTheme } from '../../shared/theme/useAppTheme';
 import { AppPressable } from '../../shared/ui/primitives/AppPressable';
 import { AppText } from '../../shared/ui/primitives/AppText';
 import { Icon } from '../../shared/ui/primitives/Icon';
-import { Logo } from '../../shared/ui/primitives/Logo';
 import { buildSamplePayload } from './buildSamplePayload';
+import { Logo } from './Logo';
 
 type SampleNotificationProps = {
   showsNames: boolean;

@@ -1,4 +1,7 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ViewProps } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { useServices } from '../../services/ServicesContext';
 import type { ColorName } from '../../theme/palette';
@@ -8,7 +11,6 @@ import { AppPressable } from '../primitives/AppPressable';
 import { AppText } from '../primitives/AppText';
 import { Icon } from '../primitives/Icon';
 import type { IconComponent } from '../primitives/types';
-import { DelayedSpinner } from './DelayedSpinner';
 
 type ButtonVariant = 'primary' | 'tonal' | 'neutral' | 'destructive' | 'text' | 'onGradient';
 
@@ -23,6 +25,31 @@ const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?
 
 const LEFT = { x: 0, y: 0 };
 const RIGHT = { x: 1, y: 0 };
+
+const SPINNER_DELAY_MS = 1000;
+
+type DelayedSpinnerProps = {
+  color: ColorName;
+  /** Rendered until the delay elapses, so that a fast operation causes no flicker. */
+  placeholder: ReactNode;
+};
+
+const DelayedSpinner = ({ color, placeholder }: DelayedSpinnerProps) => {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  return isVisible ? (
+    <ActivityIndicator aria-label={t('loading')} color={colors[color]} size={sizes.smallIcon} />
+  ) : (
+    placeholder
+  );
+};
 
 type ButtonProps = {
   label: string;

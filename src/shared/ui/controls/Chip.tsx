@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing } from '../../theme/tokens';
-import { tones, type Tone } from '../../theme/tones';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { AppPressable } from '../primitives/AppPressable';
 import { AppText } from '../primitives/AppText';
@@ -20,8 +19,6 @@ type ChipProps = {
   isSelected?: boolean;
   /** Precedes the label. The check mark replaces it while the chip is selected. */
   icon?: IconComponent;
-  /** The fill while selected. */
-  tone?: Tone;
   /** Shows a remove button. */
   onRemove?: () => void;
   accessibilityLabel?: string;
@@ -37,14 +34,13 @@ export const Chip = ({
   role = 'button',
   isSelected = false,
   icon,
-  tone = 'primary',
   onRemove,
   accessibilityLabel = label,
 }: ChipProps) => {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const foreground = isSelected ? tones[tone].onSolid : 'onSurface';
-  const background = isSelected ? tones[tone].foreground : 'surfaceContainerHighest';
+  const foreground = isSelected ? 'onPrimary' : 'onSurface';
+  const background = isSelected ? 'primary' : 'surfaceContainerHighest';
   const leadingIcon = isSelected ? Check : icon;
 
   return (

@@ -1,13 +1,9 @@
-import type { Tone } from '../../theme/tones';
 import { WrappingRow } from '../layout/WrappingRow';
-import type { IconComponent, Option, OptionValue } from '../primitives/types';
+import type { ChoiceProps, OptionValue } from '../primitives/types';
 import { Chip } from './Chip';
 
-type ChoiceChipsProps<Value extends OptionValue> = {
-  accessibilityLabel: string;
-  options: readonly (Option<Value> & { icon?: IconComponent; tone?: Tone })[];
+type ChoiceChipsProps<Value extends OptionValue> = Omit<ChoiceProps<Value>, 'value'> & {
   value: Value | null;
-  onChange: (value: Value) => void;
 };
 
 export const ChoiceChips = <Value extends OptionValue>({
@@ -22,8 +18,6 @@ export const ChoiceChips = <Value extends OptionValue>({
         key={option.value}
         role="radio"
         label={option.label}
-        icon={option.icon}
-        tone={option.tone}
         isSelected={option.value === value}
         onPress={() => onChange(option.value)}
       />

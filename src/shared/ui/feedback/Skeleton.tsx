@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import type { DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -15,11 +14,10 @@ const INFINITE_REPEAT_COUNT = -1;
 
 type SkeletonProps = {
   height: number;
-  width?: DimensionValue;
 };
 
 /** A pulsing block with the size of the content that is loading. */
-export const Skeleton = ({ height, width = '100%' }: SkeletonProps) => {
+export const Skeleton = ({ height }: SkeletonProps) => {
   const { colors } = useAppTheme();
   const opacity = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -33,7 +31,7 @@ export const Skeleton = ({ height, width = '100%' }: SkeletonProps) => {
     <Animated.View
       style={[
         {
-          width,
+          width: '100%',
           height,
           borderRadius: radii.card,
           backgroundColor: colors.surfaceContainerHighest,

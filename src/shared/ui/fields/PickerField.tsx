@@ -9,11 +9,12 @@ import { sizes, spacing } from '../../theme/tokens';
 import { typography } from '../../theme/typography';
 import { useAppTheme } from '../../theme/useAppTheme';
 import type { Option, OptionValue } from '../primitives/types';
-import { Field, type FieldTexts } from './Field';
+import { Field } from './Field';
 import { FieldButton } from './FieldButton';
 import { InputFrame } from './InputFrame';
 
-type PickerFieldProps<Value extends OptionValue> = FieldTexts & {
+type PickerFieldProps<Value extends OptionValue> = {
+  label: string;
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
@@ -22,8 +23,6 @@ type PickerFieldProps<Value extends OptionValue> = FieldTexts & {
 /** A drop-down menu. On iOS, where the picker is a wheel, the field expands to show it. */
 export const PickerField = <Value extends OptionValue>({
   label,
-  hint,
-  error,
   options,
   value,
   onChange,
@@ -60,8 +59,8 @@ export const PickerField = <Value extends OptionValue>({
   );
 
   return (
-    <Field label={label} hint={hint} error={error}>
-      <InputFrame isFocused={isWheelOpen} hasError={Boolean(error)}>
+    <Field label={label}>
+      <InputFrame isFocused={isWheelOpen}>
         {isWheel ? (
           <FieldButton
             label={label}

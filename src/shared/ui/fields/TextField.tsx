@@ -1,6 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, useState, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { sizes, spacing } from '../../theme/tokens';
@@ -25,7 +24,6 @@ export type TextFieldProps = FieldTexts &
     ref?: Ref<TextInputInstance>;
   };
 
-/** `counter` defaults to the character count in a `multiline` field with a `maxLength`. */
 export const TextField = ({
   label,
   hint,
@@ -35,13 +33,10 @@ export const TextField = ({
   isBare,
   ...props
 }: TextFieldProps) => {
-  const { t } = useTranslation();
   const { colors, dark: isDark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const Input = use(SheetContext) ? SheetTextInput : TextInput;
-  const { multiline, maxLength, value = '', onFocus, onBlur } = props;
-  const defaultCounter =
-    multiline && maxLength ? t('characterCount', { length: value.length, maxLength }) : undefined;
+  const { multiline, onFocus, onBlur } = props;
 
   const frame = (
     <InputFrame isFocused={isFocused} hasError={Boolean(error)}>
@@ -73,7 +68,7 @@ export const TextField = ({
   return isBare ? (
     frame
   ) : (
-    <Field label={label} hint={hint} error={error} counter={counter ?? defaultCounter}>
+    <Field label={label} hint={hint} error={error} counter={counter}>
       {frame}
     </Field>
   );

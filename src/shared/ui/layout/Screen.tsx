@@ -11,9 +11,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
 import { AppBar } from './AppBar';
-import { GradientBackground } from './GradientBackground';
+import { GradientBackground, StatusBarBackground } from './GradientBackground';
 import { ScreenStatusBar } from './ScreenStatusBar';
-import { StatusBarBackground } from './StatusBarBackground';
 
 /** Keeps the error line of the focused field visible above the keyboard. */
 const FOCUSED_FIELD_MARGIN = sizes.touchTarget;

@@ -2,22 +2,54 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { use, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { selectionTiming } from '../../theme/motion';
 import { radii, spacing } from '../../theme/tokens';
 import { useAppTheme } from '../../theme/useAppTheme';
+import { IconButton } from '../controls/IconButton';
+import { AppText } from '../primitives/AppText';
 import { Overlay } from './Overlay';
 import { SheetContext } from './SheetContext';
-import { SheetHeader } from './SheetHeader';
 
 // The library's default background presents itself to screen readers as a slider.
 const SheetBackground = ({ style }: BottomSheetBackgroundProps) => {
   const { colors } = useAppTheme();
   return (
     <View style={[style, styles.background, { backgroundColor: colors.surfaceContainerLow }]} />
+  );
+};
+
+/** The header does not scroll, so a long title must leave room for the content. */
+const MAX_TITLE_LINE_COUNT = 4;
+
+/** The draggable part of a sheet. BottomSheet passes no custom props to it, hence the context. */
+const SheetHeader = () => {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const sheet = use(SheetContext);
+
+  return (
+    sheet && (
+      <View style={styles.header}>
+        <View style={[styles.handle, { backgroundColor: colors.outline }]} />
+        <View style={styles.titleRow}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={MAX_TITLE_LINE_COUNT}
+            style={styles.title}
+          >
+            {sheet.title}
+          </AppText>
+          <IconButton icon={X} accessibilityLabel={t('close')} onPress={sheet.onClose} />
+        </View>
+      </View>
+    )
   );
 };
 
@@ -87,4 +119,13 @@ const styles = StyleSheet.create({
   container: { flex: 1, pointerEvents: 'box-none' },
   background: { borderTopLeftRadius: radii.surface, borderTopRightRadius: radii.surface },
   padded: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  header: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: radii.full },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  title: { flex: 1, marginVertical: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import Svg, { G, Path } from 'react-native-svg';
 
-import type { ColorName } from '../../theme/palette';
-import { useAppTheme } from '../../theme/useAppTheme';
+import type { ColorName } from '../../shared/theme/palette';
+import { useAppTheme } from '../../shared/theme/useAppTheme';
 
 type LogoProps = {
   size: number;

@@ -66,7 +66,7 @@ const Glow = ({ size, xRange, yRange, loopDurationMs }: GlowProps) => {
 };
 
 /** Render it first inside a parent that centers its children. */
-export const DriftingGlows = () => GLOWS.map(glow => <Glow key={glow.size} {...glow} />);
+export const AnimatedBackground = () => GLOWS.map(glow => <Glow key={glow.size} {...glow} />);
 
 const styles = StyleSheet.create({
   glow: { position: 'absolute', pointerEvents: 'none' },
