@@ -1,5 +1,6 @@
 import { parseLocalTime } from '../../../test/support/builders';
-import { applyPickerDate, createNoteTime, findNoteTimeError, toPickerDate } from './noteTime';
+import { toPickerDateTime } from '../../shared/time/pickerValues';
+import { applyPickerDate, createNoteTime, findNoteTimeError } from './noteTime';
 
 // The device is in New York.
 const BERLIN_NOON = createNoteTime(Date.parse('2027-03-01T12:00+01:00'), 60);
@@ -7,7 +8,9 @@ const BERLIN_NOON = createNoteTime(Date.parse('2027-03-01T12:00+01:00'), 60);
 const createPickerDate = (time: string) => new Date(parseLocalTime(time));
 
 it('opens the picker at the local time of a note from another zone', () => {
-  expect(toPickerDate(BERLIN_NOON)).toEqual(createPickerDate('12:00'));
+  expect(toPickerDateTime(BERLIN_NOON.createdAt, BERLIN_NOON.utcOffsetMinutes)).toEqual(
+    createPickerDate('12:00'),
+  );
 });
 
 it('reads the picked time in the zone of a note from another zone', () => {

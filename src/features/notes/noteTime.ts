@@ -13,11 +13,7 @@ export const createNoteTime = (createdAt: number, utcOffsetMinutes?: number | nu
   utcOffsetMinutes: utcOffsetMinutes ?? getUtcOffsetMinutes(createdAt),
 });
 
-/** Returns the date that a picker, which uses the device's zone, shows as the note's local time. */
-export const toPickerDate = ({ createdAt, utcOffsetMinutes }: NoteTime): Date =>
-  new Date(fromWallTime(toWallTime(createdAt, utcOffsetMinutes), null));
-
-/** The inverse of `toPickerDate`. When `time` is from another zone, the result keeps its offset. */
+/** The inverse of `toPickerDateTime`. A `time` from another zone keeps its offset. */
 export const applyPickerDate = (time: NoteTime, pickerDate: Date): NoteTime => {
   const isInDeviceZone = time.utcOffsetMinutes === getUtcOffsetMinutes(time.createdAt);
   const utcOffsetMinutes = isInDeviceZone ? null : time.utcOffsetMinutes;

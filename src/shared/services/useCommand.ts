@@ -24,3 +24,12 @@ export const useCommand = <Input = void, Result = void>(
     onError: () => showToast({ message: t('saveFailed'), tone: 'error' }),
   });
 };
+
+/** Like `useCommand`, for the `command` behind the Undo of a toast. */
+export const useUndoCommand = <Input>(
+  command: (services: Services, input: Input) => Promise<void>,
+) => {
+  const { t } = useTranslation();
+  const showToast = useShowToast();
+  return useCommand(command, () => showToast({ message: t('undone'), tone: 'neutral' }));
+};

@@ -5,10 +5,10 @@ import { useDoseReview } from '../../features/doses/doseHooks';
 import { useReminderStore } from '../../features/reminders/reminderHooks';
 import { dequeueReview } from '../../features/reminders/reminderStore';
 import { useIsForeground } from '../../shared/services/useIsForeground';
+import { useCloseOnLoadError } from '../../shared/ui/overlays/useCloseOnLoadError';
 import { DoseSheet } from './DoseSheet';
 import { StandaloneIntakeDialogs } from './IntakeDialogs';
 import { createTakeRequest } from './intakeRequest';
-import { useCloseOnLoadError } from './useCloseOnLoadError';
 
 type DoseReviewProps = {
   doseId: string;

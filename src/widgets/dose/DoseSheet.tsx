@@ -14,13 +14,13 @@ import { truncateToMinute } from '../../shared/time/wallTime';
 import { Button } from '../../shared/ui/controls/Button';
 import { Banner } from '../../shared/ui/feedback/Banner';
 import { Sheet } from '../../shared/ui/overlays/Sheet';
+import { useCloseOnLoadError } from '../../shared/ui/overlays/useCloseOnLoadError';
 import { DoseFacts } from './DoseFacts';
 import { DoseMenu } from './DoseMenu';
 import { ExtraDoseFlow } from './ExtraDoseFlow';
 import { IntakeDialogs } from './IntakeDialogs';
 import { createEditRequest } from './intakeRequest';
 import { SnoozeOptions } from './SnoozeOptions';
-import { useCloseOnLoadError } from './useCloseOnLoadError';
 import { useDoseStateActions } from './useDoseStateActions';
 import { useIntakeFlow } from './useIntakeFlow';
 

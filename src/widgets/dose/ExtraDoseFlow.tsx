@@ -1,7 +1,7 @@
 import { useExtraDoseProposal } from '../../features/doses/doseHooks';
+import { useCloseOnLoadError } from '../../shared/ui/overlays/useCloseOnLoadError';
 import { StandaloneIntakeDialogs } from './IntakeDialogs';
 import { createUnscheduledRequest } from './intakeRequest';
-import { useCloseOnLoadError } from './useCloseOnLoadError';
 
 type ExtraDoseFlowProps = {
   medicationId: string;

@@ -5,10 +5,10 @@ import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import { useToday } from '../../shared/time/useNow';
 import { Button } from '../../shared/ui/controls/Button';
 import { Dialog } from '../../shared/ui/overlays/Dialog';
+import { QuestionDialog } from '../../shared/ui/overlays/QuestionDialog';
 import { IntakeForm } from './IntakeForm';
 import { IntakeTimeDialog } from './IntakeTimeDialog';
 import { OverdoseDialog } from './OverdoseDialog';
-import { QuestionDialog } from './QuestionDialog';
 import { useIntakeFlow, type IntakeFlow, type IntakeStep } from './useIntakeFlow';
 
 type IntakeDialogsProps = {

@@ -4,8 +4,8 @@ import { getDisplayOffset, getOnTimeAt, type ProjectedDose } from '../../feature
 import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
 import { useToday } from '../../shared/time/useNow';
 import { Button } from '../../shared/ui/controls/Button';
+import { QuestionDialog } from '../../shared/ui/overlays/QuestionDialog';
 import { createTakeRequest, type IntakeRequest } from './intakeRequest';
-import { QuestionDialog } from './QuestionDialog';
 
 type IntakeTimeDialogProps = {
   dose: ProjectedDose;

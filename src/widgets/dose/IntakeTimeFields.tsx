@@ -3,15 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { setIntakeDate, setIntakeTime } from '../../features/doses/limits/intakeTime';
 import { formatDayHeading, formatTime } from '../../shared/locale/formatDateTime';
-import {
-  getDateAtOffset,
-  getStartOfDate,
-  MIN_DATE,
-  toCalendarDate,
-} from '../../shared/time/calendarDate';
+import { getDateAtOffset, MIN_DATE, toCalendarDate } from '../../shared/time/calendarDate';
 import { toClockTime } from '../../shared/time/clockTime';
+import { toPickerDate, toPickerDateTime } from '../../shared/time/pickerValues';
 import { useNow, useToday } from '../../shared/time/useNow';
-import { fromWallTime, toWallTime } from '../../shared/time/wallTime';
 import { DateTimeField } from '../../shared/ui/fields/DateTimeField';
 
 type IntakeTimeFieldsProps = {
@@ -36,10 +31,6 @@ export const IntakeTimeFields = ({
   const now = useNow();
   const [isDateChosen, setIsDateChosen] = useState(false);
 
-  // The pickers work in the device's time zone.
-  const toPickerValue = (instant: number) =>
-    new Date(fromWallTime(toWallTime(instant, utcOffsetMinutes), null));
-
   const handleTimeChange = (time: Date) =>
     onChange(
       setIntakeTime(intakeAt, toClockTime(time), {
@@ -60,17 +51,17 @@ export const IntakeTimeFields = ({
         label={t('form.time')}
         hint={utcOffsetMinutes === null ? undefined : t('otherTimeZone')}
         error={error}
-        value={toPickerValue(intakeAt)}
+        value={toPickerDateTime(intakeAt, utcOffsetMinutes)}
         valueText={formatTime(intakeAt, utcOffsetMinutes)}
         onChange={handleTimeChange}
       />
       <DateTimeField
         mode="date"
         label={t('form.date')}
-        value={toPickerValue(intakeAt)}
+        value={toPickerDateTime(intakeAt, utcOffsetMinutes)}
         valueText={formatDayHeading(getDateAtOffset(intakeAt, utcOffsetMinutes), today)}
-        minimumDate={new Date(getStartOfDate(MIN_DATE))}
-        maximumDate={toPickerValue(now)}
+        minimumDate={toPickerDate(MIN_DATE)}
+        maximumDate={toPickerDateTime(now, utcOffsetMinutes)}
         onChange={handleDateChange}
       />
     </>

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import { canSnooze, type ProjectedDose } from '../../features/doses/dose';
 import { formatDuration, formatRelativeDateTime } from '../../shared/locale/formatDateTime';
-import { useServices } from '../../shared/services/ServicesContext';
 import { setClockTime, toClockTime } from '../../shared/time/clockTime';
 import { useNow, useToday } from '../../shared/time/useNow';
 import { Chip } from '../../shared/ui/controls/Chip';
 import { Banner } from '../../shared/ui/feedback/Banner';
+import { useDateTimePicker } from '../../shared/ui/fields/useDateTimePicker';
 import { WrappingRow } from '../../shared/ui/layout/WrappingRow';
 import { AppText } from '../../shared/ui/primitives/AppText';
 
@@ -24,22 +24,16 @@ type SnoozeOptionsProps = {
 /** Offers the snoozes that end after the minimum gap and before the next dose, if there are any. */
 export const SnoozeOptions = ({ dose, onSnooze }: SnoozeOptionsProps) => {
   const { t } = useTranslation('doses');
-  const { DateTimePicker } = useServices().components;
   const today = useToday();
   const now = useNow();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [error, setError] = useState<string | null>(null);
   const earliestEnd = Math.max(now + millisecondsInMinute, dose.gapEndsAt ?? now);
 
-  if (!canSnooze(dose, now, earliestEnd)) {
-    return null;
-  }
   const isValidEnd = (end: number) => end >= earliestEnd && canSnooze(dose, now, end);
 
   const handlePickerConfirm = (value: Date) => {
     const time = toClockTime(value);
     const end = setClockTime(time > toClockTime(now) ? now : addDays(now, 1), time);
-    setIsPickerOpen(false);
     if (isValidEnd(end)) {
       onSnooze(end);
     } else if (end < earliestEnd) {
@@ -50,6 +44,17 @@ export const SnoozeOptions = ({ dose, onSnooze }: SnoozeOptionsProps) => {
       );
     }
   };
+
+  const { picker, openPicker } = useDateTimePicker({
+    mode: 'time',
+    title: t('snooze.pickerTitle'),
+    value: new Date(earliestEnd),
+    onConfirm: handlePickerConfirm,
+  });
+
+  if (!canSnooze(dose, now, earliestEnd)) {
+    return null;
+  }
 
   return (
     <>
@@ -65,18 +70,10 @@ export const SnoozeOptions = ({ dose, onSnooze }: SnoozeOptionsProps) => {
             onPress={() => onSnooze(now + durationMs)}
           />
         ))}
-        <Chip icon={Clock} label={t('snooze.chooseTime')} onPress={() => setIsPickerOpen(true)} />
+        <Chip icon={Clock} label={t('snooze.chooseTime')} onPress={openPicker} />
       </WrappingRow>
       {error !== null && <Banner tone="error" text={error} />}
-      {isPickerOpen && (
-        <DateTimePicker
-          mode="time"
-          title={t('snooze.pickerTitle')}
-          value={new Date(earliestEnd)}
-          onConfirm={handlePickerConfirm}
-          onDismiss={() => setIsPickerOpen(false)}
-        />
-      )}
+      {picker}
     </>
   );
 };

@@ -5,7 +5,7 @@ import {
   undoLimitReminder,
 } from '../../features/doses/commands/limitReminder';
 import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
-import { useCommand } from '../../shared/services/useCommand';
+import { useCommand, useUndoCommand } from '../../shared/services/useCommand';
 import { useToday } from '../../shared/time/useNow';
 import { useShowToast } from '../../shared/ui/feedback/useShowToast';
 import type { IntakeRequest } from './intakeRequest';
@@ -18,9 +18,7 @@ export const useLimitReminder = (
   const { t } = useTranslation('doses');
   const today = useToday();
   const showToast = useShowToast();
-  const undoCommand = useCommand(undoLimitReminder, () =>
-    showToast({ message: t('undone'), tone: 'neutral' }),
-  );
+  const undoCommand = useUndoCommand(undoLimitReminder);
 
   return useCommand(
     (services, remindAt: number) =>

@@ -4,7 +4,7 @@ import { getChangedDose, type DoseChange } from '../../features/doses/commands/c
 import { undoDoseChanges } from '../../features/doses/commands/stateCommands';
 import { formatMedicationLabel } from '../../features/medications/medication';
 import { formatTime } from '../../shared/locale/formatDateTime';
-import { useCommand } from '../../shared/services/useCommand';
+import { useUndoCommand } from '../../shared/services/useCommand';
 import type { Tone } from '../../shared/theme/tones';
 import { useShowToast } from '../../shared/ui/feedback/useShowToast';
 
@@ -32,9 +32,7 @@ const isGroupAction = (action: DoseAction) =>
 export const useUndoToast = () => {
   const { t } = useTranslation('doses');
   const showToast = useShowToast();
-  const undoCommand = useCommand(undoDoseChanges, () =>
-    showToast({ message: t('undone'), tone: 'neutral' }),
-  );
+  const undoCommand = useUndoCommand(undoDoseChanges);
 
   return (action: DoseAction, changes: DoseChange[]) => {
     if (!changes[0]) {

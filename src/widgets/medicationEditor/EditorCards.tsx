@@ -19,7 +19,7 @@ type EditorCardsProps = {
 };
 
 /** Every field, the most used first. */
-export const DetailCards = ({ onScrollToField }: EditorCardsProps) => {
+export const AllFieldCards = ({ onScrollToField }: EditorCardsProps) => {
   const { t } = useTranslation('editor');
   return (
     <>

@@ -24,7 +24,7 @@ import { useUnsavedChangesGuard } from '../../shared/ui/overlays/useUnsavedChang
 import { MedicationHistory } from '../medicationHistory/MedicationHistory';
 import { MedicationNotices } from '../medications/MedicationNotices';
 import { DraftProvider } from './DraftProvider';
-import { DetailCards, DoseChangeCards } from './EditorCards';
+import { AllFieldCards, DoseChangeCards } from './EditorCards';
 import { NextDoseLine } from './save/NextDoseLine';
 import { SaveButton } from './save/SaveButton';
 import { StatusActions } from './StatusActions';
@@ -107,7 +107,7 @@ export const MedicationEditor = ({
                 {view === 'doseChange' ? (
                   <DoseChangeCards onScrollToField={scrollToField} />
                 ) : (
-                  <DetailCards onScrollToField={scrollToField} />
+                  <AllFieldCards onScrollToField={scrollToField} />
                 )}
                 {medication && view === 'details' && (
                   <StatusActions

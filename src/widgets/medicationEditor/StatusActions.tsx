@@ -1,4 +1,3 @@
-import { PauseButton } from '../medications/PauseButton';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,8 @@ import { useCommand } from '../../shared/services/useCommand';
 import { Button } from '../../shared/ui/controls/Button';
 import { useShowToast } from '../../shared/ui/feedback/useShowToast';
 import { Gutter } from '../../shared/ui/layout/Gutter';
-import { Dialog } from '../../shared/ui/overlays/Dialog';
+import { QuestionDialog } from '../../shared/ui/overlays/QuestionDialog';
+import { PauseButton } from '../medications/PauseButton';
 import { StatusButton } from '../medications/StatusButton';
 import { usePauseCommands } from '../medications/usePauseCommands';
 
@@ -26,7 +26,7 @@ export const StatusActions = ({
   onStatusChanged,
   onDeleted,
 }: StatusActionsProps) => {
-  const { t } = useTranslation(['editor', 'common']);
+  const { t } = useTranslation('editor');
   const showToast = useShowToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const medication = useMedication(snapshot.id).data ?? snapshot;
@@ -56,26 +56,23 @@ export const StatusActions = ({
         label={t('delete.action')}
         onPress={() => setIsConfirming(true)}
       />
-      <Dialog
-        isOpen={isConfirming}
-        title={t('delete.title', { name })}
-        text={t(status === 'active' ? 'delete.text' : 'delete.archivedText')}
-        onClose={closeDialog}
-        buttons={
-          <>
-            {status === 'active' && (
-              <Button label={t('delete.keepHistory')} onPress={handleKeepHistory} />
-            )}
-            <Button
-              variant="destructive"
-              label={t('delete.deleteHistory')}
-              isLoading={deleteCommand.isPending}
-              onPress={() => deleteCommand.mutate(id)}
-            />
-            <Button variant="text" label={t('common:cancel')} onPress={closeDialog} />
-          </>
-        }
-      />
+      {isConfirming && (
+        <QuestionDialog
+          title={t('delete.title', { name })}
+          text={t(status === 'active' ? 'delete.text' : 'delete.archivedText')}
+          onCancel={closeDialog}
+        >
+          {status === 'active' && (
+            <Button label={t('delete.keepHistory')} onPress={handleKeepHistory} />
+          )}
+          <Button
+            variant="destructive"
+            label={t('delete.deleteHistory')}
+            isLoading={deleteCommand.isPending}
+            onPress={() => deleteCommand.mutate(id)}
+          />
+        </QuestionDialog>
+      )}
     </Gutter>
   );
 };

@@ -1,20 +1,15 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '../../shared/locale/formatDateTime';
-import { useServices } from '../../shared/services/ServicesContext';
 import { sizes, spacing } from '../../shared/theme/tokens';
-import {
-  getStartOfDate,
-  toCalendarDate,
-  type CalendarDate,
-  type DateRange,
-} from '../../shared/time/calendarDate';
+import { toCalendarDate, type CalendarDate, type DateRange } from '../../shared/time/calendarDate';
+import { toPickerDate } from '../../shared/time/pickerValues';
 import { IconButton } from '../../shared/ui/controls/IconButton';
+import { useDateTimePicker } from '../../shared/ui/fields/useDateTimePicker';
 import { AppPressable } from '../../shared/ui/primitives/AppPressable';
 import { AppText } from '../../shared/ui/primitives/AppText';
 import { Icon } from '../../shared/ui/primitives/Icon';
@@ -29,8 +24,6 @@ type MonthHeaderProps = {
 /** Names the month of `selectedDate`. It pages by month, and its title opens a date picker. */
 export const MonthHeader = ({ selectedDate, allowedRange, onSelect }: MonthHeaderProps) => {
   const { t } = useTranslation(['history', 'common']);
-  const { DateTimePicker } = useServices().components;
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const monthText = formatDate(selectedDate, 'monthYear');
 
   const selectIfAllowed = (date: CalendarDate) => {
@@ -39,10 +32,14 @@ export const MonthHeader = ({ selectedDate, allowedRange, onSelect }: MonthHeade
     }
   };
 
-  const handleConfirm = (day: Date) => {
-    setIsPickerOpen(false);
-    selectIfAllowed(toCalendarDate(day));
-  };
+  const { picker, openPicker } = useDateTimePicker({
+    mode: 'date',
+    title: t('calendar.chooseDate'),
+    value: toPickerDate(selectedDate),
+    minimumDate: toPickerDate(allowedRange.firstDate),
+    maximumDate: toPickerDate(allowedRange.lastDate),
+    onConfirm: day => selectIfAllowed(toCalendarDate(day)),
+  });
 
   return (
     <View style={styles.header}>
@@ -51,7 +48,7 @@ export const MonthHeader = ({ selectedDate, allowedRange, onSelect }: MonthHeade
           label: monthText,
           value: t('calendar.chooseDate'),
         })}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={openPicker}
         style={styles.titleButton}
       >
         <AppText variant="title" style={styles.title}>
@@ -73,17 +70,7 @@ export const MonthHeader = ({ selectedDate, allowedRange, onSelect }: MonthHeade
         accessibilityLabel={t('calendar.nextMonth')}
         onPress={() => selectIfAllowed(addCalendarMonths(selectedDate, 1))}
       />
-      {isPickerOpen && (
-        <DateTimePicker
-          mode="date"
-          title={t('calendar.chooseDate')}
-          value={new Date(getStartOfDate(selectedDate))}
-          minimumDate={new Date(getStartOfDate(allowedRange.firstDate))}
-          maximumDate={new Date(getStartOfDate(allowedRange.lastDate))}
-          onConfirm={handleConfirm}
-          onDismiss={() => setIsPickerOpen(false)}
-        />
-      )}
+      {picker}
     </View>
   );
 };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatMedicationLabel } from '../../features/medications/medication';
 import { usePauseProposal } from '../../features/prescriptions/courseHooks';
 import { Sheet } from '../../shared/ui/overlays/Sheet';
-import { useCloseOnLoadError } from '../dose/useCloseOnLoadError';
+import { useCloseOnLoadError } from '../../shared/ui/overlays/useCloseOnLoadError';
 import { PauseForm } from './pause/PauseForm';
 
 type PauseSheetProps = {

@@ -8,13 +8,12 @@ import { formatAmount, formatUnitName } from '../../features/medications/amounts
 import { formatMedicationLabel, type Medication } from '../../features/medications/medication';
 import { refillStock, undoRefill } from '../../features/medications/medicationCommands';
 import { MAX_AMOUNT } from '../../shared/database/schema';
-import { useCommand } from '../../shared/services/useCommand';
+import { useCommand, useUndoCommand } from '../../shared/services/useCommand';
 import { Button } from '../../shared/ui/controls/Button';
 import { useShowToast } from '../../shared/ui/feedback/useShowToast';
 import { FormTextField } from '../../shared/ui/fields/FormTextField';
 import { AMOUNT_INPUT_PROPS } from '../../shared/ui/fields/numberInputProps';
 import { Dialog } from '../../shared/ui/overlays/Dialog';
-import { useUndoCommand } from './useUndoCommand';
 
 type RefillDialogProps = {
   medication: Medication;

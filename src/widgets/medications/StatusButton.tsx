@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Medication } from '../../features/medications/medication';
 import { useDuplicateMedication } from '../../features/medications/medicationHooks';
 import { Button } from '../../shared/ui/controls/Button';
-import { RestoreDialog } from './RestoreDialog';
+import { DuplicateNameDialog } from './DuplicateNameDialog';
 import { usePauseCommands } from './usePauseCommands';
 
 type StatusButtonProps = {
@@ -44,7 +44,7 @@ export const StatusButton = ({ medication, onChanged }: StatusButtonProps) => {
         onPress={duplicate ? () => setIsConfirming(true) : restoreMedication}
       />
       {isConfirming && duplicate && (
-        <RestoreDialog
+        <DuplicateNameDialog
           medication={medication}
           duplicate={duplicate}
           onRestored={handleChanged}

@@ -11,10 +11,9 @@ import {
   type PauseChange,
   type PauseInput,
 } from '../../features/prescriptions/pauseCommands';
-import { useCommand } from '../../shared/services/useCommand';
+import { useCommand, useUndoCommand } from '../../shared/services/useCommand';
 import { useToday } from '../../shared/time/useNow';
 import { useShowToast } from '../../shared/ui/feedback/useShowToast';
-import { useUndoCommand } from './useUndoCommand';
 
 /** Returns the commands that stop and restart the doses of `medication`. Each offers Undo. */
 export const usePauseCommands = (medication: Medication, onSuccess?: () => void) => {

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { NoteValues } from '../../features/notes/noteSchemas';
-import { applyPickerDate, toPickerDate } from '../../features/notes/noteTime';
+import { applyPickerDate } from '../../features/notes/noteTime';
 import { formatDateLabel, formatTime } from '../../shared/locale/formatDateTime';
 import { getDateAtOffset, getStartOfDate, MIN_DATE } from '../../shared/time/calendarDate';
+import { toPickerDate, toPickerDateTime } from '../../shared/time/pickerValues';
 import { useToday } from '../../shared/time/useNow';
 import { DateTimeField } from '../../shared/ui/fields/DateTimeField';
 import { WrappingRow } from '../../shared/ui/layout/WrappingRow';
@@ -23,7 +24,7 @@ export const NoteTimeFields = () => {
   const { createdAt, utcOffsetMinutes } = field.value;
   const columnStyle = [styles.column, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
   const pickerProps = {
-    value: toPickerDate(field.value),
+    value: toPickerDateTime(createdAt, utcOffsetMinutes),
     onChange: (pickerDate: Date) => field.onChange(applyPickerDate(field.value, pickerDate)),
   };
 
@@ -35,7 +36,7 @@ export const NoteTimeFields = () => {
           mode="date"
           label={t('date')}
           valueText={formatDateLabel(getDateAtOffset(createdAt, utcOffsetMinutes), today)}
-          minimumDate={new Date(getStartOfDate(MIN_DATE))}
+          minimumDate={toPickerDate(MIN_DATE)}
           maximumDate={endOfDay(getStartOfDate(today))}
         />
       </View>

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { getTrailingRange } from '../../features/insights/periods';
 import { isRangeReversed, QUICK_RANGE_DAY_COUNTS } from '../../features/report/reportOptions';
 import { formatFullDate } from '../../shared/locale/formatDateTime';
-import { getStartOfDate, toCalendarDate, type DateRange } from '../../shared/time/calendarDate';
+import { toCalendarDate, type DateRange } from '../../shared/time/calendarDate';
+import { toPickerDate } from '../../shared/time/pickerValues';
 import { useToday } from '../../shared/time/useNow';
 import { ChoiceChips } from '../../shared/ui/controls/ChoiceChips';
 import { DateTimeField } from '../../shared/ui/fields/DateTimeField';
@@ -26,9 +27,9 @@ export const DateRangeCard = ({ range, onChange }: DateRangeCardProps) => {
     <DateTimeField
       mode="date"
       label={t(`range.${bound}`)}
-      value={new Date(getStartOfDate(range[bound]))}
+      value={toPickerDate(range[bound])}
       valueText={formatFullDate(range[bound])}
-      maximumDate={new Date(getStartOfDate(today))}
+      maximumDate={toPickerDate(today)}
       error={error}
       onChange={date => onChange({ ...range, [bound]: toCalendarDate(date) })}
     />

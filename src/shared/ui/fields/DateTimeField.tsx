@@ -1,12 +1,11 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
 
 import type { DateTimePickerProps } from '../../services/nativeComponents';
-import { useServices } from '../../services/ServicesContext';
 import { Field, type FieldTexts } from './Field';
 import { FieldButton } from './FieldButton';
 import { InputFrame } from './InputFrame';
+import { useDateTimePicker } from './useDateTimePicker';
 
 type DateTimeFieldProps = FieldTexts &
   Pick<DateTimePickerProps, 'mode' | 'value' | 'minimumDate' | 'maximumDate'> & {
@@ -23,13 +22,11 @@ export const DateTimeField = ({
   onChange,
   ...pickerProps
 }: DateTimeFieldProps) => {
-  const { DateTimePicker } = useServices().components;
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  const handleConfirm = (value: Date) => {
-    setIsPickerOpen(false);
-    onChange(value);
-  };
+  const { picker, isPickerOpen, openPicker } = useDateTimePicker({
+    ...pickerProps,
+    title: label,
+    onConfirm: onChange,
+  });
 
   return (
     <Field label={label} hint={hint} error={error}>
@@ -38,17 +35,10 @@ export const DateTimeField = ({
           label={label}
           valueText={valueText}
           icon={pickerProps.mode === 'date' ? Calendar : Clock}
-          onPress={() => setIsPickerOpen(true)}
+          onPress={openPicker}
         />
       </InputFrame>
-      {isPickerOpen && (
-        <DateTimePicker
-          {...pickerProps}
-          title={label}
-          onConfirm={handleConfirm}
-          onDismiss={() => setIsPickerOpen(false)}
-        />
-      )}
+      {picker}
     </Field>
   );
 };

@@ -1,25 +1,24 @@
 import { nextMonday } from 'date-fns/nextMonday';
 import { uniq } from 'es-toolkit';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getMaxEffectiveDate } from '../../../features/medications/form/createMedicationSchema';
 import { formatDateLabel, formatShortDate } from '../../../shared/locale/formatDateTime';
-import { useServices } from '../../../shared/services/ServicesContext';
 import {
   type CalendarDate,
   addCalendarDays,
   getStartOfDate,
   toCalendarDate,
 } from '../../../shared/time/calendarDate';
+import { toPickerDate } from '../../../shared/time/pickerValues';
 import { useToday } from '../../../shared/time/useNow';
 import { Chip } from '../../../shared/ui/controls/Chip';
 import { Banner } from '../../../shared/ui/feedback/Banner';
+import { useDateTimePicker } from '../../../shared/ui/fields/useDateTimePicker';
 import { WrappingRow } from '../../../shared/ui/layout/WrappingRow';
 import { AppText } from '../../../shared/ui/primitives/AppText';
-import { toPickerDate } from '../schedule/pickerValues';
 import { ScrollAnchor } from '../ScrollAnchor';
 import { useDraft } from '../useDraft';
 import { useEditorForm } from '../useEditorForm';
@@ -27,12 +26,10 @@ import { useEditorForm } from '../useEditorForm';
 /** Selects the day from which an edit applies: now, tomorrow, next Monday or any other day. */
 export const EffectiveDateField = () => {
   const { t } = useTranslation('editor');
-  const { DateTimePicker } = useServices().components;
   const today = useToday();
   const { control } = useEditorForm();
   const { changeDate } = useDraft();
   const { field, fieldState } = useController({ control, name: 'effectiveDate' });
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const presetDates = uniq([
     today,
     addCalendarDays(today, 1),
@@ -40,10 +37,16 @@ export const EffectiveDateField = () => {
   ]);
   const isPreset = presetDates.includes(changeDate);
 
-  const selectDate = (date: CalendarDate) => {
-    setIsPickerOpen(false);
-    field.onChange(date > today ? date : null);
-  };
+  const selectDate = (date: CalendarDate) => field.onChange(date > today ? date : null);
+
+  const { picker, openPicker } = useDateTimePicker({
+    mode: 'date',
+    title: t('change.title'),
+    value: toPickerDate(changeDate),
+    minimumDate: toPickerDate(today),
+    maximumDate: toPickerDate(getMaxEffectiveDate(today)),
+    onConfirm: value => selectDate(toCalendarDate(value)),
+  });
 
   return (
     <>
@@ -63,7 +66,7 @@ export const EffectiveDateField = () => {
             icon={Calendar}
             label={isPreset ? t('change.otherDay') : formatDateLabel(changeDate, today)}
             isSelected={!isPreset}
-            onPress={() => setIsPickerOpen(true)}
+            onPress={openPicker}
           />
         </WrappingRow>
       </ScrollAnchor>
@@ -78,17 +81,7 @@ export const EffectiveDateField = () => {
               })}
         </AppText>
       )}
-      {isPickerOpen && (
-        <DateTimePicker
-          mode="date"
-          title={t('change.title')}
-          value={toPickerDate(changeDate)}
-          minimumDate={toPickerDate(today)}
-          maximumDate={toPickerDate(getMaxEffectiveDate(today))}
-          onConfirm={value => selectDate(toCalendarDate(value))}
-          onDismiss={() => setIsPickerOpen(false)}
-        />
-      )}
+      {picker}
     </>
   );
 };

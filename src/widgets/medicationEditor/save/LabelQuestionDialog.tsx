@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../shared/ui/controls/Button';
-import { QuestionDialog } from '../../dose/QuestionDialog';
+import { QuestionDialog } from '../../../shared/ui/overlays/QuestionDialog';
 
 type LabelQuestionDialogProps = {
   oldName: string;

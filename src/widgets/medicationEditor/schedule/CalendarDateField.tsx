@@ -7,10 +7,10 @@ import {
   toCalendarDate,
   type CalendarDate,
 } from '../../../shared/time/calendarDate';
+import { toPickerDate } from '../../../shared/time/pickerValues';
 import { useToday } from '../../../shared/time/useNow';
 import { DateTimeField } from '../../../shared/ui/fields/DateTimeField';
 import type { FieldTexts } from '../../../shared/ui/fields/Field';
-import { toPickerDate } from './pickerValues';
 
 type CalendarDateFieldProps = FieldTexts & {
   value: CalendarDate | null;

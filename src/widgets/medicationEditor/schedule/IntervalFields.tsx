@@ -6,6 +6,7 @@ import { getIntervalTime } from '../../../features/medications/form/scheduleStar
 import { countsFromLastDose } from '../../../features/schedules/schedule';
 import { formatClockTime } from '../../../shared/locale/formatDateTime';
 import { toClockTime } from '../../../shared/time/clockTime';
+import { toPickerTime } from '../../../shared/time/pickerValues';
 import { SegmentedControl } from '../../../shared/ui/controls/SegmentedControl';
 import { DateTimeField } from '../../../shared/ui/fields/DateTimeField';
 import { Field } from '../../../shared/ui/fields/Field';
@@ -14,7 +15,6 @@ import { EditorTextField } from '../EditorTextField';
 import { FieldPair } from '../FieldPair';
 import { useDraft } from '../useDraft';
 import { USER_EDIT_OPTIONS, useEditorForm } from '../useEditorForm';
-import { toPickerTime } from './pickerValues';
 import { StartDateField } from './StartDateField';
 
 type IntervalFieldsProps = {

@@ -12,12 +12,12 @@ import { formatClockTime } from '../../../shared/locale/formatDateTime';
 import { useServices } from '../../../shared/services/ServicesContext';
 import { spacing } from '../../../shared/theme/tokens';
 import { toClockTime, type ClockTime } from '../../../shared/time/clockTime';
+import { toPickerTime } from '../../../shared/time/pickerValues';
 import { Button } from '../../../shared/ui/controls/Button';
 import { Chip } from '../../../shared/ui/controls/Chip';
 import { SegmentedControl } from '../../../shared/ui/controls/SegmentedControl';
 import { Field } from '../../../shared/ui/fields/Field';
 import { WrappingRow } from '../../../shared/ui/layout/WrappingRow';
-import { toPickerTime } from './pickerValues';
 
 /** The picker for a new time opens this long after the last time. */
 const NEW_TIME_OFFSET_HOURS = 4;

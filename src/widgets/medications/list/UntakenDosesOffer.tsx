@@ -9,7 +9,7 @@ import { spacing } from '../../../shared/theme/tokens';
 import { Button } from '../../../shared/ui/controls/Button';
 import { Banner } from '../../../shared/ui/feedback/Banner';
 import { useShowToast } from '../../../shared/ui/feedback/useShowToast';
-import { QuestionDialog } from '../../dose/QuestionDialog';
+import { QuestionDialog } from '../../../shared/ui/overlays/QuestionDialog';
 
 type UntakenDosesOfferProps = {
   medication: Medication;

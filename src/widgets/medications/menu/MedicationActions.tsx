@@ -4,9 +4,9 @@ import { formatMedicationLabel, type Medication } from '../../../features/medica
 import { Sheet } from '../../../shared/ui/overlays/Sheet';
 import { ExtraDoseFlow } from '../../dose/ExtraDoseFlow';
 import { CancelChangeDialog } from '../CancelChangeDialog';
+import { DuplicateNameDialog } from '../DuplicateNameDialog';
 import { PauseSheet } from '../PauseSheet';
 import { RefillDialog } from '../RefillDialog';
-import { RestoreDialog } from '../RestoreDialog';
 import { MedicationMenu } from './MedicationMenu';
 import type { MenuStep } from './menuStep';
 
@@ -42,7 +42,7 @@ export const MedicationActions = ({ medication, onClose }: MedicationActionsProp
       return <CancelChangeDialog medication={medication} onClose={onClose} />;
     case 'restore':
       return (
-        <RestoreDialog
+        <DuplicateNameDialog
           medication={medication}
           duplicate={step.duplicate}
           onRestored={onClose}

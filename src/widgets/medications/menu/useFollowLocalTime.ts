@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { followLocalTime, keepHomeTime } from '../../../features/doses/homeTime';
 import { formatMedicationLabel, type Medication } from '../../../features/medications/medication';
 import { useServices } from '../../../shared/services/ServicesContext';
-import { useCommand } from '../../../shared/services/useCommand';
+import { useCommand, useUndoCommand } from '../../../shared/services/useCommand';
 import { getUtcOffsetMinutes } from '../../../shared/time/utcOffset';
 import { useShowToast } from '../../../shared/ui/feedback/useShowToast';
-import { useUndoCommand } from '../useUndoCommand';
 
 /** Returns a function that moves the doses of `medication` from home time to local time. */
 export const useFollowLocalTime = (medication: Medication, onSuccess: () => void) => {

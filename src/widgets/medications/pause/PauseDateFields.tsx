@@ -5,12 +5,12 @@ import type { Period } from '../../../features/medications/medicationPeriods';
 import { countPauseDays, type PauseError } from '../../../features/prescriptions/pauseDraft';
 import { formatDateLabel } from '../../../shared/locale/formatDateTime';
 import {
-  getStartOfDate,
   MAX_DATE,
   MIN_DATE,
   toCalendarDate,
   type CalendarDate,
 } from '../../../shared/time/calendarDate';
+import { toPickerDate } from '../../../shared/time/pickerValues';
 import { useToday } from '../../../shared/time/useNow';
 import { DateTimeField } from '../../../shared/ui/fields/DateTimeField';
 import { WrappingRow } from '../../../shared/ui/layout/WrappingRow';
@@ -50,9 +50,9 @@ export const PauseDateFields = ({
           hint={hint}
           error={error?.field === field ? t(`pause.errors.${error.code}`) : undefined}
           valueText={date === null ? t('common:notSet') : formatDateLabel(date, today)}
-          value={new Date(getStartOfDate(date ?? dates.firstDate))}
-          minimumDate={new Date(getStartOfDate(MIN_DATE))}
-          maximumDate={new Date(getStartOfDate(MAX_DATE))}
+          value={toPickerDate(date ?? dates.firstDate)}
+          minimumDate={toPickerDate(MIN_DATE)}
+          maximumDate={toPickerDate(MAX_DATE)}
           onChange={value => onChange(toCalendarDate(value))}
         />
       </View>

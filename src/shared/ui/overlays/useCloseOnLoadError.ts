@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useShowToast } from '../../shared/ui/feedback/useShowToast';
+import { useShowToast } from '../feedback/useShowToast';
 
 /** Reports that the content of a sheet or a dialog failed to load, and calls `onClose`. */
 export const useCloseOnLoadError = (isError: boolean, onClose: () => void): void => {

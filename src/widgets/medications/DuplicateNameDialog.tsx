@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { formatMedicationLabel, type Medication } from '../../features/medications/medication';
 import { Button } from '../../shared/ui/controls/Button';
-import { QuestionDialog } from '../dose/QuestionDialog';
+import { QuestionDialog } from '../../shared/ui/overlays/QuestionDialog';
 import { usePauseCommands } from './usePauseCommands';
 
-type RestoreDialogProps = {
+type DuplicateNameDialogProps = {
   medication: Medication;
   /** The active medication with the same name. */
   duplicate: Medication;
@@ -14,12 +14,12 @@ type RestoreDialogProps = {
 };
 
 /** Cautions that two medications with one name have separate limits. It is open while mounted. */
-export const RestoreDialog = ({
+export const DuplicateNameDialog = ({
   medication,
   duplicate,
   onRestored,
   onCancel,
-}: RestoreDialogProps) => {
+}: DuplicateNameDialogProps) => {
   const { t } = useTranslation('medications');
   const { restoreMedication } = usePauseCommands(medication, onRestored);
   return (

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../shared/ui/controls/Button';
-import { Dialog } from '../../shared/ui/overlays/Dialog';
+import { Button } from '../controls/Button';
+import { Dialog } from './Dialog';
 
 type QuestionDialogProps = {
   title: string;
