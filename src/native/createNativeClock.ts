@@ -1,11 +1,11 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { clamp } from 'es-toolkit';
 import { getTimeZone } from 'react-native-localize';
 
 import type { Clock } from '../shared/services/clock';
 
 // setTimeout counts elapsed time. Reading the clock at this interval follows its adjustments.
-const MAX_TIMEOUT_MS = 60_000;
+const MAX_TIMEOUT_MS = millisecondsInMinute;
 
 const CACHE_PROBE_COUNT = 64;
 const CACHE_PROBE_INTERVAL_MS = 60 * millisecondsInDay;

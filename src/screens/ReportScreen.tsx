@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { DEFAULT_PERIOD_DAY_COUNT, getTrailingRange } from '../features/insights/periods';
+import { DEFAULT_PERIOD_DAY_COUNT } from '../features/insights/periods';
 import { createReport } from '../features/report/createReport';
 import { usePdfExport } from '../features/report/reportHooks';
 import { DEFAULT_SECTIONS, isRangeReversed } from '../features/report/reportOptions';
 import { usePatientForm } from '../features/report/usePatientForm';
 import { useAppNavigation } from '../shared/navigation/useAppNavigation';
 import { spacing } from '../shared/theme/tokens';
+import { getTrailingRange } from '../shared/time/calendarDate';
 import { useToday } from '../shared/time/useNow';
 import { Button } from '../shared/ui/controls/Button';
 import { Banner } from '../shared/ui/feedback/Banner';

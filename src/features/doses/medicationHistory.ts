@@ -3,7 +3,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Database } from '../../shared/database/schema';
 import type { DataServices } from '../../shared/services/services';
 import {
-  addCalendarDays,
+  getTrailingRange,
+  isInPeriod,
   toCalendarDate,
   toInstantRange,
   type DateRange,
@@ -60,9 +61,6 @@ export const countScheduledDoses = (doses: NamedDose[]): DayCounts => {
   };
 };
 
-const isInRange = ({ date }: NamedDose, range: DateRange): boolean =>
-  date >= range.firstDate && date <= range.lastDate;
-
 const selectMedicationDoses = (database: Database, medicationId: string) =>
   selectNamedDoses(database).where('doseEvent.medicationId', '=', medicationId);
 
@@ -82,7 +80,7 @@ const listStoredDoses = async (
     .where(({ between }) => between('actedAt', start, end))
     .execute();
   return [...scheduledDoses, ...intakes.filter(dose => dose.scheduledAt === null)]
-    .filter(dose => isInRange(dose, range))
+    .filter(dose => isInPeriod(dose.date, range))
     .filter(dose => HISTORY_STATES.some(state => state === dose.state))
     .sort(compareDoses);
 };
@@ -110,11 +108,10 @@ export const getHistorySummary = async (
   if (!periods) {
     return null;
   }
-  const lastDate = toCalendarDate(clock.getNow());
-  const firstDate = addCalendarDays(lastDate, 1 - RECENT_DAY_COUNT);
+  const recentRange = getTrailingRange(toCalendarDate(clock.getNow()), RECENT_DAY_COUNT);
   return {
     lastIntake: await findLastIntake(services, medicationId),
-    recentDoses: await listStoredDoses(database, medicationId, { firstDate, lastDate }),
+    recentDoses: await listStoredDoses(database, medicationId, recentRange),
     periods,
   };
 };
@@ -134,6 +131,6 @@ export const getMedicationDoses = async (
   return {
     medication: facts.medication,
     storedDoses: await listStoredDoses(database, medicationId, range),
-    pendingDoses: pendingDoses.filter(dose => isRequired(dose) && isInRange(dose, range)),
+    pendingDoses: pendingDoses.filter(dose => isRequired(dose) && isInPeriod(dose.date, range)),
   };
 };

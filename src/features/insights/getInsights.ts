@@ -1,5 +1,5 @@
 import type { DataServices } from '../../shared/services/services';
-import { toCalendarDate } from '../../shared/time/calendarDate';
+import { getTrailingRange, toCalendarDate } from '../../shared/time/calendarDate';
 import { getAge, getProfile } from '../profile/profile';
 import {
   countDoses,
@@ -8,7 +8,6 @@ import {
   getAdherencePercent,
 } from './adherence';
 import { ADHERENCE_DAY_COUNT, type BiologicalAgeInputs } from './biologicalAge';
-import { getTrailingRange } from './periods';
 import { getRestingAverage } from './restingAverage';
 import { getStreak, hasStreakDoses } from './streak';
 import { findUnevenStatistics, getTrend } from './trend';

@@ -1,9 +1,8 @@
 import { DEFAULT_DATE } from '../../../test/support/builders';
 import { insertReadings } from '../../../test/support/insertHistory';
 import { startTestApp } from '../../../test/support/startTestApp';
-import { listDates } from '../../shared/time/calendarDate';
+import { getTrailingRange, listDates } from '../../shared/time/calendarDate';
 import { buildChartGeometry } from './chartGeometry';
-import { getTrailingRange } from './periods';
 import { getTrend } from './trend';
 
 const createTrend = async (readings, { dayCount = 7, metric = 'bpm' } = {}) => {

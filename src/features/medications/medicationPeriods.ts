@@ -2,16 +2,10 @@ import { groupBy } from 'es-toolkit';
 
 import type { PauseKind } from '../../shared/database/enums';
 import type { Database, PauseRow } from '../../shared/database/schema';
-import { getDateAtOffset, toCalendarDate, type CalendarDate } from '../../shared/time/calendarDate';
+import { getDateAtOffset, toCalendarDate, type Period } from '../../shared/time/calendarDate';
 import { getEffectiveDate, isSameRegimen, toRegimen, type Regimen } from './regimen';
 
-/** Both dates are inclusive. A period that ends during a day shares that day with the next. */
-export type Period = {
-  firstDate: CalendarDate;
-  /** Null while no end is set. */
-  lastDate: CalendarDate | null;
-};
-
+/** A period that ends during a day shares that day with the next. */
 export type RegimenPeriod = Period & {
   regimen: Regimen;
   /** The ids of `regimen` and of the equal regimens that directly follow it. */
@@ -63,9 +57,6 @@ const toPausePeriod = ({ id, kind, firstDate, lastDate, resumedAt }: PauseRow): 
   firstDate,
   lastDate: resumedAt === null ? lastDate : toCalendarDate(resumedAt),
 });
-
-export const isInPeriod = (date: CalendarDate, { firstDate, lastDate }: Period): boolean =>
-  date >= firstDate && (lastDate === null || date <= lastDate);
 
 /** Lists the regimens, pauses and archived periods of `medicationId`, or of every medication. */
 export const listMedicationPeriods = async (

@@ -1,11 +1,11 @@
 import {
   addCalendarDays,
   countDaysBetween,
+  isDateAllowed,
   MAX_DATE,
-  MIN_DATE,
   type CalendarDate,
+  type Period,
 } from '../../shared/time/calendarDate';
-import type { Period } from '../medications/medicationPeriods';
 import { MAX_PERIOD_DAYS } from '../schedules/schedule';
 
 /** A pause as the user enters it. Only an end given as a `dayCount` moves with `firstDate`. */
@@ -27,8 +27,6 @@ export const toPauseDates = ({ firstDate, end }: PauseDraft): Period => ({
 /** Returns null for a pause that lasts until it is resumed. */
 export const countPauseDays = ({ firstDate, lastDate }: Period): number | null =>
   lastDate === null ? null : countDaysBetween(firstDate, lastDate) + 1;
-
-const isDateAllowed = (date: CalendarDate): boolean => date >= MIN_DATE && date <= MAX_DATE;
 
 const arePeriodsOverlapping = (first: Period, second: Period): boolean =>
   first.firstDate <= (second.lastDate ?? MAX_DATE) &&

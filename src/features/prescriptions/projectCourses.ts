@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { addCalendarDays, getStartOfDate } from '../../shared/time/calendarDate';
+import { getStartOfNextDate } from '../../shared/time/calendarDate';
 import { isRequired } from '../doses/dose';
 import type { DoseFacts } from '../doses/projection/doseFacts';
 import { projectDoses } from '../doses/projection/projectDoses';
@@ -37,7 +37,7 @@ export const projectCourses = (
 ): Record<string, CourseProjection> => {
   const { pauses, status } = facts.medication;
   const resumeTimes = pauses.map(({ lastDate }) =>
-    lastDate === null ? Infinity : getStartOfDate(addCalendarDays(lastDate, 1)),
+    lastDate === null ? Infinity : getStartOfNextDate(lastDate),
   );
   const start = Math.max(effectiveFrom, ...resumeTimes);
   if (status === 'archived' || start === Infinity) {

@@ -1,6 +1,6 @@
 import type { DataServices } from '../../shared/services/services';
 import type { CalendarDate } from '../../shared/time/calendarDate';
-import { addCalendarDays, getStartOfDate, toCalendarDate } from '../../shared/time/calendarDate';
+import { getStartOfDate, getStartOfNextDate, toCalendarDate } from '../../shared/time/calendarDate';
 import { isRequired, type ProjectedDose } from '../doses/dose';
 import { projectDoses } from '../doses/projection/projectDoses';
 import { analyzeDosage, type DosageCaution } from '../medications/form/analyzeDosage';
@@ -30,7 +30,7 @@ const getEndAt = (schedule: Schedule, course?: CourseProjection): number => {
     return course.lastDoseAt === null ? -Infinity : course.lastDoseAt + 1;
   }
   const endDate = getEndDate(schedule);
-  return endDate === null ? Infinity : getStartOfDate(addCalendarDays(endDate, 1));
+  return endDate === null ? Infinity : getStartOfNextDate(endDate);
 };
 
 const findContinuationAt = (schedule: Schedule, endAt: number, start: number): number | null => {
@@ -38,7 +38,7 @@ const findContinuationAt = (schedule: Schedule, endAt: number, start: number): n
     return null;
   }
   // Only an interval in hours can start partway through a day.
-  const nextDayAt = getStartOfDate(addCalendarDays(toCalendarDate(endAt - 1), 1));
+  const nextDayAt = getStartOfNextDate(toCalendarDate(endAt - 1));
   const [occurrence] = generateOccurrences(
     { ...schedule, endDate: null },
     schedule.type === 'hourInterval' ? endAt : nextDayAt,

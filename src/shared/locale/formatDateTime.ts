@@ -1,12 +1,12 @@
-import { daysInWeek, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+import { minutesInHour } from 'date-fns/constants';
 import { millisecondsToHours } from 'date-fns/millisecondsToHours';
 import { millisecondsToMinutes } from 'date-fns/millisecondsToMinutes';
 import { upperFirst } from 'es-toolkit';
 
 import { i18n } from '../i18n/i18n';
-import { countDaysBetween, type CalendarDate } from '../time/calendarDate';
+import { countDaysBetween, getIsoWeekday, type CalendarDate } from '../time/calendarDate';
 import type { ClockTime } from '../time/clockTime';
-import { getUtcOffsetMinutes } from '../time/utcOffset';
+import { toWallTime } from '../time/wallTime';
 import { getCalendar, type DateStyle } from './calendar';
 import { getLocale } from './locale';
 
@@ -22,8 +22,7 @@ const RELATIVE_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
 };
 
 const toLocalDateTime = (instant: number, utcOffsetMinutes?: UtcOffset) => {
-  const offsetMs = (utcOffsetMinutes ?? getUtcOffsetMinutes(instant)) * millisecondsInMinute;
-  const isoText = new Date(instant + offsetMs).toISOString();
+  const isoText = new Date(toWallTime(instant, utcOffsetMinutes ?? null)).toISOString();
   return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
 };
 
@@ -32,8 +31,6 @@ const getRelativeDayKey = (date: CalendarDate, today: CalendarDate) =>
 
 const isSameYear = (date: CalendarDate, otherDate: CalendarDate): boolean =>
   date.slice(0, 4) === otherDate.slice(0, 4);
-
-const getIsoWeekday = (date: CalendarDate): number => new Date(date).getUTCDay() || daysInWeek;
 
 /** Formats `time` as "08:00" or "8:00 AM". */
 export const formatClockTime = (time: ClockTime): string => {

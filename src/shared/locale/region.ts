@@ -1,8 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
-import { getISODay } from 'date-fns/getISODay';
 import { range } from 'es-toolkit';
 
-import { addCalendarDays, getStartOfDate, type CalendarDate } from '../time/calendarDate';
+import { addCalendarDays, getIsoWeekday, type CalendarDate } from '../time/calendarDate';
 import { getLocale } from './locale';
 
 // Neither Hermes nor react-native-localize reports these conventions. The lists follow CLDR.
@@ -42,4 +41,4 @@ export const listWeekdays = (): number[] =>
 
 /** Returns the first date of the region's week that contains `date`. */
 export const getStartOfWeek = (date: CalendarDate): CalendarDate =>
-  addCalendarDays(date, -listWeekdays().indexOf(getISODay(getStartOfDate(date))));
+  addCalendarDays(date, -listWeekdays().indexOf(getIsoWeekday(date)));

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { median } from 'es-toolkit';
 
 /** In beats. One breath at rest lasts up to about six of them. */
@@ -13,7 +14,9 @@ const listChanges = (rates: number[], lag: number): number[] =>
  * breath. The median ignores a few missed or early beats. No change is taken between two runs.
  */
 export const isUnevenRhythm = (intervalRunsMs: number[][]): boolean => {
-  const rateRuns = intervalRunsMs.map(run => run.map(intervalMs => 60_000 / intervalMs));
+  const rateRuns = intervalRunsMs.map(run =>
+    run.map(intervalMs => millisecondsInMinute / intervalMs),
+  );
   return LAGS.every(
     lag => median(rateRuns.flatMap(rates => listChanges(rates, lag))) > MAX_EVEN_CHANGE_BPM,
   );

@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { daysInWeek, millisecondsInDay } from 'date-fns/constants';
 import { memoize, range as listIntegers } from 'es-toolkit';
 
 import { fromWallTime, toWallTime } from './wallTime';
@@ -16,6 +16,15 @@ export type DateRange = {
   firstDate: CalendarDate;
   lastDate: CalendarDate;
 };
+
+/** Like `DateRange`, with a null `lastDate` while no end is set. */
+export type Period = { firstDate: CalendarDate; lastDate: CalendarDate | null };
+
+export const isInPeriod = (date: CalendarDate, { firstDate, lastDate }: Period): boolean =>
+  date >= firstDate && (lastDate === null || date <= lastDate);
+
+/** Returns true when a user can enter `date`. */
+export const isDateAllowed = (date: CalendarDate): boolean => date >= MIN_DATE && date <= MAX_DATE;
 
 /** Returns the number of days from 1970-01-01 to `date`. */
 export const toEpochDay = (date: CalendarDate): number => Date.parse(date) / millisecondsInDay;
@@ -45,6 +54,20 @@ export const countDaysBetween = (fromDate: CalendarDate, toDate: CalendarDate): 
 export const listDates = ({ firstDate, lastDate }: DateRange): CalendarDate[] =>
   listIntegers(toEpochDay(firstDate), toEpochDay(lastDate) + 1).map(fromEpochDay);
 
+/** Returns the range of `dayCount` dates that ends on `today`. */
+export const getTrailingRange = (today: CalendarDate, dayCount: number): DateRange => ({
+  firstDate: addCalendarDays(today, 1 - dayCount),
+  lastDate: today,
+});
+
+/** Returns 1 for a Monday and 7 for a Sunday. */
+export const getIsoWeekday = (date: CalendarDate): number =>
+  new Date(date).getUTCDay() || daysInWeek;
+
+/** Returns the first instant after `date` in the device's time zone. */
+export const getStartOfNextDate = (date: CalendarDate): number =>
+  getStartOfDate(addCalendarDays(date, 1));
+
 /** A half-open range of instants in epoch milliseconds. */
 export type InstantRange = {
   start: number;
@@ -53,5 +76,5 @@ export type InstantRange = {
 
 export const toInstantRange = ({ firstDate, lastDate }: DateRange): InstantRange => ({
   start: getStartOfDate(firstDate),
-  end: getStartOfDate(addCalendarDays(lastDate, 1)),
+  end: getStartOfNextDate(lastDate),
 });

@@ -1,9 +1,9 @@
-import { addMinutes } from 'date-fns/addMinutes';
-import { startOfMinute } from 'date-fns/startOfMinute';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from '../services/ServicesContext';
 import { toCalendarDate, type CalendarDate } from './calendarDate';
+import { truncateToMinute } from './wallTime';
 
 /** Returns `selectValue(now)`, evaluated on each render, each full minute and each resume. */
 const useClockValue = <Value>(selectValue: (now: number) => Value): Value => {
@@ -15,8 +15,8 @@ const useClockValue = <Value>(selectValue: (now: number) => Value): Value => {
       const handleTick = () => {
         cancelTimer?.();
         if (appLifecycle.isForeground()) {
-          const nextMinute = addMinutes(startOfMinute(clock.getNow()), 1);
-          cancelTimer = clock.setTimer(nextMinute.getTime(), handleTick);
+          const nextMinute = truncateToMinute(clock.getNow()) + millisecondsInMinute;
+          cancelTimer = clock.setTimer(nextMinute, handleTick);
         }
         notifyChange();
       };
@@ -34,7 +34,7 @@ const useClockValue = <Value>(selectValue: (now: number) => Value): Value => {
 };
 
 /** Returns the start of the current minute and re-renders the component when it changes. */
-export const useNow = (): number => useClockValue(now => startOfMinute(now).getTime());
+export const useNow = (): number => useClockValue(truncateToMinute);
 
 /** Returns the current date and re-renders the component when it changes. */
 export const useToday = (): CalendarDate => useClockValue(toCalendarDate);

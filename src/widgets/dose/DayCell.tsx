@@ -1,4 +1,3 @@
-import { getISODay } from 'date-fns/getISODay';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
@@ -12,7 +11,7 @@ import { formatDate, formatWeekday } from '../../shared/locale/formatDateTime';
 import { radii, sizes } from '../../shared/theme/tokens';
 import { tones } from '../../shared/theme/tones';
 import { useAppTheme } from '../../shared/theme/useAppTheme';
-import { getStartOfDate, type CalendarDate } from '../../shared/time/calendarDate';
+import { getIsoWeekday, getStartOfDate, type CalendarDate } from '../../shared/time/calendarDate';
 import { useIsLargeText } from '../../shared/ui/accessibility/useIsLargeText';
 import { AppPressable } from '../../shared/ui/primitives/AppPressable';
 import { AppText } from '../../shared/ui/primitives/AppText';
@@ -81,7 +80,7 @@ export const DayCell = memo(
         onPress={() => onSelect(date)}
         style={styles.day}
       >
-        {hasWeekdayLabel && <WeekdayLabel weekday={getISODay(day)} />}
+        {hasWeekdayLabel && <WeekdayLabel weekday={getIsoWeekday(date)} />}
         <View style={[styles.cell, cellColors]}>
           <AppText
             variant="name"

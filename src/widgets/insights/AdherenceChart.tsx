@@ -1,5 +1,4 @@
 import { daysInWeek } from 'date-fns/constants';
-import { getISODay } from 'date-fns/getISODay';
 import { keyBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { sumDoseCounts, type DayAdherence } from '../../features/insights/adherence';
 import { formatDate, formatFullDate, formatWeekday } from '../../shared/locale/formatDateTime';
 import { spacing } from '../../shared/theme/tokens';
-import { getStartOfDate, listDates, type DateRange } from '../../shared/time/calendarDate';
+import { getIsoWeekday, listDates, type DateRange } from '../../shared/time/calendarDate';
 import { useIsLargeText } from '../../shared/ui/accessibility/useIsLargeText';
 import { AppText } from '../../shared/ui/primitives/AppText';
 import { DoseCountsBar } from './DoseCountsBar';
@@ -29,7 +28,7 @@ export const AdherenceChart = ({ range, days }: AdherenceChartProps) => {
   const countsByDate = keyBy(days, day => day.date);
   const hasWeekdayLabels = !useIsLargeText() && dates.length <= daysInWeek;
   const labels = hasWeekdayLabels
-    ? dates.map(date => formatWeekday(getISODay(getStartOfDate(date)), 'short'))
+    ? dates.map(date => formatWeekday(getIsoWeekday(date), 'short'))
     : [formatDate(range.firstDate, 'monthDay'), t('common:today')];
   const gap = TOTAL_GAP_WIDTH / dates.length;
 

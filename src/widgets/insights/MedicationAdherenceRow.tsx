@@ -8,6 +8,7 @@ import {
   type MedicationAdherence,
 } from '../../features/insights/adherence';
 import { formatMedicationLabel } from '../../features/medications/medication';
+import { formatList } from '../../shared/locale/formatList';
 import { useAppNavigation } from '../../shared/navigation/useAppNavigation';
 import { spacing } from '../../shared/theme/tokens';
 import { RowTitle } from '../../shared/ui/lists/RowTitle';
@@ -32,7 +33,7 @@ export const MedicationAdherenceRow = ({ medication }: MedicationAdherenceRowPro
 
   return (
     <AppPressable
-      aria-label={[formatMedicationLabel(name, strength), percent, summary].join(', ')}
+      aria-label={formatList([formatMedicationLabel(name, strength), percent, summary])}
       onPress={() => navigation.navigate('MedicationEditor', { medicationId, view: 'history' })}
       style={styles.row}
     >

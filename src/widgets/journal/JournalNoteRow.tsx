@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { JournalNote } from '../../features/journal/journalEntry';
 import { formatTime } from '../../shared/locale/formatDateTime';
+import { joinDetails } from '../../shared/locale/formatList';
 import { Avatar } from '../../shared/ui/avatars/Avatar';
 import { TimelineRow } from '../../shared/ui/lists/TimelineRow';
-import { formatExcerpt, formatMood, formatNoteMedication, joinDetails } from './entryText';
+import { formatExcerpt, formatMood, formatNoteMedication } from './entryText';
 
 const TEXT_LINE_LIMIT = 3;
 

@@ -4,15 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { JournalReading } from '../../features/journal/journalEntry';
 import { formatTime } from '../../shared/locale/formatDateTime';
+import { joinDetails } from '../../shared/locale/formatList';
 import { Avatar } from '../../shared/ui/avatars/Avatar';
 import { TimelineRow } from '../../shared/ui/lists/TimelineRow';
-import {
-  formatExcerpt,
-  formatMood,
-  formatNoteMedication,
-  formatReadingTitle,
-  joinDetails,
-} from './entryText';
+import { formatExcerpt, formatMood, formatNoteMedication, formatReadingTitle } from './entryText';
 
 type JournalReadingRowProps = {
   reading: JournalReading;

@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { getStressLevel } from '../../features/heartRate/stressLevel';
 import type { JournalReading } from '../../features/journal/journalEntry';
 import { formatRelativeDateTime } from '../../shared/locale/formatDateTime';
+import { joinDetails } from '../../shared/locale/formatList';
 import { spacing } from '../../shared/theme/tokens';
 import { useToday } from '../../shared/time/useNow';
 import { Avatar } from '../../shared/ui/avatars/Avatar';
 import { AppText } from '../../shared/ui/primitives/AppText';
-import { formatReadingTitle, joinDetails } from './entryText';
+import { formatReadingTitle } from './entryText';
 
 type ReadingFactsProps = {
   reading: JournalReading;

@@ -1,16 +1,11 @@
-import { compact } from 'es-toolkit';
-
 import type { JournalReading } from '../../features/journal/journalEntry';
 import { formatMedicationLabel } from '../../features/medications/medication';
 import type { NamedNote } from '../../features/notes/noteQueries';
 import { MOOD_RATINGS } from '../../features/notes/noteSchemas';
 import { i18n } from '../../shared/i18n/i18n';
+import { joinDetails } from '../../shared/locale/formatList';
 
 const MAX_EXCERPT_LENGTH = 70;
-
-/** Joins the non-empty `parts`, such as "Pulse · Resting". */
-export const joinDetails = (parts: (string | false | null | undefined)[]): string =>
-  compact(parts).join(' · ');
 
 /** Formats the rate with its zone, such as "98 BPM · Zone 2". */
 export const formatReadingTitle = ({ bpm, zone }: JournalReading): string =>

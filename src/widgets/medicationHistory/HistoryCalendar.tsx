@@ -2,8 +2,8 @@ import { monthsInYear } from 'date-fns/constants';
 import { useState } from 'react';
 
 import { useMedicationDoses } from '../../features/doses/historyHooks';
-import { isInPeriod, type MedicationPeriods } from '../../features/medications/medicationPeriods';
-import { MIN_DATE, type CalendarDate } from '../../shared/time/calendarDate';
+import { type MedicationPeriods } from '../../features/medications/medicationPeriods';
+import { isInPeriod, MIN_DATE, type CalendarDate } from '../../shared/time/calendarDate';
 import { useToday } from '../../shared/time/useNow';
 import { QueryContent } from '../../shared/ui/feedback/QueryContent';
 import { Card } from '../../shared/ui/layout/Card';

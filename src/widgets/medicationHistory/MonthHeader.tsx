@@ -6,7 +6,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '../../shared/locale/formatDateTime';
 import { sizes, spacing } from '../../shared/theme/tokens';
-import { toCalendarDate, type CalendarDate, type DateRange } from '../../shared/time/calendarDate';
+import {
+  isInPeriod,
+  toCalendarDate,
+  type CalendarDate,
+  type DateRange,
+} from '../../shared/time/calendarDate';
 import { toPickerDate } from '../../shared/time/pickerValues';
 import { IconButton } from '../../shared/ui/controls/IconButton';
 import { useDateTimePicker } from '../../shared/ui/fields/useDateTimePicker';
@@ -27,7 +32,7 @@ export const MonthHeader = ({ selectedDate, allowedRange, onSelect }: MonthHeade
   const monthText = formatDate(selectedDate, 'monthYear');
 
   const selectIfAllowed = (date: CalendarDate) => {
-    if (date >= allowedRange.firstDate && date <= allowedRange.lastDate) {
+    if (isInPeriod(date, allowedRange)) {
       onSelect(date);
     }
   };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { describeComingChange } from '../../features/medications/describeDosage';
 import { formatMedicationLabel, type Medication } from '../../features/medications/medication';
 import { cancelComingChange } from '../../features/prescriptions/changeRegimen';
-import { joinNumbersToUnits } from '../../features/report/content/formatValues';
+import { joinNumbersToUnits } from '../../shared/locale/lineBreaks';
 import { useCommand } from '../../shared/services/useCommand';
 import { useToday } from '../../shared/time/useNow';
 import { Button } from '../../shared/ui/controls/Button';

@@ -1,10 +1,9 @@
 import { isEqual } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
-import { getTrailingRange } from '../../features/insights/periods';
 import { isRangeReversed, QUICK_RANGE_DAY_COUNTS } from '../../features/report/reportOptions';
 import { formatFullDate } from '../../shared/locale/formatDateTime';
-import { toCalendarDate, type DateRange } from '../../shared/time/calendarDate';
+import { getTrailingRange, toCalendarDate, type DateRange } from '../../shared/time/calendarDate';
 import { toPickerDate } from '../../shared/time/pickerValues';
 import { useToday } from '../../shared/time/useNow';
 import { ChoiceChips } from '../../shared/ui/controls/ChoiceChips';

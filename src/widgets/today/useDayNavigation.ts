@@ -2,12 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { useNotificationPress } from '../../features/reminders/reminderHooks';
 import type { NotificationSubject } from '../../features/reminders/reminderStore';
-import {
-  addCalendarDays,
-  MAX_DATE,
-  MIN_DATE,
-  type CalendarDate,
-} from '../../shared/time/calendarDate';
+import { addCalendarDays, isDateAllowed, type CalendarDate } from '../../shared/time/calendarDate';
 import { useToday } from '../../shared/time/useNow';
 import type { DayView } from './buildDayItems';
 import type { Section } from './dayItems';
@@ -52,7 +47,7 @@ export const useDayNavigation = () => {
 
   const selectDate = useCallback(
     (date: CalendarDate) => {
-      if (date >= MIN_DATE && date <= MAX_DATE) {
+      if (isDateAllowed(date)) {
         setState({ ...INITIAL_STATE, otherDate: date === today ? null : date });
       }
     },

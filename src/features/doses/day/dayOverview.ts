@@ -4,6 +4,7 @@ import type { DataServices } from '../../../shared/services/services';
 import {
   addCalendarDays,
   getStartOfDate,
+  getStartOfNextDate,
   toCalendarDate,
   type CalendarDate,
 } from '../../../shared/time/calendarDate';
@@ -82,8 +83,7 @@ export const getDayOverview = async (
     .execute();
   const syncState = await database.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
 
-  const end =
-    getStartOfDate(addCalendarDays(date > today ? date : today, 1)) + EARLY_TAKE_WINDOW_MS;
+  const end = getStartOfNextDate(date > today ? date : today) + EARLY_TAKE_WINDOW_MS;
   const timeline = allFacts
     .flatMap(facts => projectTimeline(facts, now, { end, extraCount: 1 }))
     .filter(dose => dose.state !== 'unknown');

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { addCalendarDays, getStartOfDate, toCalendarDate } from '../../../shared/time/calendarDate';
+import { getStartOfNextDate, toCalendarDate } from '../../../shared/time/calendarDate';
 import { truncateToMinute } from '../../../shared/time/wallTime';
 import { getMinGapMs, type Limits } from '../../medications/regimen';
 import { checkOverdose } from './checkOverdose';
@@ -15,7 +15,7 @@ export const findNextAllowedTime = (
   intake: Intake,
   otherIntakes: Intake[],
 ): number | null => {
-  const nextMidnight = getStartOfDate(addCalendarDays(toCalendarDate(intake.actedAt), 1));
+  const nextMidnight = getStartOfNextDate(toCalendarDate(intake.actedAt));
   const expiryTimes = otherIntakes
     .map(other => truncateToMinute(other.actedAt))
     .flatMap(actedAt => [actedAt + getMinGapMs(limits), actedAt + millisecondsInDay]);

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { Beat } from './alignBeats';
 import { computeDifferences, computeMedian } from './statistics';
 
@@ -10,8 +12,8 @@ export type IntervalLimits = {
 
 export const MIN_MEASURABLE_BPM = 40;
 export const MAX_MEASURABLE_BPM = 200;
-const MIN_INTERVAL_MS = 60_000 / MAX_MEASURABLE_BPM;
-const MAX_INTERVAL_MS = 60_000 / MIN_MEASURABLE_BPM;
+const MIN_INTERVAL_MS = millisecondsInMinute / MAX_MEASURABLE_BPM;
+const MAX_INTERVAL_MS = millisecondsInMinute / MIN_MEASURABLE_BPM;
 
 export const computeIntervals = (beats: Beat[]): number[] =>
   computeDifferences(beats.map(beat => beat.timeMs));

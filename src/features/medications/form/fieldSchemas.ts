@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { i18n } from '../../../shared/i18n/i18n';
 import { formatFullDate } from '../../../shared/locale/formatDateTime';
-import { MAX_DATE, MIN_DATE } from '../../../shared/time/calendarDate';
+import { isDateAllowed, MAX_DATE, MIN_DATE } from '../../../shared/time/calendarDate';
 import { quantitySchema } from '../amountInput';
 import { removeInvisibleCharacters } from '../invisibleCharacters';
 
@@ -62,4 +62,4 @@ const DATE_RANGE_OPTIONS = {
 export const dateSchema = z
   .string({ error: () => i18n.t('editor:errors.dateRequired') })
   .pipe(z.iso.date(DATE_RANGE_OPTIONS))
-  .refine(date => MIN_DATE <= date && date <= MAX_DATE, DATE_RANGE_OPTIONS);
+  .refine(isDateAllowed, DATE_RANGE_OPTIONS);

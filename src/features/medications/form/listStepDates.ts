@@ -1,12 +1,10 @@
-import { addCalendarDays, type CalendarDate } from '../../../shared/time/calendarDate';
+import { addCalendarDays, type CalendarDate, type Period } from '../../../shared/time/calendarDate';
 import { dayCountSchema } from './createScheduleSchema';
 import type { StepValues } from './formValues';
 
-export type StepDates = { firstDate: CalendarDate; lastDate: CalendarDate | null };
-
 /** Returns the dates of `steps`, up to the first one without a valid `dayCount`. */
-export const listStepDates = (steps: StepValues[], startDate: CalendarDate): StepDates[] => {
-  const stepDates: StepDates[] = [];
+export const listStepDates = (steps: StepValues[], startDate: CalendarDate): Period[] => {
+  const stepDates: Period[] = [];
   let firstDate = startDate;
   for (const step of steps) {
     const dayCount = dayCountSchema.safeParse(step.dayCount).data;

@@ -1,7 +1,6 @@
 import { sortBy } from 'es-toolkit';
 
-import { addCalendarDays, type DateRange } from '../../../shared/time/calendarDate';
-import type { Period } from '../../medications/medicationPeriods';
+import { addCalendarDays, type DateRange, type Period } from '../../../shared/time/calendarDate';
 
 /** Returns the dates of `range` that are in `period`, or null when there are none. */
 export const intersectDates = (range: DateRange, period: Period): DateRange | null => {

@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 
 import { i18n } from '../../../shared/i18n/i18n';
 import { formatFullDate } from '../../../shared/locale/formatDateTime';
+import { joinNumbersToUnits } from '../../../shared/locale/lineBreaks';
 import type { CalendarDate } from '../../../shared/time/calendarDate';
 import {
   describeComingChange,
@@ -13,7 +14,6 @@ import { describePause } from '../../medications/describePause';
 import type { Medication } from '../../medications/medication';
 import type { Schedule } from '../../schedules/schedule';
 import type { Emphasis, Paragraph } from '../documentContent';
-import { joinNumbersToUnits } from './formatValues';
 
 /** Says how far a taper or a counted course has come. Null for others, and before the start. */
 const describeProgress = (schedule: Schedule, today: CalendarDate): string | null => {

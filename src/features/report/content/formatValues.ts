@@ -1,15 +1,8 @@
 import { i18n } from '../../../shared/i18n/i18n';
 import { formatDate, formatFullDate } from '../../../shared/locale/formatDateTime';
+import { joinNumbersToUnits, preventLineBreaks } from '../../../shared/locale/lineBreaks';
 import { type DateRange } from '../../../shared/time/calendarDate';
 import { formatMedicationLabel } from '../../medications/medication';
-
-const NO_BREAK_SPACE = '\u00a0';
-
-const preventLineBreaks = (text: string): string => text.replace(/ /g, NO_BREAK_SPACE);
-
-/** Keeps each number in `text` on the same line as its unit or month: "10 mg", "Mar 1, 2027". */
-export const joinNumbersToUnits = (text: string): string =>
-  text.replace(/[\d¼½¾] | \d\d?, (?=\d{4})/g, preventLineBreaks);
 
 export const formatMedicationCell = (name: string, strength: string | null): string =>
   formatMedicationLabel(name, strength && joinNumbersToUnits(strength));

@@ -2,6 +2,7 @@ import { compact, isEqual, pick, sortBy, sumBy } from 'es-toolkit';
 
 import { i18n } from '../../../shared/i18n/i18n';
 import { formatNumber } from '../../../shared/locale/formatNumber';
+import { joinNumbersToUnits } from '../../../shared/locale/lineBreaks';
 import { HISTORY_STATES } from '../../doses/dose';
 import {
   formatAdherence,
@@ -17,7 +18,7 @@ import type { Cell, Row, SectionContent } from '../documentContent';
 import { selectDosesInRange } from '../doseQueries';
 import type { SectionInput } from '../reportOptions';
 import { countDosesByRegimen } from './countDosesByRegimen';
-import { formatShortDateRange, formatMedicationCell, joinNumbersToUnits } from './formatValues';
+import { formatShortDateRange, formatMedicationCell } from './formatValues';
 import { describeSchedules, listRegimenLines, type RegimenLine } from './listRegimenLines';
 import { listCompletedCourses } from './schedulePeriods';
 

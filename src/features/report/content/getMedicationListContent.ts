@@ -7,6 +7,8 @@ import {
   formatFullDateTime,
   formatTime,
 } from '../../../shared/locale/formatDateTime';
+import { formatUtcOffset } from '../../../shared/locale/formatUtcOffset';
+import { joinNumbersToUnits } from '../../../shared/locale/lineBreaks';
 import type { DataServices } from '../../../shared/services/services';
 import {
   getDateAtOffset,
@@ -19,9 +21,8 @@ import type { Medication } from '../../medications/medication';
 import { listMedications } from '../../medications/medicationQueries';
 import { getProfile } from '../../profile/profile';
 import type { Cell, DocumentContent, Paragraph, Row } from '../documentContent';
-import { formatUtcOffset } from '../formatUtcOffset';
 import { describeCurrentRegimen } from './describeCurrentRegimen';
-import { formatMedicationCell, joinNumbersToUnits } from './formatValues';
+import { formatMedicationCell } from './formatValues';
 import { listLastIntakes, type LastIntake } from './listLastIntakes';
 import { listCompletedCourses, listSchedulePeriods, type CompletedCourse } from './schedulePeriods';
 

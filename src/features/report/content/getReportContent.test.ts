@@ -3,7 +3,7 @@ import { insertDoses, insertNotes, insertReadings } from '../../../../test/suppo
 import { getSectionContent, listCellTexts } from '../../../../test/support/reportContent';
 import { startTestApp } from '../../../../test/support/startTestApp';
 import { recordPlanSteps } from '../../../../test/support/statementHooks';
-import { getTrailingRange } from '../../insights/periods';
+import { getTrailingRange } from '../../../shared/time/calendarDate';
 import { REPORT_SECTIONS } from '../reportOptions';
 import { getReportContent } from './getReportContent';
 

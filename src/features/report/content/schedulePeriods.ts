@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../../shared/database/schema';
-import { MIN_DATE, type CalendarDate } from '../../../shared/time/calendarDate';
+import { MIN_DATE, type CalendarDate, type Period } from '../../../shared/time/calendarDate';
 import { expandTaper } from '../../medications/describeDosage';
-import type { Period } from '../../medications/medicationPeriods';
 import type { Schedule } from '../../schedules/schedule';
 
 /** A counted course that had all of its doses by the end of the regimen `regimenId`. */

@@ -1,9 +1,9 @@
 import { memoize } from 'es-toolkit';
 
 import { i18n } from '../../../shared/i18n/i18n';
+import { formatUtcOffset } from '../../../shared/locale/formatUtcOffset';
 import { toWallTime } from '../../../shared/time/wallTime';
 import { formatUnitName } from '../../medications/amounts';
-import { formatUtcOffset } from '../formatUtcOffset';
 import { formatCsvNumber, formatCsvText } from './csvFormat';
 import type { ExportedDose } from './listDosePages';
 

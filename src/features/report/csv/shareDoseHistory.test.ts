@@ -6,8 +6,7 @@ import { DEFAULT_DATE } from '../../../../test/support/builders';
 import { insertDoses } from '../../../../test/support/insertHistory';
 import { startTestApp } from '../../../../test/support/startTestApp';
 import { recordPlanSteps } from '../../../../test/support/statementHooks';
-import { addCalendarDays } from '../../../shared/time/calendarDate';
-import { getTrailingRange } from '../../insights/periods';
+import { addCalendarDays, getTrailingRange } from '../../../shared/time/calendarDate';
 import { DOSES_PER_PAGE } from './listDosePages';
 import { shareDoseHistory } from './shareDoseHistory';
 

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import { i18n } from '../../../shared/i18n/i18n';
+import { joinDetails } from '../../../shared/locale/formatList';
 import { buildChartGeometry } from '../../insights/chartGeometry';
 import type { Trend } from '../../insights/trend';
 import type { DocumentContent, SectionContent } from '../documentContent';
@@ -85,7 +86,7 @@ const layOutFooter = (
   const { columnTitle, footnote } = TEXT_STYLES;
   const width = getBodyWidth();
   const titleLines = breakLines(
-    compact([shortTitle, patientName]).join(' · '),
+    joinDetails([shortTitle, patientName]),
     columnTitle,
     width - measureWidth(pageLabel, columnTitle) - SECTION_GAP,
   );

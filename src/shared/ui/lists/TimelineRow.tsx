@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { formatList, joinDetails } from '../../locale/formatList';
 import { spacing } from '../../theme/tokens';
 import { tones, type Tone } from '../../theme/tones';
 import { useAppTheme } from '../../theme/useAppTheme';
@@ -45,7 +46,7 @@ export const TimelineRow = ({
   const { fontScale } = useWindowDimensions();
   const hasTimeColumn = !useIsLargeText();
   const stateColor = tones[tone].foreground;
-  const spokenDetail = compact([detail, titleSuffix]).join(' · ');
+  const spokenDetail = joinDetails([detail, titleSuffix]);
   const timeText = (
     <AppText variant="name" color="onSurfaceVariant" isCentered={hasTimeColumn}>
       {time}
@@ -54,7 +55,7 @@ export const TimelineRow = ({
 
   return (
     <AppPressable
-      aria-label={compact([title, time, stateLabel, spokenDetail]).join(', ')}
+      aria-label={formatList(compact([title, time, stateLabel, spokenDetail]))}
       onPress={onPress}
       style={styles.row}
     >

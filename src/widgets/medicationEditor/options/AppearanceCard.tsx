@@ -1,8 +1,8 @@
-import { compact } from 'es-toolkit';
 import Palette from 'lucide-react-native/icons/palette';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../../shared/locale/formatList';
 import { MedicationAvatar } from '../../../shared/ui/avatars/MedicationAvatar';
 import { Field } from '../../../shared/ui/fields/Field';
 import { WrappingRow } from '../../../shared/ui/layout/WrappingRow';
@@ -20,9 +20,7 @@ export const AppearanceCard = () => {
   const form = useWatch({ control, name: 'form' });
   const { field: colorField } = useController({ control, name: 'color' });
   const color = colorField.value;
-  const summary = compact([t(`form.names.${form}`), color && t(`color.names.${color}`)]).join(
-    ' · ',
-  );
+  const summary = joinDetails([t(`form.names.${form}`), color && t(`color.names.${color}`)]);
 
   return (
     <OptionCard title={t('appearance.title')} icon={Palette} summary={summary}>

@@ -1,9 +1,9 @@
-import { compact } from 'es-toolkit';
 import Bell from 'lucide-react-native/icons/bell';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { joinDetails } from '../../../shared/locale/formatList';
 import { CardSwitchRow } from '../CardSwitchRow';
 import { useEditorForm } from '../useEditorForm';
 import { OptionCard } from './OptionCard';
@@ -13,13 +13,13 @@ export const ReminderStyleCard = () => {
   const { control } = useEditorForm();
   const { field: alarmField } = useController({ control, name: 'ringsAsAlarm' });
   const { field: homeTimeField } = useController({ control, name: 'alwaysKeepsHomeTime' });
-  const summaryItems = compact([
+  const summary = joinDetails([
     t(alarmField.value ? 'reminders.alarm' : 'reminders.notification'),
     homeTimeField.value && t('reminders.homeTime'),
   ]);
 
   return (
-    <OptionCard title={t('reminders.title')} icon={Bell} summary={summaryItems.join(' · ')}>
+    <OptionCard title={t('reminders.title')} icon={Bell} summary={summary}>
       <CardSwitchRow
         label={t('reminders.ringsAsAlarm')}
         description={t(

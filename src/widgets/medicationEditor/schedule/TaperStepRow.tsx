@@ -3,10 +3,10 @@ import { useWatch, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { StepDates } from '../../../features/medications/form/listStepDates';
 import { formatShortDate } from '../../../shared/locale/formatDateTime';
 import { sizes, spacing } from '../../../shared/theme/tokens';
 import { typography } from '../../../shared/theme/typography';
+import type { Period } from '../../../shared/time/calendarDate';
 import type { ClockTime } from '../../../shared/time/clockTime';
 import { useToday } from '../../../shared/time/useNow';
 import { useAnnouncement } from '../../../shared/ui/accessibility/useAnnouncement';
@@ -36,7 +36,7 @@ type TaperStepRowProps = {
   path: `schedules.${number}.steps.${number}`;
   number: number;
   /** Undefined while an earlier step has no valid length. */
-  dates: StepDates | undefined;
+  dates: Period | undefined;
   isOpenEnded: boolean;
   onTimesChange: (times: ClockTime[]) => void;
   onRemove?: () => void;
@@ -62,7 +62,7 @@ export const TaperStepRow = ({
   const errorText = isTable ? error?.message : undefined;
   useAnnouncement(errorText);
 
-  const describeDates = ({ firstDate, lastDate }: StepDates) =>
+  const describeDates = ({ firstDate, lastDate }: Period) =>
     lastDate === null || isOpenEnded
       ? t('taper.stepStart', { date: formatShortDate(firstDate, today) })
       : t('taper.stepDates', {

@@ -11,7 +11,7 @@ import {
 import { describePause } from '../../../features/medications/describePause';
 import type { Medication } from '../../../features/medications/medication';
 import type { CourseState } from '../../../features/prescriptions/courseStates';
-import { joinNumbersToUnits } from '../../../features/report/content/formatValues';
+import { joinNumbersToUnits } from '../../../shared/locale/lineBreaks';
 import type { CalendarDate } from '../../../shared/time/calendarDate';
 import { AppText } from '../../../shared/ui/primitives/AppText';
 import { StatusLine } from './StatusLine';

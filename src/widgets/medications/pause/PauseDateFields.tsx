@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Period } from '../../../features/medications/medicationPeriods';
 import { countPauseDays, type PauseError } from '../../../features/prescriptions/pauseDraft';
 import { formatDateLabel } from '../../../shared/locale/formatDateTime';
 import {
@@ -9,6 +8,7 @@ import {
   MIN_DATE,
   toCalendarDate,
   type CalendarDate,
+  type Period,
 } from '../../../shared/time/calendarDate';
 import { toPickerDate } from '../../../shared/time/pickerValues';
 import { useToday } from '../../../shared/time/useNow';

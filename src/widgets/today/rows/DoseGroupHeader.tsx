@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { describeDoseStatus } from '../../../features/doses/describeDose';
+import { DETAIL_SEPARATOR } from '../../../shared/locale/formatList';
 import { spacing } from '../../../shared/theme/tokens';
 import { tones } from '../../../shared/theme/tones';
 import type { CalendarDate } from '../../../shared/time/calendarDate';
@@ -13,8 +14,6 @@ import { DOSE_STATUS_STYLES } from '../../dose/doseStatusStyles';
 import type { CardRowOf } from '../dayItems';
 import type { DayActions } from '../useDayActions';
 import { formatDoseTime } from './describeDoseRow';
-
-const SEPARATOR = ' · ';
 
 type DoseGroupHeaderProps = {
   row: CardRowOf<'groupHeader'>;
@@ -55,7 +54,7 @@ export const DoseGroupHeader = ({ row, today, actions }: DoseGroupHeaderProps) =
           color={tones[DOSE_STATUS_STYLES[status].tone].foreground}
           style={[styles.title, isAnswered && styles.hidden]}
         >
-          {SEPARATOR + describeDoseStatus(dose, status, today)}
+          {DETAIL_SEPARATOR + describeDoseStatus(dose, status, today)}
         </AppText>
       </WrappingRow>
       {hasButtons && (

@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { StyleSheet, type ViewProps } from 'react-native';
 
+import { DETAIL_SEPARATOR } from '../../../shared/locale/formatList';
 import { sizes, spacing } from '../../../shared/theme/tokens';
 import { tones, type Tone } from '../../../shared/theme/tones';
 import { useIsLargeText } from '../../../shared/ui/accessibility/useIsLargeText';
@@ -10,7 +11,6 @@ import { AppText } from '../../../shared/ui/primitives/AppText';
 import { Icon } from '../../../shared/ui/primitives/Icon';
 import type { IconComponent } from '../../../shared/ui/primitives/types';
 
-const SEPARATOR = ' · ';
 const LINE_COUNT = 2;
 const LARGE_TEXT_LINE_COUNT = 3;
 
@@ -40,7 +40,9 @@ export const SummaryLine = ({
       <Icon icon={icon} color={color} />
       <AppText variant="name" color={color} numberOfLines={lineCount} style={styles.text}>
         {title}
-        {detail !== undefined && <AppText color="onSurfaceVariant">{SEPARATOR + detail}</AppText>}
+        {detail !== undefined && (
+          <AppText color="onSurfaceVariant">{DETAIL_SEPARATOR + detail}</AppText>
+        )}
       </AppText>
       <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={sizes.smallIcon} />
     </AppPressable>
