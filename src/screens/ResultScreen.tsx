@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 
 import { saveReading } from '../features/heartRate/readingCommands';
-import { EMPTY_NOTE_CONTENT } from '../features/notes/noteSchemas';
 import { useReadingNoteForm } from '../features/notes/noteHooks';
+import { EMPTY_NOTE_CONTENT } from '../features/notes/noteSchemas';
 import type { StackScreenProps } from '../shared/navigation/routes';
 import { useCommand } from '../shared/services/useCommand';
 import { Button } from '../shared/ui/controls/Button';
+import { Banner } from '../shared/ui/feedback/Banner';
 import { useShowToast } from '../shared/ui/feedback/useShowToast';
 import { Card } from '../shared/ui/layout/Card';
 import { Gutter } from '../shared/ui/layout/Gutter';
@@ -19,7 +20,6 @@ import { useUnsavedChangesGuard } from '../shared/ui/overlays/useUnsavedChangesG
 import { AppText } from '../shared/ui/primitives/AppText';
 import { ReadingNoteFields } from '../widgets/noteEditor/ReadingNoteFields';
 import { ResultHeader } from '../widgets/result/ResultHeader';
-import { UnevenPulseBanner } from '../widgets/result/UnevenPulseBanner';
 import { VariabilityCard } from '../widgets/result/VariabilityCard';
 import { ZoneCard } from '../widgets/result/ZoneCard';
 
@@ -69,7 +69,7 @@ export const ResultScreen = ({ navigation, route }: StackScreenProps<'Result'>) 
     >
       {measurement.variabilityIssue === 'unevenPulse' && (
         <Gutter>
-          <UnevenPulseBanner />
+          <Banner tone="warning" title={t('unevenPulse.title')} text={t('unevenPulse.text')} />
         </Gutter>
       )}
       <VariabilityCard measurement={measurement} />

@@ -7,6 +7,7 @@ import { countDosesByDate } from './day/dayCounts';
 import { getDayOverview } from './day/dayOverview';
 import { findDoseDetails } from './doseQueries';
 import { getDoseReview, proposeExtraDose } from './doseReview';
+import { getHistorySummary, getMedicationDoses } from './medicationHistory';
 
 export const useDayOverview = (date: CalendarDate) => {
   const services = useServices();
@@ -55,6 +56,25 @@ export const useExtraDoseProposal = (medicationId: string) => {
     queryKey: ['extraDoseProposal', medicationId],
     queryFn: () => proposeExtraDose(services, medicationId),
     staleTime: 'static',
+    gcTime: 0,
+  });
+};
+
+export const useHistorySummary = (medicationId: string) => {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['historySummary', medicationId],
+    queryFn: () => getHistorySummary(services, medicationId),
+    gcTime: 0,
+  });
+};
+
+export const useMedicationDoses = (medicationId: string, range: DateRange) => {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['medicationDoses', medicationId, range],
+    queryFn: () => getMedicationDoses(services, medicationId, range),
+    placeholderData: keepPreviousData,
     gcTime: 0,
   });
 };

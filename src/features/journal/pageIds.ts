@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 
+import { selectValues } from '../../shared/database/selectValues';
 import { HISTORY_STATES } from '../doses/dose';
 import { isOlderThan, type JournalCursor } from './journalEntry';
 import type { SearchMatches } from './journalSearch';
@@ -10,10 +11,6 @@ export type PageRange = { cursor: JournalCursor; limit: number; matches?: Search
 type IdsQuery = RawBuilder<string>;
 
 const IS_HISTORY = sql`state in (${sql.join(HISTORY_STATES)})`;
-
-/** Passes `values` as one parameter, because SQLite limits their number. */
-const selectValues = (values: (string | number)[]) =>
-  sql<string>`(select value from json_each(${JSON.stringify(values)}))`;
 
 /**
  * `entries` selects the fields of `JournalCursor`. SQLite seeks to `cursor.date` in its index and

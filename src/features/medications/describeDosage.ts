@@ -2,9 +2,10 @@ import { compact, isEqual, sortBy } from 'es-toolkit';
 
 import { i18n } from '../../shared/i18n/i18n';
 import { formatDuration } from '../../shared/locale/formatDateTime';
-import { addCalendarDays, type CalendarDate } from '../../shared/time/calendarDate';
+import type { CalendarDate } from '../../shared/time/calendarDate';
 import { describeCourse, formatDateForTarget, type TextTarget } from '../schedules/describeCourse';
-import type { Schedule, ScheduleOf } from '../schedules/schedule';
+import { expandTaper } from '../schedules/expandTaper';
+import type { ScheduleOf } from '../schedules/schedule';
 import { formatAmount } from './amounts';
 import { formatMedicationLabel, getDoseAmount, type Medication } from './medication';
 import { getEffectiveDate, getMinGapMs, type Limits, type RegimenFields } from './regimen';
@@ -13,20 +14,6 @@ import { getEffectiveDate, getMinGapMs, type Limits, type RegimenFields } from '
 const LINE_SEPARATOR = '; ';
 
 export type Dosage = Pick<RegimenFields, 'doseAmount' | 'doseUnit' | 'schedules'>;
-
-/** Converts each step of a taper to a daily schedule, and returns any other `schedule` as it is. */
-export const expandTaper = (schedule: Schedule): Schedule[] => {
-  if (schedule.type !== 'taper') {
-    return [schedule];
-  }
-  let nextStartDate = schedule.startDate;
-  return schedule.steps.map(({ amount, times, dayCount }) => {
-    const startDate = nextStartDate;
-    nextStartDate = addCalendarDays(startDate, dayCount ?? 0);
-    const endDate = dayCount === null ? schedule.endDate : addCalendarDays(nextStartDate, -1);
-    return { ...schedule, type: 'daily', amount, times, startDate, endDate };
-  });
-};
 
 /**
  * Returns a line such as "2 tablets · Every day at 8:00 AM" for each schedule and each step of a

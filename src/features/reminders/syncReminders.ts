@@ -2,6 +2,7 @@ import { difference, partition } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { Database, ReminderDeliveryRow } from '../../shared/database/schema';
+import { selectValues } from '../../shared/database/selectValues';
 import { applyNotificationPlan, type NotificationPlan } from './applyNotificationPlan';
 import type { NotificationContext, NotificationServices } from './notificationContext';
 import { createNotificationId, REMINDER_KINDS } from './notificationIds';
@@ -34,7 +35,7 @@ const deleteDeliveries = async (database: Database, doseIds: string[]): Promise<
   if (doseIds.length > 0) {
     await sql`
       delete from reminderDelivery
-      where doseId in (select value from json_each(${JSON.stringify(doseIds)}))`.execute(database);
+      where doseId in ${selectValues(doseIds)}`.execute(database);
   }
 };
 

@@ -115,7 +115,6 @@ export type Schedule = z.output<typeof scheduleSchema>;
 export type ScheduleType = Schedule['type'];
 export type ScheduleOf<Type extends ScheduleType> = Extract<Schedule, { type: Type }>;
 export type IntervalSchedule = ScheduleOf<'hourInterval' | 'dayInterval'>;
-export type TaperStep = z.output<typeof taperStepSchema>;
 
 export const isInterval = (schedule: Schedule): schedule is IntervalSchedule =>
   schedule.type === 'hourInterval' || schedule.type === 'dayInterval';

@@ -7,7 +7,7 @@ import { createMedicationValues } from '../../features/medications/form/formValu
 import { getChangeDate } from '../../features/medications/form/scheduleStart';
 import { toMedicationValues } from '../../features/medications/form/toFormValues';
 import type { Medication } from '../../features/medications/medication';
-import { useSaveSummary } from '../../features/prescriptions/useSaveSummary';
+import { useSaveSummary } from '../../features/prescriptions/prescriptionHooks';
 import { useToday } from '../../shared/time/useNow';
 import { DraftContext } from './useDraft';
 import { useEditorForm } from './useEditorForm';

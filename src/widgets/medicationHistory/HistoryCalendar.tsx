@@ -1,7 +1,7 @@
 import { monthsInYear } from 'date-fns/constants';
 import { useState } from 'react';
 
-import { useMedicationDoses } from '../../features/doses/historyHooks';
+import { useMedicationDoses } from '../../features/doses/doseHooks';
 import { type MedicationPeriods } from '../../features/medications/medicationPeriods';
 import { isInPeriod, MIN_DATE, type CalendarDate } from '../../shared/time/calendarDate';
 import { useToday } from '../../shared/time/useNow';

@@ -1,4 +1,4 @@
-import { useHistorySummary } from '../../features/doses/historyHooks';
+import { useHistorySummary } from '../../features/doses/doseHooks';
 import { QueryContent } from '../../shared/ui/feedback/QueryContent';
 import { ChangeLogCard } from './ChangeLogCard';
 import { HistoryCalendar } from './HistoryCalendar';

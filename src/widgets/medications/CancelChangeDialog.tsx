@@ -13,16 +13,11 @@ import { AppText } from '../../shared/ui/primitives/AppText';
 
 type CancelChangeDialogProps = {
   medication: Medication;
-  onCancelled?: () => void;
   onClose: () => void;
 };
 
 /** Asks before it cancels the coming change, which has no Undo. It is open while mounted. */
-export const CancelChangeDialog = ({
-  medication,
-  onCancelled,
-  onClose,
-}: CancelChangeDialogProps) => {
+export const CancelChangeDialog = ({ medication, onClose }: CancelChangeDialogProps) => {
   const { t } = useTranslation('medications');
   const showToast = useShowToast();
   const today = useToday();
@@ -30,7 +25,6 @@ export const CancelChangeDialog = ({
   const cancelCommand = useCommand(cancelComingChange, () => {
     showToast({ message: t('toasts.changeCancelled', { name }), tone: 'neutral' });
     onClose();
-    onCancelled?.();
   });
 
   return (

@@ -14,11 +14,10 @@ import { PauseSheet } from './PauseSheet';
 
 type MedicationNoticesProps = {
   medicationId: string;
-  onChangeCancelled?: () => void;
 };
 
 /** A banner for each current or coming pause, and one for the coming change. */
-export const MedicationNotices = ({ medicationId, onChangeCancelled }: MedicationNoticesProps) => {
+export const MedicationNotices = ({ medicationId }: MedicationNoticesProps) => {
   const { t } = useTranslation('medications');
   const today = useToday();
   const { data: medication } = useMedication(medicationId);
@@ -65,7 +64,7 @@ export const MedicationNotices = ({ medicationId, onChangeCancelled }: Medicatio
       {isCancellingChange && (
         <CancelChangeDialog
           medication={medication}
-          onCancelled={onChangeCancelled}
+
           onClose={() => setIsCancellingChange(false)}
         />
       )}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatMedicationLabel } from '../../features/medications/medication';
-import { usePauseProposal } from '../../features/prescriptions/courseHooks';
+import { usePauseProposal } from '../../features/prescriptions/prescriptionHooks';
 import { Sheet } from '../../shared/ui/overlays/Sheet';
 import { useCloseOnLoadError } from '../../shared/ui/overlays/useCloseOnLoadError';
 import { PauseForm } from './pause/PauseForm';

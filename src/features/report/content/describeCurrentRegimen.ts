@@ -8,10 +8,10 @@ import {
   describeComingChange,
   describeDosage,
   describeLimits,
-  expandTaper,
 } from '../../medications/describeDosage';
 import { describePause } from '../../medications/describePause';
 import type { Medication } from '../../medications/medication';
+import { expandTaper } from '../../schedules/expandTaper';
 import type { Schedule } from '../../schedules/schedule';
 import type { Emphasis, Paragraph } from '../documentContent';
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../../shared/database/schema';
 import { MIN_DATE, type CalendarDate, type Period } from '../../../shared/time/calendarDate';
-import { expandTaper } from '../../medications/describeDosage';
+import { expandTaper } from '../../schedules/expandTaper';
 import type { Schedule } from '../../schedules/schedule';
 
 /** A counted course that had all of its doses by the end of the regimen `regimenId`. */

@@ -4,7 +4,7 @@ import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import type { Medication } from '../../../features/medications/medication';
 import { createMedicationSearch } from '../../../features/medications/searchMedications';
-import { useCourseStates } from '../../../features/prescriptions/courseHooks';
+import { useCourseStates } from '../../../features/prescriptions/prescriptionHooks';
 import { MEDICATION_STATUSES, type MedicationStatus } from '../../../shared/database/enums';
 import { useAppNavigation } from '../../../shared/navigation/useAppNavigation';
 import { useToday } from '../../../shared/time/useNow';

@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePausePreview } from '../../../features/prescriptions/courseHooks';
 import type { PauseInput } from '../../../features/prescriptions/pauseCommands';
+import { usePausePreview } from '../../../features/prescriptions/prescriptionHooks';
 import type { PausePreview } from '../../../features/prescriptions/previewPause';
 import { formatRelativeDateTime } from '../../../shared/locale/formatDateTime';
 import { radii, spacing } from '../../../shared/theme/tokens';
