@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
 import type { DoseUnit } from '../../shared/database/enums';
@@ -125,7 +126,8 @@ export const canSnooze = (dose: ProjectedDose, now: number, snoozedUntil: number
   (isRequired(dose) || dose.state === 'missed') &&
   dose.scheduledAt <= now &&
   now < snoozedUntil &&
-  snoozedUntil < (dose.nextDoseAt ?? Infinity);
+  snoozedUntil <
+    (dose.nextDoseAt ?? dose.scheduledAt + Math.max(dose.usualGapMs, millisecondsInDay));
 
 /** Returns true when Take on `dose` must ask for the intake time. */
 export const needsIntakeTime = (dose: ProjectedDose, now: number): boolean =>

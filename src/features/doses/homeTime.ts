@@ -21,7 +21,7 @@ export type TravelGap = {
   canKeepHomeTime: boolean;
 };
 
-const getDeviceZone = ({ clock }: DataServices): Zone => ({
+export const getDeviceZone = ({ clock }: DataServices): Zone => ({
   timeZone: clock.getTimeZone(),
   utcOffsetMinutes: getUtcOffsetMinutes(clock.getNow()),
 });

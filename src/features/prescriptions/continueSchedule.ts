@@ -32,7 +32,7 @@ const findLastDose = async (
       wasAnsweredOrDue(candidate, { savedAt: now, startAt: effectiveFrom }),
   );
   if (slot) {
-    return { ...slot, utcOffsetMinutes: slot.segment.scheduleOffsetMinutes };
+    return { ...slot, schedule, utcOffsetMinutes: slot.segment.scheduleOffsetMinutes };
   }
   const outcome = await database
     .selectFrom('doseEvent')
@@ -44,7 +44,14 @@ const findLastDose = async (
     .limit(1)
     .$narrowType<{ scheduledAt: number }>()
     .executeTakeFirst();
-  return outcome && { ...outcome, outcome, schedule };
+  return (
+    outcome && {
+      ...outcome,
+      outcome,
+      schedule,
+      utcOffsetMinutes: facts.medication.homeUtcOffsetMinutes ?? outcome.utcOffsetMinutes,
+    }
+  );
 };
 
 /** Returns the anchor that makes `schedule` count from `lastDose`. */

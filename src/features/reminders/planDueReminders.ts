@@ -37,7 +37,10 @@ const findNotifications = (group: ReminderGroup, { now, state }: DueOptions) => 
       notifications.filter(({ id }) => belongsToGroup(id, group)),
       ({ at }) => at,
     );
-  const displayed = findLatest(state.displayed);
+  // After the clock has gone back, a displayed repeat is scheduled again under its id.
+  const displayed = findLatest(
+    state.displayed.filter(({ id, at }) => at <= now || getNotificationKind(id) !== 'repeat'),
+  );
   const scheduled = isPendingGroup(group)
     ? state.scheduled
     : state.scheduled.filter(({ id }) => getNotificationKind(id) !== 'repeat');

@@ -1,6 +1,7 @@
 import { snoozeDoses } from '../../../src/features/doses/commands/stateCommands';
 import { archiveMedication } from '../../../src/features/prescriptions/pauseCommands';
 import { updateProfile } from '../../../src/features/profile/profile';
+import { getNotificationKind } from '../../../src/features/reminders/notificationIds';
 import { buildIntervalSchedule, buildSchedule, parseLocalTime } from '../../support/builders';
 import { startReminderApp } from '../../support/startReminderApp';
 
@@ -145,4 +146,14 @@ it('reminds at the end of the minimum gap, with that time', async () => {
 
   expect(app.listSoundTimes().slice(-2)).toEqual(['09:30', '13:50']);
   expect(app.listDisplayedTitles()).toEqual(['1 medication due at 1:50 PM']);
+});
+
+it('removes a displayed repeat that is ahead again after the clock has gone back', async () => {
+  const app = await startReminderApp();
+  await app.advanceClock('09:35');
+
+  await app.advanceClock('08:45');
+
+  const displayed = await app.notifier.listDisplayed();
+  expect(displayed.map(({ id }) => getNotificationKind(id))).toEqual(['reminder']);
 });

@@ -15,6 +15,7 @@ import {
   type ProjectedDose,
 } from '../dose';
 import { findDoseDetails, listDoseDetails } from '../doseQueries';
+import { MAX_ZONE_SHIFT_MS } from '../projection/doseFacts';
 import { loadDoseFacts } from '../projection/loadDoseFacts';
 import { getChangedDose, type DoseChange } from './changeDoses';
 import { correctDoses } from './correctDoses';
@@ -86,8 +87,14 @@ export const cancelSnooze = (services: DataServices, doseId: string): Promise<Do
   updateDoses(
     services,
     [doseId],
-    dose =>
-      dose.state === 'pending' && dose.snoozedUntil !== null && { ...dose, snoozedUntil: null },
+    (dose, now) =>
+      dose.state === 'pending' &&
+      dose.snoozedUntil !== null && {
+        ...dose,
+        snoozedUntil: null,
+        // The sync records no miss that is this old.
+        state: now - dose.scheduledAt > MAX_ZONE_SHIFT_MS ? 'missed' : 'pending',
+      },
   );
 
 /**

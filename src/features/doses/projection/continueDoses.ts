@@ -1,11 +1,11 @@
-import { difference, partition, unionBy } from 'es-toolkit';
+import { millisecondsInDay } from 'date-fns/constants';
+import { difference, differenceBy, partition, unionBy, xorBy } from 'es-toolkit';
 
 import { getDateAtOffset, type CalendarDate } from '../../../shared/time/calendarDate';
 import { truncateToMinute } from '../../../shared/time/wallTime';
 import { compareByScheduledAt } from '../../schedules/generateOccurrences';
-
 import { getMissedAt, isTooClose } from '../dose';
-import { listPausesAt, type DoseFacts } from './doseFacts';
+import { isRevisableMiss, listPausesAt, type DoseFacts } from './doseFacts';
 import {
   findPause,
   getDayOffset,
@@ -18,7 +18,20 @@ import { findCounterparts, findUnchangedSlots } from './findCounterparts';
 import { findLastDose, omitCloseSlots, omitExcessSlots } from './lastDose';
 import type { Segment } from './segments';
 
-type Change = { facts: DoseFacts; previousSegment: Segment; segment: Segment };
+/** The times of the segment before a change, and those of them that its own start left out. */
+export type PreviousTimes = {
+  segment: Segment;
+  generatedSlots: DoseSlot[];
+  omittedSlots: DoseSlot[];
+};
+
+type Change = { facts: DoseFacts; previous: PreviousTimes; segment: Segment };
+
+/** Returns false when the change, such as a new name or amount, leaves all nearby times alone. */
+const changesTimes = (generatedSlots: DoseSlot[], { previous, segment }: Change): boolean =>
+  xorBy(previous.generatedSlots, generatedSlots, slot => slot.id).some(
+    slot => Math.abs(slot.scheduledAt - segment.startAt) < 2 * millisecondsInDay,
+  );
 
 /** Returns true when the new first or last day of its schedule excludes `slot`. */
 const isOutsidePeriod = (slot: DoseSlot, segment: Segment, changeDate: CalendarDate): boolean => {
@@ -68,11 +81,13 @@ const listCatchUpSlots = (
 export const continueDoses = (
   previousSlots: DoseSlot[],
   generatedSlots: DoseSlot[],
-  { facts, previousSegment, segment }: Change,
+  change: Change,
 ): DoseSlot[] => {
+  const { facts, previous, segment } = change;
   const { cause, startAt } = segment;
   const changeMinute = truncateToMinute(startAt);
   const changeDate = getDateAtOffset(startAt, segment.displayOffsetMinutes);
+  const hasOtherTimes = changesTimes(generatedSlots, change);
   const isOnChangeDay = (slot: DoseSlot) => getDayOffset(slot, segment) === 0;
   const wasAskedFor = (slot: DoseSlot) => wasAnsweredOrDue(slot, segment);
 
@@ -82,6 +97,7 @@ export const continueDoses = (
   const unchangedSlotById = findUnchangedSlots(oldSlots, generatedSlots, segment);
   const [sharedSlots, goneSlots] = partition(oldSlots, slot => unchangedSlotById.has(slot.id));
   const isNewAgain = (slot: DoseSlot) =>
+    hasOtherTimes &&
     cause === 'edit' &&
     slot.wasAddedOnDate &&
     (slot.isOptional || slot.scheduledAt > startAt) &&
@@ -89,7 +105,7 @@ export const continueDoses = (
   const untouchedSlots = sharedSlots.filter(slot => !isNewAgain(slot));
   const keptSlots = untouchedSlots.map(slot => applyRegimen(slot, unchangedSlotById.get(slot.id)));
   const newSlots = difference(
-    generatedSlots,
+    differenceBy(generatedSlots, hasOtherTimes ? [] : previous.omittedSlots, slot => slot.id),
     untouchedSlots.flatMap(slot => unchangedSlotById.get(slot.id) ?? []),
   );
 
@@ -127,9 +143,13 @@ export const continueDoses = (
     settledSlots.some(
       ({ schedule, wallTime }) => schedule.id === slot.schedule.id && wallTime === slot.wallTime,
     );
+  const continuesFinalMiss = (slot: DoseSlot) => {
+    const outcome = counterpartById.get(slot.id)?.outcome;
+    return outcome?.state === 'missed' && !isRevisableMiss(outcome, facts);
+  };
   const distantSlots = omitCloseSlots(candidates, lastDose, isMoved);
   const [passedSlots, comingSlots] = partition(
-    distantSlots.filter(slot => !isRepeatedByTravel(slot)),
+    distantSlots.filter(slot => !isRepeatedByTravel(slot) && !continuesFinalMiss(slot)),
     slot => slot.scheduledAt < changeMinute,
   );
 
@@ -153,7 +173,7 @@ export const continueDoses = (
   const requiredSlots = omitExcessSlots(
     [...catchUpSlots, ...comingSlots],
     existingSlots.filter(slot => wasAskedFor(slot) || slot.scheduledAt > startAt),
-    { previousSegment, lastDose },
+    { previousSegment: previous.segment, lastDose },
   );
 
   // 6. A missed dose stays unless a new time continues it. An answered dose always stays.

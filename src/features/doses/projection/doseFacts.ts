@@ -1,8 +1,13 @@
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+
 import type { PauseRow, ZoneChangeRow } from '../../../shared/database/schema';
 import type { Medication } from '../../medications/medication';
 import type { Regimen } from '../../medications/regimen';
 import type { Dose } from '../dose';
 import type { Intake } from '../limits/intake';
+
+/** The largest difference between two time zones. It is longer than any calendar day. */
+export const MAX_ZONE_SHIFT_MS = hoursToMilliseconds(26);
 
 /** A scheduled dose that was taken, skipped or missed, or whose outcome is unknown. */
 export type Outcome = Dose & { scheduledAt: number };
@@ -19,6 +24,8 @@ export type DoseFacts = {
   replayStart: number;
   /** The outcomes up to this instant are final, and the projection adds no dose before it. */
   settledBefore: number;
+  /** The last sync, or now when that is earlier. */
+  syncedAt: number;
   /** The regimen at `replayStart` and all later ones, in the order in which they apply. */
   regimens: RegimenFacts[];
   /** The last change before `replayStart` and all later ones, in order. */

@@ -6,7 +6,7 @@ import { toWallTime, type WallTime } from '../../../shared/time/wallTime';
 import { coversDose } from '../../medications/pause';
 import { countsFromLastDose, type Schedule } from '../../schedules/schedule';
 import { getMissedAt, type DoseTiming } from '../dose';
-import type { Outcome } from './doseFacts';
+import { MAX_ZONE_SHIFT_MS, type DoseFacts, type Outcome } from './doseFacts';
 import type { Segment } from './segments';
 
 /** A dose time while the projection works on it. */
@@ -27,6 +27,14 @@ export type DoseSlot = DoseTiming & {
 /** Returns true when `slot` has an outcome that no projection can revise, as it can a miss. */
 export const isAnswered = ({ outcome }: DoseSlot): boolean =>
   outcome !== undefined && outcome.state !== 'missed';
+
+/**
+ * Returns true for an old time that no sync has recorded, so that it was never asked for. The
+ * replay of a change can produce one after the user has corrected the dose before that change.
+ */
+export const wasNeverAsked = (slot: DoseSlot, { settledBefore, syncedAt }: DoseFacts): boolean =>
+  !slot.outcome &&
+  (slot.scheduledAt < settledBefore || getMissedAt(slot) < syncedAt - MAX_ZONE_SHIFT_MS);
 
 /** Returns the pause that removes `slot`. */
 export const findPause = (pauses: PauseRow[], slot: DoseSlot): PauseRow | undefined =>

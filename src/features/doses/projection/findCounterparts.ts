@@ -1,8 +1,8 @@
 import { groupBy, inRange, minBy, partition, zip } from 'es-toolkit';
 
 import { getPeriodMs, isInterval } from '../../schedules/schedule';
+import { MAX_ZONE_SHIFT_MS } from './doseFacts';
 import { getDayOffset, type DoseSlot } from './doseSlot';
-import { MAX_ZONE_SHIFT_MS } from './lastDose';
 import type { Segment } from './segments';
 
 type CounterpartInput = {

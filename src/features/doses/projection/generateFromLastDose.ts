@@ -12,7 +12,7 @@ import {
 import { getPeriodMs, hasSameStart, type IntervalSchedule } from '../../schedules/schedule';
 import { getMissedAt } from '../dose';
 import { isRevisableMiss, type DoseFacts } from './doseFacts';
-import { isAnswered, wasAnsweredOrDue, type DoseSlot } from './doseSlot';
+import { findPause, isAnswered, wasAnsweredOrDue, type DoseSlot } from './doseSlot';
 import type { Segment } from './segments';
 
 type SeriesInput = { schedule: IntervalSchedule; previousSlots: DoseSlot[]; now: number };
@@ -74,6 +74,7 @@ export function* generateFromLastDose(
   }
 
   const pastSlots = previousSlots
+    .filter(slot => !findPause(facts.pauses, slot))
     .filter(slot => slot.schedule.id === schedule.id && hasSameStart(slot.schedule, schedule))
     .filter(
       slot => wasAnsweredOrDue(slot, segment) || (!slot.isOptional && slot.scheduledAt < startAt),

@@ -9,7 +9,6 @@ import {
   type Occurrence,
 } from '../../schedules/generateOccurrences';
 import { isInterval, type Schedule } from '../../schedules/schedule';
-
 import { listPausesAt, type DoseFacts } from './doseFacts';
 import { findPause, isAnswered, type DoseSlot } from './doseSlot';
 import { generateFromLastDose } from './generateFromLastDose';

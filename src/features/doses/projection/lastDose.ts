@@ -1,14 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { uniq } from 'es-toolkit';
 
 import { isTooClose } from '../dose';
 import type { Intake } from '../limits/intake';
+import { MAX_ZONE_SHIFT_MS } from './doseFacts';
 import { getContinuationTime, wasAnsweredOrDue, type DoseSlot } from './doseSlot';
 import type { Segment } from './segments';
-
-/** The largest difference between two time zones. */
-export const MAX_ZONE_SHIFT_MS = hoursToMilliseconds(26);
 
 /** The last dose that was answered or due at a change. The new times continue from it. */
 export type LastDose = {

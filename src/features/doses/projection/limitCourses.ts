@@ -1,8 +1,9 @@
-import { countBy } from 'es-toolkit';
+import { countBy, isEqual } from 'es-toolkit';
 
 import { truncateToMinute } from '../../../shared/time/wallTime';
-import { isRevisableMiss, type DoseFacts } from './doseFacts';
-import type { DoseSlot } from './doseSlot';
+import { isRevisableMiss, MAX_ZONE_SHIFT_MS, type DoseFacts } from './doseFacts';
+import { wasNeverAsked, type DoseSlot } from './doseSlot';
+import type { Segment } from './segments';
 
 /** Counts, by schedule, the final outcomes of the doses that the change at `endAt` brought. */
 const countLaterOutcomes = (slots: DoseSlot[], facts: DoseFacts, endAt: number) =>
@@ -25,10 +26,7 @@ export const limitCourses = (slots: DoseSlot[], facts: DoseFacts, endAt: number)
   const unansweredDatesByScheduleId = new Map<string, string[]>();
 
   return slots.filter(slot => {
-    const isSettled = slot.outcome
-      ? !isRevisableMiss(slot.outcome, facts)
-      : slot.scheduledAt < facts.settledBefore;
-    if (isSettled) {
+    if (slot.outcome && !isRevisableMiss(slot.outcome, facts)) {
       return true;
     }
     const { id, startDate, totalDoseCount, addedDoseCount } = slot.schedule;
@@ -45,9 +43,32 @@ export const limitCourses = (slots: DoseSlot[], facts: DoseFacts, endAt: number)
       unansweredDates.length;
     const isInCourse =
       slot.outcome !== undefined || usedCount < (totalDoseCount ?? Infinity) + addedDoseCount;
-    if (isInCourse && !slot.isOptional) {
+    // Until the change at `endAt`, the misses that it has replaced count too.
+    const isUncounted =
+      endAt === Infinity ? wasNeverAsked(slot, facts) : slot.scheduledAt < facts.settledBefore;
+    if (isInCourse && !slot.isOptional && !isUncounted) {
       unansweredDates.push(slot.date);
     }
     return isInCourse;
   });
+};
+
+/** Removes the times of courses that ended well before a change, so that they displace no dose. */
+export const omitFinishedCourses = (
+  generatedSlots: DoseSlot[],
+  previousSlots: DoseSlot[],
+  previousSegment: Segment | undefined,
+): DoseSlot[] => {
+  if (!previousSegment) {
+    return generatedSlots;
+  }
+  const { regimen, endAt } = previousSegment;
+  const recentSlots = previousSlots.filter(slot => slot.scheduledAt > endAt - MAX_ZONE_SHIFT_MS);
+  const finishedCourses = regimen.schedules.filter(
+    ({ id, totalDoseCount }) =>
+      totalDoseCount !== null && !recentSlots.some(slot => slot.schedule.id === id),
+  );
+  return generatedSlots.filter(
+    slot => !finishedCourses.some(course => isEqual(course, slot.schedule)),
+  );
 };

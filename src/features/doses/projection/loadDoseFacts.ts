@@ -1,5 +1,4 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { sql, type RawBuilder } from 'kysely';
 
 import type {
@@ -19,10 +18,8 @@ import { REGIMEN_COLUMNS, toRegimen } from '../../medications/regimen';
 import { MAX_PERIOD_DAYS } from '../../schedules/schedule';
 import { DOSE_COLUMNS } from '../doseRows';
 import { INTAKE_COLUMNS, type Intake } from '../limits/intake';
-import type { DoseFacts, Outcome } from './doseFacts';
+import { MAX_ZONE_SHIFT_MS, type DoseFacts, type Outcome } from './doseFacts';
 
-/** Longer than any calendar day, and than the difference between any two time zones. */
-const MARGIN_MS = hoursToMilliseconds(26);
 const MAX_PERIOD_MS = MAX_PERIOD_DAYS * millisecondsInDay;
 
 const ZONE_CHANGE_COLUMNS = [
@@ -41,10 +38,10 @@ type FactsRow = MedicationRow &
 
 // In these subqueries, `medication` is the outer row, with its `replayStart` and `settledBefore`.
 
-/** Selects the time of the last outcome that is `MARGIN_MS` or more before `instant`, or 0. */
+/** Selects the time of the last outcome that is `MAX_ZONE_SHIFT_MS` or more before `instant`, or 0. */
 const selectEarlierOutcomeTime = (instant: RawBuilder<unknown>) => sql`coalesce(
   (select scheduledAt from doseEvent
-   where medicationId = medication.id and scheduledAt <= ${instant} - ${MARGIN_MS}
+   where medicationId = medication.id and scheduledAt <= ${instant} - ${MAX_ZONE_SHIFT_MS}
      and state != 'pending'
    order by scheduledAt desc limit 1),
   0)`;
@@ -55,7 +52,7 @@ const REGIMENS = sql`
     (select json_group_object(schedule.value ->> 'id',
       (select count(*) from doseEvent
        where medicationId = medication.id and scheduleId = schedule.value ->> 'id'
-         and scheduledAt > unixepoch(schedule.value ->> 'startDate') * 1000 - ${2 * MARGIN_MS}
+         and scheduledAt > unixepoch(schedule.value ->> 'startDate') * 1000 - ${2 * MAX_ZONE_SHIFT_MS}
          and date >= schedule.value ->> 'startDate'
          and state != 'pending' and (state != 'missed' or scheduledAt <= settledBefore
            or scheduledAt < (select trackedFrom from regimen where id = regimenId))))
@@ -74,12 +71,15 @@ const ZONE_CHANGES = sql`
 const PAUSES = sql`
   select * from pause
   where medicationId = medication.id and coalesce(resumedAt, replayStart) >= replayStart
-    and (lastDate is null or unixepoch(lastDate) * 1000 > replayStart - ${2 * MARGIN_MS})
+    and (lastDate is null or unixepoch(lastDate) * 1000 > replayStart - ${2 * MAX_ZONE_SHIFT_MS})
   order by firstDate`;
 
+// A clock that goes back suspends the later snoozes. A dose that is missed meanwhile stays so.
 const SNOOZES = sql`
   select * from snooze
-  where medicationId = medication.id and snoozedUntil >= replayStart and savedAt <= now`;
+  where medicationId = medication.id and snoozedUntil >= replayStart and savedAt <= now
+    and not exists (
+      select 1 from doseEvent where id = doseId and state = 'missed' and snoozedUntil > now)`;
 
 /** An interval that counts from its last dose needs that dose, also from before `replayStart`. */
 const LAST_INTERVAL_OUTCOME_IDS = sql`
@@ -107,7 +107,7 @@ const INTAKES = sql`
     and actedAt >= coalesce(
       (select max(actedAt) from doseEvent
        where medicationId = medication.id and state = 'taken'
-         and actedAt <= syncedAt - ${2 * MARGIN_MS}),
+         and actedAt <= syncedAt - ${2 * MAX_ZONE_SHIFT_MS}),
       0)
   order by actedAt`;
 
@@ -136,6 +136,7 @@ const toDoseFacts = (factsRow: FactsRow & { now: number; syncedAt: number }): Do
     medication: toMedication(row, history, now),
     replayStart,
     settledBefore,
+    syncedAt,
     zoneChanges: JSON.parse(zoneChanges) as ZoneChangeRow[],
     outcomeById: new Map(
       (JSON.parse(outcomes) as Outcome[]).map(outcome => [

@@ -4,7 +4,7 @@ import { getUtcOffsetMinutes } from '../../../shared/time/utcOffset';
 import { createUnloggedFields, getMissedAt, isRequired, type ProjectedDose } from '../dose';
 import { findCloseIntake } from '../limits/intake';
 import type { DoseFacts } from './doseFacts';
-import type { DoseSlot } from './doseSlot';
+import { wasNeverAsked, type DoseSlot } from './doseSlot';
 import { projectSlots } from './projectSlots';
 
 /** Every dose before the instant `end`, and the pending doses of the next `extraCount` times. */
@@ -50,10 +50,10 @@ export const projectTimeline = (
   { end, extraCount = 0 }: ProjectionRange,
 ): ProjectedDose[] => {
   const today = toCalendarDate(now);
-  const isListed = ({ outcome, scheduledAt, isOptional, date }: DoseSlot) =>
-    outcome !== undefined ||
-    (scheduledAt >= facts.settledBefore &&
-      (!isOptional || (date >= today && facts.medication.status === 'active')));
+  const isActive = facts.medication.status === 'active';
+  const isListed = (slot: DoseSlot) =>
+    slot.outcome !== undefined ||
+    (!wasNeverAsked(slot, facts) && (!slot.isOptional || (isActive && slot.date >= today)));
 
   // One more dose gives the last one its `nextDoseAt`.
   const slots = projectSlots(facts, now, { end, extraCount: extraCount + 1 }).filter(isListed);

@@ -1,14 +1,15 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { differenceBy } from 'es-toolkit';
 
 import { truncateToMinute } from '../../../shared/time/wallTime';
 import { compareByScheduledAt } from '../../schedules/generateOccurrences';
 import { countsFromLastDose, getPeriodMs } from '../../schedules/schedule';
 import { applyMinimumGap } from './applyMinimumGap';
-import { continueDoses } from './continueDoses';
+import { continueDoses, type PreviousTimes } from './continueDoses';
 import { listPausesAt, type DoseFacts } from './doseFacts';
 import { findPause, type DoseSlot } from './doseSlot';
 import { generateSlots, type SlotRange } from './generateSlots';
-import { limitCourses } from './limitCourses';
+import { limitCourses, omitFinishedCourses } from './limitCourses';
 import { listSegments, type Segment } from './segments';
 
 type RequestedRange = Omit<SlotRange, 'start'>;
@@ -68,28 +69,27 @@ export const projectSlots = (
   now: number,
   requestedRange: RequestedRange,
 ): DoseSlot[] => {
-  const segments = listSegments(facts);
-
   let slots: DoseSlot[] = [];
-  for (const [index, segment] of segments.entries()) {
-    const previousSegment = segments[index - 1];
-
+  let previous: PreviousTimes | undefined;
+  for (const segment of listSegments(facts)) {
     const range = getSlotRange(facts, segment, requestedRange);
     const pauses = listPausesAt(facts, segment.endAt);
     const generateAfter = (previousSlots: DoseSlot[]) =>
       generateSlots(facts, segment, { range, previousSlots, now });
-    const generatedSlots = generateAfter(slots);
+    const generatedSlots = omitFinishedCourses(generateAfter(slots), slots, previous?.segment);
 
     const createdAt = truncateToMinute(segment.regimen.effectiveFrom);
-    const joinedSlots: DoseSlot[] = previousSegment
+    const joinedSlots: DoseSlot[] = previous
       ? restartIntervals(
-          continueDoses(slots, generatedSlots, { facts, previousSegment, segment }),
+          continueDoses(slots, generatedSlots, { facts, previous, segment }),
           segment,
           generateAfter,
         )
       : generatedSlots.map(slot =>
           slot.scheduledAt < createdAt ? { ...slot, isOptional: true } : slot,
         );
+    const omittedSlots = differenceBy(generatedSlots, joinedSlots, slot => slot.scheduledAt);
+    previous = { segment, generatedSlots, omittedSlots };
     const activeSlots = joinedSlots.filter(slot => !findPause(pauses, slot));
     slots = applyMinimumGap(limitCourses(activeSlots, facts, segment.endAt), facts.intakes);
   }

@@ -1,11 +1,11 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
 import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 
 import type { ClockRollbackRow, Database } from '../../../shared/database/schema';
 import { LOGGED_STATES, MISSED_TIMEOUT_MS, type Dose } from '../dose';
 import { insertNewDoses } from '../doseRows';
-import { MAX_ZONE_SHIFT_MS } from '../projection/lastDose';
+import { MAX_ZONE_SHIFT_MS } from '../projection/doseFacts';
 
 // When the clock goes back, either the old or the new time is wrong. The sync trusts the new one,
 // and records what that changes. If the clock later jumps to the old time again, it was the new
@@ -121,10 +121,14 @@ const applyRollback = async (
   }
 };
 
-/** Restores what `rollback` changed, and dates the actions since then at its `fromAt`. */
-const revertRollback = async (transaction: Database, rollback: ClockRollbackRow): Promise<void> => {
+/** Restores what `rollback` changed, and dates the actions since then at `syncedAt`. */
+const revertRollback = async (
+  transaction: Database,
+  rollback: ClockRollbackRow,
+  syncedAt: number,
+): Promise<void> => {
   const { fromAt, toAt } = rollback;
-  await shiftInstants(transaction, { start: toAt, end: fromAt, target: fromAt });
+  await shiftInstants(transaction, { start: toAt, end: fromAt, target: syncedAt });
   await writeInstants(transaction, JSON.parse(rollback.shiftedInstants) as ShiftedInstant[]);
 
   await deleteLaterMisses(transaction, toAt);
@@ -135,7 +139,7 @@ const revertRollback = async (transaction: Database, rollback: ClockRollbackRow)
     transaction,
     (JSON.parse(rollback.missedDoses) as Dose[]).filter(dose => regimenIds.has(dose.regimenId)),
   );
-  await transaction.updateTable('syncState').set({ syncedAt: fromAt }).execute();
+  await transaction.updateTable('syncState').set({ syncedAt }).execute();
 };
 
 /** Handles a clock that has gone from `lastSyncAt` back to `now`, or past an earlier rollback. */
@@ -157,8 +161,13 @@ export const handleClockChange = async (
     const wasClockBehind = skippedMs > (fromAt - toAt) / 2;
     const deletion = transaction.deleteFrom('clockRollback').where('id', '=', id);
     if (wasClockBehind) {
-      await revertRollback(transaction, await deletion.returningAll().executeTakeFirstOrThrow());
-      syncedAt = fromAt;
+      // The actions under the wrong clock follow all that preceded the rollback.
+      syncedAt = fromAt + millisecondsInSecond;
+      await revertRollback(
+        transaction,
+        await deletion.returningAll().executeTakeFirstOrThrow(),
+        syncedAt,
+      );
     } else if (fromAt <= now) {
       await deletion.execute();
     }

@@ -5,10 +5,10 @@ import type { Database } from '../../../shared/database/schema';
 import { selectJsonArray } from '../../../shared/database/selectJsonArray';
 import type { DataServices } from '../../../shared/services/services';
 import { addCalendarDays, getStartOfDate, toCalendarDate } from '../../../shared/time/calendarDate';
-import { getUtcOffsetMinutes } from '../../../shared/time/utcOffset';
 import { roundAmount } from '../../medications/amounts';
 import type { Dose } from '../dose';
 import { deleteDoses, insertNewDoses } from '../doseRows';
+import { getDeviceZone } from '../homeTime';
 import { isRevisableMiss, type DoseFacts } from '../projection/doseFacts';
 import { loadDoseFacts } from '../projection/loadDoseFacts';
 import { projectTimeline, type ProjectionRange } from '../projection/projectDoses';
@@ -86,7 +86,7 @@ const storeProjection = async (
 export const syncDoseEvents = ({ clock, database }: DataServices): Promise<void> =>
   database.transaction().execute(async transaction => {
     const now = clock.getNow();
-    const zone = { timeZone: clock.getTimeZone(), utcOffsetMinutes: getUtcOffsetMinutes(now) };
+    const zone = getDeviceZone({ clock, database });
     const { hasRollback, ...lastSync } = await transaction
       .selectFrom('syncState')
       .selectAll()
