@@ -9,22 +9,23 @@ import { recordClockChange } from './oracle/wrongClocks';
 import { checkLoggedDoses, checkMissedDoses, checkSnoozes } from './properties/history';
 import { checkScheduledDoses, STORED_DURATION_MS } from './properties/scheduledDoses';
 import { checkIntakeSpacing, checkLongestGap } from './properties/spacing';
-import { checkStockBalance } from './properties/stockBalance';
 import { checkForecast } from './properties/stableForecast';
+import { checkStockBalance } from './properties/stockBalance';
 import { createUserActions, type Observation, type SimulationState } from './simulationState';
 
 /** Reads the app's doses, and matches them with the oracle's from `start` on. */
 const createObservation = async (state: SimulationState, start: number): Promise<Observation> => {
-  const { clock, knownDoseById, timeZone } = state;
+  const { clock, knownDoseByKey, timeZone } = state;
   const now = clock.getNow();
   const period = { start: getStartOfMinute(Math.min(start, now)), end: now + STORED_DURATION_MS };
   const doses = (await listDoses(state)).map(row => {
-    const { listedSince = now, isMisdated = false } = knownDoseById.get(row.id) ?? {};
+    const key = `${row.id} ${row.scheduledAt}`;
+    const { listedSince = now, isMisdated = false } = knownDoseByKey.get(key) ?? {};
     const dose = Object.assign(row, {
       listedSince,
       isMisdated: isMisdated || Number(row.actedAt) > now,
     });
-    knownDoseById.set(dose.id, dose);
+    knownDoseByKey.set(key, dose);
     return dose;
   });
   const dosesByMedicationId = groupBy(doses, dose => dose.medicationId);

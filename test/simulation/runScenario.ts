@@ -3,7 +3,6 @@ import type { Step, StepOf } from './arbitraries/stepArbitraries';
 import { watchQueueLength } from './properties/currentNotifications';
 import { createDeliveryTracker } from './properties/deliveryTracker';
 import { createDueReminderCheck } from './properties/dueReminders';
-
 import { createSimulationState } from './simulationState';
 import { advanceClock, TAP_INTERVAL_MS, waitUntilIdle, type Simulation } from './steps/appControl';
 import { deviceSteps } from './steps/deviceSteps';
@@ -52,7 +51,7 @@ export const runScenario = async (
   const steps: Step[] = [
     ...scenario.medications.map((template): Step => ({ type: 'addMedication', template })),
     ...scenario.steps,
-    { type: 'waitWhileTerminated', days: FINAL_DAY_COUNT[scenario.platform] },
+    { type: 'advanceClockWhileTerminated', days: FINAL_DAY_COUNT[scenario.platform] },
     { type: 'launchApp' },
   ];
   for (const step of steps) {

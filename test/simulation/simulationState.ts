@@ -68,7 +68,7 @@ export const createSimulationState = async (scenario: Scenario) => {
     rollbacks: [] as Rollback[],
     observation: { at: startAt, timeZone, doses: [], medications: [] } as Observation,
     /** Every dose that was ever observed, as it last was. */
-    knownDoseById: new Map<string, ListedDose>(),
+    knownDoseByKey: new Map<string, ListedDose>(),
     userActions: createUserActions(),
     /** The end of the last sync; null when it was interrupted or a command has followed it. */
     syncedAt: null as number | null,

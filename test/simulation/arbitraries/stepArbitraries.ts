@@ -133,7 +133,7 @@ const medicationStep = fc.oneof(
   ),
 );
 
-const waitWhileTerminated = buildStep('waitWhileTerminated', {
+const advanceClockWhileTerminated = buildStep('advanceClockWhileTerminated', {
   days: fc.oneof(
     { weight: 7, arbitrary: fc.constantFrom<number>(1, 1, 2, 3) },
     fc.integer({ min: 1, max: 23 }),
@@ -146,7 +146,7 @@ const waitStep = fc.oneof(
     arbitrary: buildStep('waitForReminder', { minutes: fc.integer({ min: -60, max: 40 }) }),
   },
   { weight: 3, arbitrary: buildStep('wait', { minutes: fc.integer({ min: 1, max: 1500 }) }) },
-  waitWhileTerminated,
+  advanceClockWhileTerminated,
 );
 
 const changeTimeZone = buildStep('changeTimeZone', { timeZone: timeZoneArbitrary });
@@ -230,8 +230,8 @@ export const stepSequenceArbitrary: fc.Arbitrary<Step[]> = fc.oneof(
   },
   fc.tuple(doseStep, pauseStep, fc.oneof(undo, waitStep), resumeStep),
   fc.tuple(changeTimeZone, toggleHomeTime),
-  fc.tuple(interruption, fc.oneof(answer, medicationStep), waitWhileTerminated),
-  fc.tuple(interruption, timeChange, waitWhileTerminated),
+  fc.tuple(interruption, fc.oneof(answer, medicationStep), advanceClockWhileTerminated),
+  fc.tuple(interruption, timeChange, advanceClockWhileTerminated),
   wrongClockSteps,
 );
 

@@ -1,177 +1,19 @@
-// Decides which doses follow an edit or a journey. Where the product's rules leave a choice, a dose
-// is `allowed`, and only the properties about spacing and gaps restrict it.
 import { millisecondsInDay } from 'date-fns/constants';
-import { minBy, sortBy, uniq } from 'es-toolkit';
+import { minBy, sortBy } from 'es-toolkit';
 
-import { getDueTime, MISSED_TIMEOUT_MS } from './dueTimes';
-import { getDayPeriod, getStartOfMinute, getUtcOffsetMs } from './localTime';
-import { countsFromLastDose, getLatestTime, isInPeriod, isLogged } from './model';
-import type { ObservedMedication, Period, ScheduledDose, Segment } from './model';
+import {
+  createClassifier,
+  listAskedDoses,
+  type Change,
+  type DoseStatus,
+  type ClassifiedDose,
+} from './classifyNewTimes';
+import { getStartOfMinute } from './localTime';
+import { countsFromLastDose, isInPeriod, type Period } from './model';
 import { listOccurrences, type Occurrence } from './occurrences';
 import { pairByInstant } from './pairByInstant';
 import { isHourInterval } from './recurrence';
-import { getVersionAt } from './timeline';
-import { getDailyCount, getGapBounds } from './usualGaps';
-
-export type DoseStatus = 'required' | 'allowed' | 'forbidden';
-
-export type JudgedDose = Occurrence & {
-  status: DoseStatus;
-  reason: 'regimen' | 'continuation' | 'course' | 'pause';
-};
-
-type Change = { medication: ObservedMedication; previous: Segment; segment: Segment };
-
-/** Returns the doses that were answered, or due and not missed, at the start of a change. */
-export const listAskedDoses = (
-  medication: ObservedMedication,
-  { savedAt, start }: Pick<Segment, 'savedAt' | 'start'>,
-) => {
-  const isMissed = (dose: ScheduledDose) => {
-    const segment = getVersionAt(medication.segments, dose.scheduledAt);
-    const { dueAt } = getDueTime(medication, { at: dose.scheduledAt, segment }, dose);
-    return dueAt + MISSED_TIMEOUT_MS <= savedAt;
-  };
-  // The doses of a change for a later day are announced before it is known which will be missed.
-  return medication.doses.filter(
-    dose =>
-      (isLogged(dose) && Number(dose.actedAt) <= start) ||
-      ((dose.scheduledAt < start || dose.scheduledAt === savedAt) && !isMissed(dose)),
-  );
-};
-
-/** An interval from the last dose continues from the intake, also from an early one. */
-export const getContinuationTime = (
-  { regimen }: Pick<Segment, 'regimen'>,
-  dose: ScheduledDose,
-  changedAt: number,
-) => {
-  const countsFromIntake =
-    dose.state === 'taken' &&
-    Number(dose.actedAt) <= changedAt &&
-    regimen.schedules.some(
-      schedule => schedule.id === dose.scheduleId && countsFromLastDose(schedule),
-    );
-  return countsFromIntake ? Number(dose.actedAt) : getLatestTime(dose, changedAt);
-};
-
-/** Compares the old and the new times on the day of an edit. */
-const compareDay = ({ medication, previous, segment }: Change, askedDoses: ScheduledDose[]) => {
-  const day = getDayPeriod(segment.start, segment.zone);
-  const newTimes = listOccurrences(medication, segment, day);
-  const oldTimes = listOccurrences(medication, previous, day);
-  const { onlySecond: addedTimes } = pairByInstant(oldTimes, newTimes);
-  const { onlyFirst: dosesWithoutTime } = pairByInstant(
-    askedDoses.map(dose => ({ at: dose.scheduledAt })).filter(({ at }) => isInPeriod(at, day)),
-    newTimes,
-  );
-  const isEdit = segment.cause !== 'journey';
-  const isFirstChangeOfDay = previous.start < day.start || previous === medication.segments[0];
-  const coveredTimes = addedTimes
-    .filter(({ schedule }) => isEdit && isFirstChangeOfDay && !isHourInterval(schedule))
-    .slice(0, pairByInstant(dosesWithoutTime, oldTimes).pairs.length);
-  return {
-    /** Logged doses whose time is gone stand for the earliest new times. */
-    isCovered: ({ at, schedule }: Occurrence) =>
-      coveredTimes.some(time => time.at === at && time.schedule === schedule),
-    mayBeCovered: ({ at }: Occurrence) => isEdit && at < day.end && dosesWithoutTime.length > 0,
-  };
-};
-
-/** Returns the time by which `change` delays the local time of `instant`. */
-const getZoneShiftMs = ({ previous, segment }: Change, instant: number) =>
-  getUtcOffsetMs(instant, previous.zone) - getUtcOffsetMs(instant, segment.zone);
-
-/** Returns true when travel west brings back a local time whose dose is still the nearest one. */
-const repeatsDose = (change: Change, { at, schedule }: Occurrence, lastDoseAt: number) => {
-  const { medication, previous } = change;
-  const shiftMs = getZoneShiftMs(change, at);
-  if (at - shiftMs > lastDoseAt || shiftMs <= 0 || isHourInterval(schedule)) {
-    return false;
-  }
-  const oldTimes = listOccurrences(medication, previous, {
-    start: at - shiftMs,
-    end: at + shiftMs,
-  });
-  const nearest = minBy(
-    oldTimes.filter(time => time.schedule === schedule),
-    time => Math.abs(time.at - at),
-  );
-  return (
-    Number(nearest?.at) <= lastDoseAt &&
-    medication.doses.some(
-      dose => dose.scheduledAt === at - shiftMs && dose.scheduleId === schedule.id,
-    )
-  );
-};
-
-/** Returns the function that judges a time which `change` adds or moves. */
-const createJudge = (change: Change, askedDoses: ScheduledDose[]) => {
-  const { medication, previous, segment } = change;
-  const { shortestMs, longestMs } = getGapBounds(segment);
-  const { isCovered } = compareDay(change, askedDoses);
-  const possiblyAskedDoses = listAskedDoses(medication, segment);
-  const { mayBeCovered } = compareDay(change, possiblyAskedDoses);
-  const lastDose = askedDoses.at(-1);
-  const lastDoseAt = lastDose ? getContinuationTime(previous, lastDose, segment.start) : -Infinity;
-  const lastIntakeAt = Math.max(
-    ...possiblyAskedDoses.map(dose => getLatestTime(dose, segment.start)),
-  );
-  const isLongSkipped =
-    lastDose?.state === 'skipped' && lastDoseAt < segment.start - millisecondsInDay;
-  // A later pause can have removed the dose from which the change continued.
-  const mayLackLastDose = medication.pauses.some(({ savedAt }) => savedAt > segment.start);
-  const countTimes = (doses: ScheduledDose[], period: Period) =>
-    uniq(doses.map(dose => dose.scheduledAt).filter(at => isInPeriod(at, period))).length;
-
-  return (time: Occurrence): DoseStatus => {
-    const { at, schedule } = time;
-    if (at > Math.max(segment.start, lastIntakeAt) + longestMs + 3 * millisecondsInDay) {
-      return 'required';
-    }
-
-    const lastDay = { start: at - millisecondsInDay + 1, end: at };
-    const dailyCount = Math.max(
-      1,
-      ...[previous, segment].flatMap(each =>
-        [lastDay.start, at, at + millisecondsInDay].map(instant => getDailyCount(each, instant)),
-      ),
-    );
-    const newTimes = listOccurrences(medication, segment, {
-      ...lastDay,
-      start: Math.max(lastDay.start, segment.start),
-    });
-    const unmissedDoses = [
-      ...askedDoses,
-      ...medication.doses.filter(
-        dose => dose.state !== 'missed' && newTimes.some(each => each.at === dose.scheduledAt),
-      ),
-    ];
-    const isExcess =
-      lastDay.start < segment.start && countTimes(unmissedDoses, lastDay) > Math.ceil(dailyCount);
-    const isTooClose =
-      at - lastDoseAt < shortestMs / 2 && !countsFromLastDose(schedule) && !isLongSkipped;
-    if (
-      isTooClose ||
-      isCovered(time) ||
-      repeatsDose(change, time, lastDose?.scheduledAt ?? -Infinity) ||
-      isExcess
-    ) {
-      return 'forbidden';
-    }
-    const mayBeExcess = medication.doses.some(({ scheduledAt }) => {
-      const window = { start: scheduledAt, end: scheduledAt + millisecondsInDay };
-      return isInPeriod(at, window) && countTimes(medication.doses, window) > dailyCount;
-    });
-    return at - lastIntakeAt < longestMs / 2 ||
-      mayBeCovered(time) ||
-      mayLackLastDose ||
-      at - getZoneShiftMs(change, at) <= lastIntakeAt ||
-      mayBeExcess
-      ? 'allowed'
-      : 'required';
-  };
-};
+import { getGapBounds } from './usualGaps';
 
 /** Returns true when `time`, and the old time nearest to it, are less than a day old and were asked for. */
 const continuesRecentDose = (
@@ -194,8 +36,8 @@ const continuesRecentDose = (
 };
 
 /** Of the moved times that have passed, the latest is due at the change. */
-const listCatchUpDoses = (change: Change, judge: (time: Occurrence) => DoseStatus) => {
-  const { medication, previous, segment } = change;
+const listCatchUpDoses = (change: Change, classifyTime: (time: Occurrence) => DoseStatus) => {
+  const { medication, segment } = change;
   const at = getStartOfMinute(segment.start);
   const { longestMs } = getGapBounds(segment);
   const listTimes = (start: number, end: number) =>
@@ -205,7 +47,7 @@ const listCatchUpDoses = (change: Change, judge: (time: Occurrence) => DoseStatu
       segment.cause === 'edit' || (segment.cause === 'journey' && !isHourInterval(schedule)),
   );
   const isNextFar = listTimes(at, at + longestMs / 2).length === 0;
-  return segment.regimen.schedules.flatMap((schedule): JudgedDose[] => {
+  return segment.regimen.schedules.flatMap((schedule): ClassifiedDose[] => {
     const time = passedTimes.findLast(each => each.schedule === schedule);
     if (!time) {
       return [];
@@ -216,8 +58,8 @@ const listCatchUpDoses = (change: Change, judge: (time: Occurrence) => DoseStatu
       !countsFromLastDose(schedule) &&
       time === passedTimes.at(-1) &&
       continuesRecentDose(change, time) &&
-      judge(time) === 'required';
-    const status = judge({ ...time, at });
+      classifyTime(time) === 'required';
+    const status = classifyTime({ ...time, at });
     return [
       {
         ...time,
@@ -230,7 +72,7 @@ const listCatchUpDoses = (change: Change, judge: (time: Occurrence) => DoseStatu
 };
 
 /** Returns the doses in `period` after `change`, given the `oldDoses` without it. */
-export const applyChange = (oldDoses: JudgedDose[], change: Change, period: Period) => {
+export const applyChange = (oldDoses: ClassifiedDose[], change: Change, period: Period) => {
   const { medication, previous, segment } = change;
   const changedAt = getStartOfMinute(segment.start);
   const isOldTime =
@@ -239,7 +81,7 @@ export const applyChange = (oldDoses: JudgedDose[], change: Change, period: Peri
   const askedDoses = listAskedDoses(medication, segment).filter(
     dose => dose.scheduledAt !== changedAt || dose.listedSince < segment.start || isOldTime,
   );
-  const judge = createJudge(change, askedDoses);
+  const classifyTime = createClassifier(change, askedDoses);
   const { pairs, onlyFirst, onlySecond } = pairByInstant(
     oldDoses,
     listOccurrences(medication, segment, period),
@@ -248,14 +90,18 @@ export const applyChange = (oldDoses: JudgedDose[], change: Change, period: Peri
       (isHourInterval(schedule) && oldDose.schedule.id === schedule.id),
   );
   const hasSameTimes = segment.regimen.schedules === previous.regimen.schedules;
-  const keptDoses = pairs.map(([oldDose, time]): JudgedDose => {
+  const keptDoses = pairs.map(([oldDose, time]): ClassifiedDose => {
     const { status, reason } = oldDose;
     if (time.at < segment.start) {
       return segment.cause === 'edit' ? { ...oldDose, segment, amount: time.amount } : oldDose;
     }
-    // Several saves have the result of one, so a time that an earlier one moved may be judged anew.
+    // Several saves have the result of one, so a time that an earlier one moved may be classified anew.
     const isLeftAlone = hasSameTimes || reason === 'regimen';
-    return { ...time, reason, status: isLeftAlone || judge(time) === status ? status : 'allowed' };
+    return {
+      ...time,
+      reason,
+      status: isLeftAlone || classifyTime(time) === status ? status : 'allowed',
+    };
   });
   const lastDoseAt = askedDoses.at(-1)?.scheduledAt ?? -Infinity;
   const replaceableAfter = Math.max(
@@ -264,16 +110,22 @@ export const applyChange = (oldDoses: JudgedDose[], change: Change, period: Peri
   );
   const carriedDoses = onlyFirst
     .filter(({ at }) => at < segment.start || at <= lastDoseAt)
-    .map((dose): JudgedDose =>
+    .map((dose): ClassifiedDose =>
       dose.at > replaceableAfter && dose.status === 'required'
         ? { ...dose, status: 'allowed' }
         : dose,
     );
-  const addedDoses = onlySecond.map((time): JudgedDose => ({
+  // An interval from the last dose lists the doses from before the change again.
+  const getPassedStatus = ({ at, schedule }: Occurrence) =>
+    countsFromLastDose(schedule) &&
+    askedDoses.some(dose => dose.scheduledAt === at && dose.listedSince <= segment.start)
+      ? 'allowed'
+      : 'forbidden';
+  const addedDoses = onlySecond.map((time): ClassifiedDose => ({
     ...time,
-    status: time.at < changedAt ? 'forbidden' : judge(time),
+    status: time.at < changedAt ? getPassedStatus(time) : classifyTime(time),
     reason: 'continuation',
   }));
-  const catchUpDoses = isInPeriod(changedAt, period) ? listCatchUpDoses(change, judge) : [];
+  const catchUpDoses = isInPeriod(changedAt, period) ? listCatchUpDoses(change, classifyTime) : [];
   return sortBy([...keptDoses, ...carriedDoses, ...addedDoses, ...catchUpDoses], ['at']);
 };

@@ -82,6 +82,8 @@ export type MedicationModel = {
   /** Derived from `regimens` and `zones`. */
   segments: readonly Segment[];
   pauses: readonly PauseModel[];
+  /** The times through which a corrected clock has moved an edit or a journey. */
+  redatedPeriods: readonly Period[];
   keepsHomeTime: boolean;
   alwaysKeepsHomeTime: boolean;
   initialStockCount: number | null;

@@ -1,9 +1,10 @@
 // Neither the app nor the oracle knows which of two clock readings is right. Both trust the later
 // reading, until the clock jumps over most of the time that it had gone back.
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
+import { uniq } from 'es-toolkit';
 
 import type { Observation, SimulationState } from '../simulationState';
-import type { MedicationModel } from './model';
+import { isInPeriod, type MedicationModel } from './model';
 import { updateTimeline } from './timeline';
 
 /** The clock went back to `toAt` after the observation `before`. */
@@ -42,7 +43,7 @@ const redateEntries = (medication: MedicationModel, { before, toAt }: Rollback, 
 };
 
 /** Gives the entries of `medication` that `original` also has their dates there. */
-const restoreDates = (medication: MedicationModel, original: MedicationModel) => {
+const restoreDates = (medication: MedicationModel, original: MedicationModel, fromAt: number) => {
   const findById = <Entry extends { id: unknown }>(entries: readonly Entry[], entry: Entry) =>
     entries.find(({ id }) => id === entry.id) ?? entry;
   medication.pauses = medication.pauses.map(pause => {
@@ -56,7 +57,8 @@ const restoreDates = (medication: MedicationModel, original: MedicationModel) =>
     })),
     regimens: medication.regimens.map(version => {
       const { start, savedAt } = findById(original.regimens, version);
-      return { ...version, start, savedAt };
+      // A journey can have moved the start of a coming change since.
+      return { ...version, savedAt, start: start <= fromAt ? start : version.start };
     }),
   });
 };
@@ -83,12 +85,17 @@ export const recordClockChange = (state: SimulationState) => {
       Math.min(now, fromAt) - before.at > (fromAt - rollback.toAt) / 2;
     if (isUndone) {
       undoneRollback = rollback;
-      before = rollback.before;
+      before = { ...rollback.before, at: fromAt + millisecondsInSecond };
       for (const medication of medications) {
-        redateEntries(medication, rollback, fromAt);
+        const period = { start: rollback.toAt - millisecondsInSecond, end: before.at };
+        if (medication.segments.slice(1).some(({ start }) => isInPeriod(start, period))) {
+          medication.redatedPeriods = [...medication.redatedPeriods, period];
+        }
+        redateEntries(medication, rollback, before.at);
         restoreDates(
           medication,
           before.medications.find(({ id }) => id === medication.id) ?? medication,
+          fromAt,
         );
       }
     }

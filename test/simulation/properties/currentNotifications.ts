@@ -1,4 +1,5 @@
 import { minutesToMilliseconds } from 'date-fns';
+import { millisecondsInWeek } from 'date-fns/constants';
 import { range, sortBy, uniq } from 'es-toolkit';
 
 import { createNotificationId, getNotificationKind } from '../appAdapter';
@@ -98,7 +99,9 @@ const checkRepeats = (state: SimulationState) => {
     .filter(({ at }) => at > observation.at);
   const hasRoom =
     scheduled.length < MAX_SCHEDULED_COUNT ||
-    scheduled.some(each => isReminderOrRepeat(each) && each.at > observation.at + 7 * 86_400_000);
+    scheduled.some(
+      each => isReminderOrRepeat(each) && each.at > observation.at + millisecondsInWeek,
+    );
   for (const { at, doseId } of sortBy(repeats, ['at']).slice(0, hasRoom ? Infinity : 1)) {
     if (!scheduled.some(each => each.at === at && each.payload.doseIds.includes(doseId))) {
       state.reportViolation(

@@ -30,7 +30,10 @@ export const checkScheduledDoses = (state: SimulationState, previous: Observatio
   const isAskedFor = (dose: ScheduledDose) =>
     dose.state === 'pending' || (dose.state === 'missed' && !oldMissIds.has(dose.id));
   for (const { expectedDoses, unexpectedDoses, segments } of medications) {
-    for (const dose of unexpectedDoses.filter(isAskedFor)) {
+    // A dose that was checked before a change, and was due at it, stays whatever is logged later.
+    const wasDueAtChange = ({ listedSince, scheduledAt }: ScheduledDose) =>
+      segments.some(({ start }) => listedSince < start && scheduledAt < start && start <= now);
+    for (const dose of unexpectedDoses.filter(each => isAskedFor(each) && !wasDueAtChange(each))) {
       state.reportViolation('scheduledDoses', `No schedule asks for dose ${dose.id}`);
     }
     for (const dose of expectedDoses) {

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import {
   getLatestTime,
   type ObservedMedication,
@@ -11,9 +13,15 @@ import { findUsualGap, getGapBounds, listGaps } from '../oracle/usualGaps';
 import type { Observation, SimulationState } from '../simulationState';
 
 /** A dose near a change has a usual gap in each of the regimens. This returns the shortest. */
-const getUsualGap = ({ segments }: ObservedMedication, { scheduledAt, actedAt }: ScheduledDose) => {
+const getUsualGap = (
+  { segments }: ObservedMedication,
+  { scheduleId, scheduledAt, actedAt }: ScheduledDose,
+) => {
   const ownIndex = segments.findLastIndex(
-    each => each.start <= scheduledAt && findUsualGap(each, scheduledAt),
+    each =>
+      each.start <= scheduledAt &&
+      each.regimen.schedules.some(({ id }) => id === scheduleId) &&
+      findUsualGap(each, scheduledAt),
   );
   const firstIndex =
     ownIndex === -1 ? segments.indexOf(getVersionAt(segments, scheduledAt)) : ownIndex;
@@ -69,7 +77,10 @@ export const checkLongestGap = (state: SimulationState) => {
         continue;
       }
       const gap = {
-        start: Math.max(...doses.slice(0, index).map(each => getLatestTime(each, Infinity))),
+        start: Math.max(
+          segments[0].start,
+          ...doses.slice(0, index).map(each => getLatestTime(each, Infinity)),
+        ),
         end: nextDose.scheduledAt,
       };
       const gapSegments = [
@@ -80,7 +91,8 @@ export const checkLongestGap = (state: SimulationState) => {
       ];
       const longestMs = Math.max(...gapSegments.map(segment => getLongestGap(segment, gap)));
       const isPaused = pauses.some(
-        ({ resumedAt, lastDay }) => Math.min(resumedAt, (lastDay + 2) * 86_400_000) > gap.start,
+        ({ resumedAt, lastDay }) =>
+          Math.min(resumedAt, (lastDay + 2) * millisecondsInDay) > gap.start,
       );
       if (gap.end - gap.start > gapSegments.length * longestMs && !isPaused) {
         state.reportViolation('longestGap', `No dose lies between ${dose.id} and ${nextDose.id}`);

@@ -20,7 +20,9 @@ export const canForecastChange = (
   return (
     before?.segments !== segments ||
     before.pauses !== pauses ||
-    previous.doses.some(
+    // An intake that is dated after now takes effect when the clock reaches it.
+    medication.intakes.some(({ isMisdated, actedAt }) => isMisdated && actedAt > previous.at) ||
+    [...previous.doses, ...doses].some(
       dose => dose.medicationId === id && userActions.correctedDoseIds.has(dose.id),
     ) ||
     doses.some(

@@ -1,7 +1,7 @@
 import { isEqual, sumBy } from 'es-toolkit';
 
-import { deletePendingRows } from '../appAdapter';
 import { WRITE_METHODS } from '../../fakes/fakeNotifier';
+import { deletePendingRows } from '../appAdapter';
 import { syncApp, type Simulation } from '../steps/appControl';
 
 const takeSnapshot = ({ notifier, observation }: Simulation) => ({

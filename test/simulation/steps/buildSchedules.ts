@@ -2,9 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { maxBy } from 'es-toolkit';
 
 import type { ScheduleTemplate } from '../arbitraries/medicationArbitraries';
-import { getContinuationTime, listAskedDoses } from '../oracle/continuation';
+import { getContinuationTime, listAskedDoses } from '../oracle/classifyNewTimes';
 import { getDayNumber, getStartOfMinute, toInstant } from '../oracle/localTime';
-
 import type { IntervalSchedule, ObservedMedication, ScheduleModel, Segment } from '../oracle/model';
 import { isHourInterval } from '../oracle/recurrence';
 import { getVersionAt } from '../oracle/timeline';

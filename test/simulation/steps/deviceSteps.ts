@@ -38,7 +38,10 @@ export const deviceSteps = {
   waitForReminder: (simulation: Simulation, { minutes }: StepOf<'waitForReminder'>) =>
     waitFor(simulation, getTimeToNextReminder(simulation) + minutesToMilliseconds(minutes)),
 
-  waitWhileTerminated: (simulation: Simulation, { days }: StepOf<'waitWhileTerminated'>) => {
+  advanceClockWhileTerminated: (
+    simulation: Simulation,
+    { days }: StepOf<'advanceClockWhileTerminated'>,
+  ) => {
     simulation.device.killProcess();
     return waitFor(simulation, days * millisecondsInDay);
   },

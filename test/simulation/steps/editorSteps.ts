@@ -48,6 +48,7 @@ const saveRegimen = async (
     dayOffset = 0,
   }: { buildRegimen: (change: Change) => RegimenModel; dayOffset?: number },
 ) => {
+  const { redatedPeriods } = medication;
   const announcedDose = await runCommand(simulation, services => {
     const { clock, timeZone: zone } = simulation;
     const savedAt = clock.getNow();
@@ -65,7 +66,12 @@ const saveRegimen = async (
   const nextDose = simulation.observation.doses.find(
     dose => dose.medicationId === medication.id && dose.state === 'pending' && !dose.isOptional,
   );
-  if (isSynced(simulation) && nextDose?.scheduledAt !== announcedDose?.scheduledAt) {
+  const isClockSteady = medication.redatedPeriods === redatedPeriods;
+  if (
+    isSynced(simulation) &&
+    isClockSteady &&
+    nextDose?.scheduledAt !== announcedDose?.scheduledAt
+  ) {
     const message = `The editor announced ${announcedDose?.id}, but the next dose is ${nextDose?.id}`;
     simulation.reportViolation('nextDosePreview', message);
   }
@@ -104,6 +110,7 @@ export const editorSteps = {
       zones: [],
       segments: [],
       pauses: [],
+      redatedPeriods: [],
       keepsHomeTime: false,
       alwaysKeepsHomeTime,
       initialStockCount: stockCount,

@@ -1,0 +1,179 @@
+// Classifies the times that an edit or a journey adds. Where the product's rules leave a choice, a dose
+// is `allowed`, and only the properties about spacing and gaps restrict it.
+import { millisecondsInDay } from 'date-fns/constants';
+import { minBy, uniq } from 'es-toolkit';
+
+import { getDueTime, MISSED_TIMEOUT_MS } from './dueTimes';
+import { getDayPeriod, getUtcOffsetMs } from './localTime';
+import { countsFromLastDose, getLatestTime, isInPeriod, isLogged } from './model';
+import type { ObservedMedication, Period, ScheduledDose, Segment } from './model';
+import { listOccurrences, type Occurrence } from './occurrences';
+import { pairByInstant } from './pairByInstant';
+import { isHourInterval } from './recurrence';
+import { getVersionAt } from './timeline';
+import { getDailyCount, getGapBounds } from './usualGaps';
+
+export type DoseStatus = 'required' | 'allowed' | 'forbidden';
+
+export type ClassifiedDose = Occurrence & {
+  status: DoseStatus;
+  reason: 'regimen' | 'continuation' | 'course' | 'pause';
+};
+
+export type Change = { medication: ObservedMedication; previous: Segment; segment: Segment };
+
+/** Returns the doses that were answered, or due and not missed, at the start of a change. */
+export const listAskedDoses = (
+  medication: ObservedMedication,
+  { savedAt, start }: Pick<Segment, 'savedAt' | 'start'>,
+) => {
+  const isMissed = (dose: ScheduledDose) => {
+    const segment = getVersionAt(medication.segments, dose.scheduledAt);
+    const { dueAt } = getDueTime(medication, { at: dose.scheduledAt, segment }, dose);
+    return dueAt + MISSED_TIMEOUT_MS <= savedAt;
+  };
+  // The doses of a change for a later day are announced before it is known which will be missed.
+  return medication.doses.filter(
+    dose =>
+      (isLogged(dose) && Number(dose.actedAt) <= start) ||
+      ((dose.scheduledAt < start || dose.scheduledAt === savedAt) && !isMissed(dose)),
+  );
+};
+
+/** An interval from the last dose continues from the intake, also from an early one. */
+export const getContinuationTime = (
+  { regimen }: Pick<Segment, 'regimen'>,
+  dose: ScheduledDose,
+  changedAt: number,
+) => {
+  const countsFromIntake =
+    dose.state === 'taken' &&
+    Number(dose.actedAt) <= changedAt &&
+    regimen.schedules.some(
+      schedule => schedule.id === dose.scheduleId && countsFromLastDose(schedule),
+    );
+  return countsFromIntake ? Number(dose.actedAt) : getLatestTime(dose, changedAt);
+};
+
+/** Compares the old and the new times on the day of an edit. */
+const compareDay = ({ medication, previous, segment }: Change, askedDoses: ScheduledDose[]) => {
+  const day = getDayPeriod(segment.start, segment.zone);
+  const newTimes = listOccurrences(medication, segment, day);
+  const oldTimes = listOccurrences(medication, previous, day);
+  const { onlySecond: addedTimes } = pairByInstant(oldTimes, newTimes);
+  const { onlyFirst: dosesWithoutTime } = pairByInstant(
+    askedDoses.map(dose => ({ at: dose.scheduledAt })).filter(({ at }) => isInPeriod(at, day)),
+    newTimes,
+  );
+  const isEdit = segment.cause !== 'journey';
+  const isFirstChangeOfDay = previous.start < day.start || previous === medication.segments[0];
+  const coveredTimes = addedTimes
+    .filter(({ schedule }) => isEdit && isFirstChangeOfDay && !isHourInterval(schedule))
+    .slice(0, pairByInstant(dosesWithoutTime, oldTimes).pairs.length);
+  return {
+    /** Logged doses whose time is gone stand for the earliest new times. */
+    isCovered: ({ at, schedule }: Occurrence) =>
+      coveredTimes.some(time => time.at === at && time.schedule === schedule),
+    mayBeCovered: ({ at }: Occurrence) => isEdit && at < day.end && dosesWithoutTime.length > 0,
+  };
+};
+
+/** Returns the time by which `change` delays the local time of `instant`. */
+const getZoneShiftMs = ({ previous, segment }: Change, instant: number) =>
+  getUtcOffsetMs(instant, previous.zone) - getUtcOffsetMs(instant, segment.zone);
+
+/** Returns true when travel west brings back a local time whose dose is still the nearest one. */
+const repeatsDose = (change: Change, { at, schedule }: Occurrence, lastDoseAt: number) => {
+  const { medication, previous } = change;
+  const shiftMs = getZoneShiftMs(change, at);
+  if (
+    at - shiftMs > lastDoseAt ||
+    shiftMs <= 0 ||
+    isHourInterval(schedule) ||
+    countsFromLastDose(schedule)
+  ) {
+    return false;
+  }
+  const oldTimes = listOccurrences(medication, previous, {
+    start: at - shiftMs,
+    end: at + shiftMs,
+  });
+  const nearest = minBy(
+    oldTimes.filter(time => time.schedule === schedule),
+    time => Math.abs(time.at - at),
+  );
+  return (
+    Number(nearest?.at) <= lastDoseAt &&
+    medication.doses.some(
+      dose => dose.scheduledAt === at - shiftMs && dose.scheduleId === schedule.id,
+    )
+  );
+};
+
+/** Returns the function that classifies a time which `change` adds or moves. */
+export const createClassifier = (change: Change, askedDoses: ScheduledDose[]) => {
+  const { medication, previous, segment } = change;
+  const { shortestMs, longestMs } = getGapBounds(segment);
+  const { isCovered } = compareDay(change, askedDoses);
+  const possiblyAskedDoses = listAskedDoses(medication, segment);
+  const { mayBeCovered } = compareDay(change, possiblyAskedDoses);
+  const lastDose = askedDoses.at(-1);
+  const lastDoseAt = lastDose ? getContinuationTime(previous, lastDose, segment.start) : -Infinity;
+  const lastIntakeAt = Math.max(
+    ...possiblyAskedDoses.map(dose => getLatestTime(dose, segment.start)),
+  );
+  const isLongSkipped =
+    lastDose?.state === 'skipped' && lastDoseAt < segment.start - millisecondsInDay;
+  // A later pause can have removed the dose from which the change continued.
+  const mayLackLastDose = medication.pauses.some(({ savedAt }) => savedAt > segment.start);
+  const countTimes = (doses: ScheduledDose[], period: Period) =>
+    uniq(doses.map(dose => dose.scheduledAt).filter(at => isInPeriod(at, period))).length;
+
+  return (time: Occurrence): DoseStatus => {
+    const { at, schedule } = time;
+    if (at > Math.max(segment.start, lastIntakeAt) + longestMs + 3 * millisecondsInDay) {
+      return 'required';
+    }
+
+    const lastDay = { start: at - millisecondsInDay + 1, end: at };
+    const dailyCount = Math.max(
+      1,
+      ...[previous, segment].flatMap(each =>
+        [lastDay.start, at, at + millisecondsInDay].map(instant => getDailyCount(each, instant)),
+      ),
+    );
+    const newTimes = listOccurrences(medication, segment, {
+      ...lastDay,
+      start: Math.max(lastDay.start, segment.start),
+    });
+    const unmissedDoses = [
+      ...askedDoses,
+      ...medication.doses.filter(
+        dose => dose.state !== 'missed' && newTimes.some(each => each.at === dose.scheduledAt),
+      ),
+    ];
+    const isExcess =
+      lastDay.start < segment.start && countTimes(unmissedDoses, lastDay) > Math.ceil(dailyCount);
+    const isTooClose =
+      at - lastDoseAt < shortestMs / 2 && !countsFromLastDose(schedule) && !isLongSkipped;
+    if (
+      isTooClose ||
+      isCovered(time) ||
+      repeatsDose(change, time, lastDose?.scheduledAt ?? -Infinity) ||
+      isExcess
+    ) {
+      return 'forbidden';
+    }
+    const mayBeExcess = medication.doses.some(({ scheduledAt }) => {
+      const window = { start: scheduledAt, end: scheduledAt + millisecondsInDay };
+      return isInPeriod(at, window) && countTimes(medication.doses, window) > dailyCount;
+    });
+    return at - lastIntakeAt < longestMs / 2 ||
+      mayBeCovered(time) ||
+      mayLackLastDose ||
+      at - getZoneShiftMs(change, at) <= lastIntakeAt ||
+      mayBeExcess
+      ? 'allowed'
+      : 'required';
+  };
+};
