@@ -2,7 +2,7 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 
 import { App } from '../../src/app/App';
 import { startAppRuntime, type AppRuntime } from '../../src/app/appRuntime';
-import type { MedicationInput } from '../../src/features/medications/medicationCommands';
+import type { MedicationInput } from '../../src/features/prescriptions/saveMedication';
 import { completeOnboarding } from '../../src/features/profile/onboarding';
 import { updateProfile } from '../../src/features/profile/profile';
 import type { Services } from '../../src/shared/services/services';
