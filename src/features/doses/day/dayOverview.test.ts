@@ -68,3 +68,20 @@ it.each([
 ])('marks a day with %j as %s', (counts, expectedMark) => {
   expect(getDayMark({ taken: 0, skipped: 0, missed: 0, pending: 0, ...counts })).toBe(expectedMark);
 });
+
+it.each([
+  ['2027-03-02', [{ state: 'pending', isOptional: 1 }]],
+  ['2027-03-01', []],
+])(
+  'after a restore at noon on March 2, lists the doses of %s as %j',
+  async (date, expectedDoses) => {
+    const app = await startWithSchedules([buildSchedule()]);
+    await app.advanceClock('2027-03-02 12:00');
+    await app.database
+      .updateTable('doseEvent')
+      .set({ state: 'unknown' })
+      .where('state', '=', 'missed')
+      .execute();
+    expect((await getDayOverview(app.services, date)).doses).toMatchObject(expectedDoses);
+  },
+);

@@ -68,6 +68,10 @@ const listOtherDateDoses = (timeline: ProjectedDose[], now: number): ProjectedDo
   });
 };
 
+/** A dose that passed before a restore can be logged, like one that passed before it was added. */
+const presentUnknownAsOptional = (dose: ProjectedDose): ProjectedDose =>
+  dose.state === 'unknown' ? { ...dose, state: 'pending', isOptional: 1, isReminded: false } : dose;
+
 export const getDayOverview = async (
   { clock, database }: DataServices,
   date: CalendarDate,
@@ -86,7 +90,8 @@ export const getDayOverview = async (
   const end = getStartOfNextDate(date > today ? date : today) + EARLY_TAKE_WINDOW_MS;
   const timeline = allFacts
     .flatMap(facts => projectTimeline(facts, now, { end, extraCount: 1 }))
-    .filter(dose => dose.state !== 'unknown');
+    .filter(dose => dose.state !== 'unknown' || dose.date === today)
+    .map(presentUnknownAsOptional);
   const [scheduledHistory, unscheduledDoses] = partition(
     history,
     (dose): dose is typeof dose & { scheduledAt: number } => dose.scheduledAt !== null,
