@@ -57,7 +57,7 @@ const removeComingRegimen = async (transaction: Database, medicationId: string, 
 };
 
 /** Applies an edit to the fields that the coming change of `medication` leaves as they are. */
-const updateComingRegimen = async (
+export const updateComingRegimen = async (
   transaction: Database,
   { comingRegimen, ...current }: Medication,
   fields: RegimenFields,

@@ -5,7 +5,7 @@ import type { DataServices } from '../../shared/services/services';
 import { getDoseFacts } from '../doses/projection/loadDoseFacts';
 import type { Medication } from '../medications/medication';
 import type { Schedule } from '../schedules/schedule';
-import { insertRegimen } from './changeRegimen';
+import { insertRegimen, updateComingRegimen } from './changeRegimen';
 
 /** Returns the number of doses that `schedule` lacks when it is a counted course that has ended. */
 const countMissingDoses = async (
@@ -54,11 +54,8 @@ export const addUntakenDoses = (
       addedDoseCount: schedule.addedDoseCount + (missingCounts[index] ?? 0),
     }));
     if (sum(missingCounts) > 0) {
-      await insertRegimen(
-        transaction,
-        medicationId,
-        { ...medication, schedules },
-        { now, effectiveFrom: now },
-      );
+      const fields = { ...medication, schedules };
+      await insertRegimen(transaction, medicationId, fields, { now, effectiveFrom: now });
+      await updateComingRegimen(transaction, medication, fields);
     }
   });

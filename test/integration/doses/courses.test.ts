@@ -79,6 +79,13 @@ describe('a course of 3 that ends with 2 doses missed', () => {
     expect(await app.listNextTimes(99)).toEqual(['2027-03-07 08:00', '2027-03-08 08:00']);
   });
 
+  it('keeps the added doses through a coming change of the amount', async () => {
+    const app = await startAfterCourse();
+    await app.editMedication(app.medication, { doseAmount: 2, effectiveDate: '2027-03-08' });
+    await app.runCommand(addUntakenDoses, app.medication.id);
+    expect(await app.listNextDoses(99)).toMatchObject([{ amount: 1 }, { amount: 2 }]);
+  });
+
   it('starts again with a later first day', async () => {
     const app = await startAfterCourse();
     await app.editSchedule(app.medication, { startDate: '2027-03-07' });
