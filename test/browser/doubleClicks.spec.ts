@@ -44,7 +44,7 @@ test('a double click on Take records one dose', async ({ page }) => {
 
   await doubleClick(getButton(page, 'Take Metformin 500 mg, 8:00 AM'));
 
-  await expect(page.getByText(/^Taken at/)).toHaveCount(1);
+  await expect(getButton(page, /, Taken at/)).toHaveCount(1);
   await expectStock(page, 'Metformin', '45 tablets left');
 });
 

@@ -49,7 +49,7 @@ test('a miss and the first due dose are visible at every hour on a small screen'
       // With one dose taken and the others missed, the most lines precede a due dose.
       if (hour === 8) {
         await clickButton(page, `Take ${DUE_DOSE_BY_HOUR[hour]}`);
-        await expect(page.getByText('Taken at 8:00 AM')).toBeVisible();
+        await expect(getButton(page, /, Taken at 8:00 AM/)).toBeVisible();
       }
     });
   }
@@ -78,7 +78,7 @@ test('a Take moves no other button, and its group collapses once it is finished'
 
   await clickButton(page, `Take ${DUE_DOSE_BY_HOUR[18]}`);
 
-  await expect(page.getByText('Taken at 6:00 PM')).toBeVisible();
+  await expect(getButton(page, /, Taken at 6:00 PM/)).toBeVisible();
   expect(await secondTakeButton.boundingBox()).toEqual(expectedBox);
   await secondTakeButton.click();
   await expect(getButton(page, 'Earlier today · 2 taken')).toBeVisible();

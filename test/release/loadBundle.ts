@@ -59,9 +59,9 @@ export const loadBundle = (
     /** Everything that the bundle has logged as an error. */
     errors,
     /** Calls a JavaScript module, as the native side does. */
-    callModule: (name: string, method: string, ...parameters: unknown[]) =>
-      callableModules
-        .get(name)?.()
-        [method]?.(...parameters),
+    callModule: (name: string, method: string, ...parameters: unknown[]) => {
+      const callableModule = callableModules.get(name)?.();
+      return callableModule?.[method]?.(...parameters);
+    },
   };
 };
