@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Profile } from '../features/profile/profile';
-import { useOnboardingFlow } from '../features/profile/useOnboardingFlow';
 import { useProfile } from '../features/profile/profileHooks';
+import { useOnboardingFlow } from '../features/profile/useOnboardingFlow';
 import { Button } from '../shared/ui/controls/Button';
 import { QueryContent } from '../shared/ui/feedback/QueryContent';
 import { Screen } from '../shared/ui/layout/Screen';

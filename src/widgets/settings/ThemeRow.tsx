@@ -1,8 +1,8 @@
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
 
-import { saveThemePreference } from '../../features/profile/themePreference';
 import { useThemePreference } from '../../features/profile/profileHooks';
+import { saveThemePreference } from '../../features/profile/themePreference';
 import { THEME_PREFERENCES } from '../../shared/database/enums';
 import { useCommand } from '../../shared/services/useCommand';
 import { ChoiceRow } from '../../shared/ui/lists/ChoiceRow';
