@@ -12,8 +12,8 @@ export type NotificationPlan = {
   due: DueNotification[];
   /** Nearest first. */
   upcoming: LocalNotification[];
-  /** Also renews the alarms that are listed as unchanged. */
-  shouldRecreateAlarms?: boolean;
+  /** Selects the alarms to renew although they are listed as unchanged. */
+  shouldRecreateAlarm?: (id: string) => boolean;
 };
 
 type NotifierCall = (notifier: Notifier) => Promise<unknown>;
@@ -53,7 +53,7 @@ const listQueueCalls = (changed: LocalNotification[], obsolete: LocalNotificatio
 };
 
 const listCalls = (
-  { due, upcoming, shouldRecreateAlarms }: NotificationPlan,
+  { due, upcoming, shouldRecreateAlarm }: NotificationPlan,
   { scheduled, displayed }: NotifierState,
 ): NotifierCall[] => {
   const obsoleteDisplayed = displayed.filter(({ id }) => !findById(due, id));
@@ -61,7 +61,8 @@ const listCalls = (
   const remainingScheduled = scheduled.filter(({ id }) => !findById(obsoleteDisplayed, id));
   const changed = upcoming.filter(
     notification =>
-      shouldRecreateAlarms || !isEqual(findById(remainingScheduled, notification.id), notification),
+      shouldRecreateAlarm?.(notification.id) ||
+      !isEqual(findById(remainingScheduled, notification.id), notification),
   );
   const obsolete = remainingScheduled.filter(({ id }) => !findById([...due, ...upcoming], id));
   return [

@@ -33,7 +33,7 @@ export const listReminderGroups = (timeline: ProjectedDose[]): ReminderGroup[] =
 export const isPendingGroup = ({ doses }: ReminderGroup): boolean =>
   doses.some(dose => dose.state === 'pending');
 
-export const belongsToGroup = (id: string, { dueAt }: ReminderGroup): boolean =>
+export const belongsToGroup = (id: string, { dueAt }: { dueAt: number }): boolean =>
   isReminderKind(getNotificationKind(id)) && Number.parseInt(getNotificationKey(id), 10) === dueAt;
 
 export const getFirstAlert = ({ dueAt, doses }: ReminderGroup): Alert => ({

@@ -9,6 +9,7 @@ import { createNotificationId, REMINDER_KINDS } from './notificationIds';
 import { canDisplay, selectKinds } from './notifierState';
 import type { RestoreMode } from './planDueReminders';
 import { planReminders } from './planReminders';
+import { belongsToGroup } from './reminderGroups';
 
 export type ReminderSyncOptions = { shouldRecreateAlarms: boolean; restoreMode: RestoreMode };
 
@@ -58,10 +59,15 @@ export const syncReminders = async (
   const { deliveredDueAtByDoseId, now } = context;
   const state = selectKinds(context.state, [...REMINDER_KINDS, 'limit', 'queueExhausted']);
   const plan = planReminders(context, restoreMode);
+  // An alarm that may be lost counts as not scheduled, so a later sync finishes recreating it.
   const [keptDeliveries, newDeliveries] = partition(
     listDeliveries(plan, context),
-    ({ doseId, dueAt }) => deliveredDueAtByDoseId.get(doseId) === dueAt,
+    ({ doseId, dueAt }) =>
+      deliveredDueAtByDoseId.get(doseId) === dueAt && (dueAt <= now || !shouldRecreateAlarms),
   );
+  const shouldRecreateAlarm = (id: string) =>
+    shouldRecreateAlarms ||
+    (state.status.canLoseAlarms && newDeliveries.some(delivery => belongsToGroup(id, delivery)));
   const keptDoseIds = keptDeliveries.map(({ doseId }) => doseId);
 
   // In this order, an interruption can make a reminder sound twice, but cannot lose one.
@@ -69,7 +75,7 @@ export const syncReminders = async (
     services.database,
     difference([...deliveredDueAtByDoseId.keys()], keptDoseIds),
   );
-  await applyNotificationPlan(services, { ...plan, shouldRecreateAlarms }, { state, now });
+  await applyNotificationPlan(services, { ...plan, shouldRecreateAlarm }, { state, now });
   if (state.status.isPermissionGranted) {
     await insertDeliveries(services.database, newDeliveries);
   }

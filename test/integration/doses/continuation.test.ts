@@ -3,6 +3,7 @@ import {
   deleteDoseEntry,
   snoozeDoses,
 } from '../../../src/features/doses/commands/stateCommands';
+import { keepHomeTime } from '../../../src/features/doses/homeTime';
 import { archiveMedication } from '../../../src/features/prescriptions/pauseCommands';
 import { buildIntervalSchedule, buildSchedule } from '../../support/builders';
 import { startWithSchedules } from '../../support/startWithSchedules';
@@ -71,6 +72,20 @@ it('keeps a time that an edit hands to another schedule', async () => {
   expect(await app.getDose('12:00')).toMatchObject({ state: 'pending', amount: 2 });
 });
 
+it('leaves out no time that follows the first dose of a new regimen', async () => {
+  const app = await startWithSchedules([buildSchedule({ times: ['08:00', '20:00'] })]);
+  await app.takeDosesOnTime('20:00');
+  await app.advanceClock('2027-03-02 06:00');
+
+  await app.editSchedule(app.medication, {
+    type: 'weekdays',
+    weekdays: [2, 3],
+    times: ['09:00', '21:00'],
+  });
+
+  expect(await app.listNextTimes(2)).toEqual(['2027-03-02 21:00', '2027-03-03 09:00']);
+});
+
 it('lets no time of a finished course stand in for a moved dose', async () => {
   const course = buildSchedule({ times: ['18:00'], totalDoseCount: 1 });
   const app = await startWithSchedules([buildWeekly(), course]);
@@ -118,6 +133,29 @@ describe('a journey', () => {
     await app.changeTimeZone('America/Chicago');
 
     expect(await app.listNextTimes(1)).toEqual(['2027-03-04 08:00']);
+  });
+
+  it('does not repeat a dose of a coming change that was taken early', async () => {
+    const app = await startWithSchedules([buildWeekly()], { now: '2027-03-02 12:00' });
+    await app.editSchedule({ ...app.medication, effectiveDate: '2027-03-04' }, { weekdays: [4] });
+    await app.takeDose('2027-03-04 08:00');
+    await app.advanceClock('2027-03-02 13:00');
+
+    await app.changeTimeZone('America/Chicago');
+
+    expect(await app.listNextTimes(1)).toEqual(['2027-03-11 08:00']);
+  });
+
+  it('back over midnight adds no dose to a course that has just started', async () => {
+    const course = buildSchedule({ startDate: '2027-03-02', times: ['00:00'], totalDoseCount: 2 });
+    const app = await startWithSchedules([course], { now: '12:00' });
+    await app.changeTimeZone('Asia/Tokyo');
+    await app.advanceClock('2027-03-02 02:05');
+    await app.changeTimeZone('America/Chicago');
+
+    await app.runCommand(keepHomeTime, app.medication.id);
+
+    expect(await app.listNextTimes(3)).toHaveLength(2);
   });
 
   it('leaves the last miss of an archived medication as it is', async () => {

@@ -110,3 +110,15 @@ describe.each(['2027-03-02', '1970-01-02'])('a clock that was behind, on %s,', d
     expect(await listRegimens()).toEqual(expectedRegimens);
   });
 });
+
+it('reopens a missed dose when the clock goes back into its wait for the gap', async () => {
+  const app = await startWithSchedules([buildSchedule({ times: ['08:00', '12:00'] })], {
+    minGapHours: 6,
+  });
+  await app.takeDosesOnTime('08:00');
+  await app.advanceClock('17:00');
+
+  await app.advanceClock('14:30');
+
+  expect(await app.getDose('12:00')).toMatchObject({ state: 'pending' });
+});

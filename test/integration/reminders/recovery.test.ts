@@ -193,3 +193,17 @@ describe('an interrupted sync', () => {
     ]);
   });
 });
+
+it('recreates the alarms of a force stop when the launch after it had no permission', async () => {
+  const app = await startReminderApp();
+  app.notifier.forceStop();
+  app.notifier.setStatus({ isPermissionGranted: false });
+  await app.launchApp();
+  app.restartProcess();
+
+  app.notifier.setStatus({ isPermissionGranted: true });
+  await app.notifier.waitForHandlers();
+  await app.advanceClockWhileClosed('08:05');
+
+  expect(app.listSoundTimes()).toEqual(['08:00']);
+});

@@ -7,6 +7,7 @@ import { compareByScheduledAt } from '../../schedules/generateOccurrences';
 import { getMissedAt, isTooClose } from '../dose';
 import { isRevisableMiss, listPausesAt, type DoseFacts } from './doseFacts';
 import {
+  clampToStartDate,
   findPause,
   getDayOffset,
   isAnswered,
@@ -72,7 +73,12 @@ const listCatchUpSlots = (
 ): DoseSlot[] =>
   nextSlot && isTooClose(due.scheduledAt, nextSlot.scheduledAt, nextSlot.usualGapMs)
     ? []
-    : passedSlots.map(slot => ({ ...slot, ...due, dueAt: Math.max(slot.dueAt, due.scheduledAt) }));
+    : passedSlots.map(slot => ({
+        ...slot,
+        scheduledAt: due.scheduledAt,
+        dueAt: Math.max(slot.dueAt, due.scheduledAt),
+        date: clampToStartDate(due.date, slot.schedule),
+      }));
 
 /**
  * Joins the doses before a change, `previousSlots`, with `generatedSlots`, the times of the new

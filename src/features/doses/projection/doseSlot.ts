@@ -36,6 +36,10 @@ export const wasNeverAsked = (slot: DoseSlot, { settledBefore, syncedAt }: DoseF
   !slot.outcome &&
   (slot.scheduledAt < settledBefore || getMissedAt(slot) < syncedAt - MAX_ZONE_SHIFT_MS);
 
+/** A course counts the doses from its start date on, in whichever zone the first one falls. */
+export const clampToStartDate = (date: CalendarDate, { startDate }: Schedule): CalendarDate =>
+  date < startDate ? startDate : date;
+
 /** Returns the pause that removes `slot`. */
 export const findPause = (pauses: PauseRow[], slot: DoseSlot): PauseRow | undefined =>
   pauses.find(

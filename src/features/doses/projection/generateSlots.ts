@@ -10,7 +10,7 @@ import {
 } from '../../schedules/generateOccurrences';
 import { isInterval, type Schedule } from '../../schedules/schedule';
 import { listPausesAt, type DoseFacts } from './doseFacts';
-import { findPause, isAnswered, type DoseSlot } from './doseSlot';
+import { clampToStartDate, findPause, isAnswered, type DoseSlot } from './doseSlot';
 import { generateFromLastDose } from './generateFromLastDose';
 import type { Segment } from './segments';
 
@@ -41,8 +41,7 @@ const createSlot = (
     id,
     segment,
     schedule,
-    // A course counts the doses from its start date on, in whichever zone the first one falls.
-    date: date < schedule.startDate ? schedule.startDate : date,
+    date: clampToStartDate(date, schedule),
     wallTime,
     amount: occurrence.amount ?? regimen.doseAmount,
     isOptional: isUntracked && !outcome && snoozedUntil === null,

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { uniq } from 'es-toolkit';
+import { dropWhile, uniq } from 'es-toolkit';
 
 import { isTooClose } from '../dose';
 import type { Intake } from '../limits/intake';
@@ -23,19 +23,24 @@ export const findLastDose = (slots: DoseSlot[], intakes: Intake[], segment: Segm
       getContinuationTime(slot, startAt) >= lastPassedAt - MAX_ZONE_SHIFT_MS &&
       wasAnsweredOrDue(slot, segment),
   );
-  const lastIntake = intakes.findLast(
-    intake => intake.scheduledAt !== null && intake.actedAt <= startAt,
+  const earlierIntakes = intakes.filter(
+    ({ id, scheduledAt, actedAt }) =>
+      scheduledAt !== null && actedAt < startAt && !recentSlots.some(slot => slot.id === id),
   );
+  // This can also be a dose that was taken early under a change for a later day.
+  const { scheduledAt = null, actedAt = -Infinity } = earlierIntakes.at(-1) ?? {};
+  const otherDoseAt = scheduledAt ?? -Infinity;
   const times = recentSlots.map(slot => getContinuationTime(slot, startAt));
   return {
-    scheduledAt: recentSlots.at(-1)?.scheduledAt ?? lastIntake?.scheduledAt ?? -Infinity,
-    continuesFrom: Math.max(lastIntake?.actedAt ?? -Infinity, ...times),
+    scheduledAt: Math.max(otherDoseAt, recentSlots.at(-1)?.scheduledAt ?? -Infinity),
+    continuesFrom: Math.max(otherDoseAt, actedAt, ...times),
   };
 };
 
 /**
  * Removes the `newSlots` that are less than half the first one's usual gap after `lastDose`. One
- * that continues an unanswered dose is measured by its own gap, so that the dose is not lost.
+ * that continues an unanswered dose is measured by its own gap, so that the dose is not lost, and
+ * so are all after the first that stays.
  */
 export const omitCloseSlots = (
   newSlots: DoseSlot[],
@@ -43,10 +48,11 @@ export const omitCloseSlots = (
   continuesUnansweredDose: (slot: DoseSlot) => boolean,
 ): DoseSlot[] => {
   const firstSlot = newSlots.find(slot => slot.scheduledAt >= scheduledAt);
-  return newSlots.filter(slot => {
-    const { usualGapMs } = continuesUnansweredDose(slot) ? slot : (firstSlot ?? slot);
-    return !isTooClose(continuesFrom, slot.scheduledAt, usualGapMs);
-  });
+  const isClose = (slot: DoseSlot, { usualGapMs }: DoseSlot) =>
+    isTooClose(continuesFrom, slot.scheduledAt, usualGapMs);
+  return dropWhile(newSlots, slot =>
+    isClose(slot, continuesUnansweredDose(slot) ? slot : (firstSlot ?? slot)),
+  ).filter(slot => !isClose(slot, slot));
 };
 
 /**

@@ -6,7 +6,7 @@ import { selectJsonArray } from '../../../shared/database/selectJsonArray';
 import type { DataServices } from '../../../shared/services/services';
 import { addCalendarDays, getStartOfDate, toCalendarDate } from '../../../shared/time/calendarDate';
 import { roundAmount } from '../../medications/amounts';
-import type { Dose } from '../dose';
+import { getMissedAt, type Dose } from '../dose';
 import { deleteDoses, insertNewDoses } from '../doseRows';
 import { getDeviceZone } from '../homeTime';
 import { isRevisableMiss, type DoseFacts } from '../projection/doseFacts';
@@ -72,6 +72,13 @@ const storeProjection = async (
   for (const facts of await loadDoseFacts(transaction, now)) {
     const timeline = projectTimeline(facts, now, getStoredRange(now));
     replacedMisses.push(...differenceBy(listRevisableMisses(facts), timeline, dose => dose.id));
+    // When the clock goes back into its snooze or its wait for the gap, a missed dose is pending again.
+    for (const dose of timeline.filter(
+      item => item.state === 'missed' && getMissedAt(item) > now,
+    )) {
+      replacedMisses.push(dose);
+      expectedDoses.push({ ...dose, state: 'pending' });
+    }
     for (const dose of timeline.filter(({ id }) => !facts.outcomeById.has(id))) {
       expectedDoses.push(dose.state === 'missed' ? { ...dose, state: elapsedState } : dose);
     }
