@@ -57,7 +57,7 @@ const longTermScenarioArbitrary: fc.Arbitrary<Scenario> = fc.record({
 });
 
 export const scenarioArbitrary = fc.oneof(
-  { weight: 3, arbitrary: denseScenarioArbitrary },
+  { weight: 2, arbitrary: denseScenarioArbitrary },
   longTermScenarioArbitrary,
 );
 

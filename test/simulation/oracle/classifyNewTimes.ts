@@ -126,6 +126,15 @@ export const createClassifier = (change: Change, askedDoses: ScheduledDose[]) =>
     lastDose?.state === 'skipped' && lastDoseAt < segment.start - millisecondsInDay;
   // A later pause can have removed the dose from which the change continued.
   const mayLackLastDose = medication.pauses.some(({ savedAt }) => savedAt > segment.start);
+  const recentSegments = medication.segments.slice(
+    medication.segments.indexOf(
+      getVersionAt(medication.segments, segment.start - 2 * millisecondsInDay),
+    ),
+  );
+  const mayRepeatLocalTime = (at: number) =>
+    recentSegments.some(
+      each => at - getZoneShiftMs({ ...change, previous: each }, at) <= lastIntakeAt,
+    );
   const countTimes = (doses: ScheduledDose[], period: Period) =>
     uniq(doses.map(dose => dose.scheduledAt).filter(at => isInPeriod(at, period))).length;
 
@@ -171,7 +180,7 @@ export const createClassifier = (change: Change, askedDoses: ScheduledDose[]) =>
     return at - lastIntakeAt < longestMs / 2 ||
       mayBeCovered(time) ||
       mayLackLastDose ||
-      at - getZoneShiftMs(change, at) <= lastIntakeAt ||
+      mayRepeatLocalTime(at) ||
       mayBeExcess
       ? 'allowed'
       : 'required';

@@ -28,10 +28,15 @@ const continuesRecentDose = (
     oldTimes.filter(time => time.schedule === schedule),
     time => Math.abs(time.at - at),
   );
+  // An earlier change may have left the old time out.
+  const followsChange =
+    previous !== medication.segments[0] && previous.start > at - 2 * millisecondsInDay;
   const isNear =
     nearest !== undefined && Math.abs(nearest.at - at) <= getGapBounds(segment).shortestMs / 2;
   return (
-    isNear && Math.min(at, nearest.at) > Math.max(previous.start, segment.start - millisecondsInDay)
+    isNear &&
+    !followsChange &&
+    Math.min(at, nearest.at) > Math.max(previous.start, segment.start - millisecondsInDay)
   );
 };
 
@@ -105,7 +110,7 @@ export const applyChange = (oldDoses: ClassifiedDose[], change: Change, period: 
   });
   const lastDoseAt = askedDoses.at(-1)?.scheduledAt ?? -Infinity;
   const replaceableAfter = Math.max(
-    lastDoseAt,
+    askedDoses.findLast(dose => dose.scheduledAt !== changedAt)?.scheduledAt ?? -Infinity,
     segment.start - getGapBounds(segment).longestMs - millisecondsInDay,
   );
   const carriedDoses = onlyFirst

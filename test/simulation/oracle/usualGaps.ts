@@ -61,7 +61,9 @@ export const findUsualGap = ({ regimen, zone }: Segment, at: number) =>
 /** Returns the number of dose times on the day of `instant`. It is 4.8 for every 5 hours. */
 export const getDailyCount = ({ regimen, zone }: Segment, instant: number) => {
   const [intervals, otherSchedules] = partition(
-    regimen.schedules.filter(schedule => isRunningOn(schedule, getDayNumber(instant, zone))),
+    regimen.schedules
+      .map(removeDaysOff)
+      .filter(schedule => isRunningOn(schedule, getDayNumber(instant, zone))),
     isHourInterval,
   );
   const day = getDayPeriod(instant, zone);
