@@ -46,7 +46,10 @@ const formatChunk = encodeChunk('fmt ', [
 ]);
 
 const samples = Array.from({ length: DURATION_SECONDS * SAMPLE_RATE_HZ }, (_, index) =>
-  encodeInteger(Math.round(PEAK_AMPLITUDE * computeSample(index / SAMPLE_RATE_HZ)), BYTES_PER_SAMPLE),
+  encodeInteger(
+    Math.round(PEAK_AMPLITUDE * computeSample(index / SAMPLE_RATE_HZ)),
+    BYTES_PER_SAMPLE,
+  ),
 );
 
 writeFileSync(
