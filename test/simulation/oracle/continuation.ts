@@ -80,11 +80,13 @@ const listCatchUpDoses = (change: Change, classifyTime: (time: Occurrence) => Do
 export const applyChange = (oldDoses: ClassifiedDose[], change: Change, period: Period) => {
   const { medication, previous, segment } = change;
   const changedAt = getStartOfMinute(segment.start);
-  const isOldTime =
-    listOccurrences(medication, previous, { start: changedAt, end: changedAt + 1 }).length > 0;
+  const oldTimes = listOccurrences(medication, previous, { start: changedAt, end: changedAt + 1 });
   // The change itself can make a dose due in its minute.
   const askedDoses = listAskedDoses(medication, segment).filter(
-    dose => dose.scheduledAt !== changedAt || dose.listedSince < segment.start || isOldTime,
+    dose =>
+      dose.scheduledAt !== changedAt ||
+      dose.listedSince < segment.start ||
+      oldTimes.some(({ schedule }) => schedule.id === dose.scheduleId),
   );
   const classifyTime = createClassifier(change, askedDoses);
   const { pairs, onlyFirst, onlySecond } = pairByInstant(
