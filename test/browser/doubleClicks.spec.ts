@@ -85,6 +85,8 @@ test('a double click on Add another schedule has the result of one click', async
     await enterMedication(page, 'Prednisone');
     await click(getButton(page, 'Add another schedule'));
     await getButton(page, 'Save').click({ trial: true });
+    // The line is debounced, and the new schedule has no amount yet.
+    await expect(page.getByText('Next dose: not known yet')).toBeVisible();
     const editorText = await page.locator('#root').innerText();
     await page.reload();
     return editorText.slice(editorText.indexOf('Schedule 1'));
