@@ -240,6 +240,20 @@ describe('an interval from the last dose', () => {
     expect(await app.listNextTimes(1)).toEqual(['2027-03-06 21:00']);
   });
 
+  it('loses no dose to an edit when later intakes move the series', async () => {
+    const app = await startSeries();
+    await app.takeDosesOnTime('08:00');
+    await app.advanceClock('08:05');
+    await app.editMedication(app.medication, { name: 'Glucophage' });
+
+    for (const time of ['12:05', '16:10', '20:15']) {
+      await app.advanceClock(time);
+      await app.takeDose((await app.listNextTimes(1))[0]);
+    }
+
+    expect(await app.listNextTimes(1)).toEqual(['2027-03-02 04:15']);
+  });
+
   it('keeps a dose that was missed before a late intake', async () => {
     const app = await startSeries();
     await app.advanceClock('19:00');

@@ -162,7 +162,9 @@ export const createClassifier = (change: Change, askedDoses: ScheduledDose[]) =>
       ),
     ];
     const isExcess =
-      lastDay.start < segment.start && countTimes(unmissedDoses, lastDay) > Math.ceil(dailyCount);
+      !countsFromLastDose(schedule) &&
+      lastDay.start < segment.start &&
+      countTimes(unmissedDoses, lastDay) > Math.ceil(dailyCount);
     const isTooClose =
       at - lastDoseAt < shortestMs / 2 && !countsFromLastDose(schedule) && !isLongSkipped;
     if (

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { dropWhile, uniq } from 'es-toolkit';
 
+import { countsFromLastDose } from '../../schedules/schedule';
 import { isTooClose } from '../dose';
 import type { Intake } from '../limits/intake';
 import { MAX_ZONE_SHIFT_MS } from './doseFacts';
@@ -66,10 +67,11 @@ export const omitExcessSlots = (
 ): DoseSlot[] => {
   let acceptedTimes = uniq(existingSlots.map(slot => slot.scheduledAt));
 
-  return newSlots.filter(({ scheduledAt, wallTime, segment }) => {
+  return newSlots.filter(({ scheduledAt, wallTime, schedule, segment }) => {
     // Any later 24 hours hold only times of the new regimen.
     const limitEnd = Math.max(segment.startAt, lastDose.scheduledAt) + millisecondsInDay;
-    if (scheduledAt >= limitEnd) {
+    // An interval from the last dose is moved by its intakes, not by the change.
+    if (scheduledAt >= limitEnd || countsFromLastDose(schedule)) {
       return true;
     }
     const dailyCounts = [previousSegment, segment].flatMap(({ frequency }) => [

@@ -15,7 +15,7 @@ import { MAX_ZONE_SHIFT_MS } from '../projection/doseFacts';
 const CORRECTION_TOLERANCE_MS = millisecondsInHour;
 
 /** The instants that date a user's action. */
-export const ACTION_INSTANTS = [
+const ACTION_INSTANTS = [
   { table: 'regimen', column: 'effectiveFrom' },
   { table: 'regimen', column: 'savedAt' },
   { table: 'regimen', column: 'trackedFrom' },
@@ -27,7 +27,7 @@ export const ACTION_INSTANTS = [
 ] as const;
 
 /** The value that a column had before it was shifted. */
-export type ShiftedInstant = { table: string; column: string; id: string | number; value: number };
+type ShiftedInstant = { table: string; column: string; id: string | number; value: number };
 
 const writeInstants = async (transaction: Database, instants: ShiftedInstant[]): Promise<void> => {
   for (const { table, column } of ACTION_INSTANTS) {

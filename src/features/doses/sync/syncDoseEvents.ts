@@ -30,7 +30,7 @@ const COMPARED_COLUMNS = [
 type ComparedRow = Pick<Dose, (typeof COMPARED_COLUMNS)[number]>;
 
 /** Returns the range of the stored pending doses: a week, and the first dose after it. */
-export const getStoredRange = (now: number): ProjectionRange => ({
+const getStoredRange = (now: number): ProjectionRange => ({
   end: getStartOfDate(addCalendarDays(toCalendarDate(now), STORED_DAY_COUNT + 1)),
   extraCount: 1,
 });
