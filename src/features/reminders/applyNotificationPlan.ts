@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { isEqual, sortBy, takeWhile } from 'es-toolkit';
+import { isEqual, partition, sortBy, takeWhile } from 'es-toolkit';
 
 import type { LocalNotification, Notifier } from '../../shared/services/notifier';
 import type { Services } from '../../shared/services/services';
@@ -65,10 +65,16 @@ const listCalls = (
       !isEqual(findById(remainingScheduled, notification.id), notification),
   );
   const obsolete = remainingScheduled.filter(({ id }) => !findById([...due, ...upcoming], id));
+  // The request to open the app moves forward before the reminders behind it lose their slots.
+  const [advanced, otherChanged] = partition(
+    changed,
+    ({ id, at }) => at < (findById(remainingScheduled, id)?.at ?? at),
+  );
   return [
     ...listDisplayCalls(due, displayed),
     ...obsoleteDisplayed.map(toCancelCall),
-    ...listQueueCalls(changed, obsolete),
+    ...listQueueCalls(advanced, []),
+    ...listQueueCalls(otherChanged, obsolete),
   ];
 };
 

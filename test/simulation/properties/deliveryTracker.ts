@@ -129,13 +129,16 @@ export const createDeliveryTracker = (state: SimulationState) => {
       observations.push(state.observation);
       // The user can answer a dose while its alarm is late.
       awaitedDoses = awaitedDoses.filter(dose => expectsDose(state.observation, dose));
+      const queueEnd = scheduled.find(({ id }) => getNotificationKind(id) === 'queueExhausted');
       if (!status.isPermissionGranted) {
         exemption = 'permissionDenied';
       } else if (syncOutcome === 'completed') {
-        const queueEnd = scheduled.find(({ id }) => getNotificationKind(id) === 'queueExhausted');
         queueEndAt = queueEnd && scheduled.length === MAX_SCHEDULED_COUNT ? queueEnd.at : Infinity;
         observations = [state.observation];
         exemption = null;
+      } else if (queueEnd && queueEndAt !== Infinity) {
+        // The queue was full, and the interrupted sync has found that it ends earlier.
+        queueEndAt = Math.min(queueEndAt, queueEnd.at);
       }
     },
   };
