@@ -12,6 +12,15 @@ const getOffsetReader = memoize((timeZone: string) => {
   return memoize((instant: number) => Date.parse(`${formatter.format(instant)}Z`) - instant);
 });
 
+/** The reader takes a UTC day number, and returns null when the offset changes on that day. */
+const getDayOffsetReader = memoize((timeZone: string) =>
+  memoize((dayNumber: number) => {
+    const readOffset = getOffsetReader(timeZone);
+    const offsetMs = readOffset(dayNumber * millisecondsInDay);
+    return offsetMs === readOffset((dayNumber + 1) * millisecondsInDay) ? offsetMs : null;
+  }),
+);
+
 export const roundDown = (instant: number, unitMs: number) => instant - (instant % unitMs);
 
 export const getStartOfMinute = (instant: number) => roundDown(instant, millisecondsInMinute);
@@ -20,11 +29,10 @@ export const getUtcOffsetMs = (instant: number, zone: Zone): number => {
   if (typeof zone === 'number') {
     return zone;
   }
-  const readOffset = getOffsetReader(zone);
-  const dayStart = roundDown(instant, millisecondsInDay);
-  return readOffset(dayStart) === readOffset(dayStart + millisecondsInDay)
-    ? readOffset(dayStart)
-    : readOffset(getStartOfMinute(instant));
+  return (
+    getDayOffsetReader(zone)(Math.floor(instant / millisecondsInDay)) ??
+    getOffsetReader(zone)(getStartOfMinute(instant))
+  );
 };
 
 /** Returns the local date of `instant` as the number of days since 1970-01-01. */
