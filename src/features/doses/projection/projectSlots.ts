@@ -5,7 +5,8 @@ import { truncateToMinute } from '../../../shared/time/wallTime';
 import { compareByScheduledAt } from '../../schedules/generateOccurrences';
 import { countsFromLastDose, getPeriodMs } from '../../schedules/schedule';
 import { applyMinimumGap } from './applyMinimumGap';
-import { continueDoses, type PreviousTimes } from './continueDoses';
+import type { PreviousSegment } from './continuation/change';
+import { continueDoses } from './continuation/continueDoses';
 import { listPausesAt, type DoseFacts } from './doseFacts';
 import { findPause, type DoseSlot } from './doseSlot';
 import { generateSlots, type SlotRange } from './generateSlots';
@@ -60,6 +61,14 @@ const restartIntervals = (
   );
 };
 
+/** Makes the times that had passed when the medication was added optional. */
+const startDoses = (generatedSlots: DoseSlot[], { regimen }: Segment): DoseSlot[] =>
+  generatedSlots.map(slot =>
+    slot.scheduledAt < truncateToMinute(regimen.effectiveFrom)
+      ? { ...slot, isOptional: true }
+      : slot,
+  );
+
 /**
  * Replays the segments of `facts`: each one continues the doses that the earlier ones left. The
  * result is in time order, and reaches at least to `end` and `extraCount` doses beyond.
@@ -69,29 +78,30 @@ export const projectSlots = (
   now: number,
   requestedRange: RequestedRange,
 ): DoseSlot[] => {
-  let slots: DoseSlot[] = [];
-  let previous: PreviousTimes | undefined;
+  let previous: PreviousSegment | undefined;
   for (const segment of listSegments(facts)) {
     const range = getSlotRange(facts, segment, requestedRange);
-    const pauses = listPausesAt(facts, segment.endAt);
     const generateAfter = (previousSlots: DoseSlot[]) =>
       generateSlots(facts, segment, { range, previousSlots, now });
-    const generatedSlots = omitFinishedCourses(generateAfter(slots), slots, previous?.segment);
 
-    const createdAt = truncateToMinute(segment.regimen.effectiveFrom);
+    const generatedSlots = omitFinishedCourses(
+      generateAfter(previous?.slots ?? []),
+      previous?.slots ?? [],
+      previous?.segment,
+    );
     const joinedSlots: DoseSlot[] = previous
       ? restartIntervals(
-          continueDoses(slots, generatedSlots, { facts, previous, segment }),
+          continueDoses(generatedSlots, { facts, previous, segment }),
           segment,
           generateAfter,
         )
-      : generatedSlots.map(slot =>
-          slot.scheduledAt < createdAt ? { ...slot, isOptional: true } : slot,
-        );
-    const omittedSlots = differenceBy(generatedSlots, joinedSlots, slot => slot.scheduledAt);
-    previous = { segment, generatedSlots, omittedSlots };
+      : startDoses(generatedSlots, segment);
+    const pauses = listPausesAt(facts, segment.endAt);
     const activeSlots = joinedSlots.filter(slot => !findPause(pauses, slot));
-    slots = applyMinimumGap(limitCourses(activeSlots, facts, segment.endAt), facts.intakes);
+    const slots = applyMinimumGap(limitCourses(activeSlots, facts, segment.endAt), facts.intakes);
+
+    const omittedSlots = differenceBy(generatedSlots, joinedSlots, slot => slot.scheduledAt);
+    previous = { segment, generatedSlots, omittedSlots, slots };
   }
-  return slots;
+  return previous?.slots ?? [];
 };

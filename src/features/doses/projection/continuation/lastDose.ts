@@ -1,12 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { dropWhile, uniq } from 'es-toolkit';
 
-import { countsFromLastDose } from '../../schedules/schedule';
-import { isTooClose } from '../dose';
-import type { Intake } from '../limits/intake';
-import { MAX_ZONE_SHIFT_MS } from './doseFacts';
-import { getContinuationTime, wasAnsweredOrDue, type DoseSlot } from './doseSlot';
-import type { Segment } from './segments';
+import { countsFromLastDose } from '../../../schedules/schedule';
+import { isTooClose } from '../../dose';
+import type { Intake } from '../../limits/intake';
+import { MAX_ZONE_SHIFT_MS } from '../doseFacts';
+import { getContinuationTime, wasAnsweredOrDue, type DoseSlot } from '../doseSlot';
+import type { Segment } from '../segments';
 
 /** The last dose that was answered or due at a change. The new times continue from it. */
 export type LastDose = {

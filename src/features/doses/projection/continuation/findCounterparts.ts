@@ -1,9 +1,9 @@
-import { groupBy, inRange, minBy, partition, zip } from 'es-toolkit';
+import { inRange, minBy, partition, zip } from 'es-toolkit';
 
-import { getPeriodMs, isInterval } from '../../schedules/schedule';
-import { MAX_ZONE_SHIFT_MS } from './doseFacts';
-import { getDayOffset, type DoseSlot } from './doseSlot';
-import type { Segment } from './segments';
+import { getPeriodMs, isInterval } from '../../../schedules/schedule';
+import { MAX_ZONE_SHIFT_MS } from '../doseFacts';
+import { getDayOffset, type DoseSlot } from '../doseSlot';
+import type { Segment } from '../segments';
 
 type CounterpartInput = {
   /** All doses before the change. */
@@ -11,31 +11,6 @@ type CounterpartInput = {
   /** Those of `oldSlots` whose time is gone, and that were missed or still ahead. */
   openSlots: DoseSlot[];
   segment: Segment;
-};
-
-/**
- * Maps the id of each of `oldSlots` whose time the change leaves alone to that time in
- * `generatedSlots`. An edit can hand a time to another schedule, which gives it another id.
- */
-export const findUnchangedSlots = (
-  oldSlots: DoseSlot[],
-  generatedSlots: DoseSlot[],
-  { cause }: Segment,
-): Map<string, DoseSlot> => {
-  const oldIds = new Set(oldSlots.map(slot => slot.id));
-  const [sameSlots, otherSlots] = partition(generatedSlots, slot => oldIds.has(slot.id));
-  const unchangedSlotById = new Map(sameSlots.map(slot => [slot.id, slot]));
-  const otherSlotsByTime = groupBy(
-    cause === 'zoneChange' ? [] : otherSlots,
-    slot => slot.scheduledAt,
-  );
-  for (const { id, scheduledAt } of oldSlots.filter(slot => !unchangedSlotById.has(slot.id))) {
-    const slot = otherSlotsByTime[scheduledAt]?.shift();
-    if (slot) {
-      unchangedSlotById.set(id, slot);
-    }
-  }
-  return unchangedSlotById;
 };
 
 /** A zone change, or another interval, shifts every dose. Each continues the nearest old one. */
