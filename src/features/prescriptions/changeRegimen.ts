@@ -32,19 +32,33 @@ export const insertRegimen = async (
     .execute();
 };
 
+const hasHistory = async (transaction: Database, regimenId: number): Promise<boolean> => {
+  const dose = await transaction
+    .selectFrom('doseEvent')
+    .select('id')
+    .where('regimenId', '=', regimenId)
+    .where('state', '!=', 'pending')
+    .limit(1)
+    .executeTakeFirst();
+  return dose !== undefined;
+};
+
+/** History keeps a coming regimen with a dose that was logged in advance, as one that ends at once. */
+const endComingRegimen = (transaction: Database, regimenId: number, now: number) =>
+  transaction
+    .updateTable('regimen')
+    .set({ effectiveFrom: now })
+    .where('id', '=', regimenId)
+    .execute();
+
 const removeComingRegimen = async (transaction: Database, medicationId: string, now: number) => {
-  const { medication, outcomeById } = await getDoseFacts(transaction, now, medicationId);
+  const { medication } = await getDoseFacts(transaction, now, medicationId);
   const regimenId = medication.comingRegimen?.id;
   if (regimenId === undefined) {
     return;
   }
-  if ([...outcomeById.values()].some(outcome => outcome.regimenId === regimenId)) {
-    // A dose of it was logged in advance, so history keeps it, as a regimen that ends at once.
-    await transaction
-      .updateTable('regimen')
-      .set({ effectiveFrom: now })
-      .where('id', '=', regimenId)
-      .execute();
+  if (await hasHistory(transaction, regimenId)) {
+    await endComingRegimen(transaction, regimenId, now);
     await insertRegimen(transaction, medicationId, medication, { now, effectiveFrom: now });
   } else {
     await transaction
@@ -56,19 +70,26 @@ const removeComingRegimen = async (transaction: Database, medicationId: string, 
   }
 };
 
-/** Applies an edit to the fields that the coming change of `medication` leaves as they are. */
+/** Applies the regimen saved at `now` to the fields that the coming change leaves as they are. */
 export const updateComingRegimen = async (
   transaction: Database,
   { comingRegimen, ...current }: Medication,
   fields: RegimenFields,
+  now: number,
 ) => {
-  if (comingRegimen) {
-    const sharedFields = REGIMEN_FIELDS.filter(name => isEqual(comingRegimen[name], current[name]));
-    await transaction
-      .updateTable('regimen')
-      .set(toColumns({ ...comingRegimen, ...pick(fields, sharedFields) }))
-      .where('id', '=', comingRegimen.id)
-      .execute();
+  if (!comingRegimen) {
+    return;
+  }
+  const { id, effectiveFrom } = comingRegimen;
+  const sharedFields = REGIMEN_FIELDS.filter(name => isEqual(comingRegimen[name], current[name]));
+  const updated = { ...comingRegimen, ...pick(fields, sharedFields) };
+  const hasNewLabel =
+    updated.name !== comingRegimen.name || updated.strength !== comingRegimen.strength;
+  if (hasNewLabel && (await hasHistory(transaction, id))) {
+    await endComingRegimen(transaction, id, now);
+    await insertRegimen(transaction, current.id, updated, { now, effectiveFrom });
+  } else {
+    await transaction.updateTable('regimen').set(toColumns(updated)).where('id', '=', id).execute();
   }
 };
 
@@ -111,10 +132,11 @@ export const changeRegimen = async (
     return;
   }
   await insertRegimen(transaction, medicationId, fields, change);
-  await updateComingRegimen(transaction, facts.medication, fields);
+  await updateComingRegimen(transaction, facts.medication, fields, now);
   for (const schedule of schedules) {
     const previous = stored.schedules.find(({ id }) => id === schedule.id);
-    if (schedule.endDate !== null && schedule.endDate !== previous?.endDate) {
+    const hasNewEnd = schedule.endDate !== null && schedule.endDate !== previous?.endDate;
+    if (hasNewEnd && effectiveFrom === now) {
       await deleteMissesAfterEnd(transaction, medicationId, schedule);
     }
   }

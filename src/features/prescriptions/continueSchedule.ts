@@ -32,7 +32,7 @@ const findLastDose = async (
       wasAnsweredOrDue(candidate, { savedAt: now, startAt: effectiveFrom }),
   );
   if (slot) {
-    return { ...slot, schedule, utcOffsetMinutes: slot.segment.scheduleOffsetMinutes };
+    return { ...slot, schedule };
   }
   const outcome = await database
     .selectFrom('doseEvent')
@@ -40,32 +40,29 @@ const findLastDose = async (
     .where('medicationId', '=', facts.medication.id)
     .where('scheduleId', '=', schedule.id)
     .where('state', 'in', LOGGED_STATES)
+    .where('actedAt', '<=', now)
     .orderBy('scheduledAt', 'desc')
     .limit(1)
     .$narrowType<{ scheduledAt: number }>()
     .executeTakeFirst();
-  return (
-    outcome && {
-      ...outcome,
-      outcome,
-      schedule,
-      utcOffsetMinutes: facts.medication.homeUtcOffsetMinutes ?? outcome.utcOffsetMinutes,
-    }
-  );
+  return outcome && { scheduledAt: outcome.scheduledAt, outcome, schedule };
 };
 
 /** Returns the anchor that makes `schedule` count from `lastDose`. */
 const createAnchor = (
   schedule: IntervalSchedule,
   lastDose: Awaited<ReturnType<typeof findLastDose>>,
-  effectiveFrom: number,
+  {
+    effectiveFrom,
+    homeUtcOffsetMinutes,
+  }: { effectiveFrom: number; homeUtcOffsetMinutes: number | null },
 ) => {
   if (!lastDose) {
     return {};
   }
   const lastDoseAt = truncateToMinute(getContinuationTime(lastDose, effectiveFrom));
   const delayDays = Math.round((lastDoseAt - lastDose.scheduledAt) / millisecondsInDay);
-  const doseDate = getDateAtOffset(lastDose.scheduledAt, lastDose.utcOffsetMinutes);
+  const doseDate = getDateAtOffset(lastDose.scheduledAt, homeUtcOffsetMinutes);
   return schedule.type === 'hourInterval'
     ? { anchorAt: lastDoseAt }
     : { anchorDate: addCalendarDays(doseDate, delayDays) };
@@ -105,10 +102,9 @@ export const continueSchedule = async (
   const hasNewFirstDose = schedule.type === 'hourInterval' && !isInterval(previous);
   const anchor = hasSameLength
     ? getAnchor(previous)
-    : createAnchor(
-        schedule,
-        await findLastDose(database, facts, previous, change),
-        change.effectiveFrom,
-      );
+    : createAnchor(schedule, await findLastDose(database, facts, previous, change), {
+        ...change,
+        homeUtcOffsetMinutes: facts.medication.homeUtcOffsetMinutes,
+      });
   return { ...schedule, addedDoseCount, ...(!hasNewFirstDose && anchor) };
 };

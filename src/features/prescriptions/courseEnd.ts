@@ -56,6 +56,6 @@ export const addUntakenDoses = (
     if (sum(missingCounts) > 0) {
       const fields = { ...medication, schedules };
       await insertRegimen(transaction, medicationId, fields, { now, effectiveFrom: now });
-      await updateComingRegimen(transaction, medication, fields);
+      await updateComingRegimen(transaction, medication, fields, now);
     }
   });

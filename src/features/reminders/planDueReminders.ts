@@ -37,9 +37,9 @@ const findNotifications = (group: ReminderGroup, { now, state }: DueOptions) => 
       notifications.filter(({ id }) => belongsToGroup(id, group)),
       ({ at }) => at,
     );
-  // After the clock has gone back, a displayed repeat is scheduled again under its id.
+  // After the clock has gone back, a displayed repeat or mention of a miss is scheduled again.
   const displayed = findLatest(
-    state.displayed.filter(({ id, at }) => at <= now || getNotificationKind(id) !== 'repeat'),
+    state.displayed.filter(({ id, at }) => at <= now || getNotificationKind(id) === 'reminder'),
   );
   const scheduled = isPendingGroup(group)
     ? state.scheduled

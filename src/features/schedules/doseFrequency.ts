@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { sumBy } from 'es-toolkit';
 
-import { toWallTime, type WallTime } from '../../shared/time/wallTime';
+import { fromWallTime, type WallTime } from '../../shared/time/wallTime';
 import { createDayPattern, getModulus, type DayPattern } from './dayPattern';
 import { countsFromLastDose, getPeriodMs, HOURS_PER_DAY, type Schedule } from './schedule';
 
@@ -13,9 +13,12 @@ export type DoseFrequency = {
   getDailyCount: (wallTime: WallTime) => number;
 };
 
-/** The days off do not count in a cycle with several days on. */
+/** Returns true for a cycle with several days on. Its days off are no gap between doses. */
+export const hasDaysOff = (schedule: Schedule): boolean =>
+  schedule.type === 'cycle' && schedule.cycleOnDays > 1;
+
 const removeDaysOff = (schedule: Schedule): Schedule =>
-  schedule.type === 'cycle' && schedule.cycleOnDays > 1 ? { ...schedule, type: 'daily' } : schedule;
+  schedule.type === 'cycle' && hasDaysOff(schedule) ? { ...schedule, type: 'daily' } : schedule;
 
 /** Returns the time since the last clock time before `wallTime`, or `maxGapMs` if that is less. */
 const getClockTimeGapMs = (pattern: DayPattern, wallTime: WallTime, maxGapMs: number): number => {
@@ -52,9 +55,10 @@ export const createDoseFrequency = (
         } else if (schedule.type !== 'hourInterval') {
           gapMs = getClockTimeGapMs(pattern, wallTime, gapMs);
         } else if (schedule !== ownSchedule) {
-          const anchor = toWallTime(schedule.anchorAt ?? schedule.firstDoseAt, utcOffsetMinutes);
+          const elapsedMs =
+            fromWallTime(wallTime, utcOffsetMinutes) - (schedule.anchorAt ?? schedule.firstDoseAt);
           const periodMs = getPeriodMs(schedule);
-          gapMs = Math.min(gapMs, getModulus(wallTime - anchor, periodMs) || periodMs);
+          gapMs = Math.min(gapMs, getModulus(elapsedMs, periodMs) || periodMs);
         }
       }
       return gapMs;

@@ -277,3 +277,40 @@ it('waits for the minimum gap with the only dose of a day', async () => {
 
   expect(await app.listNextTimes(1)).toEqual(['2027-03-02 02:00']);
 });
+
+it('makes nothing due on a day off of a new cycle', async () => {
+  const app = await startWithSchedules([buildSchedule({ type: 'weekdays', weekdays: [1] })], {
+    now: '12:00',
+  });
+  await app.advanceClock('2027-03-08 07:55');
+
+  await app.editSchedule(app.medication, { type: 'cycle', cycleOnDays: 3, cycleOffDays: 7 });
+
+  expect(await app.listNextTimes(1)).toEqual(['2027-03-11 08:00']);
+});
+
+it('does not leave out new daily times for the gap of a new weekly one', async () => {
+  const app = await startWithSchedules([buildSchedule()]);
+  await app.takeDosesOnTime('08:00');
+
+  await app.editMedication(app.medication, {
+    schedules: [
+      buildSchedule({ type: 'weekdays', weekdays: [2], times: ['09:00'] }),
+      buildSchedule({ startDate: '2027-03-03', times: ['20:00'] }),
+    ],
+  });
+
+  expect(await app.listNextTimes(1)).toEqual(['2027-03-03 20:00']);
+});
+
+it('asks for a new monthly dose that follows the remaining daily ones', async () => {
+  const daily = buildSchedule({ endDate: '2027-03-03' });
+  const app = await startWithSchedules([daily]);
+  await app.takeDosesOnTime('08:00');
+
+  await app.editMedication(app.medication, {
+    schedules: [daily, buildSchedule({ type: 'monthly', monthDays: [10], intervalMonths: 1 })],
+  });
+
+  expect(await app.listNextTimes(3)).toContain('2027-03-10 08:00');
+});

@@ -2,6 +2,7 @@ import { takeDose } from '../../../src/features/doses/commands/takeCommands';
 import { addUntakenDoses, countUntakenDoses } from '../../../src/features/prescriptions/courseEnd';
 import {
   archiveMedication,
+  pauseMedication,
   restoreMedication,
 } from '../../../src/features/prescriptions/pauseCommands';
 import { buildSchedule, parseLocalTime } from '../../support/builders';
@@ -90,5 +91,34 @@ describe('a course of 3 that ends with 2 doses missed', () => {
     const app = await startAfterCourse();
     await app.editSchedule(app.medication, { startDate: '2027-03-07' });
     expect(await app.listNextTimes(99)).toHaveLength(3);
+  });
+});
+
+describe('after the last dose of a course', () => {
+  it('lets a taken dose stand for its moved time, not for a time of the course', async () => {
+    const app = await startWithSchedules([
+      buildSchedule({ times: ['08:00'] }),
+      buildSchedule({ times: ['12:00', '18:00'], totalDoseCount: 1 }),
+    ]);
+    await app.takeDosesOnTime('08:00');
+
+    await app.editSchedule(app.medication, { times: ['21:00'] });
+
+    expect(await app.listNextTimes(2)).toEqual(['2027-03-01 12:00', '2027-03-02 21:00']);
+  });
+
+  it('goes on when a pause removes a miss, also after an edit', async () => {
+    const app = await startWithSchedules([buildSchedule({ totalDoseCount: 2 })]);
+    await app.advanceClock('2027-03-06 12:00');
+    await app.editMedication(app.medication, { doseAmount: 2 });
+    await app.advanceClock('2027-03-06 12:05');
+
+    await app.runCommand(pauseMedication, {
+      medicationId: app.medication.id,
+      firstDate: '2027-03-01',
+      lastDate: '2027-03-01',
+    });
+
+    expect(await app.listNextTimes(2)).toEqual(['2027-03-07 08:00']);
   });
 });

@@ -73,3 +73,32 @@ it('remembers an old intake among the newer doses of another schedule', async ()
   await app.runtime.syncAppState();
   expect(await app.listDoseTimes('pending')).toContain('2027-03-31 14:00');
 });
+
+it('lets its final dose stand for a new time of that day', async () => {
+  const app = await startWithSchedules([
+    buildIntervalSchedule(48, '2027-03-01 08:00', {
+      countsFromLastDose: true,
+      endDate: '2027-03-04',
+    }),
+  ]);
+  await app.takeDosesOnTime('2027-03-03 08:00');
+  await app.advanceClock('2027-03-03 09:00');
+
+  await app.editSchedule(app.medication, { type: 'daily', times: ['22:00'], endDate: null });
+
+  expect(await app.listNextTimes(1)).toEqual(['2027-03-04 22:00']);
+});
+
+it('follows a late intake after an edit, also before a dose that was skipped in advance', async () => {
+  const app = await startWithSchedules([
+    buildIntervalSchedule(5, '2027-03-01 08:00', { countsFromLastDose: true }),
+  ]);
+  await app.runCommand(skipDoses, [(await app.getDose('23:00')).id]);
+  await app.advanceClock('07:00');
+  await app.editMedication(app.medication, { doseAmount: 2 });
+  await app.advanceClock('09:30');
+
+  await app.takeDose('08:00');
+
+  expect(await app.listNextTimes(1)).toEqual(['2027-03-01 14:30']);
+});

@@ -9,6 +9,7 @@ import {
   takeUnscheduledDose,
 } from '../../../src/features/doses/commands/takeCommands';
 import { listAsNeededSummaries } from '../../../src/features/doses/day/asNeededSummary';
+import { archiveMedication } from '../../../src/features/prescriptions/pauseCommands';
 import type { MedicationInput } from '../../../src/features/prescriptions/saveMedication';
 import { buildIntervalSchedule, buildSchedule, parseLocalTime } from '../../support/builders';
 import { startWithSchedules } from '../../support/startWithSchedules';
@@ -203,4 +204,56 @@ describe('the evening dose, ten minutes after the morning one', () => {
     await app.runCommand(takeDose, { doseId: app.doseId, isCloseIntakeAccepted: true });
     expect(await app.getDose('20:00')).toMatchObject({ state: 'taken', overdoseFlag: 0 });
   });
+});
+
+describe('a dose that waits for the minimum gap', () => {
+  const startWithWaitingDose = async () => {
+    const app = await startWithSchedules([buildSchedule({ times: ['08:00', '12:00'] })], {
+      minGapHours: 4,
+    });
+    await app.advanceClock('09:50');
+    await app.takeDose('08:00');
+    await app.advanceClock('14:30');
+    return app;
+  };
+
+  it('is removed by archiving over two hours after its own time', async () => {
+    const app = await startWithWaitingDose();
+
+    await app.runCommand(archiveMedication, app.medication.id);
+
+    expect(await app.listDoseTimes('pending')).toEqual([]);
+  });
+
+  it('takes a new gap although its schedule is gone', async () => {
+    const app = await startWithWaitingDose();
+
+    await app.editMedication(app.medication, {
+      minGapHours: 6,
+      schedules: [buildSchedule({ startDate: '2027-03-02' })],
+    });
+
+    expect(await app.listNextTimes(1)).toEqual(['2027-03-01 15:50']);
+  });
+});
+
+it('undoes a correction that has removed the flag of its own dose', async () => {
+  const app = await startWithSchedules([buildSchedule()], {
+    doseAmount: 3,
+    maxPerDay: 2,
+    stockCount: 30,
+  });
+  await app.advanceClock('08:00');
+  const { id: doseId } = await app.getDose('08:00');
+  await app.runCommand(takeDose, { doseId, isWarningAccepted: true });
+  const { changes } = await app.runCommand(editIntake, {
+    doseId,
+    amount: 1,
+    intakeAt: app.clock.getNow(),
+  });
+
+  await app.runCommand(undoDoseChanges, changes);
+
+  expect(await app.getDose('08:00')).toMatchObject({ amount: 3, overdoseFlag: 1 });
+  expect(await app.getStockCount(app.medication)).toBe(27);
 });

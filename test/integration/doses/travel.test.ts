@@ -126,3 +126,17 @@ describe('19:00 in New York, in Tokyo', () => {
     expect(await app.listNextTimes(1)).toEqual(['2027-03-20 19:00']);
   });
 });
+
+it('keeps the last dose of a taper when the date line skips into its last step', async () => {
+  setTimeZone('Pacific/Pago_Pago');
+  const steps = [
+    { amount: 3, times: ['08:00', '12:00', '22:00'], dayCount: 1 },
+    { amount: 2, times: ['08:00'], dayCount: 2 },
+  ];
+  const app = await startWithSchedules([buildSchedule({ type: 'taper', steps })]);
+  await app.takeDosesOnTime('08:00', '12:00');
+
+  await app.changeTimeZone('Pacific/Kiritimati');
+
+  expect(await app.listNextTimes(2)).toEqual(['2027-03-03 08:00']);
+});

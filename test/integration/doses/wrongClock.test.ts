@@ -1,5 +1,7 @@
+import { snoozeDoses } from '../../../src/features/doses/commands/stateCommands';
 import { editIntake } from '../../../src/features/doses/commands/takeCommands';
 import { archiveMedication } from '../../../src/features/prescriptions/pauseCommands';
+import { saveMedication } from '../../../src/features/prescriptions/saveMedication';
 import { buildSchedule, parseLocalTime } from '../../support/builders';
 import { startWithSchedules } from '../../support/startWithSchedules';
 
@@ -121,4 +123,44 @@ it('reopens a missed dose when the clock goes back into its wait for the gap', a
   await app.advanceClock('14:30');
 
   expect(await app.getDose('12:00')).toMatchObject({ state: 'pending' });
+});
+
+it('applies an edit at once that no sync followed before the clock went back', async () => {
+  const app = await startWithSchedules([buildSchedule()]);
+  await app.advanceClock('2028-03-01 06:00');
+  await app.advanceClockWhileClosed('2028-03-01 06:01');
+  await saveMedication(app.services, { ...app.medication, doseAmount: 2 });
+
+  await app.advanceClock('06:05');
+
+  expect(await app.getDose('08:00')).toMatchObject({ amount: 2 });
+});
+
+it('sounds for a weekly dose that is due again after its miss was mentioned', async () => {
+  const app = await startWithSchedules([buildSchedule({ type: 'weekdays', weekdays: [1] })]);
+  await app.advanceClock('2027-03-02 09:00');
+
+  await app.advanceClock('08:10');
+
+  expect(app.listDeliveryTimes()).toContain('2027-03-01 08:10');
+});
+
+it('keeps an old missed dose whose snooze is dated after now', async () => {
+  const app = await startWithSchedules([buildSchedule({ type: 'weekdays', weekdays: [1] })]);
+  await app.advanceClock('2027-03-03 12:00');
+  await app.runCommand(snoozeDoses, { doseIds: [(await app.getDose('08:00')).id] });
+
+  await app.advanceClock('2027-03-03 11:00');
+
+  expect(await app.listDoseTimes('missed')).toEqual(['2027-03-01 08:00']);
+});
+
+it('does not count a new interval from an intake that is dated after now', async () => {
+  const app = await startWithSchedules([buildSchedule()]);
+  await app.takeDosesOnTime('2027-03-04 08:00');
+  await app.advanceClock('06:30');
+
+  await app.editSchedule(app.medication, { type: 'dayInterval', intervalDays: 7, time: '12:00' });
+
+  expect(await app.listNextTimes(1)).toEqual(['2027-03-01 12:00']);
 });

@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { startOfSecond } from 'date-fns/startOfSecond';
-import { keyBy, uniq } from 'es-toolkit';
+import { keyBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { DataServices } from '../../../shared/services/services';
 import { updateMedicationRow } from '../../medications/medicationCommands';
@@ -149,7 +149,9 @@ export const undoDoseChanges = (
     const detailsByDoseId = keyBy(allDetails, ({ dose }) => dose.id);
     const findCurrentDose = (change: DoseChange) =>
       detailsByDoseId[getChangedDose(change).id]?.dose;
-    const revertibleChanges = changes.filter(change => {
+    // When a correction has also removed its own dose's flag, the first change holds the original.
+    const firstChanges = uniqBy(changes, change => getChangedDose(change).id);
+    const revertibleChanges = firstChanges.filter(change => {
       const currentDose = findCurrentDose(change);
       const isUnchanged = (currentDose?.actedAt ?? null) === (change.after?.actedAt ?? null);
       return isUnchanged && (currentDose || change.before);

@@ -3,16 +3,16 @@ import { getMinGapMs } from '../../medications/regimen';
 import { hasSlack } from '../../schedules/doseFrequency';
 import { getMissedAt, type DoseTiming } from '../dose';
 import type { Intake } from '../limits/intake';
-import type { DoseSlot } from './doseSlot';
+import { isAnswered, type DoseSlot } from './doseSlot';
 
 type GapTiming = Pick<DoseTiming, 'dueAt' | 'gapEndsAt' | 'isReminded'>;
 
-const canWait = ({ segment, wallTime, usualGapMs }: DoseSlot, minGapMs: number): boolean =>
-  hasSlack(minGapMs, { dailyCount: segment.frequency.getDailyCount(wallTime), usualGapMs });
+const canWait = ({ limitSegment, wallTime, usualGapMs }: DoseSlot, minGapMs: number): boolean =>
+  hasSlack(minGapMs, { dailyCount: limitSegment.frequency.getDailyCount(wallTime), usualGapMs });
 
 const getGapTiming = (slot: DoseSlot, nextDoseAt: number | null, intakes: Intake[]): GapTiming => {
   const { scheduledAt, snoozedUntil } = slot;
-  const minGapMs = getMinGapMs(slot.segment.regimen);
+  const minGapMs = getMinGapMs(slot.limitSegment.regimen);
   const usualDueAt = Math.max(scheduledAt, snoozedUntil ?? scheduledAt);
   const halfwayAt = nextDoseAt === null ? Infinity : (scheduledAt + nextDoseAt) / 2;
 
@@ -40,12 +40,15 @@ const getGapTiming = (slot: DoseSlot, nextDoseAt: number | null, intakes: Intake
  * gap after one of `intakes` wait for its end.
  */
 export const applyMinimumGap = (slots: DoseSlot[], intakes: Intake[]): DoseSlot[] => {
+  const doseTimes = slots
+    .filter(slot => !slot.isOptional || isAnswered(slot))
+    .map(slot => slot.scheduledAt);
   let nextIndex = 0;
   return slots.map(slot => {
-    while ((slots[nextIndex]?.scheduledAt ?? Infinity) <= slot.scheduledAt) {
+    while ((doseTimes[nextIndex] ?? Infinity) <= slot.scheduledAt) {
       nextIndex++;
     }
-    const nextDoseAt = slots[nextIndex]?.scheduledAt ?? null;
+    const nextDoseAt = doseTimes[nextIndex] ?? null;
     return { ...slot, nextDoseAt, ...getGapTiming(slot, nextDoseAt, intakes) };
   });
 };

@@ -33,7 +33,8 @@ export type DoseFacts = {
   pauses: PauseRow[];
   /** In time order, from `replayStart` on. */
   outcomeById: Map<string, Outcome>;
-  snoozedUntilByDoseId: Map<string, number>;
+  /** Null for a snooze that was saved after now, and is suspended until then. */
+  snoozedUntilByDoseId: Map<string, number | null>;
   /** In time order. It includes the last intake, however old, and none that is dated after now. */
   intakes: Intake[];
 };

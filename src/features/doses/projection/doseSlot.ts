@@ -13,6 +13,8 @@ import type { Segment } from './segments';
 export type DoseSlot = DoseTiming & {
   id: string;
   segment: Segment;
+  /** The segment whose minimum gap applies. It is a later one for a dose whose schedule is gone. */
+  limitSegment: Segment;
   schedule: Schedule;
   date: CalendarDate;
   wallTime: WallTime;
@@ -32,8 +34,12 @@ export const isAnswered = ({ outcome }: DoseSlot): boolean =>
  * Returns true for an old time that no sync has recorded, so that it was never asked for. The
  * replay of a change can produce one after the user has corrected the dose before that change.
  */
-export const wasNeverAsked = (slot: DoseSlot, { settledBefore, syncedAt }: DoseFacts): boolean =>
+export const wasNeverAsked = (
+  slot: DoseSlot,
+  { settledBefore, syncedAt, snoozedUntilByDoseId }: DoseFacts,
+): boolean =>
   !slot.outcome &&
+  snoozedUntilByDoseId.get(slot.id) !== null &&
   (slot.scheduledAt < settledBefore || getMissedAt(slot) < syncedAt - MAX_ZONE_SHIFT_MS);
 
 /** A course counts the doses from its start date on, in whichever zone the first one falls. */

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { remove, unionBy } from 'es-toolkit';
+import { isEqual, remove, unionBy } from 'es-toolkit';
 
 import { toWallTime, truncateToMinute } from '../../../shared/time/wallTime';
 import { createDayPattern } from '../../schedules/dayPattern';
@@ -18,6 +18,22 @@ import type { Segment } from './segments';
 type SeriesInput = { schedule: IntervalSchedule; previousSlots: DoseSlot[]; now: number };
 
 type FixedDose = { id: string; scheduledAt: number };
+
+/** Returns the first change from the end of `segment` on that can move the doses of `schedule`. */
+const getSeriesEndAt = (
+  { regimens, zoneChanges }: DoseFacts,
+  { endAt }: Segment,
+  schedule: IntervalSchedule,
+): number => {
+  const edit = regimens.find(
+    ({ effectiveFrom, schedules }) =>
+      effectiveFrom >= endAt && !schedules.some(other => isEqual(other, schedule)),
+  );
+  const zoneChange = zoneChanges.find(
+    ({ changedAt }) => changedAt >= endAt && schedule.type === 'dayInterval',
+  );
+  return Math.min(edit?.effectiveFrom ?? Infinity, zoneChange?.changedAt ?? Infinity);
+};
 
 /**
  * Returns, in time order, the doses that keep their id and time. The misses since the last change
@@ -65,7 +81,8 @@ export function* generateFromLastDose(
   segment: Segment,
   { schedule, previousSlots, now }: SeriesInput,
 ): Iterable<Occurrence & { id?: string }> {
-  const { startAt, endAt, scheduleOffsetMinutes: offsetMinutes } = segment;
+  const { startAt, scheduleOffsetMinutes: offsetMinutes } = segment;
+  const endAt = getSeriesEndAt(facts, segment, schedule);
   const halfIntervalMs = getPeriodMs(schedule) / 2;
   const endWallTime = (createDayPattern(schedule).lastDay + 1) * millisecondsInDay;
   const [firstOccurrence] = generateOccurrences(schedule, 0, offsetMinutes);
@@ -80,10 +97,19 @@ export function* generateFromLastDose(
       slot => wasAnsweredOrDue(slot, segment) || (!slot.isOptional && slot.scheduledAt < startAt),
     );
   const movedMiss = pastSlots.slice(-1).find(slot => isMovedMiss(slot, segment, schedule));
-  const fixedDoses = listFixedDoses(facts, schedule.id, { pastSlots, endAt }).filter(
-    dose => dose.scheduledAt >= firstOccurrence.scheduledAt - halfIntervalMs,
-  );
+  // A dose shortly before the first one stands for it when it is logged, or has only been moved.
+  const fixedDoses = listFixedDoses(facts, schedule.id, { pastSlots, endAt }).filter(dose => {
+    const canPrecede = schedule.type === 'dayInterval' || facts.outcomeById.get(dose.id)?.actedAt;
+    return dose.scheduledAt >= firstOccurrence.scheduledAt - (canPrecede ? halfIntervalMs : 0);
+  });
   const intakeAtByDoseId = listIntakeTimes(facts, schedule.id, Math.min(now, endAt));
+
+  const toOccurrence = ({ id, scheduledAt }: FixedDose) => ({
+    id,
+    scheduledAt,
+    wallTime: toWallTime(scheduledAt, offsetMinutes),
+    amount: schedule.amount,
+  });
 
   let occurrence = firstOccurrence;
   let lastDoseAt = -Infinity;
@@ -92,10 +118,8 @@ export function* generateFromLastDose(
   while (occurrence.wallTime < endWallTime) {
     const matchEnd = Math.max(occurrence.scheduledAt + halfIntervalMs, startAt + 1);
     const matches = remove(fixedDoses, dose => dose.scheduledAt < matchEnd);
+    yield* matches.filter(({ id }) => id !== movedMiss?.id).map(toOccurrence);
     for (const { id, scheduledAt } of matches) {
-      if (id !== movedMiss?.id) {
-        yield { ...occurrence, id, scheduledAt, wallTime: toWallTime(scheduledAt, offsetMinutes) };
-      }
       lastDoseAt = Math.max(
         lastDoseAt,
         Math.min(scheduledAt, intakeAtByDoseId.get(id) ?? Infinity),
@@ -122,4 +146,6 @@ export function* generateFromLastDose(
       occurrence = getOccurrenceAfter(0);
     }
   }
+  // The intake of the last dose can end the series before it reaches that dose.
+  yield* fixedDoses.filter(({ id }) => intakeAtByDoseId.has(id)).map(toOccurrence);
 }

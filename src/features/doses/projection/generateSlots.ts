@@ -40,6 +40,7 @@ const createSlot = (
   return {
     id,
     segment,
+    limitSegment: segment,
     schedule,
     date: clampToStartDate(date, schedule),
     wallTime,

@@ -1,9 +1,8 @@
-import { countBy, isEqual } from 'es-toolkit';
+import { countBy } from 'es-toolkit';
 
 import { truncateToMinute } from '../../../shared/time/wallTime';
-import { isRevisableMiss, MAX_ZONE_SHIFT_MS, type DoseFacts } from './doseFacts';
+import { isRevisableMiss, type DoseFacts } from './doseFacts';
 import { wasNeverAsked, type DoseSlot } from './doseSlot';
-import type { Segment } from './segments';
 
 /** Counts, by schedule, the final outcomes of the doses that the change at `endAt` brought. */
 const countLaterOutcomes = (slots: DoseSlot[], facts: DoseFacts, endAt: number) =>
@@ -23,6 +22,8 @@ const countLaterOutcomes = (slots: DoseSlot[], facts: DoseFacts, endAt: number) 
  */
 export const limitCourses = (slots: DoseSlot[], facts: DoseFacts, endAt: number): DoseSlot[] => {
   const laterCountByScheduleId = countLaterOutcomes(slots, facts, endAt);
+  // Until the change at `endAt`, the misses that it has replaced count too.
+  const factsAtEnd = { ...facts, syncedAt: Math.min(facts.syncedAt, endAt) };
   const unansweredDatesByScheduleId = new Map<string, string[]>();
 
   return slots.filter(slot => {
@@ -41,34 +42,10 @@ export const limitCourses = (slots: DoseSlot[], facts: DoseFacts, endAt: number)
       (slot.segment.regimen.outcomeCountByScheduleId[id] ?? 0) -
       (laterCountByScheduleId[id] ?? 0) +
       unansweredDates.length;
-    const isInCourse =
-      slot.outcome !== undefined || usedCount < (totalDoseCount ?? Infinity) + addedDoseCount;
-    // Until the change at `endAt`, the misses that it has replaced count too.
-    const isUncounted =
-      endAt === Infinity ? wasNeverAsked(slot, facts) : slot.scheduledAt < facts.settledBefore;
-    if (isInCourse && !slot.isOptional && !isUncounted) {
+    const isInCourse = usedCount < (totalDoseCount ?? Infinity) + addedDoseCount;
+    if (isInCourse && !slot.isOptional && !wasNeverAsked(slot, factsAtEnd)) {
       unansweredDates.push(slot.date);
     }
     return isInCourse;
   });
-};
-
-/** Removes the times of courses that ended well before a change, so that they displace no dose. */
-export const omitFinishedCourses = (
-  generatedSlots: DoseSlot[],
-  previousSlots: DoseSlot[],
-  previousSegment: Segment | undefined,
-): DoseSlot[] => {
-  if (!previousSegment) {
-    return generatedSlots;
-  }
-  const { regimen, endAt } = previousSegment;
-  const recentSlots = previousSlots.filter(slot => slot.scheduledAt > endAt - MAX_ZONE_SHIFT_MS);
-  const finishedCourses = regimen.schedules.filter(
-    ({ id, totalDoseCount }) =>
-      totalDoseCount !== null && !recentSlots.some(slot => slot.schedule.id === id),
-  );
-  return generatedSlots.filter(
-    slot => !finishedCourses.some(course => isEqual(course, slot.schedule)),
-  );
 };

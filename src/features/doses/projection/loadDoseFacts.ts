@@ -74,23 +74,28 @@ const PAUSES = sql`
     and (lastDate is null or unixepoch(lastDate) * 1000 > replayStart - ${2 * MAX_ZONE_SHIFT_MS})
   order by firstDate`;
 
-// A clock that goes back suspends the later snoozes. A dose that is missed meanwhile stays so.
 const SNOOZES = sql`
-  select * from snooze
-  where medicationId = medication.id and snoozedUntil >= replayStart and savedAt <= now
-    and not exists (
-      select 1 from doseEvent where id = doseId and state = 'missed' and snoozedUntil > now)`;
+  select doseId, iif(savedAt <= now, snoozedUntil, null) as snoozedUntil from snooze
+  where medicationId = medication.id and snoozedUntil >= replayStart`;
 
-/** An interval that counts from its last dose needs that dose, also from before `replayStart`. */
-const LAST_INTERVAL_OUTCOME_IDS = sql`
+/** Selects, for each interval that counts from its last dose, the id of one recent dose. */
+const selectLastIntervalDoseIds = (
+  column: 'scheduledAt' | 'actedAt',
+  condition: RawBuilder<unknown>,
+) => sql`
   select
     (select id from doseEvent
      where medicationId = medication.id and scheduleId = schedule.value ->> 'id'
-       and scheduledAt between replayStart - ${2 * MAX_PERIOD_MS} and replayStart
-       and state != 'pending'
-     order by scheduledAt desc limit 1)
+       and ${sql.ref(column)} >= replayStart - ${2 * MAX_PERIOD_MS} and ${condition}
+     order by ${sql.ref(column)} desc limit 1)
   from (${selectRegimensFrom(sql.ref('replayStart'))}), json_each(schedules) as schedule
   where schedule.value ->> 'countsFromLastDose'`;
+
+/** Such an interval needs its last outcome and its last intake, also from before `replayStart`. */
+const LAST_INTERVAL_OUTCOME_IDS = sql`
+  ${selectLastIntervalDoseIds('scheduledAt', sql`scheduledAt <= replayStart and state != 'pending'`)}
+  union all
+  ${selectLastIntervalDoseIds('actedAt', sql`actedAt <= now and state = 'taken'`)}`;
 
 // The upper bound matters only while the clock is years behind.
 const OUTCOMES = sql`

@@ -4,7 +4,7 @@ import { getUtcOffsetMinutes } from '../../../shared/time/utcOffset';
 import { createUnloggedFields, getMissedAt, isRequired, type ProjectedDose } from '../dose';
 import { findCloseIntake } from '../limits/intake';
 import type { DoseFacts } from './doseFacts';
-import { wasNeverAsked, type DoseSlot } from './doseSlot';
+import { isAnswered, wasNeverAsked, type DoseSlot } from './doseSlot';
 import { projectSlots } from './projectSlots';
 
 /** Every dose before the instant `end`, and the pending doses of the next `extraCount` times. */
@@ -12,7 +12,9 @@ export type ProjectionRange = { end: number; extraCount?: number };
 
 const toProjectedDose = (facts: DoseFacts, slot: DoseSlot, now: number): ProjectedDose => {
   const { medication } = facts;
-  const { segment, outcome, scheduledAt, isOptional } = slot;
+  const { segment, scheduledAt, isOptional } = slot;
+  // A missed dose is pending again when the clock goes back into its snooze, or it can wait longer.
+  const outcome = isAnswered(slot) || getMissedAt(slot) <= now ? slot.outcome : undefined;
   const regimen = facts.regimens.find(({ id }) => id === outcome?.regimenId) ?? segment.regimen;
   return {
     id: slot.id,

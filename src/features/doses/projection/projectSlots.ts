@@ -10,7 +10,7 @@ import { continueDoses } from './continuation/continueDoses';
 import { listPausesAt, type DoseFacts } from './doseFacts';
 import { findPause, type DoseSlot } from './doseSlot';
 import { generateSlots, type SlotRange } from './generateSlots';
-import { limitCourses, omitFinishedCourses } from './limitCourses';
+import { limitCourses } from './limitCourses';
 import { listSegments, type Segment } from './segments';
 
 type RequestedRange = Omit<SlotRange, 'start'>;
@@ -84,11 +84,7 @@ export const projectSlots = (
     const generateAfter = (previousSlots: DoseSlot[]) =>
       generateSlots(facts, segment, { range, previousSlots, now });
 
-    const generatedSlots = omitFinishedCourses(
-      generateAfter(previous?.slots ?? []),
-      previous?.slots ?? [],
-      previous?.segment,
-    );
+    const generatedSlots = generateAfter(previous?.slots ?? []);
     const joinedSlots: DoseSlot[] = previous
       ? restartIntervals(
           continueDoses(generatedSlots, { facts, previous, segment }),
@@ -97,8 +93,10 @@ export const projectSlots = (
         )
       : startDoses(generatedSlots, segment);
     const pauses = listPausesAt(facts, segment.endAt);
-    const activeSlots = joinedSlots.filter(slot => !findPause(pauses, slot));
-    const slots = applyMinimumGap(limitCourses(activeSlots, facts, segment.endAt), facts.intakes);
+    const isActive = (slot: DoseSlot) => !findPause(pauses, slot);
+    const courseSlots = limitCourses(joinedSlots.filter(isActive), facts, segment.endAt);
+    // Waiting for the gap can keep a dose pending until its medication is archived.
+    const slots = applyMinimumGap(courseSlots, facts.intakes).filter(isActive);
 
     const omittedSlots = differenceBy(generatedSlots, joinedSlots, slot => slot.scheduledAt);
     previous = { segment, generatedSlots, omittedSlots, slots };

@@ -71,13 +71,24 @@ const shiftInstants = async (
   return instants;
 };
 
-/** Deletes the missed doses that are not missed yet at `instant`. */
-const deleteLaterMisses = (transaction: Database, instant: number): Promise<unknown> =>
+const deleteMissesAfter = (transaction: Database, instant: number): Promise<unknown> =>
   transaction
     .deleteFrom('doseEvent')
     .where('state', '=', 'missed')
-    .where('scheduledAt', '>', instant - MISSED_TIMEOUT_MS)
+    .where('scheduledAt', '>', instant)
     .execute();
+
+/** Returns the instant of the last save. After a crash, it can be later than the last sync. */
+const getLastSavedAt = async (transaction: Database): Promise<number> => {
+  const maxima = ACTION_INSTANTS.filter(({ column }) => column !== 'effectiveFrom').map(
+    ({ table, column }) =>
+      sql`(select coalesce(max(${sql.ref(column)}), 0) from ${sql.table(table)})`,
+  );
+  const { savedAt } = await transaction
+    .selectNoFrom(sql<number>`max(${sql.join(maxima)})`.as('savedAt'))
+    .executeTakeFirstOrThrow();
+  return savedAt;
+};
 
 /** Applies the actions dated after `toAt` at once, and drops the misses dated after it. */
 const applyRollback = async (
@@ -97,12 +108,11 @@ const applyRollback = async (
     .where('state', '=', 'missed')
     .where('scheduledAt', '>', toAt - MAX_ZONE_SHIFT_MS)
     .execute();
-  await deleteLaterMisses(transaction, toAt);
+  await deleteMissesAfter(transaction, toAt - MISSED_TIMEOUT_MS);
   const laterAnswer = await transaction
     .selectFrom('doseEvent')
     .select('id')
     .where('state', 'in', LOGGED_STATES)
-    .where('scheduledAt', '>', toAt - MISSED_TIMEOUT_MS)
     .where('actedAt', '>', toAt)
     .limit(1)
     .executeTakeFirst();
@@ -131,7 +141,7 @@ const revertRollback = async (
   await shiftInstants(transaction, { start: toAt, end: fromAt, target: syncedAt });
   await writeInstants(transaction, JSON.parse(rollback.shiftedInstants) as ShiftedInstant[]);
 
-  await deleteLaterMisses(transaction, toAt);
+  await deleteMissesAfter(transaction, toAt - MAX_ZONE_SHIFT_MS);
   await transaction.deleteFrom('doseEvent').where('state', '=', 'pending').execute();
   const regimens = await transaction.selectFrom('regimen').select('id').execute();
   const regimenIds = new Set(regimens.map(({ id }) => id));
@@ -158,7 +168,7 @@ export const handleClockChange = async (
   let syncedAt = lastSyncAt;
   for (const { id, fromAt, toAt } of rollbacks) {
     const skippedMs = Math.min(now, fromAt) - syncedAt;
-    const wasClockBehind = skippedMs > (fromAt - toAt) / 2;
+    const wasClockBehind = syncedAt >= toAt && skippedMs > (fromAt - toAt) / 2;
     const deletion = transaction.deleteFrom('clockRollback').where('id', '=', id);
     if (wasClockBehind) {
       // The actions under the wrong clock follow all that preceded the rollback.
@@ -174,6 +184,6 @@ export const handleClockChange = async (
   }
 
   if (now < syncedAt) {
-    await applyRollback(transaction, syncedAt, now);
+    await applyRollback(transaction, Math.max(syncedAt, await getLastSavedAt(transaction)), now);
   }
 };

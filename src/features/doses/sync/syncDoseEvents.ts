@@ -3,10 +3,11 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../../shared/database/schema';
 import { selectJsonArray } from '../../../shared/database/selectJsonArray';
+import { selectValues } from '../../../shared/database/selectValues';
 import type { DataServices } from '../../../shared/services/services';
 import { addCalendarDays, getStartOfDate, toCalendarDate } from '../../../shared/time/calendarDate';
 import { roundAmount } from '../../medications/amounts';
-import { getMissedAt, type Dose } from '../dose';
+import type { Dose } from '../dose';
 import { deleteDoses, insertNewDoses } from '../doseRows';
 import { getDeviceZone } from '../homeTime';
 import { isRevisableMiss, type DoseFacts } from '../projection/doseFacts';
@@ -59,6 +60,17 @@ const subtractRows = <Row extends ComparedRow>(rows: Row[], otherRows: ComparedR
 const listRevisableMisses = (facts: DoseFacts): Dose[] =>
   [...facts.outcomeById.values()].filter(outcome => isRevisableMiss(outcome, facts));
 
+/** A dose that is missed while a wrong clock suspends its snooze stays missed. */
+const deleteSuspendedSnoozes = async (transaction: Database, missedDoses: Dose[], now: number) => {
+  if (missedDoses.length > 0) {
+    await transaction
+      .deleteFrom('snooze')
+      .where('doseId', 'in', selectValues(missedDoses.map(({ id }) => id)))
+      .where('savedAt', '>', now)
+      .execute();
+  }
+};
+
 /** Stores the pending doses, and the elapsed ones in `elapsedState`. */
 const storeProjection = async (
   transaction: Database,
@@ -72,21 +84,24 @@ const storeProjection = async (
   for (const facts of await loadDoseFacts(transaction, now)) {
     const timeline = projectTimeline(facts, now, getStoredRange(now));
     replacedMisses.push(...differenceBy(listRevisableMisses(facts), timeline, dose => dose.id));
-    // When the clock goes back into its snooze or its wait for the gap, a missed dose is pending again.
-    for (const dose of timeline.filter(
-      item => item.state === 'missed' && getMissedAt(item) > now,
-    )) {
-      replacedMisses.push(dose);
-      expectedDoses.push({ ...dose, state: 'pending' });
-    }
-    for (const dose of timeline.filter(({ id }) => !facts.outcomeById.has(id))) {
-      expectedDoses.push(dose.state === 'missed' ? { ...dose, state: elapsedState } : dose);
+    for (const dose of timeline) {
+      if (!facts.outcomeById.has(dose.id)) {
+        expectedDoses.push(dose.state === 'missed' ? { ...dose, state: elapsedState } : dose);
+      } else if (dose.state === 'pending') {
+        replacedMisses.push(dose);
+        expectedDoses.push(dose);
+      }
     }
   }
 
   const obsoleteRows = subtractRows(pendingRows, expectedDoses);
   await deleteDoses(transaction, [...obsoleteRows, ...replacedMisses]);
   await insertNewDoses(transaction, subtractRows(expectedDoses, pendingRows));
+  await deleteSuspendedSnoozes(
+    transaction,
+    expectedDoses.filter(({ state }) => state === 'missed'),
+    now,
+  );
 };
 
 /** Records changes of the clock and the time zone, then the missed and the pending doses. */

@@ -1,5 +1,14 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { difference, differenceBy, groupBy, partition, xorBy } from 'es-toolkit';
+import {
+  difference,
+  differenceBy,
+  groupBy,
+  intersectionWith,
+  isEqual,
+  partition,
+  xorBy,
+} from 'es-toolkit';
+import { MAX_ZONE_SHIFT_MS } from '../doseFacts';
 import { isAnswered, wasAnsweredOrDue, type DoseSlot } from '../doseSlot';
 import type { Segment } from '../segments';
 import { getChangeDate, type Change } from './change';
@@ -13,12 +22,31 @@ export type TimeComparison = {
   goneSlots: DoseSlot[];
   /** The times that the change adds or moves. */
   newSlots: DoseSlot[];
+  /** The times after the end of a counted course. They displace no dose. */
+  surplusSlots: DoseSlot[];
 };
+
+/** Returns the times after the last dose of each counted course that the change does not move. */
+const listSurplusSlots = (generatedSlots: DoseSlot[], { previous, segment }: Change): DoseSlot[] =>
+  intersectionWith(
+    segment.regimen.schedules.filter(({ totalDoseCount }) => totalDoseCount !== null),
+    previous.segment.regimen.schedules,
+    isEqual,
+  ).flatMap(course => {
+    const isInCourse = (slot: DoseSlot) => slot.schedule.id === course.id;
+    const lastDoseAt = previous.slots.findLast(isInCourse)?.scheduledAt ?? -Infinity;
+    const isMoved =
+      segment.cause === 'zoneChange' && lastDoseAt > segment.startAt - MAX_ZONE_SHIFT_MS;
+    return isMoved
+      ? []
+      : generatedSlots.filter(slot => isInCourse(slot) && slot.scheduledAt > lastDoseAt);
+  });
 
 /** Returns true when the new first or last day of its schedule excludes `slot`. */
 const isOutsidePeriod = (slot: DoseSlot, segment: Segment): boolean => {
   const schedule = segment.regimen.schedules.find(({ id }) => id === slot.schedule.id);
-  if (!schedule || isAnswered(slot)) {
+  const precedesPlannedEdit = segment.cause === 'plannedEdit' && slot.scheduledAt < segment.startAt;
+  if (!schedule || isAnswered(slot) || precedesPlannedEdit) {
     return false;
   }
   const { startDate, endDate } = schedule;
@@ -74,7 +102,9 @@ export const compareTimes = (generatedSlots: DoseSlot[], change: Change): TimeCo
   const { previous, segment } = change;
   const hasOtherTimes = changesTimes(generatedSlots, change);
   const oldSlots = previous.slots.filter(slot => !isOutsidePeriod(slot, segment));
-  const unchangedSlotById = findUnchangedSlots(oldSlots, generatedSlots, segment);
+  const surplusSlots = listSurplusSlots(generatedSlots, change);
+  const activeSlots = difference(generatedSlots, surplusSlots);
+  const unchangedSlotById = findUnchangedSlots(oldSlots, activeSlots, segment);
   const keptPairs = oldSlots
     .filter(slot => !(hasOtherTimes && isProvisional(slot, segment)))
     .flatMap(oldSlot => {
@@ -85,9 +115,10 @@ export const compareTimes = (generatedSlots: DoseSlot[], change: Change): TimeCo
   return {
     oldSlots,
     keptPairs,
+    surplusSlots,
     goneSlots: oldSlots.filter(slot => !unchangedSlotById.has(slot.id)),
     newSlots: difference(
-      differenceBy(generatedSlots, hasOtherTimes ? [] : previous.omittedSlots, slot => slot.id),
+      differenceBy(activeSlots, hasOtherTimes ? [] : previous.omittedSlots, slot => slot.id),
       keptPairs.map(({ newSlot }) => newSlot),
     ),
   };

@@ -1,4 +1,4 @@
-import { difference, unionBy } from 'es-toolkit';
+import { difference, uniqBy } from 'es-toolkit';
 import { compareByScheduledAt } from '../../../schedules/generateOccurrences';
 import { isAnswered, type DoseSlot } from '../doseSlot';
 import type { Change } from './change';
@@ -15,14 +15,16 @@ export const continueDoses = (generatedSlots: DoseSlot[], change: Change): DoseS
   const oldDoses = retainOldDoses(times, generatedSlots, change);
   const { acceptedSlots, continuedSlots } = selectNewDoses(times, oldDoses, change);
 
-  // A missed dose stays unless a new time continues it. An answered dose always stays.
-  const missedSlots = difference(
-    oldDoses.openSlots.filter(slot => slot.scheduledAt < change.segment.startAt),
-    continuedSlots,
-  );
-  return unionBy(
-    [...oldDoses.keptSlots, ...oldDoses.settledSlots, ...missedSlots, ...acceptedSlots],
-    [...times.goneSlots, ...times.newSlots].filter(isAnswered),
-    slot => slot.id,
-  ).sort(compareByScheduledAt);
+  const hasPassed = (slot: DoseSlot) => slot.scheduledAt < change.segment.startAt;
+  const slots = [
+    ...oldDoses.keptSlots,
+    ...oldDoses.settledSlots,
+    // A missed dose stays unless a new time continues it.
+    ...difference(oldDoses.openSlots.filter(hasPassed), continuedSlots),
+    ...acceptedSlots,
+    // A course goes on when a later pause or correction takes a dose out of its count.
+    ...times.surplusSlots.filter(slot => !hasPassed(slot)),
+    ...[...times.goneSlots, ...times.newSlots, ...times.surplusSlots].filter(isAnswered),
+  ];
+  return uniqBy(slots, slot => slot.id).sort(compareByScheduledAt);
 };

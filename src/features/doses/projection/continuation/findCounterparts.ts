@@ -1,5 +1,6 @@
 import { inRange, minBy, partition, zip } from 'es-toolkit';
 
+import { hasDaysOff } from '../../../schedules/doseFrequency';
 import { getPeriodMs, isInterval } from '../../../schedules/schedule';
 import { MAX_ZONE_SHIFT_MS } from '../doseFacts';
 import { getDayOffset, type DoseSlot } from '../doseSlot';
@@ -35,7 +36,8 @@ const pairByDistance = (
 
 /**
  * An edit moves the times of its day in order. Where it leaves more times than it found, the
- * earliest are added ones. A dose of another day moves when no new time comes before it.
+ * earliest are added ones. A dose of another day moves when no new time comes before it, but not
+ * into the days off of a cycle.
  */
 const pairInOrder = (
   newSlots: DoseSlot[],
@@ -47,7 +49,9 @@ const pairInOrder = (
   const sources = openSlots.filter(slot => inRange(getDay(slot), 0, sourcesEnd));
   const lastOldSlot = oldSlots.findLast(slot => getDay(slot) < 0);
   const targetsStart = lastOldSlot ? getDay(lastOldSlot) + 1 : 0;
-  const targets = newSlots.filter(slot => inRange(getDay(slot), targetsStart, 1));
+  const targets = newSlots.filter(slot =>
+    inRange(getDay(slot), hasDaysOff(slot.schedule) ? 0 : targetsStart, 1),
+  );
   const pairCount = Math.min(sources.length, targets.length);
   return zip(targets.slice(targets.length - pairCount), sources.slice(0, pairCount));
 };

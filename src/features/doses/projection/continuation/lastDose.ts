@@ -1,7 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { dropWhile, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
-import { countsFromLastDose } from '../../../schedules/schedule';
+import { toWallTime } from '../../../../shared/time/wallTime';
+import { countsFromLastDose, getPeriodMs } from '../../../schedules/schedule';
 import { isTooClose } from '../../dose';
 import type { Intake } from '../../limits/intake';
 import { MAX_ZONE_SHIFT_MS } from '../doseFacts';
@@ -22,6 +23,8 @@ export const findLastDose = (slots: DoseSlot[], intakes: Intake[], segment: Segm
   const recentSlots = slots.filter(
     slot =>
       getContinuationTime(slot, startAt) >= lastPassedAt - MAX_ZONE_SHIFT_MS &&
+      // Only a wrong clock can have logged a dose that is further ahead.
+      slot.scheduledAt <= startAt + Math.max(slot.usualGapMs, MAX_ZONE_SHIFT_MS) &&
       wasAnsweredOrDue(slot, segment),
   );
   const earlierIntakes = intakes.filter(
@@ -39,21 +42,34 @@ export const findLastDose = (slots: DoseSlot[], intakes: Intake[], segment: Segm
 };
 
 /**
- * Removes the `newSlots` that are less than half the first one's usual gap after `lastDose`. One
- * that continues an unanswered dose is measured by its own gap, so that the dose is not lost, and
- * so are all after the first that stays.
+ * Removes the `newSlots` that are less than half the first one's usual gap after `lastDose`, or half
+ * their own schedule's period if that is shorter. One that continues an unanswered dose is measured
+ * by its own gap, so that the dose is not lost, and so are all after the first dose that stays.
  */
 export const omitCloseSlots = (
   newSlots: DoseSlot[],
-  { scheduledAt, continuesFrom }: LastDose,
+  { lastDose, keptSlots }: { lastDose: LastDose; keptSlots: DoseSlot[] },
   continuesUnansweredDose: (slot: DoseSlot) => boolean,
 ): DoseSlot[] => {
+  const { scheduledAt, continuesFrom } = lastDose;
   const firstSlot = newSlots.find(slot => slot.scheduledAt >= scheduledAt);
-  const isClose = (slot: DoseSlot, { usualGapMs }: DoseSlot) =>
-    isTooClose(continuesFrom, slot.scheduledAt, usualGapMs);
-  return dropWhile(newSlots, slot =>
-    isClose(slot, continuesUnansweredDose(slot) ? slot : (firstSlot ?? slot)),
-  ).filter(slot => !isClose(slot, slot));
+  let nextDoseAt =
+    keptSlots.find(slot => slot.scheduledAt > scheduledAt && !slot.isOptional)?.scheduledAt ??
+    Infinity;
+  const getGapMs = (slot: DoseSlot) => {
+    if (slot.scheduledAt >= nextDoseAt) {
+      return Math.min(slot.usualGapMs, slot.scheduledAt - nextDoseAt);
+    }
+    return firstSlot && !continuesUnansweredDose(slot)
+      ? Math.min(firstSlot.usualGapMs, getPeriodMs(slot.schedule))
+      : slot.usualGapMs;
+  };
+
+  return newSlots.filter(slot => {
+    const isClose = isTooClose(continuesFrom, slot.scheduledAt, getGapMs(slot));
+    nextDoseAt = isClose ? nextDoseAt : Math.min(nextDoseAt, slot.scheduledAt);
+    return !isClose;
+  });
 };
 
 /**
@@ -67,24 +83,26 @@ export const omitExcessSlots = (
 ): DoseSlot[] => {
   let acceptedTimes = uniq(existingSlots.map(slot => slot.scheduledAt));
 
-  return newSlots.filter(({ scheduledAt, wallTime, schedule, segment }) => {
+  return newSlots.filter(({ scheduledAt, schedule, segment }) => {
     // Any later 24 hours hold only times of the new regimen.
     const limitEnd = Math.max(segment.startAt, lastDose.scheduledAt) + millisecondsInDay;
-    // An interval from the last dose is moved by its intakes, not by the change.
-    if (scheduledAt >= limitEnd || countsFromLastDose(schedule)) {
+    if (scheduledAt >= limitEnd) {
       return true;
     }
-    const dailyCounts = [previousSegment, segment].flatMap(({ frequency }) => [
-      frequency.getDailyCount(wallTime - millisecondsInDay),
-      frequency.getDailyCount(wallTime),
-      frequency.getDailyCount(wallTime + millisecondsInDay),
-    ]);
+    const dailyCounts = [previousSegment, segment].flatMap(({ frequency, scheduleOffsetMinutes }) =>
+      [scheduledAt - millisecondsInDay, scheduledAt, scheduledAt + millisecondsInDay].map(instant =>
+        frequency.getDailyCount(toWallTime(instant, scheduleOffsetMinutes)),
+      ),
+    );
     const maxCount = Math.ceil(Math.max(...dailyCounts)) + 1;
     const times = uniq([...acceptedTimes, scheduledAt]);
     const isInWindow = (time: number, end: number) => time <= end && time > end - millisecondsInDay;
-    const isExcess = times
-      .filter(end => end < limitEnd && isInWindow(scheduledAt, end))
-      .some(end => times.filter(time => isInWindow(time, end)).length > maxCount);
+    // An interval from the last dose is moved by its intakes, not by the change.
+    const isExcess =
+      !countsFromLastDose(schedule) &&
+      times
+        .filter(end => end < limitEnd && isInWindow(scheduledAt, end))
+        .some(end => times.filter(time => isInWindow(time, end)).length > maxCount);
     acceptedTimes = isExcess ? acceptedTimes : times;
     return !isExcess;
   });

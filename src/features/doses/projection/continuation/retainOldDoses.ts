@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 import { getMissedAt } from '../../dose';
 import { wasAnsweredBy, wasAnsweredOrDue, type DoseSlot } from '../doseSlot';
+import type { Segment } from '../segments';
 import { isOnChangeDay, type Change } from './change';
 import type { TimeComparison } from './compareTimes';
 import { findLastDose, type LastDose } from './lastDose';
@@ -17,22 +18,23 @@ export type OldDoses = {
   substitutedSlots: DoseSlot[];
 };
 
-/** Gives a dose that was pending at the change the name and amount of `successor`. */
-const applyRegimen = (slot: DoseSlot, successor: DoseSlot | undefined): DoseSlot => {
+const wasPending = (slot: DoseSlot, { cause, startAt }: Segment): boolean =>
+  !wasAnsweredBy(slot, startAt) &&
+  (cause === 'edit' ? slot.isOptional || getMissedAt(slot) > startAt : slot.scheduledAt >= startAt);
+
+/** Gives a pending dose the minimum gap of `segment`, and the name and amount of its `successor`. */
+const applyRegimen = (slot: DoseSlot, segment: Segment, successor?: DoseSlot): DoseSlot => {
+  if (!wasPending(slot, segment)) {
+    return slot;
+  }
   if (!successor) {
-    return slot;
+    return { ...slot, limitSegment: segment };
   }
-  const { segment, schedule, amount } = successor;
-  const wasPending =
-    segment.cause === 'edit'
-      ? slot.isOptional || getMissedAt(slot) > segment.startAt
-      : slot.scheduledAt >= segment.startAt;
-  if (!wasPending || wasAnsweredBy(slot, segment.startAt)) {
-    return slot;
+  if (successor.scheduledAt === slot.scheduledAt && slot.scheduledAt > segment.savedAt) {
+    return { ...successor, wasAddedOnDate: slot.wasAddedOnDate };
   }
-  return successor.scheduledAt === slot.scheduledAt && slot.scheduledAt > segment.savedAt
-    ? { ...successor, wasAddedOnDate: slot.wasAddedOnDate }
-    : { ...slot, segment, amount, ...(schedule.id === slot.schedule.id && { schedule }) };
+  const schedule = successor.schedule.id === slot.schedule.id ? successor.schedule : slot.schedule;
+  return { ...slot, segment, limitSegment: segment, schedule, amount: successor.amount };
 };
 
 /**
@@ -46,9 +48,16 @@ export const retainOldDoses = (
 ): OldDoses => {
   const wasAskedFor = (slot: DoseSlot) => wasAnsweredOrDue(slot, segment);
   const lastDose = findLastDose(oldSlots, facts.intakes, segment);
+  // A dose that is taken early under a change for a later day does not prolong the old regimen.
+  const settledUntil =
+    segment.cause === 'plannedEdit'
+      ? Math.min(lastDose.scheduledAt, segment.startAt - 1)
+      : lastDose.scheduledAt;
   const [settledSlots, openSlots] = partition(
-    goneSlots.filter(slot => !slot.isOptional || wasAskedFor(slot)),
-    slot => wasAskedFor(slot) || slot.scheduledAt <= lastDose.scheduledAt,
+    goneSlots.filter(
+      slot => !slot.isOptional || wasAskedFor(slot) || segment.cause === 'plannedEdit',
+    ),
+    slot => wasAskedFor(slot) || slot.scheduledAt <= settledUntil,
   );
 
   const substitutes = settledSlots.filter(
@@ -65,9 +74,9 @@ export const retainOldDoses = (
 
   return {
     lastDose,
-    keptSlots: keptPairs.map(({ oldSlot, newSlot }) => applyRegimen(oldSlot, newSlot)),
+    keptSlots: keptPairs.map(({ oldSlot, newSlot }) => applyRegimen(oldSlot, segment, newSlot)),
     settledSlots: settledSlots.map(slot =>
-      segment.cause === 'edit' ? applyRegimen(slot, findSuccessor(slot)) : slot,
+      segment.cause === 'edit' ? applyRegimen(slot, segment, findSuccessor(slot)) : slot,
     ),
     openSlots,
     substitutedSlots,

@@ -66,10 +66,14 @@ export const selectNewDoses = (
   const isMoved = (slot: DoseSlot) => counterpartById.has(slot.id);
   const hasPassed = (slot: DoseSlot) => slot.scheduledAt < truncateToMinute(startAt);
 
-  const eligibleSlots = omitCloseSlots(candidates, lastDose, isMoved).filter(slot => {
-    const counterpart = counterpartById.get(slot.id);
-    return counterpart ? !isFinalMiss(counterpart, facts) : !isRepeatedByTravel(slot, settledSlots);
-  });
+  const eligibleSlots = omitCloseSlots(candidates, { lastDose, keptSlots }, isMoved).filter(
+    slot => {
+      const counterpart = counterpartById.get(slot.id);
+      return counterpart
+        ? !isFinalMiss(counterpart, facts)
+        : !isRepeatedByTravel(slot, settledSlots);
+    },
+  );
   const [passedSlots, comingSlots] = partition(eligibleSlots, hasPassed);
   const [movedSlots, addedSlots] = partition(cause === 'plannedEdit' ? [] : passedSlots, isMoved);
   const lastPassedAt = newSlots.findLast(hasPassed)?.scheduledAt;
@@ -81,7 +85,7 @@ export const selectNewDoses = (
 
   const requiredSlots = omitExcessSlots(
     [...catchUpSlots, ...comingSlots],
-    existingSlots.filter(slot => wasAnsweredOrDue(slot, segment) || slot.scheduledAt > startAt),
+    existingSlots.filter(slot => wasAnsweredOrDue(slot, segment) || slot.scheduledAt >= startAt),
     { previousSegment: previous.segment, lastDose },
   );
   const optionalSlots = addedSlots
