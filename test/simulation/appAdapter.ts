@@ -13,13 +13,14 @@ import { toSqlBoolean } from '../../src/shared/database/schema';
 import type { DataServices } from '../../src/shared/services/services';
 import { buildMedication } from '../support/builders';
 import { toDate } from './oracle/localTime';
-import type { ListedDose, MedicationModel, RegimenVersion, ScheduleModel } from './oracle/model';
+import type { DoseRow, MedicationModel, RegimenVersion, ScheduleModel } from './oracle/model';
 
 export { startAppRuntime, type AppRuntime } from '../../src/app/appRuntime';
 export { getChangedDose, type DoseChange } from '../../src/features/doses/commands/changeDoses';
 export * from '../../src/features/doses/commands/stateCommands';
 export * from '../../src/features/doses/commands/takeCommands';
 export { followLocalTime, keepHomeTime } from '../../src/features/doses/homeTime';
+export { syncDoseEvents } from '../../src/features/doses/sync/syncDoseEvents';
 export { deleteMedication, refillStock } from '../../src/features/medications/medicationCommands';
 export { cancelComingChange } from '../../src/features/prescriptions/changeRegimen';
 export * from '../../src/features/prescriptions/pauseCommands';
@@ -104,10 +105,7 @@ export const isIntakeTimeAccepted = async (
   );
 
 /** Returns the history and the stored pending doses, in time order. */
-export const listDoses = async ({
-  clock,
-  database,
-}: DataServices): Promise<Omit<ListedDose, 'listedSince' | 'isMisdated'>[]> => {
+export const listDoses = async ({ clock, database }: DataServices): Promise<DoseRow[]> => {
   // One text value is much quicker to read than thousands of rows.
   const { rows } = await sql<{ doses: string }>`
     select json_group_array(json_object(

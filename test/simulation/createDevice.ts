@@ -112,6 +112,7 @@ export const createDevice = async (platform: FakePlatform, now: number) => {
     services,
     getRuntime,
     killProcess,
+    hasCrashed: () => hasCrashed,
     /** Fails every further statement and notifier call of the running process. */
     crashProcess: () => {
       hasCrashed = true;

@@ -4,7 +4,7 @@ import { listDoses } from './appAdapter';
 import { matchDoses } from './oracle/expectedDoses';
 import { recordJourney } from './oracle/journeys';
 import { getStartOfMinute } from './oracle/localTime';
-import type { ObservedMedication } from './oracle/model';
+import type { DoseRow, ObservedMedication } from './oracle/model';
 import { recordClockChange } from './oracle/wrongClocks';
 import { checkLoggedDoses, checkMissedDoses, checkSnoozes } from './properties/history';
 import { checkScheduledDoses, STORED_DURATION_MS } from './properties/scheduledDoses';
@@ -13,12 +13,12 @@ import { checkForecast } from './properties/stableForecast';
 import { checkStockBalance } from './properties/stockBalance';
 import { createUserActions, type Observation, type SimulationState } from './simulationState';
 
-/** Reads the app's doses, and matches them with the oracle's from `start` on. */
-const createObservation = async (state: SimulationState, start: number): Promise<Observation> => {
+/** Matches the app's doses with the oracle's from `start` on. */
+const createObservation = (state: SimulationState, rows: DoseRow[], start: number): Observation => {
   const { clock, knownDoseByKey, timeZone } = state;
   const now = clock.getNow();
   const period = { start: getStartOfMinute(Math.min(start, now)), end: now + STORED_DURATION_MS };
-  const doses = (await listDoses(state)).map(row => {
+  const doses = rows.map(row => {
     const key = `${row.id} ${row.scheduledAt}`;
     const { listedSince = now, isMisdated = false } = knownDoseByKey.get(key) ?? {};
     const dose = Object.assign(row, {
@@ -50,17 +50,21 @@ const createObservation = async (state: SimulationState, start: number): Promise
 /** Observes the app's doses after a sync, and checks them against the previous observation. */
 export const observeDoses = async (state: SimulationState) => {
   const previous = state.observation;
-  const lastTrusted = recordClockChange(state)?.before ?? previous;
+  const rows = await listDoses(state);
+  const lastTrusted = recordClockChange(state, rows)?.before ?? previous;
   if (previous.timeZone !== state.timeZone) {
     recordJourney(state);
   }
-  state.observation = await createObservation(state, lastTrusted.at);
+  state.observation = createObservation(state, rows, lastTrusted.at);
   checkScheduledDoses(state, previous);
   checkLoggedDoses(state, previous);
   checkMissedDoses(state, previous, lastTrusted);
   checkSnoozes(state, previous);
   checkForecast(state, previous);
-  checkIntakeSpacing(state, previous);
+  // A corrected clock moves the edits, so the usual gaps are no longer those of the tap.
+  if (lastTrusted === previous) {
+    checkIntakeSpacing(state, previous);
+  }
   checkLongestGap(state);
   await checkStockBalance(state);
   state.userActions = createUserActions();

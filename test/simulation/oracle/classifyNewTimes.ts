@@ -15,7 +15,9 @@ import { getDailyCount, getGapBounds } from './usualGaps';
 
 export type DoseStatus = 'required' | 'allowed' | 'forbidden';
 
-export type ClassifiedDose = Occurrence & {
+export type ClassifiedDose = Omit<Occurrence, 'amount'> & {
+  /** Null for a dose whose time is gone: it can have the old amount or a new one. */
+  amount: number | null;
   status: DoseStatus;
   reason: 'regimen' | 'continuation' | 'course' | 'pause';
 };
@@ -32,10 +34,12 @@ export const listAskedDoses = (
     const { dueAt } = getDueTime(medication, { at: dose.scheduledAt, segment }, dose);
     return dueAt + MISSED_TIMEOUT_MS <= savedAt;
   };
+  const isLoggedAhead = ({ isMisdated, scheduledAt }: ScheduledDose) =>
+    isMisdated && scheduledAt > start + millisecondsInDay;
   // The doses of a change for a later day are announced before it is known which will be missed.
   return medication.doses.filter(
     dose =>
-      (isLogged(dose) && Number(dose.actedAt) <= start) ||
+      (isLogged(dose) && Number(dose.actedAt) <= start && !isLoggedAhead(dose)) ||
       ((dose.scheduledAt < start || dose.scheduledAt === savedAt) && !isMissed(dose)),
   );
 };
@@ -55,15 +59,42 @@ export const getContinuationTime = (
   return countsFromIntake ? Number(dose.actedAt) : getLatestTime(dose, changedAt);
 };
 
+/** Returns false for an old time that lay beyond the count of its course. */
+export const wasInCourse = (
+  { medication, previous, segment }: Change,
+  { at, schedule }: Pick<Occurrence, 'at' | 'schedule'>,
+) => {
+  if (schedule.totalDoseCount === null) {
+    return true;
+  }
+  const pastDoses = medication.doses.filter(
+    dose => dose.scheduleId === schedule.id && dose.scheduledAt < Math.min(at, segment.start),
+  );
+  const comingTimes = listOccurrences(medication, previous, {
+    start: segment.start,
+    end: at,
+  }).filter(time => time.schedule.id === schedule.id);
+  return pastDoses.length + comingTimes.length < schedule.totalDoseCount;
+};
+
 /** Compares the old and the new times on the day of an edit. */
-const compareDay = ({ medication, previous, segment }: Change, askedDoses: ScheduledDose[]) => {
+const compareDay = (change: Change, askedDoses: ScheduledDose[]) => {
+  const { medication, previous, segment } = change;
   const day = getDayPeriod(segment.start, segment.zone);
   const newTimes = listOccurrences(medication, segment, day);
   const oldTimes = listOccurrences(medication, previous, day);
-  const { onlySecond: addedTimes } = pairByInstant(oldTimes, newTimes);
-  const { onlyFirst: dosesWithoutTime } = pairByInstant(
-    askedDoses.map(dose => ({ at: dose.scheduledAt })).filter(({ at }) => isInPeriod(at, day)),
+  const { onlyFirst: goneTimes, onlySecond: addedTimes } = pairByInstant(
+    oldTimes,
     newTimes,
+    (oldTime, { schedule }) => oldTime.schedule === schedule || wasInCourse(change, oldTime),
+  );
+  const { onlyFirst: dosesWithoutTime } = pairByInstant(
+    askedDoses
+      .map(dose => ({ at: dose.scheduledAt, schedule: { id: dose.scheduleId } }))
+      .filter(({ at }) => isInPeriod(at, day)),
+    newTimes,
+    dose =>
+      !goneTimes.some(({ at, schedule }) => at === dose.at && schedule.id === dose.schedule.id),
   );
   const isEdit = segment.cause !== 'journey';
   const isFirstChangeOfDay = previous.start < day.start || previous === medication.segments[0];
@@ -118,7 +149,13 @@ export const createClassifier = (change: Change, askedDoses: ScheduledDose[]) =>
   const possiblyAskedDoses = listAskedDoses(medication, segment);
   const { mayBeCovered } = compareDay(change, possiblyAskedDoses);
   const lastDose = askedDoses.at(-1);
-  const lastDoseAt = lastDose ? getContinuationTime(previous, lastDose, segment.start) : -Infinity;
+  const lastDoseAt = lastDose
+    ? Math.min(
+        ...[previous, getVersionAt(medication.segments, Number(lastDose.actedAt))].map(each =>
+          getContinuationTime(each, lastDose, segment.start),
+        ),
+      )
+    : -Infinity;
   const lastIntakeAt = Math.max(
     ...possiblyAskedDoses.map(dose => getLatestTime(dose, segment.start)),
   );

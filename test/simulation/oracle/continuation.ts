@@ -4,12 +4,13 @@ import { minBy, sortBy } from 'es-toolkit';
 import {
   createClassifier,
   listAskedDoses,
+  wasInCourse,
   type Change,
-  type DoseStatus,
   type ClassifiedDose,
+  type DoseStatus,
 } from './classifyNewTimes';
 import { getStartOfMinute } from './localTime';
-import { countsFromLastDose, isInPeriod, type Period } from './model';
+import { countsFromLastDose, hasPauseAfter, isInPeriod, type Period } from './model';
 import { listOccurrences, type Occurrence } from './occurrences';
 import { pairByInstant } from './pairByInstant';
 import { isHourInterval } from './recurrence';
@@ -32,10 +33,11 @@ const continuesRecentDose = (
   const followsChange =
     previous !== medication.segments[0] && previous.start > at - 2 * millisecondsInDay;
   const isNear =
-    nearest !== undefined && Math.abs(nearest.at - at) <= getGapBounds(segment).shortestMs / 2;
+    nearest !== undefined && Math.abs(nearest.at - at) < getGapBounds(segment).shortestMs / 2;
   return (
     isNear &&
     !followsChange &&
+    !hasPauseAfter(medication.pauses, Math.min(at, nearest.at)) &&
     Math.min(at, nearest.at) > Math.max(previous.start, segment.start - millisecondsInDay)
   );
 };
@@ -55,7 +57,10 @@ const listCatchUpDoses = (change: Change, classifyTime: (time: Occurrence) => Do
   return segment.regimen.schedules.flatMap((schedule): ClassifiedDose[] => {
     const time = passedTimes.findLast(each => each.schedule === schedule);
     if (!time) {
-      return [];
+      // Travel west can move the missed first dose of such an interval to before its first day.
+      return countsFromLastDose(schedule) && segment.cause === 'journey'
+        ? [{ schedule, segment, at, amount: null, status: 'allowed', reason: 'continuation' }]
+        : [];
     }
     const isRequired =
       segment.cause === 'journey' &&
@@ -93,8 +98,9 @@ export const applyChange = (oldDoses: ClassifiedDose[], change: Change, period: 
     oldDoses,
     listOccurrences(medication, segment, period),
     (oldDose, { schedule }) =>
-      segment.cause !== 'journey' ||
-      (isHourInterval(schedule) && oldDose.schedule.id === schedule.id),
+      oldDose.schedule === schedule
+        ? segment.cause !== 'journey' || isHourInterval(schedule)
+        : segment.cause !== 'journey' && wasInCourse(change, oldDose),
   );
   const hasSameTimes = segment.regimen.schedules === previous.regimen.schedules;
   const keptDoses = pairs.map(([oldDose, time]): ClassifiedDose => {
@@ -116,7 +122,8 @@ export const applyChange = (oldDoses: ClassifiedDose[], change: Change, period: 
     segment.start - getGapBounds(segment).longestMs - millisecondsInDay,
   );
   const carriedDoses = onlyFirst
-    .filter(({ at }) => at < segment.start || at <= lastDoseAt)
+    .filter(({ at }) => at < segment.start || (at <= lastDoseAt && segment.cause !== 'plannedEdit'))
+    .map(dose => (segment.cause === 'edit' ? { ...dose, segment, amount: null } : dose))
     .map((dose): ClassifiedDose =>
       dose.at > replaceableAfter && dose.status === 'required'
         ? { ...dose, status: 'allowed' }

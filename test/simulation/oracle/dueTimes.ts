@@ -2,7 +2,7 @@ import { hoursToMilliseconds } from 'date-fns';
 
 import { getStartOfMinute } from './localTime';
 import type { ObservedMedication, ScheduledDose } from './model';
-import type { Occurrence } from './occurrences';
+import { isDisplaced, type Occurrence } from './occurrences';
 import { getDailyCount } from './usualGaps';
 
 export const EARLY_TAKE_WINDOW_MS = hoursToMilliseconds(2);
@@ -12,10 +12,11 @@ export type DueTime = { dueAt: number; isReminded: boolean };
 
 /** Applies the snooze and the minimum gap to the dose at `at`. */
 export const getDueTime = (
-  { doses, intakes }: ObservedMedication,
+  medication: ObservedMedication,
   { at, segment }: Pick<Occurrence, 'at' | 'segment'>,
   listedDose?: ScheduledDose,
 ): DueTime => {
+  const { doses, intakes } = medication;
   const snoozedUntil = listedDose?.snoozedUntil ?? null;
   const usualTime = { dueAt: Math.max(at, snoozedUntil ?? at), isReminded: true };
   const { minGapHours } = segment.regimen;
@@ -30,7 +31,8 @@ export const getDueTime = (
   if (delayingIntakes.length === 0 || minGapHours * getDailyCount(segment, at) >= 24) {
     return usualTime;
   }
-  const halfwayAt = (at + (doses.find(dose => dose.scheduledAt > at)?.scheduledAt ?? Infinity)) / 2;
+  const nextDose = doses.find(dose => dose.scheduledAt > at && !isDisplaced(medication, dose));
+  const halfwayAt = (at + (nextDose?.scheduledAt ?? Infinity)) / 2;
   let dueTime = usualTime;
   for (const { actedAt } of delayingIntakes) {
     if (actedAt < dueTime.dueAt + MISSED_TIMEOUT_MS) {

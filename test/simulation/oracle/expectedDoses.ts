@@ -1,4 +1,9 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  millisecondsInWeek,
+} from 'date-fns/constants';
 import { countBy, sortBy } from 'es-toolkit';
 
 import type { DoseStatus, ClassifiedDose } from './classifyNewTimes';
@@ -7,9 +12,8 @@ import { getDueTime, MISSED_TIMEOUT_MS, type DueTime } from './dueTimes';
 import { getDayNumber, getStartOfMinute } from './localTime';
 import { isInPeriod, isLogged } from './model';
 import type { ObservedMedication, Period, ScheduledDose } from './model';
-import { listOccurrences } from './occurrences';
+import { isDisplaced, listOccurrences } from './occurrences';
 import { pairByInstant } from './pairByInstant';
-import { getVersionAt } from './timeline';
 import { getGapBounds } from './usualGaps';
 
 /** A dose of the oracle, with the dose that the app lists at its instant. */
@@ -40,23 +44,41 @@ const listRegimenDoses = (medication: ObservedMedication, period: Period) => {
   return doses;
 };
 
-/** Returns `allowed` when the date of the dose, and so its pause, differs between two zones. */
+/** Returns `allowed` when the result depends on the zone of the date, or on a wait for the gap. */
 export const getPauseStatus = (
   { pauses, segments, deviceZone }: ObservedMedication,
-  { at, dueAt }: { at: number; dueAt: number },
+  { at, dueAt, listedDose, schedule }: Pick<ExpectedDose, 'at' | 'dueAt'> & Partial<ExpectedDose>,
 ): DoseStatus => {
-  const missedAt = dueAt + MISSED_TIMEOUT_MS;
-  const isPausedOn = (dayNumber: number) =>
+  if (pauses.length === 0) {
+    return 'required';
+  }
+  const isPaused = (dayNumber: number, missedAt: number) =>
     pauses.some(
       ({ isArchive, savedAt, firstDay, lastDay, resumedAt }) =>
         missedAt <= resumedAt &&
-        (isArchive ? missedAt > savedAt : dayNumber >= firstDay && dayNumber <= lastDay),
+        (isArchive
+          ? dueAt + MISSED_TIMEOUT_MS > savedAt
+          : dayNumber >= firstDay && dayNumber <= lastDay),
     );
-  const days = [getVersionAt(segments, at).zone, deviceZone].map(zone => getDayNumber(at, zone));
-  if (days.every(isPausedOn)) {
+  const recentSegments = segments.filter(
+    ({ start }, index) =>
+      start <= at + millisecondsInMinute &&
+      (segments[index + 1]?.start ?? Infinity) > at - millisecondsInDay,
+  );
+  const days = [...recentSegments.map(({ zone }) => zone), deviceZone].map(zone =>
+    getDayNumber(at, zone),
+  );
+  const results = days
+    .flatMap(day => [day, Math.max(day, schedule?.firstDay ?? day)])
+    .flatMap(day =>
+      [dueAt, listedDose?.snoozedUntil ?? at].map(instant =>
+        isPaused(day, instant + MISSED_TIMEOUT_MS),
+      ),
+    );
+  if (results.every(Boolean)) {
     return 'forbidden';
   }
-  return days.some(isPausedOn) ? 'allowed' : 'required';
+  return results.some(Boolean) ? 'allowed' : 'required';
 };
 
 const applyPauses = (medication: ObservedMedication, dose: ExpectedDose): ExpectedDose => {
@@ -75,10 +97,14 @@ const applyWrongClocks = (medication: ObservedMedication, dose: ExpectedDose): E
   const isDisputed = dose.listedDose
     ? dose.status === 'forbidden' && dose.reason === 'continuation'
     : dose.status === 'required';
-  if (!isDisputed || segments.length === 1) {
+  if (
+    !isDisputed ||
+    (segments.length === 1 && !doses.some(each => isDisplaced(medication, each)))
+  ) {
     return dose;
   }
-  const marginMs = getGapBounds(dose.segment).longestMs + millisecondsInDay;
+  const marginMs =
+    Math.max(...segments.map(segment => getGapBounds(segment).longestMs)) + millisecondsInDay;
   const periods = [
     ...redatedPeriods,
     ...doses
@@ -97,6 +123,8 @@ const limitCourses = (medication: ObservedMedication, doses: ExpectedDose[], per
     medication.doses.filter(dose => isLogged(dose) || dose.scheduledAt < period.start),
     dose => String(dose.scheduleId),
   );
+  // Beyond the listed doses, it is not known which of the allowed ones the app has chosen.
+  const lastListedAt = medication.doses.at(-1)?.scheduledAt ?? Infinity;
   return doses.map((dose): ExpectedDose => {
     const { schedule, listedDose, status } = dose;
     const usedCount = usedCounts[schedule.id] ?? 0;
@@ -110,7 +138,11 @@ const limitCourses = (medication: ObservedMedication, doses: ExpectedDose[], per
     if (usedCount >= schedule.totalDoseCount) {
       return { ...dose, status: 'forbidden', reason: 'course' };
     }
-    if (listedDose || status === 'required') {
+    if (
+      listedDose ||
+      status === 'required' ||
+      dose.at > Math.max(lastListedAt, period.start + millisecondsInWeek)
+    ) {
       usedCounts[schedule.id] = usedCount + 1;
     }
     return { ...dose, reason: 'course' };
@@ -137,10 +169,18 @@ export const matchDoses = (medication: ObservedMedication, period: Period) => {
       listedDose,
     })),
   );
+  // A dose that was logged at home time keeps its instant when daylight saving moves its time.
+  const wasLoggedAtOtherOffset = ({ at, schedule }: ClassifiedDose) =>
+    onlySecond.some(
+      ({ listedDose }) =>
+        isLogged(listedDose) &&
+        listedDose.scheduleId === schedule.id &&
+        Math.abs(listedDose.scheduledAt - at) <= millisecondsInHour,
+    );
   const doses = [
     ...pairs.map(([dose, { listedDose }]) => ({ ...dose, listedDose })),
     ...onlyFirst
-      .filter(({ at }) => at >= period.start)
+      .filter(dose => dose.at >= period.start && !wasLoggedAtOtherOffset(dose))
       .map(dose => ({ ...dose, listedDose: undefined })),
   ]
     .map(dose =>

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Zone } from './localTime';
 
 /** The instants in `[start, end)`. */
@@ -112,6 +113,8 @@ export type ListedDose = {
   isMisdated: boolean;
 };
 
+export type DoseRow = Omit<ListedDose, 'listedSince' | 'isMisdated'>;
+
 export type ScheduledDose = ListedDose & { scheduledAt: number };
 
 export type ObservedMedication = MedicationModel & {
@@ -143,3 +146,9 @@ export const getLatestTime = ({ state, scheduledAt, actedAt }: ScheduledDose, in
   state === 'taken' && Number(actedAt) <= instant
     ? Math.max(scheduledAt, Number(actedAt))
     : scheduledAt;
+
+/** Returns true when a pause can reach past `instant`, in any time zone. */
+export const hasPauseAfter = (pauses: readonly PauseModel[], instant: number) =>
+  pauses.some(
+    ({ resumedAt, lastDay }) => Math.min(resumedAt, (lastDay + 2) * millisecondsInDay) > instant,
+  );

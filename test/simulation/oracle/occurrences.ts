@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { sortBy } from 'es-toolkit';
+import { sortBy, windowed } from 'es-toolkit';
 
 import { MISSED_TIMEOUT_MS } from './dueTimes';
 import {
@@ -10,9 +10,10 @@ import {
   toInstant,
   type Zone,
 } from './localTime';
-import { countsFromLastDose, isInPeriod, isLogged } from './model';
+import { countsFromLastDose, isInPeriod, isLogged, type ScheduledDose } from './model';
 import type { IntervalSchedule, ObservedMedication, Period, ScheduleModel, Segment } from './model';
 import { getDosage, isHourInterval, isRunningAt, listRecurringInstants } from './recurrence';
+import { getVersionAt } from './timeline';
 
 export type Occurrence = {
   schedule: ScheduleModel;
@@ -32,23 +33,71 @@ const addInterval = (schedule: IntervalSchedule, instant: number, zone: Zone) =>
     : toInstant(getNearestDay(times[0], instant, zone) + intervalHours / 24, times[0], zone);
 };
 
+/** Returns the last time of an interval in days before `start`. */
+const findLastPassedAt = (
+  { segments }: ObservedMedication,
+  { id }: IntervalSchedule,
+  start: number,
+) =>
+  windowed(segments, 2)
+    .filter(([, next]) => next.start <= start)
+    .flatMap(([{ regimen, zone, ...segment }, next]) =>
+      regimen.schedules
+        .filter(
+          schedule =>
+            schedule.id === id && schedule.type === 'interval' && !isHourInterval(schedule),
+        )
+        .flatMap(schedule =>
+          listRecurringInstants(schedule, zone, {
+            start: getStartOfMinute(segment.start),
+            end: next.start,
+          }).filter(at => isRunningAt(schedule, at, zone)),
+        ),
+    )
+    .at(-1);
+
+/** With no earlier dose listed, a series can count from its first day or from a replaced miss. */
+const getSeriesDay = (
+  medication: ObservedMedication,
+  schedule: IntervalSchedule,
+  { start, zone }: Pick<Segment, 'start' | 'zone'>,
+) => {
+  const { id, firstDay, intervalHours, times } = schedule;
+  const missedAt = findLastPassedAt(medication, schedule, start);
+  const nextDose = medication.doses.find(
+    dose => dose.scheduleId === id && dose.scheduledAt >= start,
+  );
+  if (!missedAt || !nextDose) {
+    return firstDay;
+  }
+  const missedDay = getNearestDay(times[0], missedAt, zone);
+  return (getDayNumber(nextDose.scheduledAt, zone) - missedDay) % (intervalHours / 24) === 0
+    ? missedDay
+    : firstDay;
+};
+
 /** Each dose follows the intake of the one before, or its time when it was not taken. */
 const listInstantsFromLastDose = (
-  { doses, intakes }: ObservedMedication,
+  medication: ObservedMedication,
   schedule: IntervalSchedule,
-  { start, zone }: Segment,
+  { savedAt, start, zone }: Segment,
   period: Period,
 ) => {
+  const { doses, intakes } = medication;
   const { id, firstDay, firstDoseAt, intervalHours, times } = schedule;
-  const fixedBefore = Math.max(period.start, start);
+  const fixedBefore = Math.max(period.start, start, savedAt + 1);
   const halfIntervalMs = (intervalHours * millisecondsInHour) / 2;
   const firstAt = isHourInterval(schedule) ? firstDoseAt : toInstant(firstDay, times[0], zone);
   const fixedDoses = doses
     .filter(dose => dose.scheduleId === id && dose.scheduledAt >= firstAt - halfIntervalMs)
+    .filter(dose => isLogged(dose) || dose.scheduledAt >= firstDoseAt)
     .filter(dose => isLogged(dose) || dose.scheduledAt < fixedBefore);
   const ownIntakes = intakes.filter(intake => intake.scheduleId === id);
   const instants = [];
-  let nextAt = firstAt;
+  let nextAt =
+    isHourInterval(schedule) || fixedDoses.some(dose => dose.scheduledAt <= start)
+      ? firstAt
+      : toInstant(getSeriesDay(medication, schedule, { start, zone }), times[0], zone);
   let lastDoseAt = -Infinity;
   while (nextAt < period.end || fixedDoses.length > 0) {
     const [dose] = fixedDoses;
@@ -99,4 +148,16 @@ export const listOccurrences = (
       });
   });
   return sortBy(occurrences, ['at']);
+};
+
+/** Returns true for a dose that was logged under a wrong clock, at a time that no longer exists. */
+export const isDisplaced = (medication: ObservedMedication, dose: ScheduledDose) => {
+  const { isMisdated, scheduleId, scheduledAt } = dose;
+  const period = { start: scheduledAt, end: scheduledAt + 1 };
+  return (
+    isMisdated &&
+    !listOccurrences(medication, getVersionAt(medication.segments, scheduledAt), period).some(
+      ({ schedule }) => schedule.id === scheduleId,
+    )
+  );
 };

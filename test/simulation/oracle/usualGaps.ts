@@ -53,10 +53,12 @@ export const getGapBounds = memoize(
 );
 
 /** Returns the usual gap of the dose at `at`, or undefined when `segment` has no such time. */
-export const findUsualGap = ({ regimen, zone }: Segment, at: number) =>
-  hasDriftingTimes(regimen.schedules)
-    ? undefined
-    : listGaps(regimen.schedules.map(removeDaysOff), zone, at).find(gap => gap.at === at)?.gapMs;
+export const findUsualGap = ({ regimen: { schedules }, zone }: Segment, at: number) => {
+  // A step of a taper that starts later in the day than the one before is still daily.
+  const maxGapMs = schedules.some(({ type }) => type === 'taper') ? millisecondsInDay : Infinity;
+  const gap = listGaps(schedules.map(removeDaysOff), zone, at).find(each => each.at === at);
+  return gap && !hasDriftingTimes(schedules) ? Math.min(gap.gapMs, maxGapMs) : undefined;
+};
 
 /** Returns the number of dose times on the day of `instant`. It is 4.8 for every 5 hours. */
 export const getDailyCount = ({ regimen, zone }: Segment, instant: number) => {

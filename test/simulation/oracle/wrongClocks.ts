@@ -1,14 +1,19 @@
 // Neither the app nor the oracle knows which of two clock readings is right. Both trust the later
 // reading, until the clock jumps over most of the time that it had gone back.
 import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
-import { uniq } from 'es-toolkit';
+import { clone, uniq } from 'es-toolkit';
 
 import type { Observation, SimulationState } from '../simulationState';
-import { isInPeriod, type MedicationModel } from './model';
+import { isInPeriod, type DoseRow, type MedicationModel } from './model';
 import { updateTimeline } from './timeline';
 
-/** The clock went back to `toAt` after the observation `before`. */
-export type Rollback = { before: Observation; toAt: number };
+/** The clock went back from `fromAt` to `toAt`. `before` and `models` hold the state until then. */
+export type Rollback = {
+  before: Observation;
+  models: MedicationModel[];
+  fromAt: number;
+  toAt: number;
+};
 
 const listEntryInstants = ({ regimens, zones, pauses }: MedicationModel) => [
   ...regimens.map(({ savedAt }) => savedAt),
@@ -17,12 +22,12 @@ const listEntryInstants = ({ regimens, zones, pauses }: MedicationModel) => [
 ];
 
 /** Dates the entries of the time that `rollback` repeats just before `target`, in their order. */
-const redateEntries = (medication: MedicationModel, { before, toAt }: Rollback, target: number) => {
+const redateEntries = (medication: MedicationModel, { fromAt, toAt }: Rollback, target: number) => {
   const latestFirst = uniq([
     ...listEntryInstants(medication),
     ...medication.regimens.map(({ start }) => start),
   ])
-    .filter(instant => instant >= toAt && instant <= before.at)
+    .filter(instant => instant >= toAt && instant <= fromAt)
     .sort((first, second) => second - first);
   const redate = (instant: number) =>
     latestFirst.includes(instant) ? target - latestFirst.indexOf(instant) : instant;
@@ -63,24 +68,29 @@ const restoreDates = (medication: MedicationModel, original: MedicationModel, fr
   });
 };
 
-const hasEntryAfter = ({ medications, observation }: SimulationState, { before, toAt }: Rollback) =>
+const hasEntryAfter = (
+  medications: MedicationModel[],
+  rows: DoseRow[],
+  { fromAt, toAt }: Rollback,
+) =>
   [
     ...medications
       .filter(({ isDeleted }) => !isDeleted)
       .flatMap(listEntryInstants)
-      .filter(instant => instant <= before.at),
-    ...observation.doses.map(({ scheduledAt, actedAt }) => Number(scheduledAt && actedAt)),
+      .filter(instant => instant <= fromAt),
+    ...rows.map(({ actedAt }) => Number(actedAt)),
   ].some(instant => instant > toAt);
 
 /** Updates the model for the current clock reading. Returns the rollback that it undoes, if any. */
-export const recordClockChange = (state: SimulationState) => {
+export const recordClockChange = (state: SimulationState, rows: DoseRow[]) => {
   const { clock, medications, rollbacks } = state;
   const now = clock.getNow();
   let before = state.observation;
   let undoneRollback: Rollback | undefined;
   for (const rollback of rollbacks.toReversed()) {
-    const fromAt = rollback.before.at;
+    const { fromAt } = rollback;
     const isUndone =
+      before.at >= rollback.toAt &&
       now >= fromAt - millisecondsInHour &&
       Math.min(now, fromAt) - before.at > (fromAt - rollback.toAt) / 2;
     if (isUndone) {
@@ -94,7 +104,7 @@ export const recordClockChange = (state: SimulationState) => {
         redateEntries(medication, rollback, before.at);
         restoreDates(
           medication,
-          before.medications.find(({ id }) => id === medication.id) ?? medication,
+          rollback.models.find(({ id }) => id === medication.id) ?? medication,
           fromAt,
         );
       }
@@ -104,9 +114,17 @@ export const recordClockChange = (state: SimulationState) => {
     }
   }
   if (now < before.at) {
-    const rollback = { before, toAt: now };
+    // After a crash, an entry can be later than the last observation.
+    const fromAt = Math.max(
+      before.at,
+      ...medications
+        .filter(({ isDeleted }) => !isDeleted)
+        .flatMap(listEntryInstants)
+        .filter(Number.isFinite),
+    );
+    const rollback = { before, models: medications.map(clone), fromAt, toAt: now };
     // Without an entry of the user, nothing shows that the time after `now` has really passed.
-    if (hasEntryAfter(state, rollback)) {
+    if (hasEntryAfter(medications, rows, rollback)) {
       rollbacks.push(rollback);
     }
     medications.forEach(medication => redateEntries(medication, rollback, now));

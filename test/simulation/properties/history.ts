@@ -1,3 +1,4 @@
+import { minutesToMilliseconds } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 import { isEqual } from 'es-toolkit';
 
@@ -65,7 +66,9 @@ export const checkMissedDoses = (
     const oldDoses = lastTrusted.medications.find(({ id }) => id === medication.id)?.doses ?? [];
     for (const dose of oldDoses.filter(each => isMissed(each) && !doseById.has(each.id))) {
       const at = dose.scheduledAt;
-      const isPaused = getPauseStatus(medication, { at, dueAt: at }) !== 'required';
+      const deviceZone = minutesToMilliseconds(dose.utcOffsetMinutes);
+      const isPaused =
+        getPauseStatus({ ...medication, deviceZone }, { at, dueAt: at }) !== 'required';
       if (at + MISSED_TIMEOUT_MS <= now && !isPaused && !isReplaceable(dose)) {
         state.reportViolation('history', `Missed dose ${dose.id} has disappeared`);
       }

@@ -45,14 +45,17 @@ export const checkScheduledDoses = (state: SimulationState, previous: Observatio
           `The dose of ${schedule.id} at ${formatInstant(at)} ${mismatch} (${reason})`,
         );
       if (listedDose && isAskedFor(listedDose)) {
-        reportMismatch(findMismatch(dose, listedDose, now));
+        const staysDue = reason === 'continuation' && wasDueAtChange(listedDose);
+        reportMismatch(
+          findMismatch(staysDue ? { ...dose, status: 'allowed' } : dose, listedDose, now),
+        );
         const isOwnSegment =
           dose.segment === segments.findLast(({ start }) => start <= Math.max(at, now));
         if (
           listedDose.state === 'pending' &&
           isOwnSegment &&
           (at >= dose.segment.start || dose.segment.cause === 'edit') &&
-          listedDose.amount !== dose.amount
+          listedDose.amount !== (dose.amount ?? listedDose.amount)
         ) {
           reportMismatch(`must have the amount ${dose.amount}`);
         }

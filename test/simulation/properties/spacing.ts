@@ -1,7 +1,6 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
 import {
   getLatestTime,
+  hasPauseAfter,
   type ObservedMedication,
   type Period,
   type ScheduledDose,
@@ -29,14 +28,16 @@ const getUsualGap = (
     ...segments
       .slice(firstIndex)
       .filter(({ start }, index) => index === 0 || start <= Math.max(scheduledAt, Number(actedAt)))
-      .map(segment => findUsualGap(segment, scheduledAt) ?? getGapBounds(segment).shortestMs),
+      .map(segment => findUsualGap(segment, scheduledAt) ?? getGapBounds(segment).shortestMs)
+      // An as-needed regimen has none.
+      .map(gapMs => (Number.isFinite(gapMs) ? gapMs : 0)),
   );
 };
 
 /** Take asks first when less than half the usual gap has passed since the last intake. */
 export const checkIntakeSpacing = (state: SimulationState, previous: Observation) => {
   const { loggedDoseIds, questionedDoseIds } = state.userActions;
-  const isNewIntake = ({ id }: ScheduledDose) =>
+  const isNewIntake = ({ id }: { id: string }) =>
     loggedDoseIds.has(id) && !previous.doses.some(dose => dose.id === id && dose.state === 'taken');
   for (const medication of state.observation.medications) {
     const unquestionedDoses = medication.doses.filter(
@@ -47,7 +48,15 @@ export const checkIntakeSpacing = (state: SimulationState, previous: Observation
       const closeDose = medication.intakes.find(({ id, scheduledAt, actedAt }) => {
         const gapMs = Number(dose.actedAt) - actedAt;
         const isOtherDose = scheduledAt !== null && scheduledAt !== dose.scheduledAt;
-        return isOtherDose && gapMs >= 0 && gapMs < halfGapMs && !questionedDoseIds.has(id);
+        // A time that the user entered in the same moment may not have been known at the tap.
+        const isBackdated = actedAt < previous.at && isNewIntake({ id });
+        return (
+          isOtherDose &&
+          !isBackdated &&
+          gapMs >= 0 &&
+          gapMs < halfGapMs &&
+          !questionedDoseIds.has(id)
+        );
       });
       if (closeDose) {
         state.reportViolation('intakeSpacing', `${dose.id} is too close to ${closeDose.id}`);
@@ -90,11 +99,10 @@ export const checkLongestGap = (state: SimulationState) => {
         ),
       ];
       const longestMs = Math.max(...gapSegments.map(segment => getLongestGap(segment, gap)));
-      const isPaused = pauses.some(
-        ({ resumedAt, lastDay }) =>
-          Math.min(resumedAt, (lastDay + 2) * millisecondsInDay) > gap.start,
-      );
-      if (gap.end - gap.start > gapSegments.length * longestMs && !isPaused) {
+      if (
+        gap.end - gap.start > gapSegments.length * longestMs &&
+        !hasPauseAfter(pauses, gap.start)
+      ) {
         state.reportViolation('longestGap', `No dose lies between ${dose.id} and ${nextDose.id}`);
       }
     }

@@ -4,6 +4,10 @@ import { countsFromLastDose, type ObservedMedication, type ScheduledDose } from 
 import type { Observation, PropertyName, SimulationState } from '../simulationState';
 import { STORED_DURATION_MS } from './scheduledDoses';
 
+/** An intake that is dated after now takes effect when the clock reaches it. */
+const hasReachedIntake = ({ intakes }: ObservedMedication, previous: Observation) =>
+  intakes.some(({ isMisdated, actedAt }) => isMisdated && actedAt > previous.at);
+
 /** Returns true when something since `previous` may have moved the doses of `medication`. */
 export const canForecastChange = (
   { userActions }: SimulationState,
@@ -20,12 +24,11 @@ export const canForecastChange = (
   return (
     before?.segments !== segments ||
     before.pauses !== pauses ||
-    // An intake that is dated after now takes effect when the clock reaches it.
-    medication.intakes.some(({ isMisdated, actedAt }) => isMisdated && actedAt > previous.at) ||
+    hasReachedIntake(medication, previous) ||
     [...previous.doses, ...doses].some(
       dose => dose.medicationId === id && userActions.correctedDoseIds.has(dose.id),
     ) ||
-    doses.some(
+    [...before.doses, ...doses].some(
       dose =>
         (userActions.loggedDoseIds.has(dose.id) || userActions.snoozeEndByDoseId.has(dose.id)) &&
         canAnswerMoveDoses(dose),
@@ -59,6 +62,6 @@ export const checkForecast = (state: SimulationState, previous: Observation) =>
 
 /** Undo brings back the very doses and snoozes of `previous`. */
 export const checkUndo = (state: SimulationState, previous: Observation) =>
-  state.observation.medications.forEach(medication =>
-    compareDoses(state, 'undo', { medication, previous }),
-  );
+  state.observation.medications
+    .filter(medication => !hasReachedIntake(medication, previous))
+    .forEach(medication => compareDoses(state, 'undo', { medication, previous }));

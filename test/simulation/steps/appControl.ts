@@ -1,4 +1,5 @@
 import type { DataServices } from '../../../src/shared/services/services';
+import { syncDoseEvents } from '../appAdapter';
 import { ignoreInjectedError } from '../createDevice';
 import { observeDoses } from '../observeDoses';
 import { getStatus } from '../oracle/model';
@@ -33,6 +34,10 @@ export const waitUntilIdle = async (simulation: Simulation, { isPlanCurrent = tr
     return;
   }
   const isComplete = syncOutcome === 'completed' && isPlanCurrent;
+  if (!isComplete) {
+    // The observation reads the pending rows, which an incomplete sync can leave outdated.
+    await syncDoseEvents(simulation);
+  }
   simulation.syncedAt = isComplete ? simulation.clock.getNow() : null;
   await observeDoses(simulation);
   simulation.recordSync(syncOutcome);

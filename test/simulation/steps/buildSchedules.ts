@@ -71,7 +71,7 @@ const findAnchor = (medication: ObservedMedication, schedule: ScheduleModel, cha
   }
   const current = getVersionAt(medication.regimens, change.savedAt);
   const lastDoseAt = getStartOfMinute(getContinuationTime(current, lastDose, change.start));
-  const { zone } = getVersionAt(medication.segments, lastDose.scheduledAt);
+  const { zone } = getVersionAt(medication.segments, change.savedAt);
   return isHourInterval(schedule)
     ? lastDoseAt
     : getDayNumber(lastDose.scheduledAt, zone) +

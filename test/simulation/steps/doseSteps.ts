@@ -142,6 +142,11 @@ export const doseSteps = {
     }
     await Promise.all([firstRun, runSecond()]);
     simulation.undo = null;
+    if (simulation.device.hasCrashed()) {
+      // The crash that followed one action can have prevented the other.
+      const { correctedDoseIds, snoozeEndByDoseId } = simulation.userActions;
+      snoozeEndByDoseId.forEach((_, doseId) => correctedDoseIds.add(doseId));
+    }
   },
 
   takeExtraDose: async (simulation: Simulation, { index }: StepOf<'takeExtraDose'>) => {

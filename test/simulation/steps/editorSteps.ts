@@ -99,6 +99,17 @@ const editMedication = async (
 const createScheduleId = (simulation: Simulation, medicationId: string) =>
   `${medicationId}-${simulation.createId()}`;
 
+const cancelComingChange = async (simulation: Simulation, { index }: { index: number }) => {
+  const medication = selectMedication(simulation, index);
+  if (medication) {
+    await runCommand(simulation, services => {
+      const regimens = medication.regimens.filter(({ start }) => start <= services.clock.getNow());
+      updateTimeline(medication, { regimens });
+      return app.cancelComingChange(services, medication.id);
+    });
+  }
+};
+
 export const editorSteps = {
   addMedication: (simulation: Simulation, { template }: { template: MedicationTemplate }) => {
     const { stockCount, refillThreshold, minGapHours, maxPerDay, alwaysKeepsHomeTime } = template;
@@ -145,13 +156,21 @@ export const editorSteps = {
       ],
     })),
 
-  reviseSchedule: (simulation: Simulation, { template, ...step }: StepOf<'reviseSchedule'>) =>
-    editMedication(simulation, step, ({ id }) => ({ schedules }, change) => {
+  reviseSchedule: async (
+    simulation: Simulation,
+    { template, ...step }: StepOf<'reviseSchedule'>,
+  ) => {
+    if (step.dayOffset > 0 && template.recurrence.type === 'interval') {
+      // The oracle finds the last dose among the listed ones, which a coming change would hide.
+      await cancelComingChange(simulation, step);
+    }
+    await editMedication(simulation, step, ({ id }) => ({ schedules }, change) => {
       const [observed] = simulation.observation.medications.filter(each => each.id === id);
       return {
         schedules: schedules.with(0, reviseSchedule(observed, schedules[0], { template, change })),
       };
-    }),
+    });
+  },
 
   /** Moves one time of the first schedule, in one save or in two. */
   moveTime: async (simulation: Simulation, step: StepOf<'moveTime'>) => {
@@ -183,16 +202,5 @@ export const editorSteps = {
     }
   },
 
-  cancelComingChange: async (simulation: Simulation, { index }: StepOf<'cancelComingChange'>) => {
-    const medication = selectMedication(simulation, index);
-    if (medication) {
-      await runCommand(simulation, services => {
-        const regimens = medication.regimens.filter(
-          ({ start }) => start <= services.clock.getNow(),
-        );
-        updateTimeline(medication, { regimens });
-        return app.cancelComingChange(services, medication.id);
-      });
-    }
-  },
+  cancelComingChange,
 };
