@@ -14,6 +14,7 @@ import {
 import { canTakeEarly } from '../../../src/features/doses/dose';
 import { proposeExtraDose } from '../../../src/features/doses/doseReview';
 import { setIntakeTime } from '../../../src/features/doses/limits/intakeTime';
+import { setTimeZone } from '../../setup/timeZone';
 import { buildSchedule, parseLocalTime } from '../../support/builders';
 import { startWithSchedules } from '../../support/startWithSchedules';
 
@@ -176,4 +177,17 @@ describe('an unscheduled dose', () => {
       '2027-03-02',
     );
   });
+});
+
+it('snoozes for the full length in the hour that daylight saving repeats', async () => {
+  setTimeZone('America/New_York');
+  const app = await startWithSchedules([buildSchedule({ times: ['01:30'] })], {
+    now: '2027-11-07 00:00',
+  });
+  await app.advanceClock('2027-11-07T01:15-05:00');
+
+  await app.tapNotification('snooze');
+
+  const [dose] = await app.listNextDoses(1);
+  expect(dose.dueAt).toBe(parseLocalTime('2027-11-07T01:25-05:00'));
 });

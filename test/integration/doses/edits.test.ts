@@ -196,3 +196,27 @@ describe('a time that has passed when it is added', () => {
     await expect(app.getDose('08:00')).rejects.toThrow('no result');
   });
 });
+
+it('lets a taken dose stand for an added time that has fallen due between two saves', async () => {
+  const app = await startWithSchedules([buildSchedule()]);
+  await app.takeDosesOnTime('08:00');
+  await app.advanceClock('08:55');
+  await app.editSchedule(app.medication, { times: ['08:00', '09:00'] });
+  await app.advanceClock('09:01');
+
+  await app.editSchedule(app.medication, { times: ['09:00'] });
+
+  expect(await app.listNextTimes(1)).toEqual(['2027-03-02 09:00']);
+});
+
+it('does not bring back a replaced miss when its dose is taken at the original time', async () => {
+  const app = await startWithSchedules([buildSchedule({ times: ['22:00'] })]);
+  await app.advanceClock('06:30');
+  await app.editSchedule(app.medication, { times: ['08:00'] });
+  await app.advanceClock('12:00');
+  await app.editSchedule(app.medication, { times: ['22:00'] });
+
+  await app.takeDosesOnTime('22:00');
+
+  expect(await app.listDoseTimes('missed')).toEqual([]);
+});

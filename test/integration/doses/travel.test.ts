@@ -140,3 +140,18 @@ it('keeps the last dose of a taper when the date line skips into its last step',
 
   expect(await app.listNextTimes(2)).toEqual(['2027-03-03 08:00']);
 });
+
+it('keeps the amount of a due dose whose instant another schedule has in the new zone', async () => {
+  setTimeZone('America/New_York');
+  const app = await startWithSchedules([
+    buildSchedule({ times: ['14:00'], amount: 3 }),
+    buildSchedule({ times: ['08:00', '14:00'] }),
+  ]);
+  await app.advanceClock('08:30');
+  await app.changeTimeZone('Europe/Berlin');
+  await app.advanceClock('14:35');
+
+  await app.editMedication(app.medication, { doseAmount: 2 });
+
+  expect(await app.listNextDoses(1)).toMatchObject([{ amount: 2, date: '2027-03-01' }]);
+});

@@ -1,5 +1,5 @@
-import { addMinutes } from 'date-fns/addMinutes';
-import { startOfSecond } from 'date-fns/startOfSecond';
+import { millisecondsInSecond } from 'date-fns/constants';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { keyBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { DataServices } from '../../../shared/services/services';
@@ -15,7 +15,6 @@ import {
   type ProjectedDose,
 } from '../dose';
 import { findDoseDetails, listDoseDetails } from '../doseQueries';
-import { MAX_ZONE_SHIFT_MS } from '../projection/doseFacts';
 import { loadDoseFacts } from '../projection/loadDoseFacts';
 import { getChangedDose, type DoseChange } from './changeDoses';
 import { correctDoses } from './correctDoses';
@@ -68,8 +67,9 @@ export const snoozeDoses = async (
 ): Promise<DoseChange[]> => {
   const { snoozeMinutes } = await getProfile(services.database);
   return updateDoses(services, doseIds, (dose, now) => {
-    // iOS delivers on whole seconds.
-    const end = startOfSecond(snoozedUntil ?? addMinutes(now, snoozeMinutes)).getTime();
+    const requestedEnd = snoozedUntil ?? now + minutesToMilliseconds(snoozeMinutes);
+    // iOS delivers on whole seconds. `startOfSecond` is an hour off where daylight saving repeats one.
+    const end = requestedEnd - (requestedEnd % millisecondsInSecond);
     // The Snooze button of a reminder works for as long as its dose is due.
     const isDefaultSnooze =
       snoozedUntil === undefined && isRequired(dose) && dose.scheduledAt <= now;
@@ -92,8 +92,8 @@ export const cancelSnooze = (services: DataServices, doseId: string): Promise<Do
       dose.snoozedUntil !== null && {
         ...dose,
         snoozedUntil: null,
-        // The sync records no miss that is this old.
-        state: now - dose.scheduledAt > MAX_ZONE_SHIFT_MS ? 'missed' : 'pending',
+        // The sync does not record every miss from before its last run.
+        state: getMissedAt({ dueAt: dose.scheduledAt }) <= now ? 'missed' : 'pending',
       },
   );
 

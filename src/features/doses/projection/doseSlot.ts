@@ -40,7 +40,7 @@ export const wasNeverAsked = (
 ): boolean =>
   !slot.outcome &&
   snoozedUntilByDoseId.get(slot.id) !== null &&
-  (slot.scheduledAt < settledBefore || getMissedAt(slot) < syncedAt - MAX_ZONE_SHIFT_MS);
+  (slot.scheduledAt < settledBefore || slot.dueAt <= syncedAt - MAX_ZONE_SHIFT_MS);
 
 /** A course counts the doses from its start date on, in whichever zone the first one falls. */
 export const clampToStartDate = (date: CalendarDate, { startDate }: Schedule): CalendarDate =>
@@ -55,6 +55,10 @@ export const findPause = (pauses: PauseRow[], slot: DoseSlot): PauseRow | undefi
 
 export const wasAnsweredBy = (slot: DoseSlot, instant: number): boolean =>
   isAnswered(slot) && (slot.outcome?.actedAt ?? slot.scheduledAt) <= instant;
+
+/** Returns true for an answer so far ahead of `instant` that only a wrong clock can have logged it. */
+export const wasLoggedAhead = (slot: DoseSlot, instant: number): boolean =>
+  isAnswered(slot) && slot.scheduledAt > instant + Math.max(slot.usualGapMs, MAX_ZONE_SHIFT_MS);
 
 /**
  * Returns true when `slot` was answered or due at a change. A change for a later day assumes that

@@ -64,13 +64,20 @@ const listIntakeTimes = ({ outcomeById, intakes }: DoseFacts, scheduleId: string
   return new Map(entries.sort(([, firstAt], [, secondAt]) => firstAt - secondAt));
 };
 
-/** Returns true when `slot` was missed, and the change gives its schedule another time of day. */
-const isMovedMiss = (slot: DoseSlot, segment: Segment, schedule: IntervalSchedule): boolean =>
-  !isAnswered(slot) &&
-  !wasAnsweredOrDue(slot, segment) &&
-  schedule.type === 'dayInterval' &&
-  slot.schedule.type === 'dayInterval' &&
-  (segment.cause === 'zoneChange' || slot.schedule.time !== schedule.time);
+/** Returns true when the change is the first to give the schedule of `slot` another time of day. */
+const isMoved = (
+  slot: DoseSlot,
+  { zoneChanges }: DoseFacts,
+  { segment, schedule }: { segment: Segment; schedule: IntervalSchedule },
+): boolean => {
+  if (schedule.type !== 'dayInterval' || slot.schedule.type !== 'dayInterval') {
+    return false;
+  }
+  const firstZoneChange = zoneChanges.find(({ changedAt }) => changedAt >= slot.segment.endAt);
+  return segment.cause === 'zoneChange'
+    ? firstZoneChange?.id === segment.zoneChangeId
+    : slot.schedule.time !== schedule.time;
+};
 
 /**
  * Yields the doses of an interval in which each one follows the last intake. A dose that was not
@@ -96,13 +103,22 @@ export function* generateFromLastDose(
     .filter(
       slot => wasAnsweredOrDue(slot, segment) || (!slot.isOptional && slot.scheduledAt < startAt),
     );
-  const movedMiss = pastSlots.slice(-1).find(slot => isMovedMiss(slot, segment, schedule));
+  const lastAskedAt =
+    previousSlots.findLast(slot => wasAnsweredOrDue(slot, segment))?.scheduledAt ?? -Infinity;
+  const movedMiss = pastSlots
+    .slice(-1)
+    .find(
+      slot =>
+        !isAnswered(slot) &&
+        slot.scheduledAt > lastAskedAt &&
+        isMoved(slot, facts, { segment, schedule }),
+    );
   // A dose shortly before the first one stands for it when it is logged, or has only been moved.
   const fixedDoses = listFixedDoses(facts, schedule.id, { pastSlots, endAt }).filter(dose => {
     const canPrecede = schedule.type === 'dayInterval' || facts.outcomeById.get(dose.id)?.actedAt;
     return dose.scheduledAt >= firstOccurrence.scheduledAt - (canPrecede ? halfIntervalMs : 0);
   });
-  const intakeAtByDoseId = listIntakeTimes(facts, schedule.id, Math.min(now, endAt));
+  const intakeAtByDoseId = listIntakeTimes(facts, schedule.id, Math.min(now, endAt - 1));
 
   const toOccurrence = ({ id, scheduledAt }: FixedDose) => ({
     id,

@@ -42,7 +42,7 @@ const createSlot = (
     segment,
     limitSegment: segment,
     schedule,
-    date: clampToStartDate(date, schedule),
+    date: outcome?.date ?? clampToStartDate(date, schedule),
     wallTime,
     amount: occurrence.amount ?? regimen.doseAmount,
     isOptional: isUntracked && !outcome && snoozedUntil === null,

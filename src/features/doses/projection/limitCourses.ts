@@ -1,6 +1,9 @@
 import { countBy } from 'es-toolkit';
 
 import { truncateToMinute } from '../../../shared/time/wallTime';
+import { getMinGapMs } from '../../medications/regimen';
+import { countsFromLastDose } from '../../schedules/schedule';
+import { getMissedAt } from '../dose';
 import { isRevisableMiss, type DoseFacts } from './doseFacts';
 import { wasNeverAsked, type DoseSlot } from './doseSlot';
 
@@ -17,6 +20,25 @@ const countLaterOutcomes = (slots: DoseSlot[], facts: DoseFacts, endAt: number) 
   );
 
 /**
+ * Returns true for a time of a course that had elapsed at the last sync, which recorded no miss. The
+ * course had ended then, so a correction that extends it adds a coming dose instead.
+ */
+const elapsedAfterCourse = (
+  slot: DoseSlot,
+  { intakes, snoozedUntilByDoseId, syncedAt }: DoseFacts,
+): boolean => {
+  const { id, outcome, isOptional, schedule, limitSegment, scheduledAt } = slot;
+  if (schedule.totalDoseCount === null || countsFromLastDose(schedule)) {
+    return false;
+  }
+  const gapEndsAt = (intakes.at(-1)?.actedAt ?? 0) + getMinGapMs(limitSegment.regimen);
+  const dueAt = limitSegment.regimen.minGapHours ? Math.max(scheduledAt, gapEndsAt) : scheduledAt;
+  return (
+    !outcome && !isOptional && !snoozedUntilByDoseId.has(id) && getMissedAt({ dueAt }) <= syncedAt
+  );
+};
+
+/**
  * Removes the doses that lie beyond the count of their course. `slots` is in time order, and holds
  * the doses as they were planned until the change at `endAt`.
  */
@@ -30,6 +52,9 @@ export const limitCourses = (slots: DoseSlot[], facts: DoseFacts, endAt: number)
     if (slot.outcome && !isRevisableMiss(slot.outcome, facts)) {
       return true;
     }
+    if (endAt > facts.syncedAt && elapsedAfterCourse(slot, facts)) {
+      return false;
+    }
     const { id, startDate, totalDoseCount, addedDoseCount } = slot.schedule;
     const unansweredDates = unansweredDatesByScheduleId.get(id) ?? [];
     unansweredDatesByScheduleId.set(id, unansweredDates);
@@ -42,7 +67,11 @@ export const limitCourses = (slots: DoseSlot[], facts: DoseFacts, endAt: number)
       (slot.segment.regimen.outcomeCountByScheduleId[id] ?? 0) -
       (laterCountByScheduleId[id] ?? 0) +
       unansweredDates.length;
-    const isInCourse = usedCount < (totalDoseCount ?? Infinity) + addedDoseCount;
+    // The outcomes after a change do not alter which doses were listed before it.
+    const wasListed = slot.isOptional
+      ? endAt !== Infinity
+      : slot.outcome !== undefined && slot.segment.endAt !== Infinity;
+    const isInCourse = wasListed || usedCount < (totalDoseCount ?? Infinity) + addedDoseCount;
     if (isInCourse && !slot.isOptional && !wasNeverAsked(slot, factsAtEnd)) {
       unansweredDates.push(slot.date);
     }

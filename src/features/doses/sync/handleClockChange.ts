@@ -142,6 +142,14 @@ const revertRollback = async (
   await writeInstants(transaction, JSON.parse(rollback.shiftedInstants) as ShiftedInstant[]);
 
   await deleteMissesAfter(transaction, toAt - MAX_ZONE_SHIFT_MS);
+  // An older miss that was snoozed under the wrong clock is not in the record.
+  await transaction
+    .updateTable('doseEvent')
+    .set({ state: 'missed' })
+    .where('state', '=', 'pending')
+    .where('isOptional', '=', 0)
+    .where('scheduledAt', '<=', toAt - MAX_ZONE_SHIFT_MS)
+    .execute();
   await transaction.deleteFrom('doseEvent').where('state', '=', 'pending').execute();
   const regimens = await transaction.selectFrom('regimen').select('id').execute();
   const regimenIds = new Set(regimens.map(({ id }) => id));
@@ -166,20 +174,23 @@ export const handleClockChange = async (
     .execute();
 
   let syncedAt = lastSyncAt;
+  let voidFrom = Infinity;
   for (const { id, fromAt, toAt } of rollbacks) {
     const skippedMs = Math.min(now, fromAt) - syncedAt;
-    const wasClockBehind = syncedAt >= toAt && skippedMs > (fromAt - toAt) / 2;
-    const deletion = transaction.deleteFrom('clockRollback').where('id', '=', id);
+    const wasClockBehind = toAt < voidFrom && skippedMs > (fromAt - toAt) / 2;
+    const deletion = transaction.deleteFrom('clockRollback');
     if (wasClockBehind) {
       // The actions under the wrong clock follow all that preceded the rollback.
       syncedAt = fromAt + millisecondsInSecond;
       await revertRollback(
         transaction,
-        await deletion.returningAll().executeTakeFirstOrThrow(),
+        await deletion.where('id', '=', id).returningAll().executeTakeFirstOrThrow(),
         syncedAt,
       );
     } else if (fromAt <= now) {
-      await deletion.execute();
+      // The new time was right, so the earlier records of the time that it repeats are void too.
+      await deletion.where('id', '<=', id).where('toAt', '>=', toAt).execute();
+      voidFrom = Math.min(voidFrom, toAt);
     }
   }
 

@@ -37,6 +37,7 @@ export const handleZoneChange = async (
   for (const medication of medications.filter(row => row.homeTimeZone === zone.timeZone)) {
     await setHomeZone(transaction, medication, { homeZone: null, deviceZone: zone, now });
   }
+  await moveComingRegimens(transaction, now);
   if (lastSync.utcOffsetMinutes === zone.utcOffsetMinutes) {
     return;
   }
@@ -63,6 +64,6 @@ export const handleZoneChange = async (
       previousUtcOffsetMinutes,
     })),
   );
-  await moveComingRegimens(transaction, now);
+
   await transaction.updateTable('syncState').set({ hasTimeZoneNotice: 1 }).execute();
 };

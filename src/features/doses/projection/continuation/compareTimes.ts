@@ -6,10 +6,12 @@ import {
   intersectionWith,
   isEqual,
   partition,
+  pull,
   xorBy,
 } from 'es-toolkit';
+
 import { MAX_ZONE_SHIFT_MS } from '../doseFacts';
-import { isAnswered, wasAnsweredOrDue, type DoseSlot } from '../doseSlot';
+import { isAnswered, wasAnsweredBy, wasLoggedAhead, type DoseSlot } from '../doseSlot';
 import type { Segment } from '../segments';
 import { getChangeDate, type Change } from './change';
 
@@ -22,6 +24,8 @@ export type TimeComparison = {
   goneSlots: DoseSlot[];
   /** The times that the change adds or moves. */
   newSlots: DoseSlot[];
+  /** The unanswered times that an earlier edit of this day added, whether they are kept or new. */
+  provisionalSlots: DoseSlot[];
   /** The times after the end of a counted course. They displace no dose. */
   surplusSlots: DoseSlot[];
 };
@@ -72,10 +76,19 @@ const findUnchangedSlots = (
     cause === 'zoneChange' ? [] : otherSlots,
     slot => slot.scheduledAt,
   );
-  for (const { id, scheduledAt } of oldSlots.filter(slot => !unchangedSlotById.has(slot.id))) {
-    const slot = otherSlotsByTime[scheduledAt]?.shift();
-    if (slot) {
-      unchangedSlotById.set(id, slot);
+  // A time goes to its own schedule if that has it, whose amount can differ from another's.
+  for (const needsSameSchedule of [true, false]) {
+    for (const { id, schedule, scheduledAt } of oldSlots.filter(
+      slot => !unchangedSlotById.has(slot.id),
+    )) {
+      const candidates = otherSlotsByTime[scheduledAt] ?? [];
+      const slot = candidates.find(
+        other => !needsSameSchedule || other.schedule.id === schedule.id,
+      );
+      if (slot) {
+        unchangedSlotById.set(id, slot);
+        pull(candidates, [slot]);
+      }
     }
   }
   return unchangedSlotById;
@@ -87,15 +100,12 @@ const changesTimes = (generatedSlots: DoseSlot[], { previous, segment }: Change)
     slot => Math.abs(slot.scheduledAt - segment.startAt) < 2 * millisecondsInDay,
   );
 
-/** Returns true for a time that an earlier edit of the same day added, and that is not due yet. */
+/** Returns true for an unanswered time that an earlier edit of its day added. */
 const isProvisional = (slot: DoseSlot, segment: Segment): boolean =>
-  segment.cause === 'edit' &&
-  slot.wasAddedOnDate &&
-  (slot.isOptional || slot.scheduledAt > segment.startAt) &&
-  !wasAnsweredOrDue(slot, segment);
+  segment.cause === 'edit' && slot.wasAddedOnDate && !wasAnsweredBy(slot, segment.startAt);
 
 /**
- * Sorts the times into kept, gone and new. When the change moves any, the provisional ones and
+ * Sorts the times into kept, gone and new. When the change moves any, the coming provisional ones and
  * those that were left out are new again, so that several saves have the result of one.
  */
 export const compareTimes = (generatedSlots: DoseSlot[], change: Change): TimeComparison => {
@@ -105,21 +115,26 @@ export const compareTimes = (generatedSlots: DoseSlot[], change: Change): TimeCo
   const surplusSlots = listSurplusSlots(generatedSlots, change);
   const activeSlots = difference(generatedSlots, surplusSlots);
   const unchangedSlotById = findUnchangedSlots(oldSlots, activeSlots, segment);
-  const keptPairs = oldSlots
-    .filter(slot => !(hasOtherTimes && isProvisional(slot, segment)))
-    .flatMap(oldSlot => {
-      const newSlot = unchangedSlotById.get(oldSlot.id);
-      return newSlot ? { oldSlot, newSlot } : [];
-    });
+  const provisionalSlots = oldSlots.filter(slot => hasOtherTimes && isProvisional(slot, segment));
+  const reopenedSlots = provisionalSlots.filter(
+    slot => slot.isOptional || slot.scheduledAt > segment.startAt,
+  );
+  const keptPairs = difference(oldSlots, reopenedSlots).flatMap(oldSlot => {
+    const newSlot = unchangedSlotById.get(oldSlot.id);
+    return newSlot ? { oldSlot, newSlot } : [];
+  });
 
   return {
     oldSlots,
     keptPairs,
-    surplusSlots,
-    goneSlots: oldSlots.filter(slot => !unchangedSlotById.has(slot.id)),
+    goneSlots: oldSlots.filter(
+      slot => !unchangedSlotById.has(slot.id) && !wasLoggedAhead(slot, segment.startAt),
+    ),
     newSlots: difference(
       differenceBy(activeSlots, hasOtherTimes ? [] : previous.omittedSlots, slot => slot.id),
       keptPairs.map(({ newSlot }) => newSlot),
     ),
+    provisionalSlots: provisionalSlots.flatMap(({ id }) => unchangedSlotById.get(id) ?? []),
+    surplusSlots,
   };
 };

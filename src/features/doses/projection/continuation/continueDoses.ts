@@ -1,6 +1,7 @@
-import { difference, uniqBy } from 'es-toolkit';
+import { difference, differenceBy, uniqBy } from 'es-toolkit';
+
 import { compareByScheduledAt } from '../../../schedules/generateOccurrences';
-import { isAnswered, type DoseSlot } from '../doseSlot';
+import { wasAnsweredBy, type DoseSlot } from '../doseSlot';
 import type { Change } from './change';
 import { compareTimes } from './compareTimes';
 import { retainOldDoses } from './retainOldDoses';
@@ -23,8 +24,12 @@ export const continueDoses = (generatedSlots: DoseSlot[], change: Change): DoseS
     ...difference(oldDoses.openSlots.filter(hasPassed), continuedSlots),
     ...acceptedSlots,
     // A course goes on when a later pause or correction takes a dose out of its count.
-    ...times.surplusSlots.filter(slot => !hasPassed(slot)),
-    ...[...times.goneSlots, ...times.newSlots, ...times.surplusSlots].filter(isAnswered),
+    ...differenceBy(times.surplusSlots, change.previous.omittedSlots, slot => slot.id).filter(
+      slot => !hasPassed(slot),
+    ),
+    ...[...times.goneSlots, ...times.newSlots, ...times.surplusSlots].filter(slot =>
+      wasAnsweredBy(slot, change.segment.endAt),
+    ),
   ];
   return uniqBy(slots, slot => slot.id).sort(compareByScheduledAt);
 };

@@ -1,7 +1,7 @@
-import { inRange, minBy, partition, zip } from 'es-toolkit';
+import { inRange, isEqual, minBy, partition, zip } from 'es-toolkit';
 
 import { hasDaysOff } from '../../../schedules/doseFrequency';
-import { getPeriodMs, isInterval } from '../../../schedules/schedule';
+import { countsFromLastDose, getPeriodMs, isInterval } from '../../../schedules/schedule';
 import { MAX_ZONE_SHIFT_MS } from '../doseFacts';
 import { getDayOffset, type DoseSlot } from '../doseSlot';
 import type { Segment } from '../segments';
@@ -46,7 +46,9 @@ const pairInOrder = (
   const getDay = (slot: DoseSlot) => getDayOffset(slot, segment);
   const nextNewSlot = newSlots.find(slot => getDay(slot) > 0);
   const sourcesEnd = nextNewSlot ? getDay(nextNewSlot) : 1;
-  const sources = openSlots.filter(slot => inRange(getDay(slot), 0, sourcesEnd));
+  const isEdited = (slot: DoseSlot) =>
+    !segment.regimen.schedules.some(schedule => isEqual(schedule, slot.schedule));
+  const sources = openSlots.filter(slot => inRange(getDay(slot), 0, sourcesEnd) && isEdited(slot));
   const lastOldSlot = oldSlots.findLast(slot => getDay(slot) < 0);
   const targetsStart = lastOldSlot ? getDay(lastOldSlot) + 1 : 0;
   const targets = newSlots.filter(slot =>
@@ -63,7 +65,10 @@ export const findCounterparts = (
 ): Map<string, DoseSlot> => {
   const [shiftedSlots, editedSlots] = partition(
     newSlots,
-    ({ segment, schedule }) => segment.cause === 'zoneChange' || schedule.type === 'hourInterval',
+    ({ segment, schedule }) =>
+      segment.cause === 'zoneChange' ||
+      schedule.type === 'hourInterval' ||
+      countsFromLastDose(schedule),
   );
   const pairs = [...pairByDistance(shiftedSlots, input), ...pairInOrder(editedSlots, input)];
   return new Map(pairs.map(([slot, counterpart]) => [slot.id, counterpart]));

@@ -1,13 +1,16 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { uniq } from 'es-toolkit';
+import { intersection, uniq } from 'es-toolkit';
 
 import { toWallTime } from '../../../../shared/time/wallTime';
+import { compareByScheduledAt } from '../../../schedules/generateOccurrences';
 import { countsFromLastDose, getPeriodMs } from '../../../schedules/schedule';
 import { isTooClose } from '../../dose';
 import type { Intake } from '../../limits/intake';
 import { MAX_ZONE_SHIFT_MS } from '../doseFacts';
-import { getContinuationTime, wasAnsweredOrDue, type DoseSlot } from '../doseSlot';
+import { getContinuationTime, wasAnsweredOrDue, wasLoggedAhead, type DoseSlot } from '../doseSlot';
+import { limitCourses } from '../limitCourses';
 import type { Segment } from '../segments';
+import type { Change } from './change';
 
 /** The last dose that was answered or due at a change. The new times continue from it. */
 export type LastDose = {
@@ -23,8 +26,7 @@ export const findLastDose = (slots: DoseSlot[], intakes: Intake[], segment: Segm
   const recentSlots = slots.filter(
     slot =>
       getContinuationTime(slot, startAt) >= lastPassedAt - MAX_ZONE_SHIFT_MS &&
-      // Only a wrong clock can have logged a dose that is further ahead.
-      slot.scheduledAt <= startAt + Math.max(slot.usualGapMs, MAX_ZONE_SHIFT_MS) &&
+      !wasLoggedAhead(slot, startAt) &&
       wasAnsweredOrDue(slot, segment),
   );
   const earlierIntakes = intakes.filter(
@@ -52,15 +54,17 @@ export const omitCloseSlots = (
   continuesUnansweredDose: (slot: DoseSlot) => boolean,
 ): DoseSlot[] => {
   const { scheduledAt, continuesFrom } = lastDose;
-  const firstSlot = newSlots.find(slot => slot.scheduledAt >= scheduledAt);
+  // A dose can be taken days late, when the times directly after it are no longer replayed.
+  const firstSlotStart = Math.max(scheduledAt, continuesFrom - millisecondsInDay / 2);
+  const firstSlot = newSlots.find(slot => slot.scheduledAt >= firstSlotStart);
   let nextDoseAt =
     keptSlots.find(slot => slot.scheduledAt > scheduledAt && !slot.isOptional)?.scheduledAt ??
     Infinity;
   const getGapMs = (slot: DoseSlot) => {
-    if (slot.scheduledAt >= nextDoseAt) {
+    if (slot.scheduledAt > nextDoseAt) {
       return Math.min(slot.usualGapMs, slot.scheduledAt - nextDoseAt);
     }
-    return firstSlot && !continuesUnansweredDose(slot)
+    return firstSlot && slot.scheduledAt < nextDoseAt && !continuesUnansweredDose(slot)
       ? Math.min(firstSlot.usualGapMs, getPeriodMs(slot.schedule))
       : slot.usualGapMs;
   };
@@ -74,25 +78,33 @@ export const omitCloseSlots = (
 
 /**
  * Removes the `newSlots` that, with `existingSlots`, would put more than one dose above the daily
- * count into 24 hours. The count is that of `previousSegment` or the new one, whichever is larger.
+ * count into 24 hours. The count is the old or the new one, whichever is larger.
  */
 export const omitExcessSlots = (
   newSlots: DoseSlot[],
-  existingSlots: DoseSlot[],
-  { previousSegment, lastDose }: { previousSegment: Segment; lastDose: LastDose },
+  { existingSlots, lastDose }: { existingSlots: DoseSlot[]; lastDose: LastDose },
+  { facts, previous, segment }: Change,
 ): DoseSlot[] => {
-  let acceptedTimes = uniq(existingSlots.map(slot => slot.scheduledAt));
+  // Any later 24 hours hold only times of the new regimen.
+  const limitEnd = Math.max(segment.startAt, lastDose.scheduledAt) + millisecondsInDay;
+  const nearSlots = [...existingSlots, ...newSlots].filter(slot => slot.scheduledAt < limitEnd);
+  const courseSlots = limitCourses(nearSlots.sort(compareByScheduledAt), facts, segment.endAt);
+  let acceptedTimes = uniq(
+    intersection(existingSlots, courseSlots)
+      .filter(slot => wasAnsweredOrDue(slot, segment) || slot.scheduledAt >= segment.startAt)
+      .map(slot => slot.scheduledAt),
+  );
 
-  return newSlots.filter(({ scheduledAt, schedule, segment }) => {
-    // Any later 24 hours hold only times of the new regimen.
-    const limitEnd = Math.max(segment.startAt, lastDose.scheduledAt) + millisecondsInDay;
+  return newSlots.filter(slot => {
+    const { scheduledAt, schedule } = slot;
     if (scheduledAt >= limitEnd) {
       return true;
     }
-    const dailyCounts = [previousSegment, segment].flatMap(({ frequency, scheduleOffsetMinutes }) =>
-      [scheduledAt - millisecondsInDay, scheduledAt, scheduledAt + millisecondsInDay].map(instant =>
-        frequency.getDailyCount(toWallTime(instant, scheduleOffsetMinutes)),
-      ),
+    const dailyCounts = [previous.segment, segment].flatMap(
+      ({ frequency, scheduleOffsetMinutes }) =>
+        [scheduledAt - millisecondsInDay, scheduledAt, scheduledAt + millisecondsInDay].map(
+          instant => frequency.getDailyCount(toWallTime(instant, scheduleOffsetMinutes)),
+        ),
     );
     const maxCount = Math.ceil(Math.max(...dailyCounts)) + 1;
     const times = uniq([...acceptedTimes, scheduledAt]);
@@ -103,7 +115,7 @@ export const omitExcessSlots = (
       times
         .filter(end => end < limitEnd && isInWindow(scheduledAt, end))
         .some(end => times.filter(time => isInWindow(time, end)).length > maxCount);
-    acceptedTimes = isExcess ? acceptedTimes : times;
+    acceptedTimes = isExcess || !courseSlots.includes(slot) ? acceptedTimes : times;
     return !isExcess;
   });
 };

@@ -1,6 +1,8 @@
-import { partition } from 'es-toolkit';
+import { partition, union } from 'es-toolkit';
+
+import { compareByScheduledAt } from '../../../schedules/generateOccurrences';
 import { getMissedAt } from '../../dose';
-import { wasAnsweredBy, wasAnsweredOrDue, type DoseSlot } from '../doseSlot';
+import { isAnswered, wasAnsweredBy, wasAnsweredOrDue, type DoseSlot } from '../doseSlot';
 import type { Segment } from '../segments';
 import { isOnChangeDay, type Change } from './change';
 import type { TimeComparison } from './compareTimes';
@@ -42,7 +44,7 @@ const applyRegimen = (slot: DoseSlot, segment: Segment, successor?: DoseSlot): D
  * ones whose time is gone stand for the earliest new times.
  */
 export const retainOldDoses = (
-  { oldSlots, keptPairs, goneSlots, newSlots }: TimeComparison,
+  { oldSlots, keptPairs, goneSlots, newSlots, provisionalSlots }: TimeComparison,
   generatedSlots: DoseSlot[],
   { facts, segment }: Change,
 ): OldDoses => {
@@ -63,7 +65,8 @@ export const retainOldDoses = (
   const substitutes = settledSlots.filter(
     slot => isOnChangeDay(slot, segment) && wasAskedFor(slot),
   );
-  const substitutedSlots = newSlots
+  const substitutedSlots = union(newSlots, provisionalSlots)
+    .sort(compareByScheduledAt)
     .filter(slot => isOnChangeDay(slot, segment) && slot.schedule.type !== 'hourInterval')
     .slice(0, segment.cause === 'zoneChange' ? 0 : substitutes.length);
   const findSuccessor = (slot: DoseSlot) =>
@@ -74,7 +77,9 @@ export const retainOldDoses = (
 
   return {
     lastDose,
-    keptSlots: keptPairs.map(({ oldSlot, newSlot }) => applyRegimen(oldSlot, segment, newSlot)),
+    keptSlots: keptPairs
+      .filter(({ newSlot }) => isAnswered(newSlot) || !substitutedSlots.includes(newSlot))
+      .map(({ oldSlot, newSlot }) => applyRegimen(oldSlot, segment, newSlot)),
     settledSlots: settledSlots.map(slot =>
       segment.cause === 'edit' ? applyRegimen(slot, segment, findSuccessor(slot)) : slot,
     ),

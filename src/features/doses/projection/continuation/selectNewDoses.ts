@@ -1,8 +1,9 @@
 import { difference, minBy, partition } from 'es-toolkit';
+
 import { truncateToMinute } from '../../../../shared/time/wallTime';
 import { isTooClose } from '../../dose';
 import { isRevisableMiss, listPausesAt, type DoseFacts } from '../doseFacts';
-import { clampToStartDate, findPause, wasAnsweredOrDue, type DoseSlot } from '../doseSlot';
+import { clampToStartDate, findPause, type DoseSlot } from '../doseSlot';
 import { getChangeDate, isOnChangeDay, type Change } from './change';
 import type { TimeComparison } from './compareTimes';
 import { findCounterparts } from './findCounterparts';
@@ -58,7 +59,7 @@ export const selectNewDoses = (
   { lastDose, keptSlots, settledSlots, openSlots, substitutedSlots }: OldDoses,
   change: Change,
 ): NewDoses => {
-  const { facts, previous, segment } = change;
+  const { facts, segment } = change;
   const { cause, startAt } = segment;
   const existingSlots = [...keptSlots, ...settledSlots];
   const candidates = difference(newSlots, substitutedSlots);
@@ -83,10 +84,14 @@ export const selectNewDoses = (
     change,
   );
 
+  const missedSlots = difference(openSlots.filter(hasPassed), [...counterpartById.values()]);
   const requiredSlots = omitExcessSlots(
     [...catchUpSlots, ...comingSlots],
-    existingSlots.filter(slot => wasAnsweredOrDue(slot, segment) || slot.scheduledAt >= startAt),
-    { previousSegment: previous.segment, lastDose },
+    {
+      existingSlots: [...existingSlots, ...missedSlots],
+      lastDose,
+    },
+    change,
   );
   const optionalSlots = addedSlots
     .filter(slot => cause === 'edit' && slot.date === getChangeDate(segment))
