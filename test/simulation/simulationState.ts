@@ -83,3 +83,7 @@ export const createSimulationState = async (scenario: Scenario) => {
     },
   };
 };
+
+/** Stops expecting the snoozes that the user has asked for since the last observation. */
+export const discardRequestedSnoozes = ({ userActions }: SimulationState) =>
+  userActions.snoozeEndByDoseId.forEach((_, doseId) => userActions.correctedDoseIds.add(doseId));

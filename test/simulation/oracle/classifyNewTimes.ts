@@ -1,6 +1,7 @@
 // Classifies the times that an edit or a journey adds. Where the product's rules leave a choice, a dose
 // is `allowed`, and only the properties about spacing and gaps restrict it.
-import { millisecondsInDay } from 'date-fns/constants';
+import { hoursToMilliseconds } from 'date-fns';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { minBy, uniq } from 'es-toolkit';
 
 import { getDueTime, MISSED_TIMEOUT_MS } from './dueTimes';
@@ -24,14 +25,21 @@ export type ClassifiedDose = Omit<Occurrence, 'amount'> & {
 
 export type Change = { medication: ObservedMedication; previous: Segment; segment: Segment };
 
-/** Returns the doses that were answered, or due and not missed, at the start of a change. */
+/**
+ * Returns the doses that were answered, or due and not missed, at the start of a change. The change
+ * itself can alter the wait for the minimum gap, so `waitMs` can replace that wait with a bound.
+ */
 export const listAskedDoses = (
   medication: ObservedMedication,
   { savedAt, start }: Pick<Segment, 'savedAt' | 'start'>,
+  waitMs?: number,
 ) => {
   const isMissed = (dose: ScheduledDose) => {
     const segment = getVersionAt(medication.segments, dose.scheduledAt);
-    const { dueAt } = getDueTime(medication, { at: dose.scheduledAt, segment }, dose);
+    const dueAt =
+      waitMs === undefined
+        ? getDueTime(medication, { at: dose.scheduledAt, segment }, dose).dueAt
+        : Math.max(dose.scheduledAt + waitMs, dose.snoozedUntil ?? 0);
     return dueAt + MISSED_TIMEOUT_MS <= savedAt;
   };
   const isLoggedAhead = ({ isMisdated, scheduledAt }: ScheduledDose) =>
@@ -101,11 +109,16 @@ const compareDay = (change: Change, askedDoses: ScheduledDose[]) => {
   const coveredTimes = addedTimes
     .filter(({ schedule }) => isEdit && isFirstChangeOfDay && !isHourInterval(schedule))
     .slice(0, pairByInstant(dosesWithoutTime, oldTimes).pairs.length);
+  const hasMovedDose = askedDoses.some(
+    ({ scheduleId, scheduledAt }) =>
+      isInPeriod(scheduledAt, day) &&
+      !newTimes.some(({ at, schedule }) => at === scheduledAt && schedule.id === scheduleId),
+  );
   return {
     /** Logged doses whose time is gone stand for the earliest new times. */
     isCovered: ({ at, schedule }: Occurrence) =>
       coveredTimes.some(time => time.at === at && time.schedule === schedule),
-    mayBeCovered: ({ at }: Occurrence) => isEdit && at < day.end && dosesWithoutTime.length > 0,
+    mayBeCovered: ({ at }: Occurrence) => isEdit && at < day.end && hasMovedDose,
   };
 };
 
@@ -136,7 +149,10 @@ const repeatsDose = (change: Change, { at, schedule }: Occurrence, lastDoseAt: n
   return (
     Number(nearest?.at) <= lastDoseAt &&
     medication.doses.some(
-      dose => dose.scheduledAt === at - shiftMs && dose.scheduleId === schedule.id,
+      dose =>
+        dose.scheduledAt === at - shiftMs &&
+        dose.scheduleId === schedule.id &&
+        getVersionAt(medication.segments, dose.listedSince).zone === previous.zone,
     )
   );
 };
@@ -146,7 +162,9 @@ export const createClassifier = (change: Change, askedDoses: ScheduledDose[]) =>
   const { medication, previous, segment } = change;
   const { shortestMs, longestMs } = getGapBounds(segment);
   const { isCovered } = compareDay(change, askedDoses);
-  const possiblyAskedDoses = listAskedDoses(medication, segment);
+  const { minGapHours } = previous.regimen;
+  const maxWaitMs = minGapHours ? hoursToMilliseconds(minGapHours) + MISSED_TIMEOUT_MS : 0;
+  const possiblyAskedDoses = listAskedDoses(medication, segment, maxWaitMs);
   const { mayBeCovered } = compareDay(change, possiblyAskedDoses);
   const lastDose = askedDoses.at(-1);
   const lastDoseAt = lastDose
@@ -168,9 +186,11 @@ export const createClassifier = (change: Change, askedDoses: ScheduledDose[]) =>
       getVersionAt(medication.segments, segment.start - 2 * millisecondsInDay),
     ),
   );
+  // Daylight saving can have changed the offset by an hour since that intake.
   const mayRepeatLocalTime = (at: number) =>
     recentSegments.some(
-      each => at - getZoneShiftMs({ ...change, previous: each }, at) <= lastIntakeAt,
+      each =>
+        at - getZoneShiftMs({ ...change, previous: each }, at) <= lastIntakeAt + millisecondsInHour,
     );
   const countTimes = (doses: ScheduledDose[], period: Period) =>
     uniq(doses.map(dose => dose.scheduledAt).filter(at => isInPeriod(at, period))).length;

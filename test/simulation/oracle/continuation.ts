@@ -87,11 +87,13 @@ export const applyChange = (oldDoses: ClassifiedDose[], change: Change, period: 
   const changedAt = getStartOfMinute(segment.start);
   const oldTimes = listOccurrences(medication, previous, { start: changedAt, end: changedAt + 1 });
   // The change itself can make a dose due in its minute.
-  const askedDoses = listAskedDoses(medication, segment).filter(
+  const askedDoses = listAskedDoses(medication, segment, 0).filter(
     dose =>
       dose.scheduledAt !== changedAt ||
       dose.listedSince < segment.start ||
-      oldTimes.some(({ schedule }) => schedule.id === dose.scheduleId),
+      oldTimes.some(
+        ({ schedule }) => schedule.id === dose.scheduleId && !countsFromLastDose(schedule),
+      ),
   );
   const classifyTime = createClassifier(change, askedDoses);
   const { pairs, onlyFirst, onlySecond } = pairByInstant(
@@ -105,11 +107,15 @@ export const applyChange = (oldDoses: ClassifiedDose[], change: Change, period: 
   const hasSameTimes = segment.regimen.schedules === previous.regimen.schedules;
   const keptDoses = pairs.map(([oldDose, time]): ClassifiedDose => {
     const { status, reason } = oldDose;
-    if (time.at < segment.start) {
-      return segment.cause === 'edit' ? { ...oldDose, segment, amount: time.amount } : oldDose;
-    }
+
     // Several saves have the result of one, so a time that an earlier one moved may be classified anew.
     const isLeftAlone = hasSameTimes || reason === 'regimen';
+    if (time.at < segment.start || time.at === segment.savedAt) {
+      const passedStatus = isLeftAlone || status === 'forbidden' ? status : 'allowed';
+      return segment.cause === 'edit'
+        ? { ...oldDose, segment, amount: time.amount, status: passedStatus }
+        : oldDose;
+    }
     return {
       ...time,
       reason,
@@ -122,7 +128,10 @@ export const applyChange = (oldDoses: ClassifiedDose[], change: Change, period: 
     segment.start - getGapBounds(segment).longestMs - millisecondsInDay,
   );
   const carriedDoses = onlyFirst
-    .filter(({ at }) => at < segment.start || (at <= lastDoseAt && segment.cause !== 'plannedEdit'))
+    .filter(
+      ({ at }) =>
+        at < segment.start || at <= (segment.cause === 'plannedEdit' ? previous.start : lastDoseAt),
+    )
     .map(dose => (segment.cause === 'edit' ? { ...dose, segment, amount: null } : dose))
     .map((dose): ClassifiedDose =>
       dose.at > replaceableAfter && dose.status === 'required'

@@ -10,10 +10,11 @@ import type { DoseStatus, ClassifiedDose } from './classifyNewTimes';
 import { applyChange } from './continuation';
 import { getDueTime, MISSED_TIMEOUT_MS, type DueTime } from './dueTimes';
 import { getDayNumber, getStartOfMinute } from './localTime';
-import { isInPeriod, isLogged } from './model';
+import { countsFromLastDose, isInPeriod, isLogged } from './model';
 import type { ObservedMedication, Period, ScheduledDose } from './model';
 import { isDisplaced, listOccurrences } from './occurrences';
 import { pairByInstant } from './pairByInstant';
+import { getVersionAt } from './timeline';
 import { getGapBounds } from './usualGaps';
 
 /** A dose of the oracle, with the dose that the app lists at its instant. */
@@ -90,32 +91,42 @@ const applyPauses = (medication: ObservedMedication, dose: ExpectedDose): Expect
 
 /**
  * Hours that a clock change repeats can hold two sets of entries, and the rules do not say from
- * which one an edit or a journey continues. Any time of the old or the new regimen is then allowed.
+ * which one an edit or a journey continues. Returns true when `at` is near such hours.
  */
-const applyWrongClocks = (medication: ObservedMedication, dose: ExpectedDose): ExpectedDose => {
+const isNearRepeatedHours = (medication: ObservedMedication, at: number) => {
   const { doses, segments, redatedPeriods } = medication;
-  const isDisputed = dose.listedDose
-    ? dose.status === 'forbidden' && dose.reason === 'continuation'
-    : dose.status === 'required';
-  if (
-    !isDisputed ||
-    (segments.length === 1 && !doses.some(each => isDisplaced(medication, each)))
-  ) {
-    return dose;
+  if (segments.length === 1 && !doses.some(dose => isDisplaced(medication, dose))) {
+    return false;
   }
   const marginMs =
     Math.max(...segments.map(segment => getGapBounds(segment).longestMs)) + millisecondsInDay;
   const periods = [
     ...redatedPeriods,
     ...doses
-      .filter(each => each.isMisdated)
+      .filter(dose => dose.isMisdated)
       .map(({ scheduledAt }) => ({ start: scheduledAt, end: scheduledAt })),
   ];
-  const isNear = periods.some(
-    ({ start, end }) => dose.at > start - marginMs && dose.at < end + marginMs,
-  );
-  return isNear ? { ...dose, status: 'allowed' } : dose;
+  return periods.some(({ start, end }) => at > start - marginMs && at < end + marginMs);
 };
+
+/** Near repeated hours, any time of the old or the new regimen is allowed. */
+const applyWrongClocks = (medication: ObservedMedication, dose: ExpectedDose): ExpectedDose => {
+  const isDisputed = dose.listedDose
+    ? dose.status === 'forbidden' && dose.reason === 'continuation'
+    : dose.status === 'required';
+  return isDisputed && isNearRepeatedHours(medication, dose.at)
+    ? { ...dose, status: 'allowed' }
+    : dose;
+};
+
+/** Near repeated hours, an interval from the last dose can count from either set of entries. */
+const hasAmbiguousSeries = (
+  medication: ObservedMedication,
+  { scheduleId, scheduledAt }: ScheduledDose,
+) =>
+  getVersionAt(medication.segments, scheduledAt).regimen.schedules.some(
+    schedule => schedule.id === scheduleId && countsFromLastDose(schedule),
+  ) && isNearRepeatedHours(medication, scheduledAt);
 
 /** Forbids the doses after the count of their course. */
 const limitCourses = (medication: ObservedMedication, doses: ExpectedDose[], period: Period) => {
@@ -128,14 +139,10 @@ const limitCourses = (medication: ObservedMedication, doses: ExpectedDose[], per
   return doses.map((dose): ExpectedDose => {
     const { schedule, listedDose, status } = dose;
     const usedCount = usedCounts[schedule.id] ?? 0;
-    if (
-      !schedule.totalDoseCount ||
-      status === 'forbidden' ||
-      (listedDose && isLogged(listedDose))
-    ) {
+    if (status === 'forbidden' || (listedDose && isLogged(listedDose))) {
       return dose;
     }
-    if (usedCount >= schedule.totalDoseCount) {
+    if (usedCount >= (schedule.totalDoseCount ?? Infinity)) {
       return { ...dose, status: 'forbidden', reason: 'course' };
     }
     if (
@@ -145,7 +152,7 @@ const limitCourses = (medication: ObservedMedication, doses: ExpectedDose[], per
     ) {
       usedCounts[schedule.id] = usedCount + 1;
     }
-    return { ...dose, reason: 'course' };
+    return schedule.totalDoseCount ? { ...dose, reason: 'course' } : dose;
   });
 };
 
@@ -189,6 +196,8 @@ export const matchDoses = (medication: ObservedMedication, period: Period) => {
     .map(dose => applyWrongClocks(medication, dose));
   return {
     expectedDoses: limitCourses(medication, sortBy(doses, ['at']), fullPeriod),
-    unexpectedDoses: onlySecond.map(({ listedDose }) => listedDose),
+    unexpectedDoses: onlySecond
+      .map(({ listedDose }) => listedDose)
+      .filter(dose => !hasAmbiguousSeries(medication, dose)),
   };
 };

@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Zone } from './localTime';
 
 /** The instants in `[start, end)`. */

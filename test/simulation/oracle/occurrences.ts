@@ -10,8 +10,8 @@ import {
   toInstant,
   type Zone,
 } from './localTime';
-import { countsFromLastDose, isInPeriod, isLogged, type ScheduledDose } from './model';
-import type { IntervalSchedule, ObservedMedication, Period, ScheduleModel, Segment } from './model';
+import { countsFromLastDose, isInPeriod, isLogged } from './model';
+import type { IntervalSchedule, ObservedMedication, Period, ScheduleModel, Segment, ScheduledDose } from './model';
 import { getDosage, isHourInterval, isRunningAt, listRecurringInstants } from './recurrence';
 import { getVersionAt } from './timeline';
 
@@ -33,47 +33,32 @@ const addInterval = (schedule: IntervalSchedule, instant: number, zone: Zone) =>
     : toInstant(getNearestDay(times[0], instant, zone) + intervalHours / 24, times[0], zone);
 };
 
-/** Returns the last time of an interval in days before `start`. */
-const findLastPassedAt = (
-  { segments }: ObservedMedication,
-  { id }: IntervalSchedule,
-  start: number,
-) =>
-  windowed(segments, 2)
-    .filter(([, next]) => next.start <= start)
-    .flatMap(([{ regimen, zone, ...segment }, next]) =>
-      regimen.schedules
-        .filter(
-          schedule =>
-            schedule.id === id && schedule.type === 'interval' && !isHourInterval(schedule),
-        )
-        .flatMap(schedule =>
-          listRecurringInstants(schedule, zone, {
-            start: getStartOfMinute(segment.start),
-            end: next.start,
-          }).filter(at => isRunningAt(schedule, at, zone)),
-        ),
-    )
-    .at(-1);
-
-/** With no earlier dose listed, a series can count from its first day or from a replaced miss. */
-const getSeriesDay = (
-  medication: ObservedMedication,
+/**
+ * Returns the next time of an interval in days, given the time `at` that follows from its last
+ * listed dose. A change near it can have replaced a missed dose with a time on a neighbouring day.
+ */
+const selectDoseDay = (
+  { doses, segments }: ObservedMedication,
   schedule: IntervalSchedule,
-  { start, zone }: Pick<Segment, 'start' | 'zone'>,
+  { at, start, zone }: Pick<Segment, 'start' | 'zone'> & { at: number },
 ) => {
-  const { id, firstDay, intervalHours, times } = schedule;
-  const missedAt = findLastPassedAt(medication, schedule, start);
-  const nextDose = medication.doses.find(
-    dose => dose.scheduleId === id && dose.scheduledAt >= start,
+  const { id, intervalHours, times } = schedule;
+  const isNearChange = windowed(segments, 2).some(
+    ([previous, segment]) =>
+      segment.start <= start &&
+      Math.abs(segment.start - at) < 2 * millisecondsInDay &&
+      (segment.cause === 'journey' ||
+        previous.regimen.schedules.some(old => old.id === id && old.times[0] !== times[0])),
   );
-  if (!missedAt || !nextDose) {
-    return firstDay;
+  const nextDose = doses.find(dose => dose.scheduleId === id && dose.scheduledAt > start);
+  if (!isNearChange || !nextDose) {
+    return at;
   }
-  const missedDay = getNearestDay(times[0], missedAt, zone);
-  return (getDayNumber(nextDose.scheduledAt, zone) - missedDay) % (intervalHours / 24) === 0
-    ? missedDay
-    : firstDay;
+  const day = getDayNumber(at, zone);
+  const listedDay = [day, day - 1, day + 1].find(
+    each => (getDayNumber(nextDose.scheduledAt, zone) - each) % (intervalHours / 24) === 0,
+  );
+  return toInstant(listedDay ?? day, times[0], zone);
 };
 
 /** Each dose follows the intake of the one before, or its time when it was not taken. */
@@ -94,10 +79,7 @@ const listInstantsFromLastDose = (
     .filter(dose => isLogged(dose) || dose.scheduledAt < fixedBefore);
   const ownIntakes = intakes.filter(intake => intake.scheduleId === id);
   const instants = [];
-  let nextAt =
-    isHourInterval(schedule) || fixedDoses.some(dose => dose.scheduledAt <= start)
-      ? firstAt
-      : toInstant(getSeriesDay(medication, schedule, { start, zone }), times[0], zone);
+  let nextAt = firstAt;
   let lastDoseAt = -Infinity;
   while (nextAt < period.end || fixedDoses.length > 0) {
     const [dose] = fixedDoses;
@@ -111,8 +93,13 @@ const listInstantsFromLastDose = (
       instants.push(dose.scheduledAt);
       fixedDoses.shift();
     } else {
-      lastDoseAt = nextAt;
-      instants.push(nextAt);
+      const mayBeMoved = !isHourInterval(schedule) && lastDoseAt < start;
+      const movedAt = mayBeMoved
+        ? selectDoseDay(medication, schedule, { at: nextAt, start, zone })
+        : nextAt;
+      // The time that replaces a miss is within half a day of it.
+      lastDoseAt = movedAt < start + millisecondsInDay / 2 ? movedAt : nextAt;
+      instants.push(lastDoseAt);
     }
     nextAt = addInterval(schedule, lastDoseAt, zone);
     for (const { actedAt } of ownIntakes) {

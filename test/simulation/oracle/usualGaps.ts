@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { memoize, partition, sumBy, uniq, windowed } from 'es-toolkit';
 
-import { getDayNumber, getDayPeriod, type Zone } from './localTime';
+import { getDayNumber, getDayPeriod, getUtcOffsetMs, type Zone } from './localTime';
 import { countsFromLastDose, type ScheduleModel, type Segment } from './model';
 import { isHourInterval, isRunningOn, listRecurringInstants } from './recurrence';
 
@@ -52,11 +52,13 @@ export const getGapBounds = memoize(
   { cache: new WeakMap() as never },
 );
 
-/** Returns the usual gap of the dose at `at`, or undefined when `segment` has no such time. */
+/** Returns the usual gap of the dose at `at` by the clock, or undefined when `segment` has no such time. */
 export const findUsualGap = ({ regimen: { schedules }, zone }: Segment, at: number) => {
   // A step of a taper that starts later in the day than the one before is still daily.
   const maxGapMs = schedules.some(({ type }) => type === 'taper') ? millisecondsInDay : Infinity;
-  const gap = listGaps(schedules.map(removeDaysOff), zone, at).find(each => each.at === at);
+  const gap = listGaps(schedules.map(removeDaysOff), getUtcOffsetMs(at, zone), at).find(
+    each => each.at === at,
+  );
   return gap && !hasDriftingTimes(schedules) ? Math.min(gap.gapMs, maxGapMs) : undefined;
 };
 

@@ -86,11 +86,12 @@ export const recordClockChange = (state: SimulationState, rows: DoseRow[]) => {
   const { clock, medications, rollbacks } = state;
   const now = clock.getNow();
   let before = state.observation;
+  let voidFrom = Infinity;
   let undoneRollback: Rollback | undefined;
   for (const rollback of rollbacks.toReversed()) {
     const { fromAt } = rollback;
     const isUndone =
-      before.at >= rollback.toAt &&
+      rollback.toAt < voidFrom &&
       now >= fromAt - millisecondsInHour &&
       Math.min(now, fromAt) - before.at > (fromAt - rollback.toAt) / 2;
     if (isUndone) {
@@ -109,7 +110,10 @@ export const recordClockChange = (state: SimulationState, rows: DoseRow[]) => {
         );
       }
     }
-    if (isUndone || now >= fromAt) {
+    if (!isUndone && now >= fromAt) {
+      voidFrom = Math.min(voidFrom, rollback.toAt);
+    }
+    if (isUndone || rollback.toAt >= voidFrom) {
       rollbacks.splice(rollbacks.indexOf(rollback), 1);
     }
   }

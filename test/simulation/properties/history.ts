@@ -1,5 +1,5 @@
 import { minutesToMilliseconds } from 'date-fns';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { isEqual } from 'es-toolkit';
 
 import { MISSED_TIMEOUT_MS } from '../oracle/dueTimes';
@@ -76,6 +76,14 @@ export const checkMissedDoses = (
   }
 };
 
+const getSnoozeLimit = (doses: ScheduledDose[], { scheduledAt }: ScheduledDose) => {
+  const nextDose = doses.find(dose => dose.scheduledAt > scheduledAt);
+  const defaultLimit = scheduledAt + millisecondsInDay;
+  return nextDose
+    ? Math.min(nextDose.scheduledAt, nextDose.isMisdated ? defaultLimit : Infinity)
+    : defaultLimit;
+};
+
 /** A dose is snoozed until the time that the user chose, and only then. */
 export const checkSnoozes = (state: SimulationState, previous: Observation) => {
   const { at: now, medications } = state.observation;
@@ -86,13 +94,11 @@ export const checkSnoozes = (state: SimulationState, previous: Observation) => {
     for (const dose of doses.filter(each => !isLogged(each) && !correctedDoseIds.has(each.id))) {
       const requestedEnd = snoozeEndByDoseId.get(dose.id);
       const expectedEnd = requestedEnd ?? previousDoseById.get(dose.id)?.snoozedUntil;
-      // A missed dose cannot be snoozed past the next one, or, without one, for days.
+      // Only the short snooze of a due dose can pass the next dose or, without one, a day.
       const isRefused =
         requestedEnd !== undefined &&
-        dose.state === 'missed' &&
-        requestedEnd >=
-          (doses.find(next => next.scheduledAt > dose.scheduledAt)?.scheduledAt ??
-            dose.scheduledAt + millisecondsInDay);
+        (dose.state === 'missed' || requestedEnd > previous.at + millisecondsInHour) &&
+        requestedEnd >= getSnoozeLimit(doses, dose);
       if (expectedEnd && dose.snoozedUntil !== expectedEnd && !isRefused && isClockSteady) {
         state.reportViolation('history', `Dose ${dose.id} must be snoozed until ${expectedEnd}`);
       }

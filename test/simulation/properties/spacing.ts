@@ -1,11 +1,15 @@
+import { listAskedDoses } from '../oracle/classifyNewTimes';
+import { getDayPeriod } from '../oracle/localTime';
 import {
   getLatestTime,
   hasPauseAfter,
+  isInPeriod,
   type ObservedMedication,
   type Period,
   type ScheduledDose,
   type Segment,
 } from '../oracle/model';
+import { listOccurrences } from '../oracle/occurrences';
 import { isRunningAt } from '../oracle/recurrence';
 import { getVersionAt } from '../oracle/timeline';
 import { findUsualGap, getGapBounds, listGaps } from '../oracle/usualGaps';
@@ -14,11 +18,13 @@ import type { Observation, SimulationState } from '../simulationState';
 /** A dose near a change has a usual gap in each of the regimens. This returns the shortest. */
 const getUsualGap = (
   { segments }: ObservedMedication,
-  { scheduleId, scheduledAt, actedAt }: ScheduledDose,
+  { scheduleId, scheduledAt, listedSince }: ScheduledDose,
+  now: number,
 ) => {
   const ownIndex = segments.findLastIndex(
     each =>
-      each.start <= scheduledAt &&
+      each.start < scheduledAt &&
+      each.savedAt <= listedSince &&
       each.regimen.schedules.some(({ id }) => id === scheduleId) &&
       findUsualGap(each, scheduledAt),
   );
@@ -27,7 +33,7 @@ const getUsualGap = (
   return Math.min(
     ...segments
       .slice(firstIndex)
-      .filter(({ start }, index) => index === 0 || start <= Math.max(scheduledAt, Number(actedAt)))
+      .filter(({ start }, index) => index === 0 || start <= Math.max(scheduledAt, now))
       .map(segment => findUsualGap(segment, scheduledAt) ?? getGapBounds(segment).shortestMs)
       // An as-needed regimen has none.
       .map(gapMs => (Number.isFinite(gapMs) ? gapMs : 0)),
@@ -44,7 +50,7 @@ export const checkIntakeSpacing = (state: SimulationState, previous: Observation
       dose => dose.state === 'taken' && isNewIntake(dose) && !questionedDoseIds.has(dose.id),
     );
     for (const dose of unquestionedDoses) {
-      const halfGapMs = getUsualGap(medication, dose) / 2;
+      const halfGapMs = getUsualGap(medication, dose, state.observation.at) / 2;
       const closeDose = medication.intakes.find(({ id, scheduledAt, actedAt }) => {
         const gapMs = Number(dose.actedAt) - actedAt;
         const isOtherDose = scheduledAt !== null && scheduledAt !== dose.scheduledAt;
@@ -74,15 +80,29 @@ const getLongestGap = ({ regimen, zone }: Segment, { start, end }: Period) =>
       .map(schedule => Math.max(...listGaps([schedule], zone, start).map(({ gapMs }) => gapMs))),
   );
 
+/** Returns the times of the day of an edit for which that day's earlier doses can stand. */
+const listCoveredTimes = (medication: ObservedMedication, change: Segment) => {
+  const day = getDayPeriod(change.start, change.zone);
+  const dayDoses = listAskedDoses(medication, change).filter(dose =>
+    isInPeriod(dose.scheduledAt, day),
+  );
+  return listOccurrences(medication, change, day).slice(
+    0,
+    change.cause === 'journey' ? 0 : dayDoses.length,
+  );
+};
+
 /** No edit or journey leaves a gap over twice the longest usual one, old or new. Each further change within one gap can add another. */
 export const checkLongestGap = (state: SimulationState) => {
-  for (const { doses, segments, pauses } of state.observation.medications) {
+  for (const medication of state.observation.medications) {
+    const { doses, segments, pauses } = medication;
     for (const change of segments.slice(1)) {
       const index = doses.findIndex(
         dose => dose.scheduledAt > change.start && dose.actedAt === null,
       );
       const [dose, nextDose] = [doses[index - 1], doses[index]];
-      if (!dose || nextDose.state !== 'pending') {
+      // A dose that a later change makes due at once has replaced the misses in the gap.
+      if (!dose || nextDose.state !== 'pending' || nextDose.scheduledAt <= nextDose.listedSince) {
         continue;
       }
       const gap = {
@@ -99,9 +119,14 @@ export const checkLongestGap = (state: SimulationState) => {
         ),
       ];
       const longestMs = Math.max(...gapSegments.map(segment => getLongestGap(segment, gap)));
+      const isTooLong = (start: number) => gap.end - start > gapSegments.length * longestMs;
       if (
-        gap.end - gap.start > gapSegments.length * longestMs &&
-        !hasPauseAfter(pauses, gap.start)
+        isTooLong(gap.start) &&
+        !hasPauseAfter(pauses, gap.start) &&
+        gapSegments
+          .slice(1)
+          .flatMap(each => listCoveredTimes(medication, each))
+          .every(({ at }) => isTooLong(at))
       ) {
         state.reportViolation('longestGap', `No dose lies between ${dose.id} and ${nextDose.id}`);
       }

@@ -60,8 +60,9 @@ export const checkForecast = (state: SimulationState, previous: Observation) =>
     .filter(medication => !canForecastChange(state, medication, previous))
     .forEach(medication => compareDoses(state, 'syncIndependence', { medication, previous }));
 
-/** Undo brings back the very doses and snoozes of `previous`. */
+/** Undo brings back the very doses and snoozes of `previous`, unless the clock has moved an entry. */
 export const checkUndo = (state: SimulationState, previous: Observation) =>
   state.observation.medications
     .filter(medication => !hasReachedIntake(medication, previous))
+    .filter(({ segments }) => previous.medications.some(before => before.segments === segments))
     .forEach(medication => compareDoses(state, 'undo', { medication, previous }));

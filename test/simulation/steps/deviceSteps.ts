@@ -4,6 +4,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { setTimeZone } from '../../setup/timeZone';
 import { getNotificationKind, sendTestReminder, updateProfile } from '../appAdapter';
 import type { StepOf } from '../arbitraries/stepArbitraries';
+import { discardRequestedSnoozes } from '../simulationState';
 import { advanceClock, openApp, runCommand, waitUntilIdle, type Simulation } from './appControl';
 
 const MAX_FOREGROUND_WAIT_MS = hoursToMilliseconds(3);
@@ -72,6 +73,7 @@ export const deviceSteps = {
     if (hours < 0) {
       // An alarm that has fired does not fire again.
       simulation.recordLostAlarms();
+      discardRequestedSnoozes(simulation);
     }
     await simulation.notifier.emitSystemEvent('clockChange');
     await waitUntilIdle(simulation);

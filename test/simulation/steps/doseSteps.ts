@@ -4,6 +4,7 @@ import { sortBy } from 'es-toolkit';
 import * as app from '../appAdapter';
 import type { StepOf } from '../arbitraries/stepArbitraries';
 import { isReminderOrRepeat, listRemindedDoses } from '../properties/currentNotifications';
+import { discardRequestedSnoozes } from '../simulationState';
 import {
   openApp,
   runCommand,
@@ -144,8 +145,7 @@ export const doseSteps = {
     simulation.undo = null;
     if (simulation.device.hasCrashed()) {
       // The crash that followed one action can have prevented the other.
-      const { correctedDoseIds, snoozeEndByDoseId } = simulation.userActions;
-      snoozeEndByDoseId.forEach((_, doseId) => correctedDoseIds.add(doseId));
+      discardRequestedSnoozes(simulation);
     }
   },
 

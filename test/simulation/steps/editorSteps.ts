@@ -1,11 +1,16 @@
 import { minutesToMilliseconds } from 'date-fns';
-import { isEqual, pickBy, uniq, without } from 'es-toolkit';
+import { isEqual, partition, pickBy, uniq, without } from 'es-toolkit';
 
 import * as app from '../appAdapter';
 import type { MedicationTemplate } from '../arbitraries/medicationArbitraries';
 import type { StepOf } from '../arbitraries/stepArbitraries';
 import { formatTime, getDayNumber, getStartOfDay, parseTime } from '../oracle/localTime';
-import type { MedicationModel, RegimenModel, RegimenVersion } from '../oracle/model';
+import {
+  isLogged,
+  type MedicationModel,
+  type RegimenModel,
+  type RegimenVersion,
+} from '../oracle/model';
 import { getVersionAt, updateTimeline } from '../oracle/timeline';
 import { checkMovedTime } from '../properties/scheduledDoses';
 import {
@@ -22,6 +27,30 @@ import { buildSchedule, reviseSchedule, type Change } from './buildSchedules';
 
 type Edit = (regimen: RegimenModel, change: Change) => Partial<RegimenModel>;
 
+/** Removes the coming change. One with a dose that was logged in advance applies for an instant. */
+const removeComingVersion = (
+  { clock, createId, observation }: Simulation,
+  medication: MedicationModel,
+) => {
+  const now = clock.getNow();
+  const [regimens, [coming]] = partition(medication.regimens, ({ start }) => start <= now);
+  const hasLoggedDose =
+    coming &&
+    observation.doses.some(
+      dose =>
+        dose.medicationId === medication.id &&
+        isLogged(dose) &&
+        Number(dose.scheduledAt) >= coming.start &&
+        Number(dose.actedAt) >= coming.savedAt &&
+        !dose.isMisdated,
+    );
+  if (hasLoggedDose) {
+    const { regimen } = getVersionAt(regimens, now);
+    regimens.push({ ...coming, start: now }, { id: createId(), savedAt: now, start: now, regimen });
+  }
+  updateTimeline(medication, { regimens });
+};
+
 /**
  * A medication has at most one coming change. Another one replaces it, and an edit from now on
  * also applies to the fields that it leaves as they are.
@@ -29,12 +58,10 @@ type Edit = (regimen: RegimenModel, change: Change) => Partial<RegimenModel>;
 const addVersion = (medication: MedicationModel, version: RegimenVersion) => {
   const pastVersions = medication.regimens.filter(({ start }) => start <= version.savedAt);
   const current = pastVersions.at(-1)?.regimen;
-  const comingVersions = medication.regimens
-    .slice(version.plannedDay ? Infinity : pastVersions.length)
-    .map(coming => {
-      const changedFields = pickBy(coming.regimen, (value, key) => !isEqual(value, current?.[key]));
-      return { ...coming, regimen: { ...version.regimen, ...changedFields } };
-    });
+  const comingVersions = medication.regimens.slice(pastVersions.length).map(coming => {
+    const changedFields = pickBy(coming.regimen, (value, key) => !isEqual(value, current?.[key]));
+    return { ...coming, regimen: { ...version.regimen, ...changedFields } };
+  });
   const newVersions = isEqual(version.regimen, current) ? [] : [version];
   updateTimeline(medication, { regimens: [...pastVersions, ...newVersions, ...comingVersions] });
 };
@@ -59,6 +86,9 @@ const saveRegimen = async (
     if (medication.zones.length === 0) {
       medication.zones = [{ id: simulation.createId(), start, zone, timeZone: zone }];
       simulation.medications.push(medication);
+    }
+    if (plannedDay) {
+      removeComingVersion(simulation, medication);
     }
     addVersion(medication, version);
     return app.saveRegimen(services, medication, version);
@@ -103,8 +133,7 @@ const cancelComingChange = async (simulation: Simulation, { index }: { index: nu
   const medication = selectMedication(simulation, index);
   if (medication) {
     await runCommand(simulation, services => {
-      const regimens = medication.regimens.filter(({ start }) => start <= services.clock.getNow());
-      updateTimeline(medication, { regimens });
+      removeComingVersion(simulation, medication);
       return app.cancelComingChange(services, medication.id);
     });
   }
