@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { partition } from 'es-toolkit';
 
 import type { Database } from '../../shared/database/schema';
 import type { DataServices } from '../../shared/services/services';
@@ -13,13 +14,7 @@ import {
 import type { Medication } from '../medications/medication';
 import { listMedicationPeriods, type MedicationPeriods } from '../medications/medicationPeriods';
 import type { DayCounts } from './day/dayCounts';
-import {
-  compareDoses,
-  HISTORY_STATES,
-  isRequired,
-  type NamedDose,
-  type ProjectedDose,
-} from './dose';
+import { compareDoses, isRequired, type NamedDose, type ProjectedDose } from './dose';
 import { selectNamedDoses } from './doseRows';
 import type { TakenDose } from './limits/intake';
 import { findDoseFacts } from './projection/loadDoseFacts';
@@ -42,6 +37,8 @@ export type MedicationDoses = {
   /** Taken, skipped and missed. */
   storedDoses: NamedDose[];
   pendingDoses: ProjectedDose[];
+  /** The doses that elapsed between a backup and its restore. */
+  unknownDoses: NamedDose[];
 };
 
 /** Returns instants that contain the dates of `range` in every time zone. */
@@ -64,7 +61,7 @@ export const countScheduledDoses = (doses: NamedDose[]): DayCounts => {
 const selectMedicationDoses = (database: Database, medicationId: string) =>
   selectNamedDoses(database).where('doseEvent.medicationId', '=', medicationId);
 
-/** Returns the taken, skipped and missed doses of a medication in `range`, in time order. */
+/** Returns the doses of a medication in `range` that are no longer pending, in time order. */
 const listStoredDoses = async (
   database: Database,
   medicationId: string,
@@ -81,7 +78,7 @@ const listStoredDoses = async (
     .execute();
   return [...scheduledDoses, ...intakes.filter(dose => dose.scheduledAt === null)]
     .filter(dose => isInPeriod(dose.date, range))
-    .filter(dose => HISTORY_STATES.some(state => state === dose.state))
+    .filter(dose => dose.state !== 'pending')
     .sort(compareDoses);
 };
 
@@ -109,9 +106,10 @@ export const getHistorySummary = async (
     return null;
   }
   const recentRange = getTrailingRange(toCalendarDate(clock.getNow()), RECENT_DAY_COUNT);
+  const recentDoses = await listStoredDoses(database, medicationId, recentRange);
   return {
     lastIntake: await findLastIntake(services, medicationId),
-    recentDoses: await listStoredDoses(database, medicationId, recentRange),
+    recentDoses: recentDoses.filter(dose => dose.state !== 'unknown'),
     periods,
   };
 };
@@ -128,9 +126,14 @@ export const getMedicationDoses = async (
     return null;
   }
   const pendingDoses = projectDoses(facts, now, { end: Math.max(now, toInstantRange(range).end) });
+  const [unknownDoses, storedDoses] = partition(
+    await listStoredDoses(database, medicationId, range),
+    dose => dose.state === 'unknown',
+  );
   return {
     medication: facts.medication,
-    storedDoses: await listStoredDoses(database, medicationId, range),
+    storedDoses,
+    unknownDoses,
     pendingDoses: pendingDoses.filter(dose => isRequired(dose) && isInPeriod(dose.date, range)),
   };
 };

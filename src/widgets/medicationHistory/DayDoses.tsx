@@ -29,7 +29,8 @@ export const DayDoses = ({ date, monthDoses, isLoading, pauseKind }: DayDosesPro
   const { t } = useTranslation(['history', 'common']);
   const now = useNow();
   const [openDoseId, setOpenDoseId] = useState<string | null>(null);
-  const { medication, storedDoses, pendingDoses } = monthDoses;
+  const { medication, storedDoses, pendingDoses, unknownDoses } = monthDoses;
+  const emptyReason = unknownDoses.some(dose => dose.date === date) ? 'unknownDoses' : 'noDoses';
   const doses = [...storedDoses, ...pendingDoses]
     .filter(dose => dose.date === date)
     .sort(compareDoses);
@@ -54,7 +55,7 @@ export const DayDoses = ({ date, monthDoses, isLoading, pauseKind }: DayDosesPro
         ))}
         {doses.length === 0 && (
           <AppText color="onSurfaceVariant" isCentered style={styles.emptyText}>
-            {isLoading ? t('common:loading') : t(`calendar.${pauseKind ?? 'noDoses'}`)}
+            {isLoading ? t('common:loading') : t(`calendar.${pauseKind ?? emptyReason}`)}
           </AppText>
         )}
       </DayGroupSegment>

@@ -50,3 +50,15 @@ it('lists changes and pauses, latest first', async () => {
     /Coming pause.*Mar 8 – Tue, Mar 9.*Changed.*Mar 3.*2 tablets.*Added.*Mar 1.*1 tablet/,
   );
 });
+
+it('says that a day between a backup and its restore has no record', async () => {
+  const { app } = await renderMedicationList();
+  const backupText = await createBackupText(app);
+  await runAndRender(() => app.advanceClock('2027-03-04 06:00'));
+  await runAndRender(() => restoreBackupText(app, backupText));
+  await pressMenuRow('History');
+
+  await pressControl('Tuesday, March 2', 'radio');
+
+  expect(screen.getByText('There is no record of this day’s doses.')).toBeOnTheScreen();
+});

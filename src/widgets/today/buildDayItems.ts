@@ -153,7 +153,9 @@ export const buildDayItems = (overview: DayOverview, view: DayView): DayItem[] =
   }
   return [
     ...groupDoses(doses).flatMap(group => toCardItems(buildGroupRows(group, { date, today }))),
-    ...(doses.length === 0 ? buildMessageCard('noDoses') : []),
+    ...(doses.length === 0
+      ? buildMessageCard(overview.hasUnknownDoses ? 'unknownDoses' : 'noDoses')
+      : []),
     ...buildIntakesCard(overview),
   ];
 };

@@ -10,7 +10,7 @@ export type Section = 'travel' | 'logged' | 'overdue';
 export type CardRow = { key: string } & (
   | { kind: 'sectionToggle'; section: Section; doses: ProjectedDose[]; isExpanded: boolean }
   | { kind: 'heading'; title: 'asNeeded' | 'intakes' | 'notices' }
-  | { kind: 'message'; message: 'noDoses' | 'noDosesToday' | 'allLogged' }
+  | { kind: 'message'; message: 'noDoses' | 'unknownDoses' | 'noDosesToday' | 'allLogged' }
   | {
       kind: 'groupHeader';
       /** The dose whose time and status the header shows. */

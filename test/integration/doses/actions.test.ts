@@ -11,10 +11,12 @@ import {
   takeDoses,
   takeUnscheduledDose,
 } from '../../../src/features/doses/commands/takeCommands';
+import { getDayOverview } from '../../../src/features/doses/day/dayOverview';
 import { canTakeEarly } from '../../../src/features/doses/dose';
 import { proposeExtraDose } from '../../../src/features/doses/doseReview';
 import { setIntakeTime } from '../../../src/features/doses/limits/intakeTime';
 import { setTimeZone } from '../../setup/timeZone';
+import { createBackupText, restoreOnNewDevice } from '../../support/backupHelpers';
 import { buildSchedule, parseLocalTime } from '../../support/builders';
 import { startWithSchedules } from '../../support/startWithSchedules';
 
@@ -190,4 +192,15 @@ it('snoozes for the full length in the hour that daylight saving repeats', async
 
   const [dose] = await app.listNextDoses(1);
   expect(dose.dueAt).toBe(parseLocalTime('2027-11-07T01:25-05:00'));
+});
+
+it('reports the unknown doses of a day between a backup and its restore', async () => {
+  const backupText = await createBackupText(await startWithSchedules([buildSchedule()]));
+
+  const app = await restoreOnNewDevice(backupText, '2027-03-04 06:00');
+
+  expect(await getDayOverview(app.services, '2027-03-02')).toMatchObject({
+    doses: [],
+    hasUnknownDoses: true,
+  });
 });

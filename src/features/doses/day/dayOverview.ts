@@ -16,7 +16,6 @@ import {
   EARLY_TAKE_WINDOW_MS,
   getHalfwayAt,
   getMissedAt,
-  HISTORY_STATES,
   isRequired,
   type NamedDose,
   type ProjectedDose,
@@ -39,6 +38,8 @@ export type DayOverview = {
   unscheduledDoses: NamedDose[];
   /** The pending doses that are reminded first, on any date. */
   nextDoses: ProjectedDose[];
+  /** True when doses of `date` elapsed between a backup and its restore. */
+  hasUnknownDoses: boolean;
   missedYesterdayCount: number;
   asNeededSummaries: AsNeededSummary[];
   /** Active and archived, sorted by name. */
@@ -81,10 +82,11 @@ export const getDayOverview = async (
   const allFacts = await loadDoseFacts(database, now);
   allFacts.sort((first, second) => compareByName(first.medication, second.medication));
   const medications = allFacts.map(facts => facts.medication);
-  const history = await selectNamedDoses(database)
+  const storedDoses = await selectNamedDoses(database)
     .where('date', '=', date)
-    .where('state', 'in', HISTORY_STATES)
+    .where('state', '!=', 'pending')
     .execute();
+  const [unknownDoses, history] = partition(storedDoses, dose => dose.state === 'unknown');
   const syncState = await database.selectFrom('syncState').selectAll().executeTakeFirstOrThrow();
 
   const end = getStartOfNextDate(date > today ? date : today) + EARLY_TAKE_WINDOW_MS;
@@ -114,6 +116,7 @@ export const getDayOverview = async (
     doses: uniqBy(doses, dose => dose.id).sort(compareDoses),
     unscheduledDoses: unscheduledDoses.sort(compareDoses),
     nextDoses: remindedDoses.filter(dose => dose.dueAt === nextDueAt).sort(compareDoses),
+    hasUnknownDoses: unknownDoses.length > 0,
     missedYesterdayCount: allFacts
       .flatMap(facts => [...facts.outcomeById.values()])
       .filter(dose => dose.date === yesterday && dose.state === 'missed').length,

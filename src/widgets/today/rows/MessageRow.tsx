@@ -11,6 +11,7 @@ import type { CardRowOf } from '../dayItems';
 
 const MESSAGE_AVATARS = {
   noDoses: { icon: CalendarOff, color: 'neutral' },
+  unknownDoses: { icon: CalendarOff, color: 'neutral' },
   noDosesToday: { icon: HeartPulse, color: 'magenta' },
   allLogged: { icon: CalendarCheck, color: 'green' },
 } as const;
