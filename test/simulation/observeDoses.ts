@@ -20,9 +20,14 @@ const createObservation = (state: SimulationState, rows: DoseRow[], start: numbe
   const period = { start: getStartOfMinute(Math.min(start, now)), end: now + STORED_DURATION_MS };
   const doses = rows.map(row => {
     const key = `${row.id} ${row.scheduledAt}`;
-    const { listedSince = now, isMisdated = false } = knownDoseByKey.get(key) ?? {};
+    const {
+      listedSince = now,
+      isMisdated = false,
+      wasOptional = false,
+    } = knownDoseByKey.get(key) ?? {};
     const dose = Object.assign(row, {
       listedSince,
+      wasOptional: row.actedAt === null ? row.isOptional === 1 : wasOptional,
       isMisdated: isMisdated || Number(row.actedAt) > now,
     });
     knownDoseByKey.set(key, dose);

@@ -1,4 +1,4 @@
-import type { Database, MedicationRow } from '../../shared/database/schema';
+import type { Database, MedicationRow, ZoneChangeRow } from '../../shared/database/schema';
 import type { DataServices } from '../../shared/services/services';
 import { getUtcOffsetMinutes } from '../../shared/time/utcOffset';
 import { truncateToMinute } from '../../shared/time/wallTime';
@@ -6,9 +6,10 @@ import type { Medication } from '../medications/medication';
 import { updateMedicationRow } from '../medications/medicationCommands';
 import { getMedicationRow } from '../medications/medicationQueries';
 import { isRequired, MISSED_TIMEOUT_MS } from './dose';
-import type { DoseFacts } from './projection/doseFacts';
+import { insertNewDoses } from './doseRows';
+import { MAX_ZONE_SHIFT_MS, type DoseFacts } from './projection/doseFacts';
 import { getDoseFacts } from './projection/loadDoseFacts';
-import { projectDoses } from './projection/projectDoses';
+import { projectDoses, projectTimeline } from './projection/projectDoses';
 
 export type Zone = { timeZone: string; utcOffsetMinutes: number };
 
@@ -52,6 +53,21 @@ export const setHomeZone = async (
   await updateMedicationRow(transaction, medication.id, toHomeColumns(homeZone));
 };
 
+/** Stores the misses again that a deleted zone change at `changedAt` had replaced. */
+const restoreReplacedMisses = async (
+  transaction: Database,
+  { medicationId, changedAt }: ZoneChangeRow,
+  now: number,
+) => {
+  const syncedAt = changedAt - MAX_ZONE_SHIFT_MS;
+  const facts = await getDoseFacts(transaction, now, medicationId);
+  const misses = projectTimeline({ ...facts, syncedAt }, now, { end: now }).filter(
+    ({ id, state, scheduledAt }) =>
+      state === 'missed' && scheduledAt > syncedAt && !facts.outcomeById.has(id),
+  );
+  await insertNewDoses(transaction, misses);
+};
+
 /** Returns the doses of a medication to the UTC offset that its last zone change left. */
 export const keepHomeTime = (services: DataServices, medicationId: string): Promise<void> =>
   services.database.transaction().execute(async transaction => {
@@ -74,6 +90,7 @@ export const keepHomeTime = (services: DataServices, medicationId: string): Prom
     } else {
       await transaction.deleteFrom('zoneChange').where('id', '=', change.id).execute();
       await updateMedicationRow(transaction, medicationId, toHomeColumns(homeZone));
+      await restoreReplacedMisses(transaction, change, now);
     }
   });
 

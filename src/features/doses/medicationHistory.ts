@@ -106,9 +106,10 @@ export const getHistorySummary = async (
     return null;
   }
   const recentRange = getTrailingRange(toCalendarDate(clock.getNow()), RECENT_DAY_COUNT);
+  const lastIntake = await findLastIntake(services, medicationId);
   const recentDoses = await listStoredDoses(database, medicationId, recentRange);
   return {
-    lastIntake: await findLastIntake(services, medicationId),
+    lastIntake,
     recentDoses: recentDoses.filter(dose => dose.state !== 'unknown'),
     periods,
   };

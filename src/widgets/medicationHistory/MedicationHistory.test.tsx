@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createBackupText, restoreBackupText } from '../../../test/support/backupHelpers';
 import { pressMenuRow, renderMedicationList } from '../../../test/support/medicationListActions';
 import { pressControl, runAndRender } from '../../../test/support/renderApp';
 import { pauseMedication } from '../../features/prescriptions/pauseCommands';

@@ -155,3 +155,14 @@ it('keeps the amount of a due dose whose instant another schedule has in the new
 
   expect(await app.listNextDoses(1)).toMatchObject([{ amount: 2, date: '2027-03-01' }]);
 });
+
+it('brings back the miss of a course that the journey had replaced when home time is kept', async () => {
+  setTimeZone('America/New_York');
+  const app = await startWithSchedules([buildSchedule({ totalDoseCount: 5 })]);
+  await app.advanceClock('10:30');
+  await app.changeTimeZone('America/Los_Angeles');
+
+  await app.runCommand(keepHomeTime, app.medication.id);
+
+  expect(await app.listDoseTimes('missed')).toEqual(['2027-03-01 05:00']);
+});

@@ -171,3 +171,14 @@ it('changes nothing in a second sync', async () => {
 
   expect(await app.countWriteCalls(() => app.runtime.syncAppState())).toBe(0);
 });
+
+it('moves the request to open the app first when an interrupted sync shortens the queue', async () => {
+  const app = await startReminderApp({ platform: 'ios' });
+  app.notifier.failCalls({ method: 'schedule', skipCount: 20 });
+
+  await app.addMedication({ name: 'Ramipril', schedules: [buildSchedule({ times: ['20:00'] })] });
+
+  const [requestTime] = app.listScheduledTimes('queueExhausted');
+  const lastReminderTime = app.listScheduledTimes('reminder').at(-1);
+  expect(parseLocalTime(requestTime)).toBeLessThan(parseLocalTime(lastReminderTime));
+});

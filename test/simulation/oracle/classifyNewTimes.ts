@@ -48,7 +48,9 @@ export const listAskedDoses = (
   return medication.doses.filter(
     dose =>
       (isLogged(dose) && Number(dose.actedAt) <= start && !isLoggedAhead(dose)) ||
-      ((dose.scheduledAt < start || dose.scheduledAt === savedAt) && !isMissed(dose)),
+      ((dose.scheduledAt < start || dose.scheduledAt === savedAt) &&
+        !dose.wasOptional &&
+        !isMissed(dose)),
   );
 };
 

@@ -1,20 +1,16 @@
-import {
-  millisecondsInDay,
-  millisecondsInHour,
-  millisecondsInMinute,
-  millisecondsInWeek,
-} from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour, millisecondsInWeek } from 'date-fns/constants';
 import { countBy, sortBy } from 'es-toolkit';
 
 import type { DoseStatus, ClassifiedDose } from './classifyNewTimes';
 import { applyChange } from './continuation';
-import { getDueTime, MISSED_TIMEOUT_MS, type DueTime } from './dueTimes';
-import { getDayNumber, getStartOfMinute } from './localTime';
-import { countsFromLastDose, isInPeriod, isLogged } from './model';
+import { getDueTime, type DueTime } from './dueTimes';
+import { getStartOfMinute } from './localTime';
+import { isInPeriod, isLogged } from './model';
 import type { ObservedMedication, Period, ScheduledDose } from './model';
-import { isDisplaced, listOccurrences } from './occurrences';
+import { listOccurrences } from './occurrences';
 import { pairByInstant } from './pairByInstant';
-import { getVersionAt } from './timeline';
+import { applyPauses } from './pauses';
+import { applyWrongClocks, isAmbiguous } from './repeatedHours';
 import { getGapBounds } from './usualGaps';
 
 /** A dose of the oracle, with the dose that the app lists at its instant. */
@@ -44,89 +40,6 @@ const listRegimenDoses = (medication: ObservedMedication, period: Period) => {
   }
   return doses;
 };
-
-/** Returns `allowed` when the result depends on the zone of the date, or on a wait for the gap. */
-export const getPauseStatus = (
-  { pauses, segments, deviceZone }: ObservedMedication,
-  { at, dueAt, listedDose, schedule }: Pick<ExpectedDose, 'at' | 'dueAt'> & Partial<ExpectedDose>,
-): DoseStatus => {
-  if (pauses.length === 0) {
-    return 'required';
-  }
-  const isPaused = (dayNumber: number, missedAt: number) =>
-    pauses.some(
-      ({ isArchive, savedAt, firstDay, lastDay, resumedAt }) =>
-        missedAt <= resumedAt &&
-        (isArchive
-          ? dueAt + MISSED_TIMEOUT_MS > savedAt
-          : dayNumber >= firstDay && dayNumber <= lastDay),
-    );
-  const recentSegments = segments.filter(
-    ({ start }, index) =>
-      start <= at + millisecondsInMinute &&
-      (segments[index + 1]?.start ?? Infinity) > at - millisecondsInDay,
-  );
-  const days = [...recentSegments.map(({ zone }) => zone), deviceZone].map(zone =>
-    getDayNumber(at, zone),
-  );
-  const results = days
-    .flatMap(day => [day, Math.max(day, schedule?.firstDay ?? day)])
-    .flatMap(day =>
-      [dueAt, listedDose?.snoozedUntil ?? at].map(instant =>
-        isPaused(day, instant + MISSED_TIMEOUT_MS),
-      ),
-    );
-  if (results.every(Boolean)) {
-    return 'forbidden';
-  }
-  return results.some(Boolean) ? 'allowed' : 'required';
-};
-
-const applyPauses = (medication: ObservedMedication, dose: ExpectedDose): ExpectedDose => {
-  const status = getPauseStatus(medication, dose);
-  return status === 'required' || dose.status === 'forbidden'
-    ? dose
-    : { ...dose, status, reason: 'pause' };
-};
-
-/**
- * Hours that a clock change repeats can hold two sets of entries, and the rules do not say from
- * which one an edit or a journey continues. Returns true when `at` is near such hours.
- */
-const isNearRepeatedHours = (medication: ObservedMedication, at: number) => {
-  const { doses, segments, redatedPeriods } = medication;
-  if (segments.length === 1 && !doses.some(dose => isDisplaced(medication, dose))) {
-    return false;
-  }
-  const marginMs =
-    Math.max(...segments.map(segment => getGapBounds(segment).longestMs)) + millisecondsInDay;
-  const periods = [
-    ...redatedPeriods,
-    ...doses
-      .filter(dose => dose.isMisdated)
-      .map(({ scheduledAt }) => ({ start: scheduledAt, end: scheduledAt })),
-  ];
-  return periods.some(({ start, end }) => at > start - marginMs && at < end + marginMs);
-};
-
-/** Near repeated hours, any time of the old or the new regimen is allowed. */
-const applyWrongClocks = (medication: ObservedMedication, dose: ExpectedDose): ExpectedDose => {
-  const isDisputed = dose.listedDose
-    ? dose.status === 'forbidden' && dose.reason === 'continuation'
-    : dose.status === 'required';
-  return isDisputed && isNearRepeatedHours(medication, dose.at)
-    ? { ...dose, status: 'allowed' }
-    : dose;
-};
-
-/** Near repeated hours, an interval from the last dose can count from either set of entries. */
-const hasAmbiguousSeries = (
-  medication: ObservedMedication,
-  { scheduleId, scheduledAt }: ScheduledDose,
-) =>
-  getVersionAt(medication.segments, scheduledAt).regimen.schedules.some(
-    schedule => schedule.id === scheduleId && countsFromLastDose(schedule),
-  ) && isNearRepeatedHours(medication, scheduledAt);
 
 /** Forbids the doses after the count of their course. */
 const limitCourses = (medication: ObservedMedication, doses: ExpectedDose[], period: Period) => {
@@ -198,6 +111,6 @@ export const matchDoses = (medication: ObservedMedication, period: Period) => {
     expectedDoses: limitCourses(medication, sortBy(doses, ['at']), fullPeriod),
     unexpectedDoses: onlySecond
       .map(({ listedDose }) => listedDose)
-      .filter(dose => !hasAmbiguousSeries(medication, dose)),
+      .filter(dose => !isAmbiguous(medication, dose)),
   };
 };

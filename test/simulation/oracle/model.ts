@@ -112,9 +112,11 @@ export type ListedDose = {
   listedSince: number;
   /** The clock has gone back to before the answer. */
   isMisdated: boolean;
+  /** The dose was optional before it was logged. */
+  wasOptional: boolean;
 };
 
-export type DoseRow = Omit<ListedDose, 'listedSince' | 'isMisdated'>;
+export type DoseRow = Omit<ListedDose, 'listedSince' | 'isMisdated' | 'wasOptional'>;
 
 export type ScheduledDose = ListedDose & { scheduledAt: number };
 

@@ -11,7 +11,14 @@ import {
   type Zone,
 } from './localTime';
 import { countsFromLastDose, isInPeriod, isLogged } from './model';
-import type { IntervalSchedule, ObservedMedication, Period, ScheduleModel, Segment, ScheduledDose } from './model';
+import type {
+  IntervalSchedule,
+  ObservedMedication,
+  Period,
+  ScheduleModel,
+  Segment,
+  ScheduledDose,
+} from './model';
 import { getDosage, isHourInterval, isRunningAt, listRecurringInstants } from './recurrence';
 import { getVersionAt } from './timeline';
 
@@ -35,30 +42,41 @@ const addInterval = (schedule: IntervalSchedule, instant: number, zone: Zone) =>
 
 /**
  * Returns the next time of an interval in days, given the time `at` that follows from its last
- * listed dose. A change near it can have replaced a missed dose with a time on a neighbouring day.
+ * listed dose. A change can have replaced a recent miss with the nearest new time of day.
  */
-const selectDoseDay = (
+const selectNextTime = (
   { doses, segments }: ObservedMedication,
-  schedule: IntervalSchedule,
-  { at, start, zone }: Pick<Segment, 'start' | 'zone'> & { at: number },
+  { id, intervalHours, times: [time] }: IntervalSchedule,
+  {
+    at,
+    lastDoseAt,
+    start,
+    zone,
+  }: Pick<Segment, 'start' | 'zone'> & { at: number; lastDoseAt: number },
 ) => {
-  const { id, intervalHours, times } = schedule;
-  const isNearChange = windowed(segments, 2).some(
-    ([previous, segment]) =>
-      segment.start <= start &&
-      Math.abs(segment.start - at) < 2 * millisecondsInDay &&
-      (segment.cause === 'journey' ||
-        previous.regimen.schedules.some(old => old.id === id && old.times[0] !== times[0])),
-  );
+  const canReplaceMiss = ([previous, segment]: Segment[]) => {
+    const old = previous.regimen.schedules.find(schedule => schedule.id === id);
+    return (
+      old?.type === 'interval' &&
+      isInPeriod(segment.start, { start: lastDoseAt, end: start + 1 }) &&
+      (segment.cause === 'journey' || old.times[0] !== time) &&
+      (Math.abs(segment.start - at) < 2 * millisecondsInDay ||
+        old.intervalHours !== intervalHours ||
+        !old.countsFromLastDose)
+    );
+  };
+  const changedAt = windowed(segments, 2).findLast(canReplaceMiss)?.[1].start;
   const nextDose = doses.find(dose => dose.scheduleId === id && dose.scheduledAt > start);
-  if (!isNearChange || !nextDose) {
+  if (!changedAt || !nextDose) {
     return at;
   }
-  const day = getDayNumber(at, zone);
-  const listedDay = [day, day - 1, day + 1].find(
-    each => (getDayNumber(nextDose.scheduledAt, zone) - each) % (intervalHours / 24) === 0,
+  const nearestDay = getNearestDay(time, changedAt, zone);
+  const day = [getDayNumber(at, zone), nearestDay, nearestDay - 1].find(
+    each =>
+      toInstant(each, time, zone) > lastDoseAt &&
+      (getDayNumber(nextDose.scheduledAt, zone) - each) % (intervalHours / 24) === 0,
   );
-  return toInstant(listedDay ?? day, times[0], zone);
+  return day ? toInstant(day, time, zone) : at;
 };
 
 /** Each dose follows the intake of the one before, or its time when it was not taken. */
@@ -93,12 +111,10 @@ const listInstantsFromLastDose = (
       instants.push(dose.scheduledAt);
       fixedDoses.shift();
     } else {
-      const mayBeMoved = !isHourInterval(schedule) && lastDoseAt < start;
-      const movedAt = mayBeMoved
-        ? selectDoseDay(medication, schedule, { at: nextAt, start, zone })
-        : nextAt;
-      // The time that replaces a miss is within half a day of it.
-      lastDoseAt = movedAt < start + millisecondsInDay / 2 ? movedAt : nextAt;
+      lastDoseAt =
+        isHourInterval(schedule) || lastDoseAt >= start
+          ? nextAt
+          : selectNextTime(medication, schedule, { at: nextAt, lastDoseAt, start, zone });
       instants.push(lastDoseAt);
     }
     nextAt = addInterval(schedule, lastDoseAt, zone);

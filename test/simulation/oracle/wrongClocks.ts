@@ -4,7 +4,7 @@ import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
 import { clone, uniq } from 'es-toolkit';
 
 import type { Observation, SimulationState } from '../simulationState';
-import { isInPeriod, type DoseRow, type MedicationModel } from './model';
+import { isInPeriod, type DoseRow, type MedicationModel, type RegimenVersion } from './model';
 import { updateTimeline } from './timeline';
 
 /** The clock went back from `fromAt` to `toAt`. `before` and `models` hold the state until then. */
@@ -22,29 +22,41 @@ const listEntryInstants = ({ regimens, zones, pauses }: MedicationModel) => [
 ];
 
 /** Dates the entries of the time that `rollback` repeats just before `target`, in their order. */
-const redateEntries = (medication: MedicationModel, { fromAt, toAt }: Rollback, target: number) => {
-  const latestFirst = uniq([
+const redateEntries = (
+  medications: MedicationModel[],
+  { fromAt, toAt }: Rollback,
+  target: number,
+) => {
+  // A change that was saved earlier for a later day keeps that day, unless an edit followed it.
+  const keepsDay = (version: RegimenVersion, { regimens }: MedicationModel) =>
+    version.savedAt < toAt && version === regimens.at(-1);
+  const instants = medications.flatMap(medication => [
     ...listEntryInstants(medication),
-    ...medication.regimens.map(({ start }) => start),
-  ])
+    ...medication.regimens
+      .filter(version => !keepsDay(version, medication))
+      .map(({ start }) => start),
+  ]);
+  const latestFirst = uniq(instants)
     .filter(instant => instant >= toAt && instant <= fromAt)
     .sort((first, second) => second - first);
   const redate = (instant: number) =>
     latestFirst.includes(instant) ? target - latestFirst.indexOf(instant) : instant;
-  medication.pauses = medication.pauses.map(pause => ({
-    ...pause,
-    savedAt: redate(pause.savedAt),
-    resumedAt: redate(pause.resumedAt),
-  }));
-  updateTimeline(medication, {
-    zones: medication.zones.map(version => ({ ...version, start: redate(version.start) })),
-    // A change that was saved earlier for a later day keeps that day, unless an edit followed it.
-    regimens: medication.regimens.map((version, index, versions) =>
-      version.savedAt < toAt && index === versions.length - 1
-        ? version
-        : { ...version, start: redate(version.start), savedAt: redate(version.savedAt) },
-    ),
-  });
+
+  for (const medication of medications) {
+    medication.pauses = medication.pauses.map(pause => ({
+      ...pause,
+      savedAt: redate(pause.savedAt),
+      resumedAt: redate(pause.resumedAt),
+    }));
+    updateTimeline(medication, {
+      zones: medication.zones.map(version => ({ ...version, start: redate(version.start) })),
+      regimens: medication.regimens.map(version =>
+        keepsDay(version, medication)
+          ? version
+          : { ...version, start: redate(version.start), savedAt: redate(version.savedAt) },
+      ),
+    });
+  }
 };
 
 /** Gives the entries of `medication` that `original` also has their dates there. */
@@ -74,16 +86,14 @@ const hasEntryAfter = (
   { fromAt, toAt }: Rollback,
 ) =>
   [
-    ...medications
-      .filter(({ isDeleted }) => !isDeleted)
-      .flatMap(listEntryInstants)
-      .filter(instant => instant <= fromAt),
+    ...medications.flatMap(listEntryInstants).filter(instant => instant <= fromAt),
     ...rows.map(({ actedAt }) => Number(actedAt)),
   ].some(instant => instant > toAt);
 
 /** Updates the model for the current clock reading. Returns the rollback that it undoes, if any. */
 export const recordClockChange = (state: SimulationState, rows: DoseRow[]) => {
-  const { clock, medications, rollbacks } = state;
+  const { clock, rollbacks } = state;
+  const medications = state.medications.filter(({ isDeleted }) => !isDeleted);
   const now = clock.getNow();
   let before = state.observation;
   let voidFrom = Infinity;
@@ -102,7 +112,9 @@ export const recordClockChange = (state: SimulationState, rows: DoseRow[]) => {
         if (medication.segments.slice(1).some(({ start }) => isInPeriod(start, period))) {
           medication.redatedPeriods = [...medication.redatedPeriods, period];
         }
-        redateEntries(medication, rollback, before.at);
+      }
+      redateEntries(medications, rollback, before.at);
+      for (const medication of medications) {
         restoreDates(
           medication,
           rollback.models.find(({ id }) => id === medication.id) ?? medication,
@@ -121,17 +133,14 @@ export const recordClockChange = (state: SimulationState, rows: DoseRow[]) => {
     // After a crash, an entry can be later than the last observation.
     const fromAt = Math.max(
       before.at,
-      ...medications
-        .filter(({ isDeleted }) => !isDeleted)
-        .flatMap(listEntryInstants)
-        .filter(Number.isFinite),
+      ...medications.flatMap(listEntryInstants).filter(Number.isFinite),
     );
     const rollback = { before, models: medications.map(clone), fromAt, toAt: now };
     // Without an entry of the user, nothing shows that the time after `now` has really passed.
     if (hasEntryAfter(medications, rows, rollback)) {
       rollbacks.push(rollback);
     }
-    medications.forEach(medication => redateEntries(medication, rollback, now));
+    redateEntries(medications, rollback, now);
   }
   return undoneRollback;
 };

@@ -3,8 +3,8 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { isEqual } from 'es-toolkit';
 
 import { MISSED_TIMEOUT_MS } from '../oracle/dueTimes';
-import { getPauseStatus } from '../oracle/expectedDoses';
 import { getStatus, isLogged, type ListedDose, type ScheduledDose } from '../oracle/model';
+import { getPauseStatus } from '../oracle/pauses';
 import { getGapBounds } from '../oracle/usualGaps';
 import type { Observation, SimulationState } from '../simulationState';
 import { canForecastChange } from './stableForecast';

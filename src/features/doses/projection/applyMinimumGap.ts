@@ -3,14 +3,20 @@ import { getMinGapMs } from '../../medications/regimen';
 import { hasSlack } from '../../schedules/doseFrequency';
 import { getMissedAt, type DoseTiming } from '../dose';
 import type { Intake } from '../limits/intake';
-import { isAnswered, type DoseSlot } from './doseSlot';
+import type { DoseFacts } from './doseFacts';
+import { isAnswered, wasNeverAsked, type DoseSlot } from './doseSlot';
 
 type GapTiming = Pick<DoseTiming, 'dueAt' | 'gapEndsAt' | 'isReminded'>;
 
 const canWait = ({ limitSegment, wallTime, usualGapMs }: DoseSlot, minGapMs: number): boolean =>
   hasSlack(minGapMs, { dailyCount: limitSegment.frequency.getDailyCount(wallTime), usualGapMs });
 
-const getGapTiming = (slot: DoseSlot, nextDoseAt: number | null, intakes: Intake[]): GapTiming => {
+/** A null `nextDoseAt` gives the longest wait. */
+export const getGapTiming = (
+  slot: DoseSlot,
+  nextDoseAt: number | null,
+  intakes: Intake[],
+): GapTiming => {
   const { scheduledAt, snoozedUntil } = slot;
   const minGapMs = getMinGapMs(slot.limitSegment.regimen);
   const usualDueAt = Math.max(scheduledAt, snoozedUntil ?? scheduledAt);
@@ -37,11 +43,11 @@ const getGapTiming = (slot: DoseSlot, nextDoseAt: number | null, intakes: Intake
 
 /**
  * Sets `nextDoseAt` of each of `slots`, which are in time order, and makes those inside the minimum
- * gap after one of `intakes` wait for its end.
+ * gap after an intake wait for its end.
  */
-export const applyMinimumGap = (slots: DoseSlot[], intakes: Intake[]): DoseSlot[] => {
+export const applyMinimumGap = (slots: DoseSlot[], facts: DoseFacts): DoseSlot[] => {
   const doseTimes = slots
-    .filter(slot => !slot.isOptional || isAnswered(slot))
+    .filter(slot => isAnswered(slot) || (!slot.isOptional && !wasNeverAsked(slot, facts)))
     .map(slot => slot.scheduledAt);
   let nextIndex = 0;
   return slots.map(slot => {
@@ -49,6 +55,6 @@ export const applyMinimumGap = (slots: DoseSlot[], intakes: Intake[]): DoseSlot[
       nextIndex++;
     }
     const nextDoseAt = doseTimes[nextIndex] ?? null;
-    return { ...slot, nextDoseAt, ...getGapTiming(slot, nextDoseAt, intakes) };
+    return { ...slot, nextDoseAt, ...getGapTiming(slot, nextDoseAt, facts.intakes) };
   });
 };

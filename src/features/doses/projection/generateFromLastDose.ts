@@ -1,83 +1,18 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { isEqual, remove, unionBy } from 'es-toolkit';
+import { remove } from 'es-toolkit';
 
-import { toWallTime, truncateToMinute } from '../../../shared/time/wallTime';
+import { toWallTime } from '../../../shared/time/wallTime';
 import { createDayPattern } from '../../schedules/dayPattern';
 import {
   addIntervals,
-  compareByScheduledAt,
   generateOccurrences,
   type Occurrence,
 } from '../../schedules/generateOccurrences';
-import { getPeriodMs, hasSameStart, type IntervalSchedule } from '../../schedules/schedule';
+import { getPeriodMs } from '../../schedules/schedule';
 import { getMissedAt } from '../dose';
-import { isRevisableMiss, type DoseFacts } from './doseFacts';
-import { findPause, isAnswered, wasAnsweredOrDue, type DoseSlot } from './doseSlot';
+import type { DoseFacts } from './doseFacts';
 import type { Segment } from './segments';
-
-type SeriesInput = { schedule: IntervalSchedule; previousSlots: DoseSlot[]; now: number };
-
-type FixedDose = { id: string; scheduledAt: number };
-
-/** Returns the first change from the end of `segment` on that can move the doses of `schedule`. */
-const getSeriesEndAt = (
-  { regimens, zoneChanges }: DoseFacts,
-  { endAt }: Segment,
-  schedule: IntervalSchedule,
-): number => {
-  const edit = regimens.find(
-    ({ effectiveFrom, schedules }) =>
-      effectiveFrom >= endAt && !schedules.some(other => isEqual(other, schedule)),
-  );
-  const zoneChange = zoneChanges.find(
-    ({ changedAt }) => changedAt >= endAt && schedule.type === 'dayInterval',
-  );
-  return Math.min(edit?.effectiveFrom ?? Infinity, zoneChange?.changedAt ?? Infinity);
-};
-
-/**
- * Returns, in time order, the doses that keep their id and time. The misses since the last change
- * are not among them while they are recent, because a corrected intake moves the doses after it.
- */
-const listFixedDoses = (
-  facts: DoseFacts,
-  scheduleId: string,
-  { pastSlots, endAt }: { pastSlots: DoseSlot[]; endAt: number },
-): FixedDose[] => {
-  const outcomes = [...facts.outcomeById.values()].filter(
-    outcome =>
-      outcome.scheduleId === scheduleId &&
-      !isRevisableMiss(outcome, facts) &&
-      (outcome.scheduledAt < truncateToMinute(endAt) || (outcome.actedAt ?? Infinity) < endAt),
-  );
-  return unionBy<FixedDose, string>(outcomes, pastSlots, dose => dose.id).sort(
-    compareByScheduledAt,
-  );
-};
-
-/** Returns the minutes of the intakes of a schedule by dose id, in time order. */
-const listIntakeTimes = ({ outcomeById, intakes }: DoseFacts, scheduleId: string, now: number) => {
-  const takenDoses = [...outcomeById.values()].filter(outcome => outcome.state === 'taken');
-  const entries = [...takenDoses, ...intakes]
-    .filter(dose => dose.scheduleId === scheduleId && Number(dose.actedAt) <= now)
-    .map(dose => [dose.id, truncateToMinute(Number(dose.actedAt))] as const);
-  return new Map(entries.sort(([, firstAt], [, secondAt]) => firstAt - secondAt));
-};
-
-/** Returns true when the change is the first to give the schedule of `slot` another time of day. */
-const isMoved = (
-  slot: DoseSlot,
-  { zoneChanges }: DoseFacts,
-  { segment, schedule }: { segment: Segment; schedule: IntervalSchedule },
-): boolean => {
-  if (schedule.type !== 'dayInterval' || slot.schedule.type !== 'dayInterval') {
-    return false;
-  }
-  const firstZoneChange = zoneChanges.find(({ changedAt }) => changedAt >= slot.segment.endAt);
-  return segment.cause === 'zoneChange'
-    ? firstZoneChange?.id === segment.zoneChangeId
-    : slot.schedule.time !== schedule.time;
-};
+import { getSeriesHistory, type FixedDose, type SeriesInput } from './seriesHistory';
 
 /**
  * Yields the doses of an interval in which each one follows the last intake. A dose that was not
@@ -86,10 +21,10 @@ const isMoved = (
 export function* generateFromLastDose(
   facts: DoseFacts,
   segment: Segment,
-  { schedule, previousSlots, now }: SeriesInput,
+  input: SeriesInput,
 ): Iterable<Occurrence & { id?: string }> {
   const { startAt, scheduleOffsetMinutes: offsetMinutes } = segment;
-  const endAt = getSeriesEndAt(facts, segment, schedule);
+  const { schedule } = input;
   const halfIntervalMs = getPeriodMs(schedule) / 2;
   const endWallTime = (createDayPattern(schedule).lastDay + 1) * millisecondsInDay;
   const [firstOccurrence] = generateOccurrences(schedule, 0, offsetMinutes);
@@ -97,29 +32,12 @@ export function* generateFromLastDose(
     return;
   }
 
-  const pastSlots = previousSlots
-    .filter(slot => !findPause(facts.pauses, slot))
-    .filter(slot => slot.schedule.id === schedule.id && hasSameStart(slot.schedule, schedule))
-    .filter(
-      slot => wasAnsweredOrDue(slot, segment) || (!slot.isOptional && slot.scheduledAt < startAt),
-    );
-  const lastAskedAt =
-    previousSlots.findLast(slot => wasAnsweredOrDue(slot, segment))?.scheduledAt ?? -Infinity;
-  const movedMiss = pastSlots
-    .slice(-1)
-    .find(
-      slot =>
-        !isAnswered(slot) &&
-        slot.scheduledAt > lastAskedAt &&
-        isMoved(slot, facts, { segment, schedule }),
-    );
+  const { intakeAtByDoseId, movedMiss, ...history } = getSeriesHistory(facts, segment, input);
   // A dose shortly before the first one stands for it when it is logged, or has only been moved.
-  const fixedDoses = listFixedDoses(facts, schedule.id, { pastSlots, endAt }).filter(dose => {
+  const fixedDoses = history.fixedDoses.filter(dose => {
     const canPrecede = schedule.type === 'dayInterval' || facts.outcomeById.get(dose.id)?.actedAt;
     return dose.scheduledAt >= firstOccurrence.scheduledAt - (canPrecede ? halfIntervalMs : 0);
   });
-  const intakeAtByDoseId = listIntakeTimes(facts, schedule.id, Math.min(now, endAt - 1));
-
   const toOccurrence = ({ id, scheduledAt }: FixedDose) => ({
     id,
     scheduledAt,

@@ -1,9 +1,9 @@
 import { countBy } from 'es-toolkit';
 
 import { truncateToMinute } from '../../../shared/time/wallTime';
-import { getMinGapMs } from '../../medications/regimen';
 import { countsFromLastDose } from '../../schedules/schedule';
 import { getMissedAt } from '../dose';
+import { getGapTiming } from './applyMinimumGap';
 import { isRevisableMiss, type DoseFacts } from './doseFacts';
 import { wasNeverAsked, type DoseSlot } from './doseSlot';
 
@@ -23,18 +23,20 @@ const countLaterOutcomes = (slots: DoseSlot[], facts: DoseFacts, endAt: number) 
  * Returns true for a time of a course that had elapsed at the last sync, which recorded no miss. The
  * course had ended then, so a correction that extends it adds a coming dose instead.
  */
-const elapsedAfterCourse = (
+const hasElapsedAfterCourse = (
   slot: DoseSlot,
   { intakes, snoozedUntilByDoseId, syncedAt }: DoseFacts,
 ): boolean => {
-  const { id, outcome, isOptional, schedule, limitSegment, scheduledAt } = slot;
+  const { id, outcome, isOptional, schedule } = slot;
   if (schedule.totalDoseCount === null || countsFromLastDose(schedule)) {
     return false;
   }
-  const gapEndsAt = (intakes.at(-1)?.actedAt ?? 0) + getMinGapMs(limitSegment.regimen);
-  const dueAt = limitSegment.regimen.minGapHours ? Math.max(scheduledAt, gapEndsAt) : scheduledAt;
+
   return (
-    !outcome && !isOptional && !snoozedUntilByDoseId.has(id) && getMissedAt({ dueAt }) <= syncedAt
+    !outcome &&
+    !isOptional &&
+    !snoozedUntilByDoseId.has(id) &&
+    getMissedAt(getGapTiming(slot, null, intakes)) <= syncedAt
   );
 };
 
@@ -52,7 +54,7 @@ export const limitCourses = (slots: DoseSlot[], facts: DoseFacts, endAt: number)
     if (slot.outcome && !isRevisableMiss(slot.outcome, facts)) {
       return true;
     }
-    if (endAt > facts.syncedAt && elapsedAfterCourse(slot, facts)) {
+    if (endAt > facts.syncedAt && hasElapsedAfterCourse(slot, facts)) {
       return false;
     }
     const { id, startDate, totalDoseCount, addedDoseCount } = slot.schedule;

@@ -96,7 +96,7 @@ export const projectSlots = (
     const isActive = (slot: DoseSlot) => !findPause(pauses, slot);
     const courseSlots = limitCourses(joinedSlots.filter(isActive), facts, segment.endAt);
     // Waiting for the gap can keep a dose pending until its medication is archived.
-    const slots = applyMinimumGap(courseSlots, facts.intakes).filter(isActive);
+    const slots = applyMinimumGap(courseSlots, facts).filter(isActive);
 
     const omittedSlots = differenceBy(generatedSlots, joinedSlots, slot => slot.scheduledAt);
     previous = { segment, generatedSlots, omittedSlots, slots };

@@ -1,11 +1,15 @@
 import { millisecondsInHour, millisecondsInSecond } from 'date-fns/constants';
-import { uniq } from 'es-toolkit';
-import { sql } from 'kysely';
 
 import type { ClockRollbackRow, Database } from '../../../shared/database/schema';
 import { LOGGED_STATES, MISSED_TIMEOUT_MS, type Dose } from '../dose';
 import { insertNewDoses } from '../doseRows';
 import { MAX_ZONE_SHIFT_MS } from '../projection/doseFacts';
+import {
+  getLastSavedAt,
+  shiftInstants,
+  writeInstants,
+  type ShiftedInstant,
+} from './actionInstants';
 
 // When the clock goes back, either the old or the new time is wrong. The sync trusts the new one,
 // and records what that changes. If the clock later jumps to the old time again, it was the new
@@ -14,81 +18,12 @@ import { MAX_ZONE_SHIFT_MS } from '../projection/doseFacts';
 /** A user who sets the clock by hand can miss the right time by this much. */
 const CORRECTION_TOLERANCE_MS = millisecondsInHour;
 
-/** The instants that date a user's action. */
-const ACTION_INSTANTS = [
-  { table: 'regimen', column: 'effectiveFrom' },
-  { table: 'regimen', column: 'savedAt' },
-  { table: 'regimen', column: 'trackedFrom' },
-  { table: 'pause', column: 'savedAt' },
-  { table: 'pause', column: 'resumedAt' },
-  { table: 'zoneChange', column: 'changedAt' },
-  { table: 'medication', column: 'createdAt' },
-  { table: 'medication', column: 'stockCountedAt' },
-] as const;
-
-/** The value that a column had before it was shifted. */
-type ShiftedInstant = { table: string; column: string; id: string | number; value: number };
-
-const writeInstants = async (transaction: Database, instants: ShiftedInstant[]): Promise<void> => {
-  for (const { table, column } of ACTION_INSTANTS) {
-    const columnInstants = instants.filter(item => item.table === table && item.column === column);
-    for (const { id, value } of columnInstants) {
-      await sql`
-        update ${sql.table(table)} set ${sql.ref(column)} = ${value} where id = ${id}
-      `.execute(transaction);
-    }
-  }
-};
-
-/**
- * Moves the actions from `start` through `end` to the last milliseconds until `target`, in their
- * order. Returns their old instants.
- */
-const shiftInstants = async (
-  transaction: Database,
-  { start, end, target }: { start: number; end: number; target: number },
-): Promise<ShiftedInstant[]> => {
-  // A change that was saved earlier for a later day keeps that day, unless another one follows it.
-  const isRegimenShifted = sql`savedAt >= ${start} or exists (
-    select 1 from regimen as later
-    where later.medicationId = regimen.medicationId and later.effectiveFrom > regimen.effectiveFrom)`;
-  const instants: ShiftedInstant[] = [];
-  for (const { table, column } of ACTION_INSTANTS) {
-    const { rows } = await sql<Pick<ShiftedInstant, 'id' | 'value'>>`
-      select id, ${sql.ref(column)} as value from ${sql.table(table)}
-      where ${sql.ref(column)} between ${start} and ${end}
-        and (${column === 'effectiveFrom' ? isRegimenShifted : sql`true`})
-    `.execute(transaction);
-    instants.push(...rows.map(row => ({ table, column, ...row })));
-  }
-  const latestFirst = uniq(instants.map(({ value }) => value)).sort(
-    (first, second) => second - first,
-  );
-  await writeInstants(
-    transaction,
-    instants.map(instant => ({ ...instant, value: target - latestFirst.indexOf(instant.value) })),
-  );
-  return instants;
-};
-
 const deleteMissesAfter = (transaction: Database, instant: number): Promise<unknown> =>
   transaction
     .deleteFrom('doseEvent')
     .where('state', '=', 'missed')
     .where('scheduledAt', '>', instant)
     .execute();
-
-/** Returns the instant of the last save. After a crash, it can be later than the last sync. */
-const getLastSavedAt = async (transaction: Database): Promise<number> => {
-  const maxima = ACTION_INSTANTS.filter(({ column }) => column !== 'effectiveFrom').map(
-    ({ table, column }) =>
-      sql`(select coalesce(max(${sql.ref(column)}), 0) from ${sql.table(table)})`,
-  );
-  const { savedAt } = await transaction
-    .selectNoFrom(sql<number>`max(${sql.join(maxima)})`.as('savedAt'))
-    .executeTakeFirstOrThrow();
-  return savedAt;
-};
 
 /** Applies the actions dated after `toAt` at once, and drops the misses dated after it. */
 const applyRollback = async (

@@ -30,8 +30,9 @@ const pairByDistance = (
     const isLongPast =
       Math.min(slot.scheduledAt, nearest.scheduledAt) < startAt - MAX_ZONE_SHIFT_MS;
     const gapMs = isInterval(slot.schedule) ? getPeriodMs(slot.schedule) : slot.usualGapMs;
-    const isDistantMiss = nearest.scheduledAt <= startAt && getDistanceMs(nearest) > gapMs / 2;
-    return isLongPast || isDistantMiss ? [] : [[slot, nearest]];
+    const maxDistanceMs =
+      nearest.scheduledAt <= startAt ? gapMs / 2 : Math.max(gapMs, MAX_ZONE_SHIFT_MS);
+    return isLongPast || getDistanceMs(nearest) > maxDistanceMs ? [] : [[slot, nearest]];
   });
 
 /**

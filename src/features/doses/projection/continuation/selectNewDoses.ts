@@ -7,7 +7,8 @@ import { clampToStartDate, findPause, type DoseSlot } from '../doseSlot';
 import { getChangeDate, isOnChangeDay, type Change } from './change';
 import type { TimeComparison } from './compareTimes';
 import { findCounterparts } from './findCounterparts';
-import { omitCloseSlots, omitExcessSlots } from './lastDose';
+import { omitCloseSlots } from './omitCloseSlots';
+import { omitExcessSlots } from './omitExcessSlots';
 import type { OldDoses } from './retainOldDoses';
 
 type NewDoses = {
