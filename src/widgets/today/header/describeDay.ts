@@ -40,11 +40,18 @@ const describeNextDoses = (nextDoses: ProjectedDose[], now: number): DayDescript
   };
 };
 
-const describeOtherDate = ({ date, doses }: DayOverview, today: CalendarDate): DayDescription => {
+const describeOtherDate = (
+  { date, doses, hasUnknownDoses }: DayOverview,
+  today: CalendarDate,
+): DayDescription => {
+  const headline = formatDayHeading(date, today);
   const count = doses.length;
+  if (count === 0 && hasUnknownDoses) {
+    return { headline, detail: i18n.t('today:header.unknownDoses') };
+  }
   const takenCount = doses.filter(dose => dose.state === 'taken').length;
   return {
-    headline: formatDayHeading(date, today),
+    headline,
     detail:
       date > today || count === 0
         ? i18n.t('today:header.doseCount', { count })
