@@ -166,3 +166,15 @@ it('brings back the miss of a course that the journey had replaced when home tim
 
   expect(await app.listDoseTimes('missed')).toEqual(['2027-03-01 05:00']);
 });
+
+it('lets a taken dose stand for its moved time, not for one that the journey left out', async () => {
+  setTimeZone('America/New_York');
+  const app = await startWithSchedules([buildSchedule({ times: ['01:00', '09:00', '17:00'] })]);
+  await app.takeDosesOnTime('17:00');
+  await app.changeTimeZone('Europe/Berlin');
+  await app.takeDosesOnTime('2027-03-02 09:00');
+
+  await app.editSchedule(app.medication, { times: ['01:00', '17:00', '21:00'] });
+
+  expect(await app.listNextTimes(2)).toEqual(['2027-03-02 17:00', '2027-03-03 01:00']);
+});

@@ -113,7 +113,7 @@ export const applyChange = (oldDoses: ClassifiedDose[], change: Change, period: 
     if (time.at < segment.start || time.at === segment.savedAt) {
       const passedStatus = isLeftAlone || status === 'forbidden' ? status : 'allowed';
       return segment.cause === 'edit'
-        ? { ...oldDose, segment, amount: time.amount, status: passedStatus }
+        ? { ...oldDose, segment, amount: isLeftAlone ? time.amount : null, status: passedStatus }
         : oldDose;
     }
     return {

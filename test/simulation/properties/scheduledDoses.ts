@@ -54,6 +54,7 @@ export const checkScheduledDoses = (state: SimulationState, previous: Observatio
         if (
           listedDose.state === 'pending' &&
           isOwnSegment &&
+          (status === 'required' || listedDose.scheduleId === schedule.id) &&
           (at >= dose.segment.start || dose.segment.cause === 'edit') &&
           listedDose.amount !== (dose.amount ?? listedDose.amount)
         ) {

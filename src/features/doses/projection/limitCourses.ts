@@ -27,8 +27,11 @@ const hasElapsedAfterCourse = (
   slot: DoseSlot,
   { intakes, snoozedUntilByDoseId, syncedAt }: DoseFacts,
 ): boolean => {
-  const { id, outcome, isOptional, schedule } = slot;
-  if (schedule.totalDoseCount === null || countsFromLastDose(schedule)) {
+  const { id, outcome, isOptional, schedule, segment, scheduledAt, usualGapMs } = slot;
+  // Correcting an earlier intake can remove such a miss, and Undo brings it back.
+  const dependsOnIntake =
+    countsFromLastDose(schedule) || scheduledAt < segment.startAt + usualGapMs;
+  if (schedule.totalDoseCount === null || dependsOnIntake) {
     return false;
   }
 

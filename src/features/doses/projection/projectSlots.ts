@@ -99,7 +99,7 @@ export const projectSlots = (
     const slots = applyMinimumGap(courseSlots, facts).filter(isActive);
 
     const omittedSlots = differenceBy(generatedSlots, joinedSlots, slot => slot.scheduledAt);
-    previous = { segment, generatedSlots, omittedSlots, slots };
+    previous = { segment, generatedSlots, omittedSlots, slots, previous };
   }
   return previous?.slots ?? [];
 };

@@ -12,6 +12,7 @@ export type PreviousSegment = {
   omittedSlots: DoseSlot[];
   /** All doses as they were planned until the change. */
   slots: DoseSlot[];
+  previous: PreviousSegment | undefined;
 };
 
 /** An edit or a journey, which starts `segment`. */

@@ -1,12 +1,12 @@
 import { partition, union } from 'es-toolkit';
 
-import { compareByScheduledAt } from '../../../schedules/generateOccurrences';
 import { getMissedAt } from '../../dose';
 import { isAnswered, wasAnsweredBy, wasAnsweredOrDue, type DoseSlot } from '../doseSlot';
 import type { Segment } from '../segments';
 import { isOnChangeDay, type Change } from './change';
 import type { TimeComparison } from './compareTimes';
 import { findLastDose, type LastDose } from './lastDose';
+import { listSubstitutedSlots } from './listSubstitutedSlots';
 
 export type OldDoses = {
   lastDose: LastDose;
@@ -46,8 +46,9 @@ const applyRegimen = (slot: DoseSlot, segment: Segment, successor?: DoseSlot): D
 export const retainOldDoses = (
   { oldSlots, keptPairs, goneSlots, newSlots, provisionalSlots }: TimeComparison,
   generatedSlots: DoseSlot[],
-  { facts, segment }: Change,
+  change: Change,
 ): OldDoses => {
+  const { facts, segment } = change;
   const wasAskedFor = (slot: DoseSlot) => wasAnsweredOrDue(slot, segment);
   const lastDose = findLastDose(oldSlots, facts.intakes, segment);
   // A dose that is taken early under a change for a later day does not prolong the old regimen.
@@ -65,10 +66,11 @@ export const retainOldDoses = (
   const substitutes = settledSlots.filter(
     slot => isOnChangeDay(slot, segment) && wasAskedFor(slot),
   );
-  const substitutedSlots = union(newSlots, provisionalSlots)
-    .sort(compareByScheduledAt)
-    .filter(slot => isOnChangeDay(slot, segment) && slot.schedule.type !== 'hourInterval')
-    .slice(0, segment.cause === 'zoneChange' ? 0 : substitutes.length);
+  const substitutedSlots = listSubstitutedSlots(
+    union(newSlots, provisionalSlots),
+    substitutes,
+    change,
+  );
   const findSuccessor = (slot: DoseSlot) =>
     substitutedSlots[substitutes.indexOf(slot)] ??
     generatedSlots.find(
