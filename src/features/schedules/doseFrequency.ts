@@ -13,12 +13,9 @@ export type DoseFrequency = {
   getDailyCount: (wallTime: WallTime) => number;
 };
 
-/** Returns true for a cycle with several days on. Its days off are no gap between doses. */
-export const hasDaysOff = (schedule: Schedule): boolean =>
-  schedule.type === 'cycle' && schedule.cycleOnDays > 1;
-
+/** The days off do not count in a cycle with several days on. */
 const removeDaysOff = (schedule: Schedule): Schedule =>
-  schedule.type === 'cycle' && hasDaysOff(schedule) ? { ...schedule, type: 'daily' } : schedule;
+  schedule.type === 'cycle' && schedule.cycleOnDays > 1 ? { ...schedule, type: 'daily' } : schedule;
 
 /** Returns the time since the last clock time before `wallTime`, or `maxGapMs` if that is less. */
 const getClockTimeGapMs = (pattern: DayPattern, wallTime: WallTime, maxGapMs: number): number => {

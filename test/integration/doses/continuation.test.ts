@@ -314,3 +314,16 @@ it('asks for a new monthly dose that follows the remaining daily ones', async ()
 
   expect(await app.listNextTimes(3)).toContain('2027-03-10 08:00');
 });
+
+it('makes nothing due for a new schedule that has already ended', async () => {
+  const app = await startWithSchedules([buildSchedule({ type: 'weekdays', weekdays: [1] })], {
+    now: '12:00',
+  });
+  await app.advanceClock('2027-03-08 07:55');
+
+  await app.editMedication(app.medication, {
+    schedules: [buildSchedule({ endDate: '2027-03-06' })],
+  });
+
+  expect(await app.listNextTimes(1)).toEqual([]);
+});

@@ -178,3 +178,19 @@ it('lets a taken dose stand for its moved time, not for one that the journey lef
 
   expect(await app.listNextTimes(2)).toEqual(['2027-03-02 17:00', '2027-03-03 01:00']);
 });
+
+it('counts the doses before a daylight saving change at their real times', async () => {
+  setTimeZone('America/Santiago');
+  const app = await startWithSchedules([buildSchedule({ times: ['02:30', '03:00', '22:00'] })], {
+    now: '2027-09-04 21:00',
+  });
+  await app.takeDosesOnTime('2027-09-04 22:00', '2027-09-05 02:30');
+
+  await app.changeTimeZone('Europe/Berlin');
+
+  expect(await app.listNextTimes(3)).toEqual([
+    '2027-09-05 22:00',
+    '2027-09-06 02:30',
+    '2027-09-06 22:00',
+  ]);
+});

@@ -1,6 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { inRange, isEqual, minBy, partition, zip } from 'es-toolkit';
 
-import { hasDaysOff } from '../../../schedules/doseFrequency';
 import { countsFromLastDose, getPeriodMs, isInterval } from '../../../schedules/schedule';
 import { MAX_ZONE_SHIFT_MS } from '../doseFacts';
 import { getDayOffset, type DoseSlot } from '../doseSlot';
@@ -38,7 +38,7 @@ const pairByDistance = (
 /**
  * An edit moves the times of its day in order. Where it leaves more times than it found, the
  * earliest are added ones. A dose of another day moves when no new time comes before it, but not
- * into the days off of a cycle.
+ * to a day that is a whole period ago, as after a schedule's end or in a cycle's days off.
  */
 const pairInOrder = (
   newSlots: DoseSlot[],
@@ -52,8 +52,10 @@ const pairInOrder = (
   const sources = openSlots.filter(slot => inRange(getDay(slot), 0, sourcesEnd) && isEdited(slot));
   const lastOldSlot = oldSlots.findLast(slot => getDay(slot) < 0);
   const targetsStart = lastOldSlot ? getDay(lastOldSlot) + 1 : 0;
-  const targets = newSlots.filter(slot =>
-    inRange(getDay(slot), hasDaysOff(slot.schedule) ? 0 : targetsStart, 1),
+  const isWithinPeriod = (slot: DoseSlot) =>
+    -getDay(slot) * millisecondsInDay < getPeriodMs(slot.schedule);
+  const targets = newSlots.filter(
+    slot => inRange(getDay(slot), targetsStart, 1) && isWithinPeriod(slot),
   );
   const pairCount = Math.min(sources.length, targets.length);
   return zip(targets.slice(targets.length - pairCount), sources.slice(0, pairCount));

@@ -34,7 +34,9 @@ export const omitExcessSlots = (
   const courseSlots = limitCourses(nearSlots.sort(compareByScheduledAt), facts, segment.endAt);
   const acceptedTimes = intersection(existingSlots, courseSlots)
     .filter(slot => wasAnsweredOrDue(slot, segment) || slot.scheduledAt >= segment.startAt)
-    .map(slot => slot.scheduledAt);
+
+    // A zone that was left is replayed at its last offset, so only an outcome has the exact time.
+    .map(slot => slot.outcome?.scheduledAt ?? slot.scheduledAt);
 
   const exceedsMaximum = (scheduledAt: number) => {
     const maxCount = getMaxDoseCount(scheduledAt, change);
