@@ -128,6 +128,19 @@ const compareDay = (change: Change, askedDoses: ScheduledDose[]) => {
 const getZoneShiftMs = ({ previous, segment }: Change, instant: number) =>
   getUtcOffsetMs(instant, previous.zone) - getUtcOffsetMs(instant, segment.zone);
 
+/** Returns the time of `schedule` before the change that is nearest to `at`, within `radiusMs`. */
+export const findNearestOldTime = (
+  { medication, previous }: Change,
+  { at, schedule }: Pick<Occurrence, 'at' | 'schedule'>,
+  radiusMs: number,
+) =>
+  minBy(
+    listOccurrences(medication, previous, { start: at - radiusMs, end: at + radiusMs }).filter(
+      time => time.schedule === schedule,
+    ),
+    time => Math.abs(time.at - at),
+  );
+
 /** Returns true when travel west brings back a local time whose dose is still the nearest one. */
 const repeatsDose = (change: Change, { at, schedule }: Occurrence, lastDoseAt: number) => {
   const { medication, previous } = change;
@@ -140,14 +153,7 @@ const repeatsDose = (change: Change, { at, schedule }: Occurrence, lastDoseAt: n
   ) {
     return false;
   }
-  const oldTimes = listOccurrences(medication, previous, {
-    start: at - shiftMs,
-    end: at + shiftMs,
-  });
-  const nearest = minBy(
-    oldTimes.filter(time => time.schedule === schedule),
-    time => Math.abs(time.at - at),
-  );
+  const nearest = findNearestOldTime(change, { at, schedule }, shiftMs);
   return (
     Number(nearest?.at) <= lastDoseAt &&
     medication.doses.some(

@@ -1,8 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { minBy, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
 import {
   createClassifier,
+  findNearestOldTime,
   listAskedDoses,
   wasInCourse,
   type Change,
@@ -17,18 +18,9 @@ import { isHourInterval } from './recurrence';
 import { getGapBounds } from './usualGaps';
 
 /** Returns true when `time`, and the old time nearest to it, are less than a day old and were asked for. */
-const continuesRecentDose = (
-  { medication, previous, segment }: Change,
-  { at, schedule }: Occurrence,
-) => {
-  const oldTimes = listOccurrences(medication, previous, {
-    start: at - millisecondsInDay,
-    end: at + millisecondsInDay,
-  });
-  const nearest = minBy(
-    oldTimes.filter(time => time.schedule === schedule),
-    time => Math.abs(time.at - at),
-  );
+const continuesRecentDose = (change: Change, { at, schedule }: Occurrence) => {
+  const { medication, previous, segment } = change;
+  const nearest = findNearestOldTime(change, { at, schedule }, millisecondsInDay);
   // An earlier change may have left the old time out.
   const followsChange =
     previous !== medication.segments[0] && previous.start > at - 2 * millisecondsInDay;
