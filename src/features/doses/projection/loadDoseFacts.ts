@@ -10,6 +10,7 @@ import type {
   ZoneChangeRow,
 } from '../../../shared/database/schema';
 import { selectJsonArray } from '../../../shared/database/selectJsonArray';
+import { selectValues } from '../../../shared/database/selectValues';
 import { roundAmount } from '../../medications/amounts';
 import { toMedication } from '../../medications/medication';
 import { selectRegimensFrom } from '../../medications/medicationQueries';
@@ -162,9 +163,7 @@ export const loadDoseFacts = async (
   now: number,
   medicationIds?: string[],
 ): Promise<DoseFacts[]> => {
-  const filter = medicationIds
-    ? sql`where id in (select value from json_each(${JSON.stringify(medicationIds)}))`
-    : sql``;
+  const filter = medicationIds ? sql`where id in ${selectValues(medicationIds)}` : sql``;
   const { rows } = await sql<FactsRow & { now: number; syncedAt: number }>`
     with
       settled as materialized (
