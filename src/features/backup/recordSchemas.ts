@@ -135,6 +135,7 @@ export const doseSchema = z.object({
 const snoozeSchema = z.object({
   doseId: idSchema,
   medicationId: idSchema,
+  date: dateSchema,
   savedAt: instantSchema,
   snoozedUntil: instantSchema,
 });

@@ -150,6 +150,8 @@ export type DoseEventRow = {
 export type SnoozeRow = {
   doseId: string;
   medicationId: string;
+  /** The date of the dose, which a journey that keeps home time must not change. */
+  date: CalendarDate;
   savedAt: number;
   snoozedUntil: number;
 };

@@ -1,7 +1,8 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
-import { skipDoses } from '../../../src/features/doses/commands/stateCommands';
+import { skipDoses, snoozeDoses } from '../../../src/features/doses/commands/stateCommands';
 import { followLocalTime, getTravelGap, keepHomeTime } from '../../../src/features/doses/homeTime';
+import { pauseMedication } from '../../../src/features/prescriptions/pauseCommands';
 import { setTimeZone } from '../../setup/timeZone';
 import { buildIntervalSchedule, buildSchedule } from '../../support/builders';
 import { startWithSchedules } from '../../support/startWithSchedules';
@@ -117,6 +118,28 @@ describe('19:00 in New York, in Tokyo', () => {
     const app = await startInTokyo(1);
     await app.runCommand(followLocalTime, app.medication.id);
     expect(await app.listNextTimes(1)).toEqual(['2027-03-03 19:00']);
+  });
+
+  it('can be snoozed after a miss, although its date in Tokyo is paused', async () => {
+    const app = await startWithSchedules([buildSchedule({ times: ['19:00'] })], {
+      alwaysKeepsHomeTime: 1,
+    });
+    const medicationId = app.medication.id;
+    await app.runCommand(pauseMedication, {
+      medicationId,
+      firstDate: '2027-03-02',
+      lastDate: null,
+    });
+    await app.advanceClock('22:00');
+    const { id } = await app.getDose('19:00');
+    await app.changeTimeZone('Asia/Tokyo');
+
+    await app.runCommand(snoozeDoses, {
+      doseIds: [id],
+      snoozedUntil: app.clock.getNow() + hoursToMilliseconds(1),
+    });
+
+    expect(await app.listNextTimes(1)).toEqual(['2027-03-02 13:00']);
   });
 
   it('follows daylight saving again after the return', async () => {

@@ -35,9 +35,10 @@ const writeSnoozes = async (transaction: Database, changes: DoseChange[], now: n
       .map(change => ({ ...getChangedDose(change), snoozedUntil: change.after?.snoozedUntil })),
     (dose): dose is ChangedDose & { snoozedUntil: number } => typeof dose.snoozedUntil === 'number',
   );
-  const rows = snoozedDoses.map(({ id, medicationId, snoozedUntil }) => ({
+  const rows = snoozedDoses.map(({ id, medicationId, date, snoozedUntil }) => ({
     doseId: id,
     medicationId,
+    date,
     snoozedUntil,
     savedAt: now,
   }));

@@ -1,6 +1,6 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
-import type { PauseRow, ZoneChangeRow } from '../../../shared/database/schema';
+import type { PauseRow, SnoozeRow, ZoneChangeRow } from '../../../shared/database/schema';
 import type { Medication } from '../../medications/medication';
 import type { Regimen } from '../../medications/regimen';
 import type { Dose } from '../dose';
@@ -11,6 +11,11 @@ export const MAX_ZONE_SHIFT_MS = hoursToMilliseconds(26);
 
 /** A scheduled dose that was taken, skipped or missed, or whose outcome is unknown. */
 export type Outcome = Dose & { scheduledAt: number };
+
+export type Snooze = Pick<SnoozeRow, 'doseId' | 'date'> & {
+  /** Null for a snooze that was saved after now, and is suspended until then. */
+  snoozedUntil: number | null;
+};
 
 export type RegimenFacts = Regimen & {
   /** For each counted schedule, its outcomes other than the revisable misses. */
@@ -33,8 +38,7 @@ export type DoseFacts = {
   pauses: PauseRow[];
   /** In time order, from `replayStart` on. */
   outcomeById: Map<string, Outcome>;
-  /** Null for a snooze that was saved after now, and is suspended until then. */
-  snoozedUntilByDoseId: Map<string, number | null>;
+  snoozeByDoseId: Map<string, Snooze>;
   /** In time order. It includes the last intake, however old, and none that is dated after now. */
   intakes: Intake[];
 };

@@ -36,10 +36,10 @@ export const isAnswered = ({ outcome }: DoseSlot): boolean =>
  */
 export const wasNeverAsked = (
   slot: DoseSlot,
-  { settledBefore, syncedAt, snoozedUntilByDoseId }: DoseFacts,
+  { settledBefore, syncedAt, snoozeByDoseId }: DoseFacts,
 ): boolean =>
   !slot.outcome &&
-  snoozedUntilByDoseId.get(slot.id) !== null &&
+  snoozeByDoseId.get(slot.id)?.snoozedUntil !== null &&
   (slot.scheduledAt < settledBefore || slot.dueAt <= syncedAt - MAX_ZONE_SHIFT_MS);
 
 /** A course counts the doses from its start date on, in whichever zone the first one falls. */

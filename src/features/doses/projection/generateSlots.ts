@@ -33,7 +33,8 @@ const createSlot = (
 ): DoseSlot => {
   const { regimen, frequency, displayOffsetMinutes, zoneChangeId } = segment;
   const { scheduledAt, wallTime, id = getDoseId(segment, schedule, occurrence) } = occurrence;
-  const snoozedUntil = facts.snoozedUntilByDoseId.get(id) ?? null;
+  const snooze = facts.snoozeByDoseId.get(id);
+  const snoozedUntil = snooze?.snoozedUntil ?? null;
   const outcome = facts.outcomeById.get(id);
   const date = getDateAtOffset(scheduledAt, displayOffsetMinutes);
   const isUntracked = zoneChangeId === null && scheduledAt < (regimen.trackedFrom ?? -Infinity);
@@ -42,7 +43,7 @@ const createSlot = (
     segment,
     limitSegment: segment,
     schedule,
-    date: outcome?.date ?? clampToStartDate(date, schedule),
+    date: outcome?.date ?? snooze?.date ?? clampToStartDate(date, schedule),
     wallTime,
     amount: occurrence.amount ?? regimen.doseAmount,
     isOptional: isUntracked && !outcome && snoozedUntil === null,

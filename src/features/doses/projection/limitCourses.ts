@@ -25,7 +25,7 @@ const countLaterOutcomes = (slots: DoseSlot[], facts: DoseFacts, endAt: number) 
  */
 const hasElapsedAfterCourse = (
   slot: DoseSlot,
-  { intakes, snoozedUntilByDoseId, syncedAt }: DoseFacts,
+  { intakes, snoozeByDoseId, syncedAt }: DoseFacts,
 ): boolean => {
   const { id, outcome, isOptional, schedule, segment, scheduledAt, usualGapMs } = slot;
   // Correcting an earlier intake can remove such a miss, and Undo brings it back.
@@ -38,7 +38,7 @@ const hasElapsedAfterCourse = (
   return (
     !outcome &&
     !isOptional &&
-    !snoozedUntilByDoseId.has(id) &&
+    !snoozeByDoseId.has(id) &&
     getMissedAt(getGapTiming(slot, null, intakes)) <= syncedAt
   );
 };

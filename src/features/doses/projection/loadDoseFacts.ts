@@ -6,7 +6,6 @@ import type {
   MedicationRow,
   PauseRow,
   RegimenRow,
-  SnoozeRow,
   ZoneChangeRow,
 } from '../../../shared/database/schema';
 import { selectJsonArray } from '../../../shared/database/selectJsonArray';
@@ -19,7 +18,7 @@ import { REGIMEN_COLUMNS, toRegimen } from '../../medications/regimen';
 import { MAX_PERIOD_DAYS } from '../../schedules/schedule';
 import { DOSE_COLUMNS } from '../doseRows';
 import { INTAKE_COLUMNS, type Intake } from '../limits/intake';
-import { MAX_ZONE_SHIFT_MS, type DoseFacts, type Outcome } from './doseFacts';
+import { MAX_ZONE_SHIFT_MS, type DoseFacts, type Outcome, type Snooze } from './doseFacts';
 
 const MAX_PERIOD_MS = MAX_PERIOD_DAYS * millisecondsInDay;
 
@@ -76,7 +75,7 @@ const PAUSES = sql`
   order by firstDate`;
 
 const SNOOZES = sql`
-  select doseId, iif(savedAt <= now, snoozedUntil, null) as snoozedUntil from snooze
+  select doseId, date, iif(savedAt <= now, snoozedUntil, null) as snoozedUntil from snooze
   where medicationId = medication.id and snoozedUntil >= replayStart`;
 
 /** Selects, for each interval that counts from its last dose, the id of one recent dose. */
@@ -122,7 +121,7 @@ const JSON_COLUMNS = sql`
   ${selectJsonArray<ZoneChangeRow>(ZONE_CHANGE_COLUMNS, ZONE_CHANGES)} as zoneChanges,
   ${selectJsonArray<PauseRow>(PAUSE_COLUMNS, PAUSES)} as pauses,
   ${selectJsonArray<Outcome>(DOSE_COLUMNS, OUTCOMES)} as outcomes,
-  ${selectJsonArray<SnoozeRow>(['doseId', 'snoozedUntil'], SNOOZES)} as snoozes,
+  ${selectJsonArray<Snooze>(['doseId', 'date', 'snoozedUntil'], SNOOZES)} as snoozes,
   ${selectJsonArray<Intake>(INTAKE_COLUMNS, INTAKES)} as intakes`;
 
 const toDoseFacts = (factsRow: FactsRow & { now: number; syncedAt: number }): DoseFacts => {
@@ -150,8 +149,8 @@ const toDoseFacts = (factsRow: FactsRow & { now: number; syncedAt: number }): Do
         { ...outcome, amount: roundAmount(outcome.amount) },
       ]),
     ),
-    snoozedUntilByDoseId: new Map(
-      (JSON.parse(snoozes) as SnoozeRow[]).map(snooze => [snooze.doseId, snooze.snoozedUntil]),
+    snoozeByDoseId: new Map(
+      (JSON.parse(snoozes) as Snooze[]).map(snooze => [snooze.doseId, snooze]),
     ),
     intakes: JSON.parse(intakes) as Intake[],
   };

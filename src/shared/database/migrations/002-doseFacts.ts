@@ -51,8 +51,8 @@ const DOSE_STATEMENTS = [
       (select min(id) from regimen where medicationId = dose.medicationId))
   from version1Dose as dose`,
   // A snooze until its own time keeps a dose required that is pending from before `trackedFrom`.
-  `insert into snooze (doseId, medicationId, savedAt, snoozedUntil)
-  select id, medicationId,
+  `insert into snooze (doseId, medicationId, date, savedAt, snoozedUntil)
+  select id, medicationId, date,
     coalesce(max(scheduledAt, snoozedUntil - ${MAX_VERSION_1_SNOOZE_MS}), scheduledAt),
     coalesce(snoozedUntil, scheduledAt)
   from version1Dose as dose

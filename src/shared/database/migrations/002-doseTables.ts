@@ -74,6 +74,7 @@ export const DOSE_TABLES = [
   `create table snooze (
     doseId text primary key,
     ${MEDICATION_ID},
+    date text not null,
     savedAt integer not null,
     snoozedUntil integer not null
   ) strict`,
