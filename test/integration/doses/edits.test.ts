@@ -220,3 +220,36 @@ it('does not bring back a replaced miss when its dose is taken at the original t
 
   expect(await app.listDoseTimes('missed')).toEqual([]);
 });
+
+describe.each(['08:00', '15:00'])(
+  'a weekly 12:00 dose that is taken early, moved to %s and deleted three days later',
+  newTime => {
+    const startAfterDeletion = async () => {
+      const app = await startWithSchedules([
+        buildSchedule({ type: 'weekdays', weekdays: [1], times: ['12:00'] }),
+      ]);
+      await app.advanceClock('11:00');
+      await app.takeDose('12:00');
+      const { id: doseId } = await app.getDose('12:00');
+      await app.editSchedule(app.medication, { times: [newTime] });
+      await app.advanceClock('2027-03-04 09:00');
+      await app.runCommand(deleteDoseEntry, doseId);
+      const snoozeUntil = (time: string) =>
+        app.runCommand(snoozeDoses, { doseIds: [doseId], snoozedUntil: parseLocalTime(time) });
+      return { ...app, snoozeUntil };
+    };
+
+    it('can be snoozed', async () => {
+      const app = await startAfterDeletion();
+      await app.snoozeUntil('2027-03-04 20:00');
+      expect(await app.listNextTimes(2)).toEqual(['2027-03-04 20:00', `2027-03-08 ${newTime}`]);
+    });
+
+    it('is missed once when its snooze is ignored', async () => {
+      const app = await startAfterDeletion();
+      await app.snoozeUntil('2027-03-04 20:00');
+      await app.advanceClock('2027-03-05 09:00');
+      expect(await app.listDoseTimes('missed')).toEqual(['2027-03-01 12:00']);
+    });
+  },
+);

@@ -6,7 +6,7 @@ import { toWallTime, type WallTime } from '../../../shared/time/wallTime';
 import { coversDose } from '../../medications/pause';
 import { countsFromLastDose, type Schedule } from '../../schedules/schedule';
 import { getMissedAt, type DoseTiming } from '../dose';
-import { MAX_ZONE_SHIFT_MS, type DoseFacts, type Outcome } from './doseFacts';
+import { isRevisableMiss, MAX_ZONE_SHIFT_MS, type DoseFacts, type Outcome } from './doseFacts';
 import type { Segment } from './segments';
 
 /** A dose time while the projection works on it. */
@@ -29,6 +29,15 @@ export type DoseSlot = DoseTiming & {
 /** Returns true when `slot` has an outcome that no projection can revise, as it can a miss. */
 export const isAnswered = ({ outcome }: DoseSlot): boolean =>
   outcome !== undefined && outcome.state !== 'missed';
+
+/** Returns true for a miss that is too old for a change to replace it, also while it is snoozed. */
+export const isFinalMiss = (
+  { outcome, scheduledAt, snoozedUntil }: DoseSlot,
+  facts: DoseFacts,
+): boolean =>
+  outcome
+    ? outcome.state === 'missed' && !isRevisableMiss(outcome, facts)
+    : snoozedUntil !== null && snoozedUntil > scheduledAt + MAX_ZONE_SHIFT_MS;
 
 /**
  * Returns true for an old time that no sync has recorded, so that it was never asked for. The

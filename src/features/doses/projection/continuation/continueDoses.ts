@@ -1,7 +1,7 @@
 import { difference, differenceBy, uniqBy } from 'es-toolkit';
 
 import { compareByScheduledAt } from '../../../schedules/generateOccurrences';
-import { wasAnsweredBy, type DoseSlot } from '../doseSlot';
+import { isFinalMiss, wasAnsweredBy, type DoseSlot } from '../doseSlot';
 import type { Change } from './change';
 import { compareTimes } from './compareTimes';
 import { retainOldDoses } from './retainOldDoses';
@@ -22,6 +22,8 @@ export const continueDoses = (generatedSlots: DoseSlot[], change: Change): DoseS
     ...oldDoses.settledSlots,
     // A missed dose stays unless a new time continues it.
     ...difference(oldDoses.openSlots.filter(hasPassed), continuedSlots),
+    // A dose that was answered early becomes such a miss when its entry is deleted days later.
+    ...oldDoses.openSlots.filter(slot => isFinalMiss(slot, change.facts)),
     ...acceptedSlots,
     // A course goes on when a later pause or correction takes a dose out of its count.
     ...differenceBy(times.surplusSlots, change.previous.omittedSlots, slot => slot.id).filter(

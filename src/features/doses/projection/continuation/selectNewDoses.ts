@@ -2,8 +2,8 @@ import { difference, minBy, partition } from 'es-toolkit';
 
 import { truncateToMinute } from '../../../../shared/time/wallTime';
 import { isTooClose } from '../../dose';
-import { isRevisableMiss, listPausesAt, type DoseFacts } from '../doseFacts';
-import { clampToStartDate, findPause, type DoseSlot } from '../doseSlot';
+import { listPausesAt } from '../doseFacts';
+import { clampToStartDate, findPause, isFinalMiss, type DoseSlot } from '../doseSlot';
 import { getChangeDate, isOnChangeDay, type Change } from './change';
 import type { TimeComparison } from './compareTimes';
 import { findCounterparts } from './findCounterparts';
@@ -23,9 +23,6 @@ const isRepeatedByTravel = (slot: DoseSlot, settledSlots: DoseSlot[]): boolean =
   settledSlots.some(
     ({ schedule, wallTime }) => schedule.id === slot.schedule.id && wallTime === slot.wallTime,
   );
-
-const isFinalMiss = ({ outcome }: DoseSlot, facts: DoseFacts): boolean =>
-  outcome?.state === 'missed' && !isRevisableMiss(outcome, facts);
 
 /** Returns `passedSlots`, due at the change, unless the next of `otherSlots` would be too close. */
 const listCatchUpSlots = (
