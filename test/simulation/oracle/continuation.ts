@@ -66,6 +66,7 @@ const listCatchUpDoses = (change: Change, classifyTime: (time: Occurrence) => Do
       {
         ...time,
         at,
+        passedAt: time.at,
         status: status === 'required' && !isRequired ? 'allowed' : status,
         reason: 'continuation',
       },

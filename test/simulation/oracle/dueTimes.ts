@@ -13,7 +13,7 @@ export type DueTime = { dueAt: number; isReminded: boolean };
 /** Applies the snooze and the minimum gap to the dose at `at`. */
 export const getDueTime = (
   medication: ObservedMedication,
-  { at, segment }: Pick<Occurrence, 'at' | 'segment'>,
+  { at, passedAt = at, segment }: Pick<Occurrence, 'at' | 'passedAt' | 'segment'>,
   listedDose?: ScheduledDose,
 ): DueTime => {
   const { doses, intakes } = medication;
@@ -28,7 +28,7 @@ export const getDueTime = (
   const delayingIntakes = intakes.filter(
     ({ actedAt, scheduledAt }) => getGapEnd(actedAt) > usualTime.dueAt && scheduledAt !== at,
   );
-  if (delayingIntakes.length === 0 || minGapHours * getDailyCount(segment, at) >= 24) {
+  if (delayingIntakes.length === 0 || minGapHours * getDailyCount(segment, passedAt) >= 24) {
     return usualTime;
   }
   const nextDose = doses.find(dose => dose.scheduledAt > at && !isDisplaced(medication, dose));

@@ -26,6 +26,8 @@ export type Occurrence = {
   schedule: ScheduleModel;
   segment: Segment;
   at: number;
+  /** The passed time of a dose that a change has made due at `at`. */
+  passedAt?: number;
   amount: number;
 };
 
