@@ -1,5 +1,6 @@
 import {
   deleteDoseEntry,
+  snoozeDoses,
   undoDoseChanges,
 } from '../../../src/features/doses/commands/stateCommands';
 import {
@@ -257,4 +258,19 @@ it('undoes a correction that has removed the flag of its own dose', async () => 
 
   expect(await app.getDose('08:00')).toMatchObject({ amount: 3, overdoseFlag: 1 });
   expect(await app.getStockCount(app.medication)).toBe(24);
+});
+
+it('keeps the snooze of a dose whose flag is restored by Undo', async () => {
+  const app = await startApp({ maxPerDay: 1 }, buildSchedule({ times: ['08:00', '20:00'] }));
+  await app.takeDosesOnTime('08:00');
+  await app.advanceClock('20:00');
+  const { id: doseId } = await app.getDose('20:00');
+  await app.runCommand(snoozeDoses, { doseIds: [doseId] });
+  await app.runCommand(takeDose, { doseId, isWarningAccepted: true });
+  const changes = await app.runCommand(deleteDoseEntry, (await app.getDose('08:00')).id);
+
+  await app.runCommand(undoDoseChanges, changes);
+  await app.runCommand(deleteDoseEntry, doseId);
+
+  expect(await app.listNextTimes(1)).toEqual(['2027-03-01 20:10']);
 });

@@ -8,6 +8,7 @@ import type { NamedDose } from '../dose';
 import { deleteDoses, writeDoses } from '../doseRows';
 import { adjustStock } from './adjustStock';
 
+/** A dose without `snoozedUntil` leaves its stored snooze unchanged. */
 type ChangedDose = NamedDose & { snoozedUntil?: number | null };
 
 /** `before` is absent for a dose that is created, and `after` for one that is deleted. */
@@ -28,12 +29,12 @@ export const getChangedDose = ({ before, after }: DoseChange): ChangedDose => {
 
 const writeSnoozes = async (transaction: Database, changes: DoseChange[], now: number) => {
   const [snoozedDoses, clearedDoses] = partition(
-    changes
-      .filter(
-        ({ before, after }) => (before?.snoozedUntil ?? null) !== (after?.snoozedUntil ?? null),
-      )
-      .map(change => ({ ...getChangedDose(change), snoozedUntil: change.after?.snoozedUntil })),
-    (dose): dose is ChangedDose & { snoozedUntil: number } => typeof dose.snoozedUntil === 'number',
+    changes.flatMap(({ before, after }) =>
+      after?.snoozedUntil === undefined || after.snoozedUntil === (before?.snoozedUntil ?? null)
+        ? []
+        : after,
+    ),
+    (dose): dose is ChangedDose & { snoozedUntil: number } => dose.snoozedUntil !== null,
   );
   const rows = snoozedDoses.map(({ id, medicationId, date, snoozedUntil }) => ({
     doseId: id,
