@@ -35,6 +35,15 @@ describe('a dose row', () => {
     expect(screen.getByText('With food')).toBeOnTheScreen();
   });
 
+  it('gives the local date and time of a dose that stays due across the date line', async () => {
+    const { app } = await renderWithMedication();
+    await runAndRender(() => app.advanceClock('08:30'));
+
+    await runAndRender(() => app.changeTimeZone('Pacific/Auckland'));
+
+    expect(screen.getByRole('button', { name: 'Take Metformin, 2:00 AM' })).toBeOnTheScreen();
+  });
+
   it('has no button once its dose is taken', async () => {
     await renderWithMedication();
 

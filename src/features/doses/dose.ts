@@ -3,7 +3,12 @@ import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
 import type { DoseUnit } from '../../shared/database/enums';
 import type { DoseEventRow, MedicationRow, RegimenRow } from '../../shared/database/schema';
-import { getStartOfDate, toCalendarDate } from '../../shared/time/calendarDate';
+import {
+  getDateAtOffset,
+  getStartOfDate,
+  toCalendarDate,
+  type CalendarDate,
+} from '../../shared/time/calendarDate';
 import { getUtcOffsetMinutes } from '../../shared/time/utcOffset';
 import { compareByName } from '../medications/medicationQueries';
 
@@ -151,6 +156,10 @@ export const getDisplayOffset = (dose: Dose): number | null =>
   dose.state === 'pending' || dose.utcOffsetMinutes === getUtcOffsetMinutes(getTimelineAt(dose))
     ? null
     : dose.utcOffsetMinutes;
+
+/** Returns the date that screens show with the time of `dose`. After travel it can differ from `date`. */
+export const getDisplayDate = (dose: Dose): CalendarDate =>
+  getDateAtOffset(getTimelineAt(dose), getDisplayOffset(dose));
 
 /** Orders doses by time, then by name. The id makes the order the same on every read. */
 export const compareDoses = (first: NamedDose, second: NamedDose): number =>

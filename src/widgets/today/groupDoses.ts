@@ -1,7 +1,7 @@
 import { groupBy, sortBy } from 'es-toolkit';
 
 import { describeDoseCaution } from '../../features/doses/describeDose';
-import { canTake, isLogged, type ProjectedDose } from '../../features/doses/dose';
+import { canTake, getDisplayDate, isLogged, type ProjectedDose } from '../../features/doses/dose';
 import { getDoseStatus, isPostponed, type DoseStatus } from '../../features/doses/doseStatus';
 import type { CalendarDate } from '../../shared/time/calendarDate';
 import type { CardRow } from './dayItems';
@@ -62,7 +62,7 @@ export const buildGroupRows = (
     key: `group/${first.dose.id}`,
     dose: first.layoutDose,
     status: first.hasActions ? first.layoutStatus : null,
-    showsDate: first.dose.date !== (first.hasActions ? today : date),
+    showsDate: getDisplayDate(first.dose) !== (first.hasActions ? today : date),
     unansweredDoseIds: unansweredDoses.map(({ dose }) => dose.id),
     hasButtons,
     isPrimary,

@@ -1,7 +1,12 @@
 import { compact } from 'es-toolkit';
 
 import { describeDoseAmount, describeDoseStatus } from '../../../features/doses/describeDose';
-import { getDisplayOffset, getTimelineAt, type NamedDose } from '../../../features/doses/dose';
+import {
+  getDisplayDate,
+  getDisplayOffset,
+  getTimelineAt,
+  type NamedDose,
+} from '../../../features/doses/dose';
 import type { DoseStatus } from '../../../features/doses/doseStatus';
 import { formatMedicationLabel } from '../../../features/medications/medication';
 import { i18n } from '../../../shared/i18n/i18n';
@@ -13,11 +18,11 @@ import type { CalendarDate } from '../../../shared/time/calendarDate';
 export const formatDoseTime = (
   dose: NamedDose,
   today: CalendarDate,
-  showsDate = dose.date !== today,
+  showsDate = getDisplayDate(dose) !== today,
 ): string => {
   const time = formatTime(getTimelineAt(dose), getDisplayOffset(dose));
   return showsDate
-    ? i18n.t('labelWithValue', { label: formatDateLabel(dose.date, today), value: time })
+    ? i18n.t('labelWithValue', { label: formatDateLabel(getDisplayDate(dose), today), value: time })
     : time;
 };
 
