@@ -108,5 +108,7 @@ export const reviseSchedule = (
     !previous.countsFromLastDose &&
     previous.intervalHours === schedule.intervalHours;
   const anchor = hasSameLength ? previous.anchor : findAnchor(medication, schedule, change);
-  return startInterval(schedule, firstDoseAt, anchor);
+  // An interval in hours keeps its first dose, so the time of `template` is no change.
+  const { times } = isHourInterval(previous) && isHourInterval(schedule) ? previous : schedule;
+  return startInterval({ ...schedule, times }, firstDoseAt, anchor);
 };
