@@ -1,7 +1,11 @@
 import { compact, memoize, sumBy, uniq } from 'es-toolkit';
 
 import { i18n } from '../../shared/i18n/i18n';
-import { formatRelativeDateTime, formatTime } from '../../shared/locale/formatDateTime';
+import {
+  formatRelativeDateTime,
+  formatShortDate,
+  formatTime,
+} from '../../shared/locale/formatDateTime';
 import { formatList } from '../../shared/locale/formatList';
 import type { NotificationPayload } from '../../shared/services/notifier';
 import { toCalendarDate } from '../../shared/time/calendarDate';
@@ -40,6 +44,19 @@ const describeRecentIntake = ({ recentIntakeAt, dueAt }: ReminderDose): string |
     : i18n.t('notifications:recentIntake', {
         dateTime: formatRelativeDateTime(recentIntakeAt, toCalendarDate(dueAt)),
       });
+
+/** Adds the date to the time of a dose that was snoozed into a later day. */
+const formatDoseTimes = (doses: ReminderDose[]): string => {
+  const dueDate = toCalendarDate(Math.max(...doses.map(dose => dose.dueAt)));
+  const instants = uniq(doses.map(getOnTimeAt)).sort((first, second) => first - second);
+  return formatList(
+    instants.map(instant => {
+      const date = toCalendarDate(instant);
+      const time = formatTime(instant);
+      return date === dueDate ? time : `${time} (${formatShortDate(date, dueDate)})`;
+    }),
+  );
+};
 
 /** The dash attaches `text` to the dose above it, and not to the one below. */
 const formatDoseNote = (text: string): string => `– ${text.replace(/\s+/g, ' ')}`;
@@ -88,7 +105,6 @@ export const createReminderPayloadBuilder = ({
   });
 
   return (kind, doses) => {
-    const instants = uniq(doses.map(getOnTimeAt)).sort((first, second) => first - second);
     const lines = showsNames
       ? describeWithNames(doses, getAmountLine)
       : describeWithoutNames(doses);
@@ -96,7 +112,7 @@ export const createReminderPayloadBuilder = ({
       category: doses.length === 1 ? 'singleDose' : 'doseGroup',
       title: i18n.t(`notifications:${kind}Title`, {
         count: uniq(doses.map(dose => dose.medicationId)).length,
-        time: formatList(instants.map(instant => formatTime(instant))),
+        time: formatDoseTimes(doses),
       }),
       body: compact(lines).join('\n'),
       doseIds: doses.map(dose => dose.id),

@@ -1,7 +1,8 @@
+import { snoozeDoses } from '../../../src/features/doses/commands/stateCommands';
 import { takeUnscheduledDose } from '../../../src/features/doses/commands/takeCommands';
 import { updateProfile } from '../../../src/features/profile/profile';
 import { sendTestReminder } from '../../../src/features/reminders/reminderStatus';
-import { buildSchedule } from '../../support/builders';
+import { buildSchedule, parseLocalTime } from '../../support/builders';
 import { startReminderApp } from '../../support/startReminderApp';
 
 const INSTRUCTIONS = 'Skip if your weight is under 70 kg';
@@ -127,4 +128,19 @@ describe('an alarm', () => {
       { payload: { title: 'Test alarm', isAlarm: true } },
     ]);
   });
+});
+
+it.each([
+  ['2027-03-01 20:00', '1 medication due at 8:00 AM'],
+  ['2027-03-04 20:00', '1 medication due at 8:00 AM (Mon, Mar 1)'],
+])('a weekly dose that is snoozed until %s has the title %j', async (time, expectedTitle) => {
+  const app = await startReminderApp({
+    schedules: [buildSchedule({ type: 'weekdays', weekdays: [1] })],
+  });
+  await app.advanceClock('08:00');
+  const { id } = await app.getDose('08:00');
+
+  await app.runCommand(snoozeDoses, { doseIds: [id], snoozedUntil: parseLocalTime(time) });
+
+  expect(getNextPayload(app).title).toBe(expectedTitle);
 });
