@@ -44,6 +44,15 @@ describe('a dose row', () => {
     expect(screen.getByRole('button', { name: 'Take Metformin, 2:00 AM' })).toBeOnTheScreen();
   });
 
+  it('is not contradicted by "no doses" when travel has moved it to today', async () => {
+    const { app } = await renderWithMedication();
+    await runAndRender(() => app.advanceClock('08:30'));
+
+    await runAndRender(() => app.changeTimeZone('Pacific/Auckland'));
+
+    expect(screen.queryByText(/^No doses are scheduled today/)).not.toBeOnTheScreen();
+  });
+
   it('has no button once its dose is taken', async () => {
     await renderWithMedication();
 

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
 
 import type { DayOverview } from '../../features/doses/day/dayOverview';
-import { isLogged } from '../../features/doses/dose';
+import { getDisplayDate, isLogged } from '../../features/doses/dose';
 import { getStoredStatus } from '../../features/doses/doseStatus';
 import type { Medication } from '../../features/medications/medication';
 import { toCalendarDate } from '../../shared/time/calendarDate';
@@ -116,7 +116,7 @@ const buildTodayItems = (overview: DayOverview, doses: ListedDose[], view: DayVi
   const hasDueDose = doses.some(isDue);
   const unloggedDoses = doses.filter(({ layoutDose }) => !isLogged(layoutDose));
   const laterGroups = groupDoses(unloggedDoses.filter(({ hasActions }) => !hasActions));
-  const hasOwnDoses = doses.some(({ dose }) => dose.date === date);
+  const hasOwnDoses = doses.some(({ dose }) => dose.date === date || getDisplayDate(dose) === date);
   const refills: DayItem = {
     kind: 'refills',
     key: 'refills',
